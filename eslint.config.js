@@ -1,0 +1,37 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**'];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '.callboard*', 'test-results', 'playwright-report']),
+  { files: ['apps/mobile/**'], extends: [expo] },
+  {
+    files: ['apps/mobile/**'],
+    // TypeScript already resolves every import, platform twins included.
+    rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescript.configs.recommended],
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['apps/api/src/**/*.ts'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': [
+        'error',
+        { allowForKnownSafePromises: ['FastifyInstance', 'FastifyReply', 'SafePromiseLike'] },
+      ],
+    },
+  },
+);

@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import { id, instant, pageOf, pageQuery } from '../common';
+import { withArtist, withCall } from './shared';
+
+export const APPLICATION_STATUSES = [
+  'new',
+  'viewed',
+  'shortlisted',
+  'rejected',
+  'withdrawn',
+] as const;
+const status = z.enum(APPLICATION_STATUSES);
+export type ApplicationStatus = z.infer<typeof status>;
+
+export const applicationChange = z.object({ status });
+export const applicationQuery = pageQuery.extend({
+  callId: id.optional(),
+  projectId: id.optional(),
+  artistId: id.optional(),
+  status: status.optional(),
+  sort: z.enum(['newest', 'distance']).default('newest'),
+});
+
+export const application = z.object({
+  id: z.string(),
+  ...withCall,
+  ...withArtist,
+  recruiterId: z.string(),
+  coverNote: z.string(),
+  createdAt: instant,
+  status,
+  /** From the call's place, or the business's when the call is remote. */
+  distanceKm: z.number().nullable(),
+});
+export type Application = z.infer<typeof application>;
+
+/** `counts` ignores the status filter, for the chips above the list. */
+export const applicationPage = pageOf(application).extend({ counts: z.record(status, z.int()) });
+export type ApplicationPage = z.infer<typeof applicationPage>;

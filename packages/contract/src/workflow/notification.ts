@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { instant, pageOf } from '../common';
+
+export const NOTIFICATION_KINDS = [
+  'application',
+  'invite_response',
+  'slot_response',
+  'message',
+] as const;
+export const NOTIFICATION_REF_TYPES = ['application', 'invite', 'slot', 'thread'] as const;
+
+export const notification = z.object({
+  id: z.string(),
+  recruiterId: z.string(),
+  kind: z.enum(NOTIFICATION_KINDS),
+  refType: z.enum(NOTIFICATION_REF_TYPES),
+  refId: z.string(),
+  text: z.string(),
+  createdAt: instant,
+  read: z.boolean(),
+});
+export type Notification = z.infer<typeof notification>;
+
+export const notificationPage = pageOf(notification).extend({ unread: z.int() });
+export type NotificationPage = z.infer<typeof notificationPage>;
+
+/** For `PATCH /notifications/:id`, and `PATCH /notifications` for all of them. */
+export const notificationChange = z.object({ read: z.literal(true) });
+
+/**
+ * Event names on `GET /me/events`. A push carries a Notification and obeys the toggles; a refresh
+ * carries nothing, and says that the recruiter's lists or counts changed.
+ */
+export const STREAM_EVENTS = { push: 'push', refresh: 'refresh' } as const;

@@ -1,0 +1,29 @@
+import * as z from 'zod';
+import { artistCard } from '../artist';
+import { id, MAX_BULK_ARTISTS } from '../common';
+
+/** `artist` is null once the artist is hidden or deleted. */
+export const withArtist = { artistId: z.string(), artist: artistCard.nullable() };
+
+/** Records that outlive their call lose `callId` and keep its title. */
+export const withCall = { callId: z.string().nullable(), callTitle: z.string() };
+
+export const artistIds = z
+  .array(id)
+  .min(1, 'Choose at least one artist.')
+  .max(MAX_BULK_ARTISTS, `Choose at most ${MAX_BULK_ARTISTS} artists.`);
+
+export const bulkOutcome = z.object({
+  results: z.array(
+    z.object({ artistId: z.string(), ok: z.boolean(), code: z.string().optional() }),
+  ),
+});
+export type BulkOutcome = z.infer<typeof bulkOutcome>;
+
+/** One pass, so a name that contains "{role}" or "$&" stays as it is. */
+export function fillTemplate(template: string, values: { name: string; role?: string }): string {
+  return template.replace(
+    /\{(name|role)\}/g,
+    (placeholder, key: 'name' | 'role') => values[key] ?? placeholder,
+  );
+}

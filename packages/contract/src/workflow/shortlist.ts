@@ -1,0 +1,33 @@
+import * as z from 'zod';
+import { id, instant, pageQuery, text } from '../common';
+import { artistIds, withArtist } from './shared';
+
+const note = text(0, 500);
+
+export const shortlistInput = z.object({
+  projectId: id,
+  artistId: id,
+  /** One of the project's calls to link the entry to. */
+  callId: id.nullish(),
+  note: note.optional(),
+});
+export type ShortlistInput = z.infer<typeof shortlistInput>;
+export const shortlistBulkInput = shortlistInput.omit({ artistId: true }).extend({ artistIds });
+export type ShortlistBulkInput = z.infer<typeof shortlistBulkInput>;
+export const shortlistChange = z.object({ note, callIds: z.array(id).max(200) }).partial();
+export type ShortlistChange = z.infer<typeof shortlistChange>;
+export const shortlistQuery = pageQuery.extend({
+  projectId: id.optional(),
+  callId: id.optional(),
+  artistId: id.optional(),
+});
+
+export const shortlistEntry = z.object({
+  id: z.string(),
+  projectId: z.string(),
+  ...withArtist,
+  callIds: z.array(z.string()),
+  note: z.string(),
+  addedAt: instant,
+});
+export type ShortlistEntry = z.infer<typeof shortlistEntry>;

@@ -1,0 +1,55 @@
+import * as z from 'zod';
+import { id, instant, pageQuery, text, webLink, wholeNumber } from '../common';
+import { withArtist, withCall } from './shared';
+
+export const SLOT_TYPES = ['audition', 'interview'] as const;
+export const SLOT_STATUSES = ['proposed', 'confirmed', 'declined', 'cancelled', 'done'] as const;
+const status = z.enum(SLOT_STATUSES);
+export type SlotStatus = z.infer<typeof status>;
+export const UPCOMING_HOURS = 168;
+
+export const slotDetails = z.object({
+  type: z.enum(SLOT_TYPES, 'Choose audition or interview.'),
+  start: instant,
+  durationMin: wholeNumber(15, 240),
+  place: text(0, 300).nullish(),
+  videoLink: webLink.nullish(),
+  notes: text(0, 1000).nullish(),
+});
+export type SlotDetails = z.infer<typeof slotDetails>;
+export const slotInput = slotDetails.extend({ artistId: id, callId: id });
+export type SlotInput = z.infer<typeof slotInput>;
+export const slotChange = slotDetails.extend({ status: z.literal('cancelled') }).partial();
+export type SlotChange = z.infer<typeof slotChange>;
+
+export const slotQuery = pageQuery.extend({
+  projectId: id.optional(),
+  callId: id.optional(),
+  artistId: id.optional(),
+  status: status.optional(),
+  /** `upcoming` is the dashboard's count; `future` has no end; `past` runs backwards. */
+  when: z.enum(['upcoming', 'future', 'past']).optional(),
+});
+
+export function startProblem(start: string, now: Date): string | undefined {
+  return Date.parse(start) > now.getTime() ? undefined : 'A slot must start in the future.';
+}
+
+export const slot = z.object({
+  id: z.string(),
+  recruiterId: z.string(),
+  ...withArtist,
+  ...withCall,
+  type: z.enum(SLOT_TYPES),
+  start: instant,
+  durationMin: z.int(),
+  place: z.string().nullable(),
+  videoLink: z.string().nullable(),
+  notes: z.string().nullable(),
+  status,
+});
+export type Slot = z.infer<typeof slot>;
+
+/** The reply for one slot. `GET /slots/overlaps?start&durationMin&exceptId` asks before saving. */
+export const slotWithOverlaps = slot.extend({ overlaps: z.array(slot) });
+export type SlotWithOverlaps = z.infer<typeof slotWithOverlaps>;
