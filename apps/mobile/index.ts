@@ -1,0 +1,2 @@
+import './src/lib/zod-config';
+import 'expo-router/entry';

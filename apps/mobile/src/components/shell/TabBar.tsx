@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CountBadge } from '@/components/ui/CountBadge';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { cn } from '@/lib/cn';
+import { colors } from '@/theme';
+import { useTabs } from './tabs';
+
+export function TabBar() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      role="tablist"
+      aria-label="Sections"
+      className="flex-row border-t border-line bg-bar"
+      style={{ paddingBottom: bottom }}
+    >
+      {useTabs().map(({ name, label, icon: Icon, active, unread, control }) => (
+        <Touchable
+          key={name}
+          {...control}
+          className="h-14 flex-1 items-center justify-center gap-1"
+        >
+          {active && <View className="absolute top-0 h-[3px] w-8 rounded-b-full bg-accent" />}
+          <View>
+            <Icon size={22} color={active ? colors.accent : colors.muted} />
+            <CountBadge count={unread} className="absolute -top-1 left-3.5" />
+          </View>
+          <Text
+            maxFontSizeMultiplier={1.15}
+            className={cn(
+              'font-semibold text-[11px] leading-[14px]',
+              active ? 'text-accent' : 'text-muted',
+            )}
+          >
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}

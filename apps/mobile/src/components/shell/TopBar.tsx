@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import { View } from 'react-native';
+import { CountBadge } from '@/components/ui/CountBadge';
+import { IconButton } from '@/components/ui/IconButton';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useHealth } from '@/hooks/useReference';
+import { useUnread } from '@/hooks/useUnread';
+import { cn } from '@/lib/cn';
+import { AccountMenu } from './AccountMenu';
+import { useTabs } from './tabs';
+import { Wordmark } from './Wordmark';
+
+function TopLinks() {
+  return (
+    <View role="tablist" aria-label="Sections" className="flex-row self-stretch lg:ml-6">
+      {useTabs().map(({ name, label, active, unread, control }) => (
+        <Touchable
+          key={name}
+          {...control}
+          className="flex-row items-center justify-center gap-1.5 px-2 lg:px-4"
+        >
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={1.15}
+            className={cn('lg:text-[14px]', !active && 'text-muted')}
+          >
+            {label}
+          </Text>
+          <CountBadge count={unread} />
+          {active && <View className="absolute bottom-0 h-[3px] w-8 rounded-t-full bg-accent" />}
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+export function TopBar({ links }: { links?: boolean }) {
+  const unread = useUnread('notifications');
+  const demo = useHealth().data?.demo;
+  return (
+    <View
+      role="banner"
+      className="h-[52px] flex-row items-center gap-2 border-b border-line bg-bar pl-4 pr-3 md:h-14 lg:px-9"
+    >
+      <Wordmark />
+      {links && <TopLinks />}
+      <View className="flex-1 flex-row items-center justify-end">
+        {demo && <StatusBadge status="Demo data" className="mr-1 shrink self-center" />}
+        <IconButton
+          icon={Bell}
+          label={unread ? `Notifications, ${unread} unread` : 'Notifications'}
+          count={unread}
+          onPress={() => router.navigate('/notifications')}
+        />
+        <AccountMenu />
+      </View>
+    </View>
+  );
+}

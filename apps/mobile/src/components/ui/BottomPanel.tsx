@@ -1,0 +1,132 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+  useBottomSheetInternal,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentRef,
+  type Ref,
+} from 'react';
+import {
+  BackHandler,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '@/theme';
+import type { PanelProps } from './Dialog';
+
+const HANDLE_HEIGHT = 24;
+
+/** The phone's draggable sheet: as tall as its content, with the footer pinned. */
+export function BottomPanel({
+  title,
+  header,
+  footer,
+  tall,
+  dismissible = true,
+  onClose,
+  children,
+}: PanelProps) {
+  const sheet = useRef<BottomSheetModal>(null);
+  const { top } = useSafeAreaInsets();
+  const fullHeight = useWindowDimensions().height - top - 8;
+  const [heights, setHeights] = useState({ header: 56, body: 240, footer: 0 });
+  const measure = (part: keyof typeof heights, height: number) =>
+    setHeights((known) => ({ ...known, [part]: height }));
+  const contentHeight = HANDLE_HEIGHT + heights.header + heights.body + heights.footer;
+
+  // Null once unmounted: the sheet reports its dismissal after its closing animation.
+  const close = useRef<(() => void) | null>(null);
+  useEffect(() => {
+    close.current = onClose;
+    return () => {
+      close.current = null;
+    };
+  }, [onClose]);
+
+  useEffect(() => {
+    sheet.current?.present();
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      close.current?.();
+      return true;
+    });
+    return () => back.remove();
+  }, []);
+
+  const backdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        opacity={0.7}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={0}
+        onPress={() => close.current?.()}
+      />
+    ),
+    [],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      accessible={false}
+      stackBehavior="push"
+      enableDynamicSizing={false}
+      snapPoints={[tall ? fullHeight : Math.min(contentHeight, fullHeight)]}
+      topInset={top}
+      enablePanDownToClose={dismissible}
+      // Sliders inside the sheet need their drags.
+      enableContentPanningGesture={false}
+      keyboardBlurBehavior="restore"
+      backdropComponent={backdrop}
+      backgroundStyle={{ backgroundColor: colors.sheet, borderRadius: 24 }}
+      handleIndicatorStyle={{ backgroundColor: colors.muted }}
+      onDismiss={() => close.current?.()}
+    >
+      <View aria-modal aria-label={title} className="flex-1">
+        <View onLayout={(event) => measure('header', event.nativeEvent.layout.height)}>
+          {header}
+        </View>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View onLayout={(event) => measure('body', event.nativeEvent.layout.height)}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+        <View onLayout={(event) => measure('footer', event.nativeEvent.layout.height)}>
+          {footer}
+        </View>
+      </View>
+    </BottomSheetModal>
+  );
+}
+
+/** A sheet only rises with the keyboard for its own kind of input. */
+export function PanelAwareInput({
+  ref,
+  ...props
+}: TextInputProps & { ref?: Ref<Pick<TextInput, 'focus' | 'blur'>> }) {
+  const inSheet = useBottomSheetInternal(true) !== null;
+  const input = useRef<ComponentRef<typeof BottomSheetTextInput> | TextInput>(null);
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus: () => input.current?.focus(),
+      blur: () => input.current?.blur(),
+    }),
+    [],
+  );
+  const Input = inSheet ? BottomSheetTextInput : TextInput;
+  return <Input ref={(node: typeof input.current) => void (input.current = node)} {...props} />;
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { cn } from '@/lib/cn';
+import { ToastHost } from './ToastHost';
+
+const PLACEMENTS = {
+  bottom: { stage: 'justify-end pt-10', panel: 'rounded-t-3xl border-t', tall: 'h-full' },
+  center: {
+    stage: 'items-center justify-center p-6',
+    panel: 'max-w-[520px] rounded-3xl border',
+    tall: 'h-[640px]',
+  },
+  side: { stage: 'items-end', panel: 'h-full max-w-[440px] border-l', tall: '' },
+};
+
+export interface PanelProps {
+  title: string;
+  header: ReactNode;
+  footer: ReactNode;
+  tall?: boolean;
+  /** Whether a drag may close it without asking. */
+  dismissible?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal panel. `Modal` holds the focus, and closes on Escape and on Android's back button. */
+export function Dialog({
+  placement = 'bottom',
+  title,
+  header,
+  footer,
+  tall,
+  onClose,
+  children,
+}: PanelProps & { placement?: keyof typeof PLACEMENTS }) {
+  const look = PLACEMENTS[placement];
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className={cn('flex-1 bg-black/70', look.stage)}>
+          <View
+            className={cn(
+              'z-10 max-h-full w-full border-line bg-sheet',
+              look.panel,
+              tall && look.tall,
+            )}
+          >
+            {header}
+            <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+            {footer}
+          </View>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            className="absolute inset-0 web:cursor-default"
+            onPress={onClose}
+          />
+        </View>
+        <ToastHost />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

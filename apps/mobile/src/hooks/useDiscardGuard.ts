@@ -1,0 +1,18 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { confirmDiscard } from '@/lib/confirm-discard';
+import { useSession } from '@/stores/session';
+
+/** Asks before a screen with unsaved edits is left. Call the result before leaving after a save. */
+export function useDiscardGuard(dirty: boolean) {
+  const navigation = useNavigation();
+  const released = useRef(false);
+  usePreventRemove(dirty, async ({ data }) => {
+    const free = released.current || !useSession.getState().token;
+    if (free || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+  return () => {
+    released.current = true;
+  };
+}

@@ -1,0 +1,41 @@
+import type { Page } from '@callboard/contract';
+import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { OfflineShelf } from '@/services/query-client';
+
+type AnyPage = Page<{ id: string }>;
+
+interface Options<P> {
+  queryKey: QueryKey;
+  fetchPage: (page: number, signal: AbortSignal) => Promise<P>;
+  enabled?: boolean;
+  staleTime?: number;
+  /** Keeps the last key's rows on screen while a new key loads. */
+  keepPrevious?: boolean;
+  /** `false` keeps the list off the device. */
+  offline?: OfflineShelf | false;
+}
+
+/** An endless list. `first` is page 1, for the total and whatever else the reply carries. */
+export function usePagedQuery<P extends AnyPage>({
+  fetchPage,
+  keepPrevious,
+  offline = 'lists',
+  ...options
+}: Options<P>) {
+  const query = useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    initialPageParam: 1,
+    getNextPageParam: ({ page, pageSize, total }) => (page * pageSize < total ? page + 1 : null),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    meta: { offline: offline || undefined },
+  });
+  const pages = query.data?.pages;
+  // Rows shift between pages when records are added meanwhile, so one can arrive twice.
+  const items = useMemo((): P['items'][number][] => {
+    const rows = pages?.flatMap((page) => page.items) ?? [];
+    return [...new Map(rows.map((row) => [row.id, row])).values()];
+  }, [pages]);
+  return { query, items, first: pages?.[0] };
+}

@@ -1,0 +1,33 @@
+import dayjs, { type ConfigType } from 'dayjs';
+
+export const formatCount = (count: number) => count.toLocaleString('en');
+
+/** "1 artist", "2,140 artists". */
+export const plural = (count: number, one: string, many = `${one}s`) =>
+  `${formatCount(count)} ${count === 1 ? one : many}`;
+
+/** "10 Mar", with the year when it is not this one. All times are in the device's zone. */
+export const formatDate = (date: ConfigType) =>
+  dayjs(date).format(dayjs().isSame(date, 'year') ? 'D MMM' : 'D MMM YYYY');
+
+export const formatTime = (date: ConfigType) => dayjs(date).format('h:mm A');
+
+const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** "Today", "Tomorrow", "Yesterday" or "Wed 10 Mar". */
+export function formatDay(date: ConfigType) {
+  const daysAhead = dayjs(date).startOf('day').diff(dayjs().startOf('day'), 'day');
+  return NEAR_DAYS[daysAhead] ?? `${dayjs(date).format('ddd')} ${formatDate(date)}`;
+}
+
+export const formatDateTime = (date: ConfigType) => `${formatDay(date)}, ${formatTime(date)}`;
+
+/** "just now", "5 min ago", "3 h ago", "6 d ago", then the date. */
+export function formatAgo(date: ConfigType) {
+  const minutes = dayjs().diff(date, 'minute');
+  if (minutes < 1) return 'just now';
+  if (minutes < 60) return `${minutes} min ago`;
+  if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;
+  if (minutes < 30 * 24 * 60) return `${Math.floor(minutes / (24 * 60))} d ago`;
+  return formatDate(date);
+}

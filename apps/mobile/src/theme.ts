@@ -1,0 +1,47 @@
+/** The design tokens. Tailwind reads them too, so `colors.accent` is also `bg-accent`. */
+export const colors = {
+  page: '#000000',
+  bar: '#09090B',
+  card: '#0E0E10',
+  sheet: '#18181B',
+  raised: '#27272A',
+  line: 'rgba(255, 255, 255, 0.1)',
+  ink: '#FFFFFF',
+  muted: '#A1A1AA',
+  accent: '#FF6B35',
+  'accent-soft': '#FF8C42',
+  'on-accent': '#09090B',
+  waiting: '#FBBF24',
+  info: '#60A5FA',
+  success: '#34D399',
+  danger: '#F87171',
+} as const;
+
+export const fonts = {
+  regular: 'Inter_400Regular',
+  semibold: 'Inter_600SemiBold',
+  heavy: 'Inter_800ExtraBold',
+} as const;
+
+export const breakpoints = { wide: 768, split: 1024 } as const;
+
+/** A status colour, as an icon colour and as classes for text, a 15% tint and a solid fill. */
+export const tones = {
+  accent: { color: colors.accent, text: 'text-accent', tint: 'bg-accent/15', fill: 'bg-accent' },
+  waiting: {
+    color: colors.waiting,
+    text: 'text-waiting',
+    tint: 'bg-waiting/15',
+    fill: 'bg-waiting',
+  },
+  info: { color: colors.info, text: 'text-info', tint: 'bg-info/15', fill: 'bg-info' },
+  success: {
+    color: colors.success,
+    text: 'text-success',
+    tint: 'bg-success/15',
+    fill: 'bg-success',
+  },
+  danger: { color: colors.danger, text: 'text-danger', tint: 'bg-danger/15', fill: 'bg-danger' },
+  neutral: { color: colors.muted, text: 'text-muted', tint: 'bg-muted/15', fill: 'bg-muted' },
+} as const;
+export type Tone = keyof typeof tones;
