@@ -1,0 +1,75 @@
+import type { BusinessProfileInput, Me, NotifyPrefs } from '@callboard/contract';
+import { eq, sql } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { businessProfiles, recruiters } from '../db/schema';
+import { HttpError, unauthorized } from '../http/errors';
+
+const MAX_PUSH_TOKENS = 20;
+
+export async function readMe(db: Db, recruiterId: string): Promise<Me> {
+  const [row] = await db
+    .select({ recruiter: recruiters, profile: businessProfiles })
+    .from(recruiters)
+    .leftJoin(businessProfiles, eq(businessProfiles.recruiterId, recruiters.id))
+    .where(eq(recruiters.id, recruiterId));
+  if (!row?.recruiter.email) throw unauthorized();
+  const { id, authUid, createdAt, pushTokens, notifyPrefs, status } = row.recruiter;
+  const profile = row.profile && {
+    ...row.profile,
+    geo: { lat: row.profile.lat, lng: row.profile.lng },
+    logoUrl: null,
+    complete: true,
+  };
+  return {
+    id,
+    authUid,
+    email: row.recruiter.email,
+    createdAt,
+    pushTokens,
+    notifyPrefs,
+    status,
+    profile,
+  };
+}
+
+export async function saveProfile(db: Db, recruiterId: string, input: BusinessProfileInput) {
+  const { geo, website, ...details } = input;
+  const profile = { ...details, ...geo, website: website === '' ? null : website };
+  await db
+    .insert(businessProfiles)
+    .values({ recruiterId, ...profile })
+    .onConflictDoUpdate({ target: businessProfiles.recruiterId, set: profile });
+}
+
+export async function findProfile(db: Db, recruiterId: string) {
+  const found = await db
+    .select()
+    .from(businessProfiles)
+    .where(eq(businessProfiles.recruiterId, recruiterId));
+  return found.at(0);
+}
+
+/** The gate before publishing, inviting, scheduling and messaging. */
+export async function requireProfile(db: Db, recruiterId: string) {
+  const profile = await findProfile(db, recruiterId);
+  if (profile) return profile;
+  throw new HttpError(403, 'profile_incomplete', 'Complete your business profile first.');
+}
+
+export async function saveNotifyPrefs(db: Db, recruiterId: string, changed: Partial<NotifyPrefs>) {
+  const [{ notifyPrefs }] = await db
+    .update(recruiters)
+    .set({ notifyPrefs: sql`${recruiters.notifyPrefs} || ${JSON.stringify(changed)}::text::jsonb` })
+    .where(eq(recruiters.id, recruiterId))
+    .returning({ notifyPrefs: recruiters.notifyPrefs });
+  return notifyPrefs;
+}
+
+/** Keeps the newest tokens, each once. */
+export async function addPushToken(db: Db, recruiterId: string, token: string) {
+  const tokens = sql`array_prepend(${token}::text, array_remove(${recruiters.pushTokens}, ${token}::text))`;
+  await db
+    .update(recruiters)
+    .set({ pushTokens: sql`(${tokens})[1:${MAX_PUSH_TOKENS}::int]` })
+    .where(eq(recruiters.id, recruiterId));
+}

@@ -1,0 +1,80 @@
+import { COMPANY_TYPES, type NotifyPrefs } from '@callboard/contract';
+import { sql } from 'drizzle-orm';
+import { check, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { generatedId, instant, instantNow, key, oneOf, point } from './columns';
+
+export const recruiters = pgTable('recruiters', {
+  id: generatedId(),
+  authUid: key()
+    .notNull()
+    .default(sql`gen_random_uuid()::text`),
+  /** Deleting the account clears these two, which frees the address. */
+  email: text().unique(),
+  passwordHash: text(),
+  createdAt: instantNow(),
+  pushTokens: text().array().notNull().default([]),
+  notifyPrefs: jsonb()
+    .$type<NotifyPrefs>()
+    .notNull()
+    .default({ applications: true, responses: true, messages: true }),
+  status: text({ enum: ['active', 'deleted'] })
+    .notNull()
+    .default('active'),
+  deletedAt: instant(),
+});
+
+/** The owner of a record. Erasing the recruiter erases the record. */
+export const recruiterRef = () =>
+  key()
+    .notNull()
+    .references(() => recruiters.id, { onDelete: 'cascade' });
+
+/** A row is always a complete profile. */
+export const businessProfiles = pgTable(
+  'business_profiles',
+  {
+    recruiterId: recruiterRef().primaryKey(),
+    companyName: text().notNull(),
+    roleTitle: text().notNull(),
+    companyType: text({ enum: COMPANY_TYPES }).notNull(),
+    city: text().notNull(),
+    ...point(),
+    logoPath: key(),
+    website: text(),
+    bio: text().notNull().default(''),
+  },
+  () => [check('business_profiles_company_type', oneOf('company_type', COMPANY_TYPES))],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  { tokenHash: key().primaryKey(), recruiterId: recruiterRef(), createdAt: instantNow() },
+  (table) => [index('sessions_recruiter').on(table.recruiterId)],
+);
+
+export const passwordResets = pgTable('password_resets', {
+  recruiterId: recruiterRef().primaryKey(),
+  codeHash: text().notNull(),
+  expiresAt: instant().notNull(),
+  tries: integer().notNull().default(0),
+});
+
+/** Attempts in a window, under a hash of what is counted. */
+export const throttles = pgTable('throttles', {
+  key: key().primaryKey(),
+  attempts: integer().notNull(),
+  resetsAt: instant().notNull(),
+});
+
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
+  {
+    /** A recruiter's id, or `artist-app`. */
+    caller: key().notNull(),
+    key: key().notNull(),
+    requestHash: text().notNull(),
+    outcome: jsonb().$type<{ result: unknown }>(),
+    createdAt: instantNow(),
+  },
+  (table) => [primaryKey({ columns: [table.caller, table.key] })],
+);

@@ -1,0 +1,7 @@
+export * from './accounts';
+export * from './artists';
+export * from './dashboard';
+export * from './media';
+export * from './saved-searches';
+export * from './upkeep';
+export * from './workflow';

@@ -1,0 +1,236 @@
+import {
+  APPLICATION_STATUSES,
+  CALL_GENDERS,
+  CALL_MODES,
+  CALL_STATUSES,
+  INVITE_STATUSES,
+  NOTIFICATION_KINDS,
+  NOTIFICATION_REF_TYPES,
+  PROJECT_STATUSES,
+  SENDER_ROLES,
+  SLOT_STATUSES,
+  SLOT_TYPES,
+} from '@callboard/contract';
+import { sql } from 'drizzle-orm';
+import {
+  bigserial,
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
+import { recruiterRef } from './accounts';
+import { categories } from './artists';
+import { generatedId, instant, instantNow, key, oneOf, point } from './columns';
+
+export const projects = pgTable(
+  'projects',
+  {
+    id: generatedId(),
+    recruiterId: recruiterRef(),
+    title: text().notNull(),
+    description: text().notNull().default(''),
+    status: text({ enum: PROJECT_STATUSES }).notNull().default('draft'),
+    createdAt: instantNow(),
+    updatedAt: instantNow(),
+  },
+  (table) => [
+    index('projects_recruiter').on(table.recruiterId, table.updatedAt),
+    check('projects_status', oneOf('status', PROJECT_STATUSES)),
+  ],
+);
+
+const projectRef = () =>
+  key()
+    .notNull()
+    .references(() => projects.id, { onDelete: 'cascade' });
+
+export const calls = pgTable(
+  'calls',
+  {
+    id: generatedId(),
+    projectId: projectRef(),
+    recruiterId: recruiterRef(),
+    title: text().notNull(),
+    categoryId: key()
+      .notNull()
+      .references(() => categories.id),
+    description: text().notNull().default(''),
+    gender: text({ enum: CALL_GENDERS }).notNull(),
+    ageMin: integer().notNull(),
+    ageMax: integer().notNull(),
+    languages: text().array().notNull().default([]),
+    ...point(),
+    city: text().notNull(),
+    mode: text({ enum: CALL_MODES }).notNull(),
+    payNote: text(),
+    deadline: date().notNull(),
+    timeZone: text().notNull(),
+    closesAt: instant().notNull(),
+    openings: integer().notNull(),
+    status: text({ enum: CALL_STATUSES }).notNull().default('draft'),
+    applicationCount: integer().notNull().default(0),
+    createdAt: instantNow(),
+  },
+  (table) => [
+    index('calls_recruiter').on(table.recruiterId, table.createdAt),
+    index('calls_project').on(table.projectId),
+    check('calls_status', oneOf('status', CALL_STATUSES)),
+  ],
+);
+
+/** For records that outlive their call. They outlive their artist too, so that is no foreign key. */
+const aboutArtistAndCall = () => ({
+  id: generatedId(),
+  recruiterId: recruiterRef(),
+  artistId: key().notNull(),
+  callId: key().references(() => calls.id, { onDelete: 'set null' }),
+  callTitle: text().notNull(),
+});
+
+export const applications = pgTable(
+  'applications',
+  {
+    ...aboutArtistAndCall(),
+    coverNote: text().notNull().default(''),
+    createdAt: instantNow(),
+    status: text({ enum: APPLICATION_STATUSES }).notNull().default('new'),
+  },
+  (table) => [
+    unique('applications_once').on(table.callId, table.artistId),
+    index('applications_recruiter').on(table.recruiterId, table.createdAt),
+    index('applications_artist').on(table.artistId),
+    check('applications_status', oneOf('status', APPLICATION_STATUSES)),
+  ],
+);
+
+export const shortlistEntries = pgTable(
+  'shortlist_entries',
+  {
+    id: generatedId(),
+    recruiterId: recruiterRef(),
+    projectId: projectRef(),
+    artistId: key().notNull(),
+    note: text().notNull().default(''),
+    addedAt: instantNow(),
+    /** The application whose shortlisting made this entry, so that undoing it can remove it. */
+    madeByApplicationId: key(),
+  },
+  (table) => [
+    unique('shortlist_once').on(table.projectId, table.artistId),
+    index('shortlist_recruiter').on(table.recruiterId, table.addedAt),
+  ],
+);
+
+export const shortlistCalls = pgTable(
+  'shortlist_calls',
+  {
+    entryId: key()
+      .notNull()
+      .references(() => shortlistEntries.id, { onDelete: 'cascade' }),
+    callId: key()
+      .notNull()
+      .references(() => calls.id, { onDelete: 'cascade' }),
+    linkedAt: instantNow(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.entryId, table.callId] }),
+    index('shortlist_calls_call').on(table.callId),
+  ],
+);
+
+export const slots = pgTable(
+  'slots',
+  {
+    ...aboutArtistAndCall(),
+    type: text({ enum: SLOT_TYPES }).notNull(),
+    start: instant().notNull(),
+    durationMin: integer().notNull(),
+    place: text(),
+    videoLink: text(),
+    notes: text(),
+    status: text({ enum: SLOT_STATUSES }).notNull().default('proposed'),
+    updatedAt: instantNow(),
+  },
+  (table) => [
+    index('slots_recruiter').on(table.recruiterId, table.start),
+    index('slots_call').on(table.callId, table.artistId),
+    index('slots_artist').on(table.artistId),
+    check('slots_status', oneOf('status', SLOT_STATUSES)),
+  ],
+);
+
+export const invites = pgTable(
+  'invites',
+  {
+    ...aboutArtistAndCall(),
+    message: text().notNull().default(''),
+    slotId: key().references(() => slots.id, { onDelete: 'set null' }),
+    status: text({ enum: INVITE_STATUSES }).notNull().default('sent'),
+    sentAt: instantNow(),
+    respondedAt: instant(),
+  },
+  (table) => [
+    uniqueIndex('invites_one_open')
+      .on(table.callId, table.artistId)
+      .where(sql`status in ('sent', 'accepted')`),
+    index('invites_recruiter').on(table.recruiterId, table.sentAt),
+    index('invites_call').on(table.callId, table.artistId),
+    index('invites_artist').on(table.artistId),
+    check('invites_status', oneOf('status', INVITE_STATUSES)),
+  ],
+);
+
+export const threads = pgTable(
+  'threads',
+  {
+    id: generatedId(),
+    recruiterId: recruiterRef(),
+    artistId: key().notNull(),
+    lastMessageAt: instantNow(),
+    unreadForRecruiter: integer().notNull().default(0),
+  },
+  (table) => [
+    unique('threads_once').on(table.artistId, table.recruiterId),
+    index('threads_recruiter').on(table.recruiterId, table.lastMessageAt),
+  ],
+);
+
+export const messages = pgTable(
+  'messages',
+  {
+    id: generatedId(),
+    /** Orders messages that share an instant. */
+    sequence: bigserial({ mode: 'number' }),
+    threadId: key()
+      .notNull()
+      .references(() => threads.id, { onDelete: 'cascade' }),
+    senderRole: text({ enum: SENDER_ROLES }).notNull(),
+    body: text().notNull(),
+    sentAt: instantNow(),
+    readAt: instant(),
+  },
+  (table) => [index('messages_thread').on(table.threadId, table.sequence)],
+);
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: generatedId(),
+    sequence: bigserial({ mode: 'number' }),
+    recruiterId: recruiterRef(),
+    kind: text({ enum: NOTIFICATION_KINDS }).notNull(),
+    refType: text({ enum: NOTIFICATION_REF_TYPES }).notNull(),
+    refId: key().notNull(),
+    text: text().notNull(),
+    createdAt: instantNow(),
+    read: boolean().notNull().default(false),
+  },
+  (table) => [index('notifications_recruiter').on(table.recruiterId, table.sequence)],
+);

@@ -1,0 +1,51 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { databaseFault, type DatabaseFault } from '../db/database';
+import { HttpError, invalid, tooLarge } from './errors';
+
+/** Triggers refuse with this SQLSTATE, the message to show, and the error code as the hint. */
+const REFUSED_BY_TRIGGER = 'CB409';
+/** Lost connections, shutdowns, exhausted resources and deadlocks: all worth a retry. */
+const PASSING_FAULT = /^(08|53|57P|40001|40P01|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH)/;
+/** node-postgres gives these no code. */
+const LOST_CONNECTION = /^(Connection terminated|Client has encountered|timeout exceeded when)/;
+const DATE_OUT_OF_RANGE = /^2200[789]$/;
+
+const isPassing = ({ code, message }: DatabaseFault) =>
+  PASSING_FAULT.test(code ?? '') || LOST_CONNECTION.test(message);
+
+function fromValidation({ validation = [], validationContext = 'body' }: FastifyError) {
+  const fields: Record<string, string> = {};
+  for (const { instancePath, message = 'This is not valid.' } of validation.slice(0, 50)) {
+    fields[instancePath.slice(1).replaceAll('/', '.') || validationContext] ??= message;
+  }
+  return invalid(fields);
+}
+
+function toRefusal(error: FastifyError): HttpError {
+  if (error instanceof HttpError) return error;
+  if (error.validation) return fromValidation(error);
+  if (error.statusCode === 413) return tooLarge('This is too large to send.');
+  if (error.statusCode === 400) return invalid({ body: 'The request could not be read.' });
+  if (error.statusCode && error.statusCode < 500) {
+    return new HttpError(error.statusCode, 'bad_request', error.message);
+  }
+  const fault: DatabaseFault = databaseFault(error) ?? error;
+  if (fault.code === REFUSED_BY_TRIGGER) {
+    return new HttpError(409, fault.hint ?? 'wrong_state', fault.message);
+  }
+  if (DATE_OUT_OF_RANGE.test(fault.code ?? '')) return invalid({ body: 'A date is out of range.' });
+  if (isPassing(fault)) {
+    return new HttpError(503, 'unavailable', 'Callboard is briefly unavailable. Try again.');
+  }
+  return new HttpError(500, 'internal', 'Something went wrong on our side. Try again.');
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { status, code, message, fields } = toRefusal(error);
+  if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'failed');
+  return reply
+    .code(status)
+    .type('application/json')
+    .header('cache-control', 'no-store')
+    .send(JSON.stringify({ code, message, fields }));
+}

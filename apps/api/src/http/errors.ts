@@ -1,0 +1,28 @@
+import type { ErrorBody } from '@callboard/contract';
+
+/** A refusal whose message is fit to show. */
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly fields?: ErrorBody['fields'],
+  ) {
+    super(message);
+  }
+}
+
+export const unauthorized = (message = 'Sign in to continue.') =>
+  new HttpError(401, 'unauthorized', message);
+
+export const notFound = (message: string) => new HttpError(404, 'not_found', message);
+
+export const conflict = (code: string, message: string) => new HttpError(409, code, message);
+
+export const tooLarge = (message: string) => new HttpError(413, 'too_large', message);
+
+export const tooFast = (message: string) => new HttpError(429, 'too_fast', message);
+
+/** A 422 that maps each wrong field to its message. */
+export const invalid = (fields: Record<string, string>) =>
+  new HttpError(422, 'invalid', Object.values(fields)[0], fields);
