@@ -148,6 +148,7 @@ CREATE TABLE "invites" (
 	"slot_id" text COLLATE "C",
 	"status" text DEFAULT 'sent' NOT NULL,
 	"sent_at" timestamp with time zone DEFAULT app_now() NOT NULL,
+	"expires_at" timestamp with time zone DEFAULT app_now() NOT NULL,
 	"responded_at" timestamp with time zone,
 	CONSTRAINT "invites_status" CHECK (status in ('sent', 'accepted', 'declined', 'expired', 'cancelled'))
 );
@@ -260,6 +261,7 @@ CREATE UNIQUE INDEX "invites_one_open" ON "invites" USING btree ("call_id","arti
 CREATE INDEX "invites_recruiter" ON "invites" USING btree ("recruiter_id","sent_at");--> statement-breakpoint
 CREATE INDEX "invites_call" ON "invites" USING btree ("call_id","artist_id");--> statement-breakpoint
 CREATE INDEX "invites_artist" ON "invites" USING btree ("artist_id");--> statement-breakpoint
+CREATE INDEX "invites_slot" ON "invites" USING btree ("slot_id");--> statement-breakpoint
 CREATE INDEX "messages_thread" ON "messages" USING btree ("thread_id","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_recruiter" ON "notifications" USING btree ("recruiter_id","sequence");--> statement-breakpoint
 CREATE INDEX "projects_recruiter" ON "projects" USING btree ("recruiter_id","updated_at");--> statement-breakpoint

@@ -174,6 +174,8 @@ export const invites = pgTable(
     slotId: key().references(() => slots.id, { onDelete: 'set null' }),
     status: text({ enum: INVITE_STATUSES }).notNull().default('sent'),
     sentAt: instantNow(),
+    /** Kept by a trigger: 14 days after sending, or when the call closes if that is sooner. */
+    expiresAt: instantNow(),
     respondedAt: instant(),
   },
   (table) => [
@@ -183,6 +185,7 @@ export const invites = pgTable(
     index('invites_recruiter').on(table.recruiterId, table.sentAt),
     index('invites_call').on(table.callId, table.artistId),
     index('invites_artist').on(table.artistId),
+    index('invites_slot').on(table.slotId),
     check('invites_status', oneOf('status', INVITE_STATUSES)),
   ],
 );
