@@ -9,6 +9,8 @@ import { Platform } from 'react-native';
 import { watchConnectivity } from '@/services/connectivity';
 import { colors } from '@/theme';
 
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
 watchConnectivity();
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };

@@ -5,6 +5,7 @@ export const colors = {
   card: '#0E0E10',
   sheet: '#18181B',
   raised: '#27272A',
+  track: '#52525B',
   line: 'rgba(255, 255, 255, 0.1)',
   ink: '#FFFFFF',
   muted: '#A1A1AA',

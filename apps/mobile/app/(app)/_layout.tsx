@@ -2,7 +2,7 @@ import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { LiveUpdates } from '@/components/notifications/LiveUpdates';
 import { Frame } from '@/components/shell/Frame';
-import { Queries } from '@/components/shell/Queries';
+import { AccountQueries } from '@/components/shell/Queries';
 import { TopBar } from '@/components/shell/TopBar';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useSession } from '@/stores/session';
@@ -20,7 +20,7 @@ export default function SignedInLayout() {
   const { wide } = useBreakpoint();
   if (!token) return <ToSignIn />;
   return (
-    <Queries key={token}>
+    <AccountQueries key={token} token={token}>
       <Frame>
         {wide && <TopBar links />}
         <Stack
@@ -32,6 +32,6 @@ export default function SignedInLayout() {
         />
         <LiveUpdates />
       </Frame>
-    </Queries>
+    </AccountQueries>
   );
 }

@@ -1,16 +1,17 @@
 import { Redirect, Stack } from 'expo-router';
 import { Frame } from '@/components/shell/Frame';
-import { Queries } from '@/components/shell/Queries';
+import { PublicQueries } from '@/components/shell/Queries';
 import { useSession } from '@/stores/session';
 
 export default function SignedOutLayout() {
-  const { token, returnTo } = useSession();
-  if (token) return <Redirect href={returnTo ?? '/dashboard'} />;
+  const { token, returnTo, needsSetup } = useSession();
+  if (token)
+    return <Redirect href={needsSetup ? '/business-profile' : (returnTo ?? '/dashboard')} />;
   return (
-    <Queries>
+    <PublicQueries>
       <Frame>
         <Stack screenOptions={{ headerShown: false }} />
       </Frame>
-    </Queries>
+    </PublicQueries>
   );
 }

@@ -67,6 +67,18 @@ export const api = {
     request<T>({ url, params, signal }),
   post: <T>(url: string, data?: object, idempotencyKey?: string) =>
     request<T>({ method: 'POST', url, data }, idempotencyKey),
+  /** For a session that the app has not started yet. */
+  getAs: <T>(token: string, url: string) =>
+    request<T>({ url, headers: { Authorization: `Bearer ${token}` } }),
+  // A photo over a slow link needs longer than a request for data.
+  upload: <T>(url: string, data: FormData) =>
+    request<T>({
+      method: 'POST',
+      url,
+      data,
+      timeout: 60_000,
+      headers: { 'Content-Type': 'multipart/form-data' },
+    }),
   put: <T>(url: string, data: object) => request<T>({ method: 'PUT', url, data }),
   patch: <T>(url: string, data: object) => request<T>({ method: 'PATCH', url, data }),
   delete: <T = void>(url: string) => request<T>({ method: 'DELETE', url }),

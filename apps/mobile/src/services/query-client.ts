@@ -17,11 +17,13 @@ export const createQueryClient = () =>
     defaultOptions: {
       queries: {
         staleTime: 30_000,
+        // What was seen must still open offline, so the offline cache evicts by size instead.
+        gcTime: Infinity,
         // One more try after a server fault. A timeout has already cost 15 seconds.
         retry: (failures, error) =>
           failures < 1 && error instanceof ApiError && error.status >= 500,
       },
-      mutations: { networkMode: 'always' },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 

@@ -1,39 +1,98 @@
 import { loginInput, registerInput, type Credentials } from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { FormError, FormText } from '@/components/ui/form';
-import { Screen } from '@/components/ui/Screen';
+import { FormError } from '@/components/ui/form';
+import { Text } from '@/components/ui/Text';
+import { useHealth } from '@/hooks/useReference';
 import { useWrite } from '@/hooks/useWrite';
 import { signIn } from '@/services/account';
+import { AuthLayout } from './AuthLayout';
+import { EmailField, PasswordField } from './credential-fields';
+
+const MODES = {
+  login: {
+    schema: loginInput,
+    title: 'Find your cast.',
+    action: 'Sign in',
+    question: 'New here?',
+    other: 'Register',
+  },
+  register: {
+    schema: registerInput,
+    title: 'Start casting.',
+    action: 'Create account',
+    question: 'Have an account?',
+    other: 'Sign in',
+  },
+};
+
+function DemoSignIn() {
+  const demo = useHealth().data?.demo;
+  const enter = useWrite({ send: (input: Credentials) => signIn('login', input) });
+  if (!demo) return null;
+  return (
+    <Button
+      label="Explore the demo"
+      variant="secondary"
+      icon={Sparkles}
+      loading={enter.pending}
+      onPress={() => enter.run(demo)}
+    />
+  );
+}
 
 export function SignInScreen() {
-  const [registering, setRegistering] = useState(false);
+  const [route, setRoute] = useState<keyof typeof MODES>('login');
+  const mode = MODES[route];
   const form = useForm({
-    resolver: zodResolver(registering ? registerInput : loginInput),
+    resolver: zodResolver(mode.schema),
     defaultValues: { email: '', password: '' },
   });
-  const enter = useWrite({
-    form,
-    invalidates: [],
-    send: (input: Credentials) => signIn(registering ? 'register' : 'login', input),
-  });
+  const { control } = form;
+  const enter = useWrite({ form, send: (input: Credentials) => signIn(route, input) });
+  const submit = form.handleSubmit((input) => enter.run(input));
+  const switchMode = () => {
+    form.clearErrors();
+    setRoute(route === 'login' ? 'register' : 'login');
+  };
   return (
-    <Screen title="Callboard" width="form">
-      <FormText control={form.control} name="email" label="E-mail" />
-      <FormText control={form.control} name="password" label="Password" secureTextEntry />
-      <FormError control={form.control} />
-      <Button
-        label={registering ? 'Create account' : 'Sign in'}
-        loading={enter.pending}
-        onPress={form.handleSubmit((input) => enter.run(input))}
+    <AuthLayout
+      eyebrow="For casting recruiters"
+      title={mode.title}
+      intro="Search artists, post calls and run your auditions from one place."
+    >
+      <EmailField
+        control={control}
+        name="email"
+        onSubmitEditing={() => form.setFocus('password')}
       />
-      <Button
-        variant="ghost"
-        label={registering ? 'I have an account' : 'Register'}
-        onPress={() => setRegistering(!registering)}
+      <PasswordField
+        control={control}
+        name="password"
+        isNew={route === 'register'}
+        onSubmitEditing={submit}
       />
-    </Screen>
+      {route === 'login' && (
+        <Button
+          label="Forgot password?"
+          variant="ghost"
+          size="sm"
+          className="-my-3 -mr-3 self-end"
+          onPress={() => router.push('/reset-password')}
+        />
+      )}
+      <FormError control={control} />
+      <Button label={mode.action} loading={enter.pending} onPress={submit} />
+      <DemoSignIn />
+      <View className="flex-row flex-wrap items-center justify-center">
+        <Text className="text-muted">{mode.question}</Text>
+        <Button label={mode.other} variant="ghost" className="px-2" onPress={switchMode} />
+      </View>
+    </AuthLayout>
   );
 }
