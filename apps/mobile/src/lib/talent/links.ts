@@ -1,0 +1,35 @@
+import type { Href } from 'expo-router';
+import { originOf, tidy, type Search } from './search';
+
+export const talentLink = (search: Search = {}): Href => ({
+  pathname: '/talent',
+  params: tidy(search),
+});
+
+/** The screen reads the brief and replaces it with the search that it means. */
+export const talentLinkForBrief = (brief: string): Href => ({
+  pathname: '/talent',
+  params: { brief },
+});
+
+/** "Find talent for this role": the screen replaces it with the call's requirements. */
+export const talentLinkForCall = (callId: string): Href => ({
+  pathname: '/talent',
+  params: { forCall: callId },
+});
+
+/** Where distances are measured from, and which role is being cast. */
+export const viewpointOf = (search: Search) => tidy({ ...originOf(search), callId: search.callId });
+
+/** With only a `callId`, distance is from that call's place; with nothing, from the business. */
+export const artistLink = (id: string, from: Search = {}): Href => ({
+  pathname: '/artists/[id]',
+  params: { id, ...viewpointOf(from) },
+});
+
+export const COMPARE = { min: 2, max: 4 };
+
+export const compareLink = (ids: string[], from: Search = {}): Href => ({
+  pathname: '/compare',
+  params: { ids: ids.map(encodeURIComponent).join(), ...viewpointOf(from) },
+});

@@ -1,0 +1,107 @@
+import { id, searchParams, text, type City, type SearchParams } from '@callboard/contract';
+import * as z from 'zod';
+
+const searchSchema = searchParams.extend({
+  /** The name of `lat` and `lng`, which are always a city's point. */
+  city: text(1, 120).optional(),
+  /** Stands for the device's point, which is looked up for each request and never kept. */
+  near: z.literal('me').optional(),
+  /** The role being cast. */
+  callId: id.optional(),
+});
+
+/** A search as routes, recent searches and cache keys hold it. */
+export type Search = z.infer<typeof searchSchema>;
+export type Origin = Pick<Search, 'lat' | 'lng' | 'city' | 'near'>;
+
+export const SEARCH_KEYS = searchSchema.keyof().options;
+const NUMBER_KEYS = ['ageMin', 'ageMax', 'heightMin', 'heightMax', 'lat', 'lng', 'radiusKm'];
+
+export const ANYWHERE: Origin = {
+  lat: undefined,
+  lng: undefined,
+  city: undefined,
+  near: undefined,
+};
+export const NEAR_ME: Origin = { ...ANYWHERE, near: 'me' };
+export const atCity = ({ name, geo }: Pick<City, 'name' | 'geo'>): Origin => ({
+  ...ANYWHERE,
+  ...geo,
+  city: name,
+});
+
+export const originOf = ({ lat, lng, city, near }: Search): Origin => ({ lat, lng, city, near });
+export const hasOrigin = ({ lat, near }: Origin) => near !== undefined || lat !== undefined;
+export const originName = ({ city, near }: Origin) => (near ? 'you' : (city ?? 'the chosen point'));
+
+/** The role and the way of looking, which outlast a change of every filter. */
+export const contextOf = ({ callId, notContactedFor }: Search): Search => ({
+  callId,
+  notContactedFor,
+});
+
+const inOrder = (min?: number, max?: number) =>
+  min !== undefined && max !== undefined && min > max ? [max, min] : [min, max];
+
+/** Drops what is blank or has lost its meaning, so that equal searches are equal objects. */
+export function tidy(loose: Search): Search {
+  const search = { ...loose };
+  if (search.near) Object.assign(search, NEAR_ME);
+  else if (search.lat === undefined || search.lng === undefined) Object.assign(search, ANYWHERE);
+  if (!hasOrigin(search)) {
+    search.radiusKm = undefined;
+    if (search.sort === 'distance') search.sort = undefined;
+  }
+  if (search.sort === 'relevance') search.sort = undefined;
+  if (!search.lang || search.langMode === 'any') search.langMode = undefined;
+  [search.ageMin, search.ageMax] = inOrder(search.ageMin, search.ageMax);
+  [search.heightMin, search.heightMax] = inOrder(search.heightMin, search.heightMax);
+  return Object.fromEntries(
+    SEARCH_KEYS.map((key) => [key, search[key]]).filter(([, value]) => (value ?? '') !== ''),
+  );
+}
+
+export const searchKey = (search: Search) => JSON.stringify(tidy(search));
+
+/** Reads a route's parameters. One that a link has mangled is left out, and the rest still work. */
+export function readSearch(route: Record<string, string | string[] | undefined>): Search {
+  const entries = SEARCH_KEYS.flatMap((key) => {
+    const written = String(route[key] ?? '').trim();
+    if (written === '') return [];
+    const value = NUMBER_KEYS.includes(key) ? Number(written) : written;
+    return searchSchema.shape[key].safeParse(value).success ? [[key, value]] : [];
+  });
+  return tidy(Object.fromEntries(entries));
+}
+
+/** Turns parameters that the API wrote back into a search, with its origin named as before. */
+export function fromApiParams(params: SearchParams, origin: Pick<Origin, 'city' | 'near'>): Search {
+  return tidy({ ...params, ...(params.lat !== undefined && origin) });
+}
+
+export const listOf = (commaList = '') => commaList.split(',').filter(Boolean);
+
+export function toggleInList(commaList: string | undefined, value: string) {
+  const values = listOf(commaList);
+  return (values.includes(value) ? values.filter((v) => v !== value) : [...values, value]).join();
+}
+
+/** The skills text as terms: each quoted skill, and each run of loose words between commas. */
+export const skillTerms = (skills = '') =>
+  (skills.match(/["“”][^"“”]*["“”]?|[^"“”,]+/g) ?? [])
+    .map((term) => term.trim())
+    .filter((term) => skillName(term) !== '');
+
+export const skillName = (term: string) => term.replace(/["“”]/g, '').trim();
+
+export const withoutSkill = (skills: string | undefined, name: string) =>
+  skillTerms(skills)
+    .filter((term) => skillName(term).toLowerCase() !== name.toLowerCase())
+    .join(', ');
+
+/** Quoted, so that the search matches the whole skill, as its count did. */
+export const withSkill = (skills: string | undefined, name: string) =>
+  [withoutSkill(skills, name), `"${skillName(name)}"`].filter(Boolean).join(', ');
+
+export const hasSkill = (skills: string | undefined, name: string) =>
+  skillTerms(skills).some((term) => skillName(term).toLowerCase() === name.toLowerCase());
