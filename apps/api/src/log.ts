@@ -5,7 +5,7 @@ import type { Settings } from './settings';
 export type Log = Logger;
 
 /** A failed query's message lists its parameters, and a class 22 error quotes the bad value. */
-function describeError(error: unknown) {
+export function describeError(error: unknown) {
   if (!(error instanceof Error)) return { type: typeof error };
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
   const code = cause && 'code' in cause ? String(cause.code) : undefined;

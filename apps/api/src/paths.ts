@@ -9,3 +9,8 @@ export const packageFile = (relativePath: string) => path.join(packageRoot, rela
 
 export const WEB_APP_DIR = packageFile('apps/mobile/dist');
 export const MIGRATIONS_DIR = packageFile('apps/api/migrations');
+
+/** Folders inside DATA_DIR. */
+export const DATABASE_FOLDER = 'database';
+export const MEDIA_FOLDER = 'media';
+export const DEMO_FOLDER = 'demo';

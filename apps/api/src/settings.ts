@@ -26,6 +26,17 @@ const environment = z.object({
     .default('info'),
 });
 
+export const SETTINGS_HELP = `  PORT                   4000
+  HOST                   127.0.0.1
+  DATA_DIR               .callboard
+  DATABASE_URL           a PostgreSQL server; unset: the embedded database
+  ARTIST_API_KEY         unset: the artist routes are off
+  SMTP_URL, MAIL_FROM    unset: mail goes to DATA_DIR/outbox
+  RATE_LIMIT_PER_MINUTE  600 requests per recruiter
+  ARTIST_POINT_DECIMALS  2, about 1 km
+  TRUST_PROXY            true, or the proxy's addresses
+  LOG_LEVEL              info, warn, error or silent`;
+
 export function readSettings(env: Record<string, string | undefined>) {
   const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
   const parsed = environment.safeParse(Object.fromEntries(given));

@@ -1,0 +1,11 @@
+import { importArtists } from '../artists/import-file';
+import type { Settings } from '../settings';
+import { withCore } from './core';
+import { withProgress } from './progress';
+
+export function importFile(settings: Settings, file: string) {
+  return withCore(settings, async (core) => {
+    const { count } = await withProgress((report) => importArtists(core, file, report));
+    console.log(`Imported ${count.toLocaleString('en')} ${count === 1 ? 'artist' : 'artists'}.`);
+  });
+}

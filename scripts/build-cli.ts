@@ -1,0 +1,18 @@
+import { rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+import { dependencies } from '../package.json' with { type: 'json' };
+
+await rm('dist/chunks', { recursive: true, force: true });
+await build({
+  entryPoints: ['apps/api/src/cli.ts'],
+  outdir: 'dist',
+  chunkNames: 'chunks/[name]-[hash]',
+  bundle: true,
+  // Each command loads only what it uses.
+  splitting: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20',
+  external: Object.keys(dependencies),
+  logLevel: 'warning',
+});
