@@ -1,3 +1,5 @@
+import { ContactSheets } from '@/components/contact/ContactSheets';
+
 export function LiveUpdates() {
-  return null;
+  return <ContactSheets />;
 }

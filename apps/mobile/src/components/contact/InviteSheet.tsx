@@ -1,0 +1,95 @@
+import { fillTemplate, inviteInput, type InviteBulkInput } from '@callboard/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { OverlapWarning, SlotFields } from '@/components/schedule/SlotFields';
+import { useSlotForm } from '@/components/schedule/useSlotForm';
+import { Button } from '@/components/ui/Button';
+import { FormError, FormText } from '@/components/ui/form';
+import { invites } from '@/services/workflow';
+import type { ContactRequest } from '@/stores/contact';
+import { CallField, useCallChoice } from './CallField';
+import { ContactSheet } from './ContactSheet';
+import { TEMPLATE_HINT, TemplatePreview } from './TemplatePreview';
+import { useContactWrite } from './useContactWrite';
+
+const GREETING = 'Hi {name}, we’d like to invite you to audition for {role}. Are you interested?';
+const schema = inviteInput.pick({ message: true });
+
+export function InviteSheet({ request }: { request: ContactRequest }) {
+  const { artists } = request;
+  const many = artists.length > 1;
+  const choice = useCallChoice(request.callId);
+  const role = choice.call?.title;
+  const personal = (text: string) =>
+    many ? text : fillTemplate(text, { name: artists[0].stageName, role: role ?? 'a role' });
+  // The greeting follows the chosen call until it is edited.
+  const form = useForm({
+    resolver: zodResolver(schema),
+    values: { message: personal(GREETING) },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { control } = form;
+  const template = useWatch({ control, name: 'message' }) ?? '';
+  const [withSlot, setWithSlot] = useState(false);
+  const slot = useSlotForm({ warnOfOverlaps: withSlot });
+  const write = useContactWrite<Omit<InviteBulkInput, 'artistIds'>, { message?: string }>(request, {
+    form,
+    toOne: invites.create,
+    toMany: invites.createMany,
+    confirmation: 'Invite sent',
+    done: 'invited',
+  });
+
+  const send = form.handleSubmit(async ({ message = '' }) => {
+    const callId = choice.require();
+    if (!callId) return;
+    const details = withSlot ? await slot.read() : null;
+    if (details !== undefined)
+      await write.run({ callId, message: personal(message), slot: details });
+  });
+
+  return (
+    <ContactSheet
+      {...{ request, artists }}
+      title="Invite to audition"
+      gate="send invites"
+      dirty={form.formState.dirtyFields.message === true || withSlot}
+      notices={
+        <>
+          {withSlot && <OverlapWarning slot={slot} />}
+          <FormError control={control} />
+        </>
+      }
+      submit={{
+        label: many ? `Send ${artists.length} invites` : 'Send invite',
+        loading: form.formState.isSubmitting || write.pending,
+        onPress: send,
+      }}
+    >
+      <CallField choice={choice} />
+      <FormText
+        control={control}
+        name="message"
+        label="Message"
+        multiline
+        limit={1000}
+        hint={many ? TEMPLATE_HINT : undefined}
+      />
+      <TemplatePreview {...{ template, artists, role }} />
+      {!many && (
+        <Button
+          label={withSlot ? 'Remove the slot' : 'Propose a slot'}
+          variant="secondary"
+          size="sm"
+          icon={withSlot ? X : CalendarPlus}
+          className="self-start"
+          onPress={() => setWithSlot(!withSlot)}
+        />
+      )}
+      {withSlot && <SlotFields slot={slot} />}
+    </ContactSheet>
+  );
+}

@@ -1,0 +1,62 @@
+import { fillTemplate, messageInput } from '@callboard/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { FormError, FormText } from '@/components/ui/form';
+import { messages } from '@/services/workflow';
+import type { ContactRequest } from '@/stores/contact';
+import { CallField, useCallChoice } from './CallField';
+import { ContactSheet } from './ContactSheet';
+import { TEMPLATE_HINT, TemplatePreview } from './TemplatePreview';
+import { useContactWrite } from './useContactWrite';
+
+const schema = messageInput.pick({ body: true });
+
+export function MessageSheet({ request }: { request: ContactRequest }) {
+  const { artists } = request;
+  const many = artists.length > 1;
+  const choice = useCallChoice(request.callId);
+  const role = choice.call?.title;
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { body: '' } });
+  const { control } = form;
+  const template = useWatch({ control, name: 'body' });
+  const namesRole = template.includes('{role}');
+  const write = useContactWrite<{ body: string; callId?: string }, { body: string }>(request, {
+    form,
+    toOne: ({ artistId, body }, key) =>
+      messages.create(
+        { artistId, body: fillTemplate(body, { name: artists[0].stageName, role }) },
+        key,
+      ),
+    toMany: messages.createMany,
+    confirmation: 'Message sent',
+    done: 'messaged',
+  });
+
+  const send = form.handleSubmit(async ({ body }) => {
+    const callId = namesRole ? choice.require() : undefined;
+    if (callId || !namesRole) await write.run({ body, callId });
+  });
+
+  return (
+    <ContactSheet
+      {...{ request, artists }}
+      title="New message"
+      gate="send messages"
+      dirty={template.trim() !== ''}
+      notices={<FormError control={control} />}
+      submit={{ label: 'Send message', loading: write.pending, onPress: send }}
+    >
+      <FormText
+        control={control}
+        name="body"
+        label="Message"
+        autoFocus
+        multiline
+        limit={2000}
+        hint={many ? TEMPLATE_HINT : undefined}
+      />
+      {namesRole && <CallField choice={choice} hint="Its title stands in for {role}." />}
+      <TemplatePreview {...{ template, artists, role }} />
+    </ContactSheet>
+  );
+}

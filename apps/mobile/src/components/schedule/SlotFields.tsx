@@ -1,0 +1,50 @@
+import { SLOT_TYPES } from '@callboard/contract';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Video from 'lucide-react-native/icons/video';
+import { FormChoice, FormDate, FormNumber, FormText } from '@/components/ui/form';
+import { Notice } from '@/components/ui/Notice';
+import { describeOverlaps, SLOT_TYPE_NAMES } from './slot-text';
+import type { SlotForm } from './useSlotForm';
+
+const TYPES = SLOT_TYPES.map((value) => ({ value, label: SLOT_TYPE_NAMES[value] }));
+
+export function SlotFields({
+  slot,
+  startLabel = 'Start',
+}: {
+  slot: SlotForm;
+  startLabel?: string;
+}) {
+  const { control } = slot.form;
+  return (
+    <>
+      <FormChoice control={control} name="type" label="Type" hideLabel options={TYPES} />
+      <FormDate control={control} name="start" label={startLabel} mode="datetime" />
+      <FormNumber control={control} name="durationMin" label="Length in minutes" icon={Clock} />
+      <FormText
+        control={control}
+        name="place"
+        label="Place"
+        placeholder="Studio or address"
+        icon={MapPin}
+      />
+      <FormText
+        control={control}
+        name="videoLink"
+        label="Video link"
+        placeholder="For a remote slot"
+        icon={Video}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormText control={control} name="notes" label="Notes" multiline />
+    </>
+  );
+}
+
+/** Goes beside the submit button, where it cannot be scrolled out of sight. */
+export function OverlapWarning({ slot: { overlaps } }: { slot: SlotForm }) {
+  return overlaps.length > 0 ? <Notice message={describeOverlaps(overlaps)} /> : null;
+}
