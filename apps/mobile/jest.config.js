@@ -21,8 +21,10 @@ function project(platform) {
     ],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/src/testing/no-styles.ts',
+      '^axios$': require.resolve('axios'),
       ...preset.moduleNameMapper,
     },
+    setupFiles: ['<rootDir>/src/testing/node-fetch.ts', ...preset.setupFiles],
     setupFilesAfterEnv: ['<rootDir>/src/testing/device.ts'],
   };
 }

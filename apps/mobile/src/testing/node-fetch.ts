@@ -1,0 +1,2 @@
+// Loaded before the preset, which replaces `fetch` with one that needs a phone.
+export const nodeFetch = globalThis.fetch;
