@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { instant, text } from './common';
 import { searchParams } from './search';
 
+export const MAX_SAVED_SEARCHES = 50;
+
 export const savedSearchInput = z.object({
   name: text(1, 80),
   params: searchParams,

@@ -47,7 +47,6 @@ export const EVERYDAY_NAMES: Record<string, string[]> = {
   'DE.Köln': ['Cologne'],
   'DE.Frankfurt am Main': ['Frankfurt'],
   'DE.Munich': ['München'],
-  'GB.Newcastle upon Tyne': ['Newcastle'],
   'IT.Milan': ['Milano'],
   'IT.Rome': ['Roma'],
   'MX.Mexico City': ['CDMX'],

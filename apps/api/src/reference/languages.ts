@@ -6,7 +6,7 @@ import { nameKey } from './name-key';
 const SHOWN_AS: Record<string, string> = {
   bn: 'Bengali',
   tl: 'Tagalog',
-  cmn: 'Mandarin',
+  zh: 'Chinese (Mandarin)',
   tw: 'Twi',
   sh: 'Serbo-Croatian',
 };
@@ -25,11 +25,14 @@ const OTHER_NAMES: Record<string, string> = {
   panjabi: 'pa',
   sinhalese: 'si',
   kiswahili: 'sw',
-  'mandarin chinese': 'cmn',
+  chinese: 'zh',
+  mandarin: 'zh',
+  'mandarin chinese': 'zh',
+  cmn: 'zh',
 };
 
 /** Widely spoken or signed, though Unicode has no display name for them. */
-const ALSO_EVERYDAY = 'ase bfi ins asf cmn gbm kfy hne tcy raj mwr nan hak skr syl pcm'.split(' ');
+const ALSO_EVERYDAY = 'ase bfi ins asf gbm kfy hne tcy raj mwr nan hak skr syl pcm'.split(' ');
 
 function load() {
   const displayNames = new Intl.DisplayNames('en', { type: 'language', fallback: 'none' });

@@ -1,1 +1,20 @@
-export {};
+import type { SearchParams } from '@callboard/contract';
+import { boolean, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { recruiterRef } from './accounts';
+import { generatedId, instantNow } from './columns';
+
+export const savedSearches = pgTable(
+  'saved_searches',
+  {
+    id: generatedId(),
+    recruiterId: recruiterRef(),
+    name: text().notNull(),
+    params: jsonb().$type<SearchParams>().notNull(),
+    placeName: text(),
+    nearMe: boolean().notNull().default(false),
+    createdAt: instantNow(),
+    /** Artists who first became visible after this are new matches. */
+    lastOpenedAt: instantNow(),
+  },
+  (table) => [index('saved_searches_recruiter').on(table.recruiterId)],
+);
