@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { talentLink } from '@/lib/talent/links';
 import { fetchSavedSearches, markSearchOpened, type NamedSearch } from '@/services/saved-searches';
+import { ALL_SEARCHES } from './useTalentSearch';
 
 export const useSavedSearches = () =>
   useQuery({
@@ -19,7 +20,7 @@ export function useOpenSavedSearch() {
   });
   return ({ id, search, newMatches }: NamedSearch) => {
     // Cached results would lack the very artists that the count promised.
-    if (newMatches > 0) void client.invalidateQueries({ queryKey: ['talent', 'search'] });
+    if (newMatches > 0) void client.invalidateQueries(ALL_SEARCHES);
     mutate(id);
     if (router.canDismiss()) router.dismissAll();
     router.navigate(talentLink(search));

@@ -1,0 +1,82 @@
+import { mayBeUnder18, type ArtistCard } from '@callboard/contract';
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Headshot } from '@/components/ui/Headshot';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useCategoryName } from '@/hooks/useReference';
+import { cn } from '@/lib/cn';
+import { dotted, UNDER_18 } from '@/lib/talent/labels';
+import { mediaUrl } from '@/services/api';
+import { colors } from '@/theme';
+import { PhotoViewer } from './PhotoViewer';
+
+interface Props {
+  artist: ArtistCard;
+  fullUrl?: string | null;
+  /** Such as "4.2 km from Mumbai". */
+  distance?: string;
+  className?: string;
+}
+
+/** The headshot, with who and where over its foot. The card's photo shows until the full one has. */
+export function ArtistHero({ artist, fullUrl, distance, className }: Props) {
+  const categoryName = useCategoryName();
+  const [viewing, setViewing] = useState(false);
+  const { stageName, photoUrl } = artist;
+  return (
+    <View className={cn('overflow-hidden', className)}>
+      <Headshot
+        name={stageName}
+        url={photoUrl}
+        initialsSize={72}
+        className={cn('rounded-none', photoUrl ? 'aspect-square' : 'aspect-[4/3] pb-16')}
+      >
+        {fullUrl && (
+          <Touchable
+            label={`View ${stageName}’s headshot`}
+            className="absolute inset-0"
+            onPress={() => setViewing(true)}
+          >
+            <Image
+              source={{ uri: mediaUrl(fullUrl) }}
+              accessibilityLabel=""
+              contentPosition="top"
+              style={{ flex: 1 }}
+            />
+          </Touchable>
+        )}
+      </Headshot>
+      <LinearGradient
+        colors={[`${colors.page}00`, `${colors.page}CC`, colors.page]}
+        locations={[0, 0.55, 1]}
+        style={{ marginTop: -104, paddingTop: 56, pointerEvents: 'none' }}
+      >
+        <View className="gap-1 px-5">
+          <Text variant="eyebrow" className="text-accent-soft">
+            {dotted(...artist.categories.map(categoryName))}
+          </Text>
+          <Text variant="display">{stageName}</Text>
+        </View>
+      </LinearGradient>
+      <View className="gap-2 px-5 pt-1">
+        <View className="flex-row items-center gap-1.5">
+          <MapPin size={15} color={colors.muted} />
+          <Text className="flex-1 text-muted">{dotted(artist.city, distance)}</Text>
+        </View>
+        {mayBeUnder18(artist.age) && <StatusBadge status={UNDER_18} tone="waiting" />}
+      </View>
+      {viewing && fullUrl && (
+        <PhotoViewer
+          photos={[{ url: fullUrl, thumbUrl: fullUrl, caption: stageName }]}
+          start={0}
+          onClose={() => setViewing(false)}
+        />
+      )}
+    </View>
+  );
+}

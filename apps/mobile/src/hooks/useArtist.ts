@@ -1,0 +1,49 @@
+import type { ArtistCard } from '@callboard/contract';
+import { queryOptions, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { atCity, hasOrigin, originOf, tidy, type Origin, type Search } from '@/lib/talent/search';
+import { fetchArtist, toApiParams } from '@/services/talent';
+import { useMe } from './useMe';
+import { ALL_SEARCHES, findCard } from './useTalentSearch';
+import { useCall } from './useWorkflow';
+
+/** Distances are from the search's origin, else the role's place, else the business's. */
+export function useDistanceOrigin(from: Search) {
+  const given = hasOrigin(from);
+  const me = useMe();
+  const call = useCall(given ? undefined : from.callId);
+  const place = call.data?.mode === 'in_person' ? call.data : me.data?.profile;
+  const fallback = place ? atCity({ name: place.city, geo: place.geo }) : {};
+  const origin: Origin = tidy(given ? originOf(from) : fallback);
+  return { origin, known: given || !(me.isLoading || call.isLoading) };
+}
+
+export const artistQuery = (client: QueryClient, id: string, origin: Origin) =>
+  queryOptions({
+    queryKey: ['talent', 'artist', id, origin],
+    queryFn: async ({ signal }) => {
+      // With location switched off, the profile still opens; it only lacks a distance.
+      const point = await toApiParams(client, origin).catch(() => null);
+      const profile = await fetchArtist(id, point ?? {}, signal);
+      if (!profile) void client.invalidateQueries(ALL_SEARCHES);
+      return profile && (point ? profile : { ...profile, distanceKm: null });
+    },
+    // An artist may have left since, so a copy is shown but always checked.
+    staleTime: 0,
+    meta: { offline: 'profiles' },
+  });
+
+/** `artist` is the profile, or until it arrives a card of it; null when no longer available. */
+export function useArtist(id: string, from: Search, card?: ArtistCard | null) {
+  const client = useQueryClient();
+  const { origin, known } = useDistanceOrigin(from);
+  const query = useQuery({ ...artistQuery(client, id, origin), enabled: known });
+  const { lat, lng, city, near } = origin;
+  const listed = useMemo(
+    () => card ?? findCard(client, id, { lat, lng, city, near }),
+    [card, client, id, lat, lng, city, near],
+  );
+  const artist: ArtistCard | null | undefined = query.data === undefined ? listed : query.data;
+  return { query, artist, origin };
+}
+export type ArtistLookup = ReturnType<typeof useArtist>;

@@ -1,0 +1,49 @@
+import type { SearchHit } from '@callboard/contract';
+import {
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type QueryFilters,
+} from '@tanstack/react-query';
+import { originOf, searchKey, tidy, type Search } from '@/lib/talent/search';
+import { searchArtists, type ResultsPage } from '@/services/talent';
+import { usePagedQuery } from './usePagedQuery';
+
+const SEARCH = 'artist-search';
+export const ALL_SEARCHES: QueryFilters = { predicate: ({ queryKey }) => queryKey[1] === SEARCH };
+
+// Hiding the contacted depends on the recruiter's work, so that key is refreshed along with it.
+const keyOf = ({ callId, ...filters }: Search) => [
+  filters.notContactedFor ? 'uncontacted' : 'talent',
+  SEARCH,
+  tidy(filters),
+];
+
+/**
+ * A search's results, facets and looser searches. The last ones stay until the next arrive.
+ * A draft shares its reply with the applied search, so applying it needs no request.
+ */
+export function useTalentSearch(search: Search, enabled = true) {
+  const client = useQueryClient();
+  return usePagedQuery({
+    queryKey: keyOf(search),
+    fetchPage: (page, signal) => searchArtists(client, search, page, signal),
+    enabled,
+    keepPrevious: true,
+    offline: 'searches',
+  });
+}
+export type TalentResults = ReturnType<typeof useTalentSearch>;
+
+/** An artist's card from any search that is loaded; with a distance only if measured from `from`. */
+export function findCard(client: QueryClient, id: string, from: Search): SearchHit | undefined {
+  const cards = client
+    .getQueriesData<InfiniteData<ResultsPage>>(ALL_SEARCHES)
+    .flatMap(([[, , search], data]) => {
+      const card = data?.pages.flatMap(({ items }) => items).find((item) => item.id === id);
+      const origin = originOf(search as Search);
+      return card ? [{ card, measured: searchKey(origin) === searchKey(originOf(from)) }] : [];
+    });
+  const best = cards.findLast(({ measured }) => measured) ?? cards.at(-1);
+  return best && (best.measured ? best.card : { ...best.card, distanceKm: null });
+}
