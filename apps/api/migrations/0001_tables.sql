@@ -70,7 +70,7 @@ CREATE TABLE "artists" (
 	"portfolio" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"reels" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"credits" jsonb DEFAULT '[]'::jsonb NOT NULL,
-	"last_active_at" timestamp with time zone NOT NULL,
+	"last_active_at" timestamp with time zone DEFAULT app_now() NOT NULL,
 	"visible" boolean NOT NULL,
 	"first_visible_at" timestamp with time zone,
 	CONSTRAINT "artists_gender" CHECK (gender in ('female', 'male', 'non_binary', 'undisclosed')),
@@ -81,6 +81,19 @@ CREATE TABLE "categories" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
 	"order" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"path" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"uploader" text COLLATE "C",
+	"delete_after" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "media_uses" (
+	"kind" text NOT NULL,
+	"holder_id" text COLLATE "C" NOT NULL,
+	"path" text COLLATE "C" NOT NULL,
+	CONSTRAINT "media_uses_holder_id_kind_path_pk" PRIMARY KEY("holder_id","kind","path")
 );
 --> statement-breakpoint
 CREATE TABLE "saved_searches" (
@@ -244,6 +257,7 @@ CREATE TABLE "threads" (
 ALTER TABLE "business_profiles" ADD CONSTRAINT "business_profiles_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_path_media_path_fk" FOREIGN KEY ("path") REFERENCES "public"."media"("path") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -264,6 +278,8 @@ ALTER TABLE "slots" ADD CONSTRAINT "slots_recruiter_id_recruiters_id_fk" FOREIGN
 ALTER TABLE "slots" ADD CONSTRAINT "slots_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_recruiter" ON "sessions" USING btree ("recruiter_id");--> statement-breakpoint
+CREATE INDEX "media_delete_after" ON "media" USING btree ("delete_after") WHERE "media"."delete_after" is not null;--> statement-breakpoint
+CREATE INDEX "media_uses_path" ON "media_uses" USING btree ("path");--> statement-breakpoint
 CREATE INDEX "saved_searches_recruiter" ON "saved_searches" USING btree ("recruiter_id");--> statement-breakpoint
 CREATE INDEX "changes_topic_txid" ON "changes" USING btree ("topic","txid");--> statement-breakpoint
 CREATE INDEX "applications_recruiter" ON "applications" USING btree ("recruiter_id","created_at");--> statement-breakpoint

@@ -2,11 +2,13 @@ import type { BusinessProfileInput, Me, NotifyPrefs } from '@callboard/contract'
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { businessProfiles, recruiters } from '../db/schema';
-import { HttpError, unauthorized } from '../http/errors';
+import { HttpError, invalid, unauthorized } from '../http/errors';
+import { holdUploads } from '../media/access';
+import { mediaUrl, type Site } from '../media/urls';
 
 const MAX_PUSH_TOKENS = 20;
 
-export async function readMe(db: Db, recruiterId: string): Promise<Me> {
+export async function readMe(db: Db, site: Site, recruiterId: string): Promise<Me> {
   const [row] = await db
     .select({ recruiter: recruiters, profile: businessProfiles })
     .from(recruiters)
@@ -17,7 +19,7 @@ export async function readMe(db: Db, recruiterId: string): Promise<Me> {
   const profile = row.profile && {
     ...row.profile,
     geo: { lat: row.profile.lat, lng: row.profile.lng },
-    logoUrl: null,
+    logoUrl: row.profile.logoPath && mediaUrl(site, row.profile.logoPath, 'card'),
     complete: true,
   };
   return {
@@ -35,10 +37,16 @@ export async function readMe(db: Db, recruiterId: string): Promise<Me> {
 export async function saveProfile(db: Db, recruiterId: string, input: BusinessProfileInput) {
   const { geo, website, ...details } = input;
   const profile = { ...details, ...geo, website: website === '' ? null : website };
-  await db
-    .insert(businessProfiles)
-    .values({ recruiterId, ...profile })
-    .onConflictDoUpdate({ target: businessProfiles.recruiterId, set: profile });
+  const { logoPath } = details;
+  await db.transaction(async (tx) => {
+    if (logoPath && !(await holdUploads(tx, recruiterId, [logoPath])).has(logoPath)) {
+      throw invalid({ logoPath: 'Choose the logo again.' });
+    }
+    await tx
+      .insert(businessProfiles)
+      .values({ recruiterId, ...profile })
+      .onConflictDoUpdate({ target: businessProfiles.recruiterId, set: profile });
+  });
 }
 
 export async function findProfile(db: Db, recruiterId: string) {

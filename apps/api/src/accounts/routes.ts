@@ -14,6 +14,7 @@ import {
 } from '@callboard/contract';
 import { bearerToken } from '../http/access';
 import type { Routes } from '../http/routes';
+import { tidyMedia } from '../media/sweep';
 import { register, signIn } from './credentials';
 import { deleteAccount } from './deletion';
 import { confirmReset, requestReset } from './password-reset';
@@ -63,16 +64,17 @@ export const accountRoutes: Routes = async (app, { context }) => {
     return OK;
   });
 
-  app.get('/me', { schema: { response: { 200: me } } }, ({ recruiterId }) =>
-    readMe(db, recruiterId),
+  app.get('/me', { schema: { response: { 200: me } } }, (request) =>
+    readMe(db, request, request.recruiterId),
   );
 
   app.put(
     '/me/profile',
     { schema: { body: businessProfileInput, response: { 200: businessProfile.nullable() } } },
-    async ({ recruiterId, body }) => {
-      await saveProfile(db, recruiterId, body);
-      return (await readMe(db, recruiterId)).profile;
+    async (request) => {
+      await saveProfile(db, request.recruiterId, request.body);
+      await tidyMedia(context);
+      return (await readMe(db, request, request.recruiterId)).profile;
     },
   );
 

@@ -1,3 +1,80 @@
+import { acknowledged, artistProfile, geo, idParams, OK, queryNumber } from '@callboard/contract';
+import { eq } from 'drizzle-orm';
+import * as z from 'zod';
+import { findProfile } from '../accounts/profile';
+import { artists } from '../db/schema';
+import { ARTIST_APP } from '../http/access';
+import { invalid, notFound } from '../http/errors';
 import type { Routes } from '../http/routes';
+import { tidyMedia } from '../media/sweep';
+import { artistInput } from './input';
+import { readProfile } from './profile';
+import { ArtistRefusal, writeArtists } from './write';
 
-export const artistRoutes: Routes = async () => {};
+const MAX_BATCH = 1000;
+const MAX_BATCH_BYTES = 16 * 1024 * 1024;
+
+const originQuery = z.object({
+  lat: queryNumber(geo.shape.lat.optional()),
+  lng: queryNumber(geo.shape.lng.optional()),
+});
+
+const batchInput = z.object({
+  artists: z
+    .array(artistInput, 'Give a list of artists.')
+    .max(MAX_BATCH, `Send at most ${MAX_BATCH.toLocaleString('en')} artists at a time.`),
+});
+
+export const artistRoutes: Routes = async (app, { context }) => {
+  const { db } = context;
+  const config = { access: 'artist-app' } as const;
+  const settle = () => Promise.all([context.search.catchUp(), tidyMedia(context)]);
+
+  async function originOf(recruiterId: string, { lat, lng }: z.output<typeof originQuery>) {
+    if (lat !== undefined && lng !== undefined) return { lat, lng };
+    if (lat === lng) return findProfile(db, recruiterId);
+    throw invalid({ [lat === undefined ? 'lat' : 'lng']: 'Give both lat and lng, or neither.' });
+  }
+
+  app.get(
+    '/artists/:id',
+    { schema: { params: idParams, querystring: originQuery, response: { 200: artistProfile } } },
+    async (request) => {
+      const origin = await originOf(request.recruiterId, request.query);
+      return readProfile(context, request, request.params.id, origin);
+    },
+  );
+
+  app.put(
+    '/artist-app/artists',
+    {
+      config,
+      bodyLimit: MAX_BATCH_BYTES,
+      schema: { body: batchInput, response: { 200: z.object({ count: z.int() }) } },
+    },
+    async ({ body }) => {
+      const count = await db
+        .transaction((tx) => writeArtists(tx, ARTIST_APP, body.artists, context.now()))
+        .catch((error: unknown) => {
+          if (!(error instanceof ArtistRefusal)) throw error;
+          throw invalid({ [`artists.${error.index}.${error.field}`]: error.message });
+        });
+      await settle();
+      return { count };
+    },
+  );
+
+  app.delete(
+    '/artist-app/artists/:id',
+    { config, schema: { params: idParams, response: { 200: acknowledged } } },
+    async ({ params }) => {
+      const deleted = await db
+        .delete(artists)
+        .where(eq(artists.id, params.id))
+        .returning({ id: artists.id });
+      if (deleted.length === 0) throw notFound('There is no such artist.');
+      await settle();
+      return OK;
+    },
+  );
+};

@@ -1,6 +1,6 @@
 import { EXPERIENCE_LEVELS, GENDERS, type Credit } from '@callboard/contract';
 import { boolean, check, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
-import { instant, key, oneOf, point } from './columns';
+import { instant, instantNow, key, oneOf, point } from './columns';
 
 export const categories = pgTable('categories', {
   id: key().primaryKey(),
@@ -30,7 +30,7 @@ export const artists = pgTable(
       .notNull()
       .default([]),
     credits: jsonb().$type<Credit[]>().notNull().default([]),
-    lastActiveAt: instant().notNull(),
+    lastActiveAt: instantNow(),
     visible: boolean().notNull(),
     /** Set by a trigger. */
     firstVisibleAt: instant(),

@@ -1,1 +1,35 @@
-export {};
+import { isNotNull } from 'drizzle-orm';
+import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { instant, key } from './columns';
+
+/** One row a stored image or reel. It is written before its files and deleted after them. */
+export const media = pgTable(
+  'media',
+  {
+    path: key().primaryKey(),
+    /** A recruiter's id, `artist-app` or `import`. Null while the files are being deleted. */
+    uploader: key(),
+    /** When to delete the file if nothing uses it then. Null while it is known to be in use. */
+    deleteAfter: instant(),
+  },
+  (table) => [
+    index('media_delete_after').on(table.deleteAfter).where(isNotNull(table.deleteAfter)),
+  ],
+);
+
+/** Kept by triggers on artists and business profiles. */
+export const mediaUses = pgTable(
+  'media_uses',
+  {
+    kind: text({ enum: ['artist', 'logo'] }).notNull(),
+    /** The artist's or the recruiter's id. */
+    holderId: key().notNull(),
+    path: key()
+      .notNull()
+      .references(() => media.path),
+  },
+  (table) => [
+    primaryKey({ columns: [table.holderId, table.kind, table.path] }),
+    index('media_uses_path').on(table.path),
+  ],
+);

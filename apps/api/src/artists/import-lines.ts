@@ -1,0 +1,70 @@
+import { createReadStream } from 'node:fs';
+import { findUnstorableText, UNSTORABLE_TEXT } from '../http/storable-text';
+import { OperatorError } from '../operator-error';
+import { artistInput, type ArtistInput } from './input';
+
+const MAX_LINE_LENGTH = 1_000_000;
+// A return at the very end may be half of a CRLF that the next chunk completes.
+const LINE_END = /\r\n|\n|\r(?!$)/;
+const UTF_16_MARKS: Record<string, string | undefined> = { fffe: 'utf-16le', feff: 'utf-16be' };
+const ONE_A_LINE = 'Put each artist on a line of its own, as one JSON object.';
+
+export interface Line {
+  number: number;
+  text: string;
+}
+
+export const badLine = (number: number, field: string, message: string) =>
+  new OperatorError(`Line ${number}${field && `, ${field}`}: ${message} Nothing was imported.`);
+
+/** Yields the lines that are not blank, some thousands at a time, with how many bytes are read. */
+export async function* readLines(file: string): AsyncGenerator<{ lines: Line[]; bytes: number }> {
+  const stream = createReadStream(file, { highWaterMark: 512 * 1024 });
+  let decoder: InstanceType<typeof TextDecoder> | undefined;
+  let unfinished = '';
+  let number = 0;
+
+  function decode(chunk?: Buffer) {
+    decoder ??= new TextDecoder(UTF_16_MARKS[chunk?.toString('hex', 0, 2) ?? ''], { fatal: true });
+    try {
+      return decoder.decode(chunk, { stream: chunk !== undefined });
+    } catch {
+      // The first three bytes may rightly finish a character of the chunk before.
+      const [readable] = (chunk?.toString('utf8', 3) ?? '').split('\uFFFD', 1);
+      const line = number + (unfinished + readable).split(LINE_END).length;
+      throw badLine(line, '', 'This is not UTF-8 text. Save the file as UTF-8.');
+    }
+  }
+
+  function take(text: string) {
+    const texts = (unfinished + text).split(LINE_END);
+    unfinished = texts.pop() ?? '';
+    if ((texts.at(0) ?? unfinished).length > MAX_LINE_LENGTH) {
+      throw badLine(number + 1, '', `This line has over a million characters. ${ONE_A_LINE}`);
+    }
+    // Trimming also drops the byte order marks of files that were joined together.
+    const lines = texts.map((line) => ({ number: ++number, text: line.trim() }));
+    return { lines: lines.filter((line) => line.text !== ''), bytes: stream.bytesRead };
+  }
+
+  for await (const chunk of stream) yield take(decode(chunk));
+  yield take(`${decode()}\n`);
+}
+
+export function parseLine({ number, text }: Line): ArtistInput {
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch {
+    throw badLine(number, '', `This is not complete, valid JSON. ${ONE_A_LINE}`);
+  }
+  const parsed = artistInput.safeParse(json);
+  if (!parsed.success) {
+    const [{ path, message }] = parsed.error.issues;
+    throw badLine(number, path.join('.'), path.length > 0 ? message : ONE_A_LINE);
+  }
+  // JSON can spell such characters only as escapes.
+  const field = text.includes('\\u') ? findUnstorableText(parsed.data) : undefined;
+  if (field !== undefined) throw badLine(number, field, UNSTORABLE_TEXT);
+  return parsed.data;
+}
