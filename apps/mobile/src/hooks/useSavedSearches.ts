@@ -4,9 +4,12 @@ import { talentLink } from '@/lib/talent/links';
 import { fetchSavedSearches, markSearchOpened, type NamedSearch } from '@/services/saved-searches';
 import { ALL_SEARCHES } from './useTalentSearch';
 
-export const useSavedSearches = () =>
+export const SAVED_SEARCHES = ['saved-searches'];
+
+export const useSavedSearches = (options?: { refetchOnMount: 'always' }) =>
   useQuery({
-    queryKey: ['saved-searches'],
+    ...options,
+    queryKey: SAVED_SEARCHES,
     queryFn: ({ signal }) => fetchSavedSearches(signal),
     meta: { offline: 'lists' },
   });
@@ -16,7 +19,7 @@ export function useOpenSavedSearch() {
   const client = useQueryClient();
   const { mutate } = useMutation({
     mutationFn: markSearchOpened,
-    onSuccess: () => client.invalidateQueries({ queryKey: ['saved-searches'] }),
+    onSuccess: () => client.invalidateQueries({ queryKey: SAVED_SEARCHES }),
   });
   return ({ id, search, newMatches }: NamedSearch) => {
     // Cached results would lack the very artists that the count promised.

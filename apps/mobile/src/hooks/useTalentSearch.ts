@@ -13,7 +13,7 @@ const SEARCH = 'artist-search';
 export const ALL_SEARCHES: QueryFilters = { predicate: ({ queryKey }) => queryKey[1] === SEARCH };
 
 // Hiding the contacted depends on the recruiter's work, so that key is refreshed along with it.
-const keyOf = ({ callId, ...filters }: Search) => [
+const keyOf = ({ callId, view, ...filters }: Search) => [
   filters.notContactedFor ? 'uncontacted' : 'talent',
   SEARCH,
   tidy(filters),
@@ -25,13 +25,18 @@ const keyOf = ({ callId, ...filters }: Search) => [
  */
 export function useTalentSearch(search: Search, enabled = true) {
   const client = useQueryClient();
-  return usePagedQuery({
+  const results = usePagedQuery({
     queryKey: keyOf(search),
     fetchPage: (page, signal) => searchArtists(client, search, page, signal),
     enabled,
     keepPrevious: true,
     offline: 'searches',
   });
+  const { isPlaceholderData, isPaused } = results.query;
+  if (!isPlaceholderData) return results;
+  // Offline the next results will not come, and the last ones would pass for them.
+  const query = { ...results.query, hasNextPage: false, ...(isPaused && { data: undefined }) };
+  return isPaused ? { query, items: [], first: undefined } : { ...results, query };
 }
 export type TalentResults = ReturnType<typeof useTalentSearch>;
 

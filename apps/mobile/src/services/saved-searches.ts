@@ -1,6 +1,13 @@
-import { MAX_PAGE_SIZE, type Page, type SavedSearch } from '@callboard/contract';
-import { fromApiParams } from '@/lib/talent/search';
+import {
+  MAX_PAGE_SIZE,
+  type Page,
+  type SavedSearch,
+  type SavedSearchInput,
+} from '@callboard/contract';
+import type { QueryClient } from '@tanstack/react-query';
+import { filtersOf, fromApiParams, type Search } from '@/lib/talent/search';
 import { api } from './api';
+import { toApiParams } from './talent';
 
 /** Leaves behind the device's point, which the server keeps in order to count new matches. */
 const withSearch = ({ id, name, newMatches, params, placeName, nearMe }: SavedSearch) => ({
@@ -18,3 +25,14 @@ export async function fetchSavedSearches(signal: AbortSignal) {
 
 export const markSearchOpened = (id: string) =>
   api.patch(`/saved-searches/${id}`, { opened: true });
+
+export async function saveSearch(client: QueryClient, name: string, search: Search, key: string) {
+  const params = await toApiParams(client, filtersOf(search));
+  const input: SavedSearchInput = { name, params, placeName: search.city, nearMe: !!search.near };
+  return api.post('/saved-searches', input, key);
+}
+
+export const renameSearch = (id: string, name: string) =>
+  api.patch(`/saved-searches/${id}`, { name });
+
+export const deleteSearch = (id: string) => api.delete(`/saved-searches/${id}`);

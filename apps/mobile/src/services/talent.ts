@@ -2,7 +2,6 @@ import {
   RADIUS_KM,
   type ArtistProfile,
   type BriefReading,
-  type CastingCall,
   type City,
   type Geo,
   type SearchParams,
@@ -13,6 +12,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { atCity, fromApiParams, NEAR_ME, tidy, type Search } from '@/lib/talent/search';
 import { api, ApiError } from './api';
 import { locateDevice } from './location';
+import { calls } from './workflow';
 
 /** Held in memory only, and for long enough that the pages of one search agree. */
 export const DEVICE_POINT_KEY = ['talent', 'device-point'];
@@ -22,7 +22,7 @@ const devicePoint = (client: QueryClient) =>
 /** A search as the API takes it, with "near me" turned into the device's point. */
 export async function toApiParams(
   client: QueryClient,
-  { city, near, callId, ...params }: Search,
+  { city, near, callId, view, ...params }: Search,
 ): Promise<SearchParams> {
   return near ? { ...params, ...(await devicePoint(client)) } : params;
 }
@@ -66,10 +66,11 @@ export async function readBrief(text: string) {
 export type Brief = Awaited<ReturnType<typeof readBrief>>;
 
 /** A call's point may be where the device once stood, so the search takes its city's instead. */
-export async function searchForCall(call: CastingCall): Promise<Search> {
+export async function searchForCall(callId: string): Promise<Search> {
+  const call = await calls.get(callId);
   const city = call.mode === 'remote' ? null : await api.get<City>('/cities/nearest', call.geo);
   return tidy({
-    callId: call.id,
+    callId,
     category: call.categoryId,
     gender: call.gender === 'any' ? undefined : call.gender,
     ageMin: call.ageMin > 0 ? call.ageMin : undefined,

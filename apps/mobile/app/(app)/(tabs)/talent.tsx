@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function TalentRoute() {
-  return <Screen title="Talent">{null}</Screen>;
-}
+export { TalentScreen as default } from '@/components/talent/TalentScreen';

@@ -31,5 +31,5 @@ export const COMPARE = { min: 2, max: 4 };
 
 export const compareLink = (ids: string[], from: Search = {}): Href => ({
   pathname: '/compare',
-  params: { ids: ids.map(encodeURIComponent).join(), ...viewpointOf(from) },
+  params: { ids: ids.join(), ...viewpointOf(from) },
 });

@@ -1,4 +1,11 @@
-import { id, searchParams, text, type City, type SearchParams } from '@callboard/contract';
+import {
+  id,
+  searchParams,
+  text,
+  type City,
+  type FacetCounts,
+  type SearchParams,
+} from '@callboard/contract';
 import * as z from 'zod';
 
 const searchSchema = searchParams.extend({
@@ -8,6 +15,8 @@ const searchSchema = searchParams.extend({
   near: z.literal('me').optional(),
   /** The role being cast. */
   callId: id.optional(),
+  /** Results are a grid of headshots unless this asks for the detailed list. */
+  view: z.literal('list').optional(),
 });
 
 /** A search as routes, recent searches and cache keys hold it. */
@@ -34,13 +43,16 @@ export const originOf = ({ lat, lng, city, near }: Search): Origin => ({ lat, ln
 export const hasOrigin = ({ lat, near }: Origin) => near !== undefined || lat !== undefined;
 export const originName = ({ city, near }: Origin) => (near ? 'you' : (city ?? 'the chosen point'));
 
-/** The role and the way of looking, which outlast a change of every filter. */
-export const contextOf = ({ callId, notContactedFor }: Search): Search => ({
+/** The role being cast and the layout, which outlast a change of every filter. */
+export const contextOf = ({ callId, notContactedFor, view }: Search): Search => ({
+  view,
   callId,
   notContactedFor,
 });
 
-const inOrder = (min?: number, max?: number) =>
+export const filtersOf = ({ callId, notContactedFor, view, ...filters }: Search) => tidy(filters);
+
+export const inOrder = (min?: number, max?: number) =>
   min !== undefined && max !== undefined && min > max ? [max, min] : [min, max];
 
 /** Drops what is blank or has lost its meaning, so that equal searches are equal objects. */
@@ -105,3 +117,21 @@ export const withSkill = (skills: string | undefined, name: string) =>
 
 export const hasSkill = (skills: string | undefined, name: string) =>
   skillTerms(skills).some((term) => skillName(term).toLowerCase() === name.toLowerCase());
+
+/** Adds what a brief asks for to a search. Skills and languages add up; the rest is replaced. */
+export const refine = (search: Search, more: Search): Search => ({
+  ...search,
+  ...(hasOrigin(more) && ANYWHERE),
+  ...((more.ageMin ?? more.ageMax) !== undefined && { ageMin: undefined, ageMax: undefined }),
+  ...((more.heightMin ?? more.heightMax) !== undefined && {
+    heightMin: undefined,
+    heightMax: undefined,
+  }),
+  ...more,
+  skills: [...new Set([...skillTerms(search.skills), ...skillTerms(more.skills)])].join(', '),
+  lang: [...new Set([...listOf(search.lang), ...listOf(more.lang)])].join(),
+});
+
+/** A facet leaves out the values that nobody has. */
+export const countIn = (counts: FacetCounts | undefined, value: string) =>
+  counts && (counts.find((each) => each.value === value)?.count ?? 0);

@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { createElement, useState } from 'react';
+import { View } from 'react-native';
+import { categoryIcon } from '@/components/talent/category-icons';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SAVED_SEARCHES, useOpenSavedSearch, useSavedSearches } from '@/hooks/useSavedSearches';
+import { useSearchSummary } from '@/hooks/useSearchChips';
+import { useWrite, useWriteBlock } from '@/hooks/useWrite';
+import { plural } from '@/lib/format';
+import { deleteSearch, type NamedSearch } from '@/services/saved-searches';
+import { confirm } from '@/stores/confirm';
+import { colors } from '@/theme';
+import { RenameSearchSheet } from './NameSheets';
+import { NewMatches } from './NewMatches';
+
+function SavedSearchCard({ saved }: { saved: NamedSearch }) {
+  const { id, name, search, newMatches } = saved;
+  const [renaming, setRenaming] = useState(false);
+  const open = useOpenSavedSearch();
+  const summary = useSearchSummary()(search);
+  const blocked = useWriteBlock();
+  const remove = useWrite({ send: deleteSearch, invalidates: [SAVED_SEARCHES] });
+  const askToDelete = async () => {
+    const question = { title: 'Delete this saved search?', message: name, action: 'Delete search' };
+    if (await confirm({ ...question, destructive: true })) await remove.run(id);
+  };
+  const icon = search.category ? categoryIcon(search.category) : Bookmark;
+  const news = newMatches ? plural(newMatches, 'new match', 'new matches') : 'No new matches';
+  return (
+    <Card className="p-0">
+      <Touchable
+        label={`${name}, ${news}`}
+        className="flex-row gap-3 p-4"
+        onPress={() => open(saved)}
+      >
+        <View className="h-11 w-11 items-center justify-center rounded-xl bg-accent/15">
+          {createElement(icon, { size: 20, color: colors.accent })}
+        </View>
+        <View className="flex-1 gap-0.5">
+          <Text variant="strong">{name}</Text>
+          {summary !== name && <Text variant="caption">{summary}</Text>}
+          <View className="mt-1.5 min-h-6 flex-row items-center">
+            <NewMatches count={newMatches} />
+            {newMatches === 0 && <Text variant="caption">{news}</Text>}
+          </View>
+        </View>
+      </Touchable>
+      <View className="absolute bottom-1.5 right-1.5 flex-row">
+        <IconButton
+          icon={Pencil}
+          label={`Rename ${name}`}
+          color={colors.muted}
+          blocked={blocked}
+          onPress={() => setRenaming(true)}
+        />
+        <IconButton
+          icon={Trash2}
+          label={`Delete ${name}`}
+          color={colors.muted}
+          blocked={blocked}
+          onPress={askToDelete}
+        />
+      </View>
+      {renaming && <RenameSearchSheet saved={saved} onClose={() => setRenaming(false)} />}
+    </Card>
+  );
+}
+
+export function SavedSearchesScreen() {
+  const query = useSavedSearches({ refetchOnMount: 'always' });
+  return (
+    <Screen title="Saved searches" back="/talent" width="form">
+      <QueryState query={query}>
+        {(searches) =>
+          searches.length > 0 ? (
+            <View className="gap-3">
+              {searches.map((saved) => (
+                <SavedSearchCard key={saved.id} saved={saved} />
+              ))}
+            </View>
+          ) : (
+            <EmptyState
+              icon={Bookmark}
+              title="No saved searches"
+              message="Set some filters and tap Save. New artists who match are then counted for you."
+            >
+              <Button label="Search talent" onPress={() => router.dismissTo('/talent')} />
+            </EmptyState>
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

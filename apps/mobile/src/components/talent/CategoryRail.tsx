@@ -1,0 +1,78 @@
+import type { SearchFacets } from '@callboard/contract';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { useCategories } from '@/hooks/useReference';
+import { formatCount } from '@/lib/format';
+import { countIn, hasSkill, withSkill } from '@/lib/talent/search';
+import { categoryIcon } from './category-icons';
+import { CategorySheet } from './CategorySheet';
+import type { SearchControl } from './useSearchRoute';
+
+const SKILLS_SHOWN = 10;
+
+interface Props extends SearchControl {
+  facets: SearchFacets | undefined;
+  /** The facets are still the last search's. */
+  stale: boolean;
+  gutter: number;
+}
+
+/** One line that drills down: the categories, and once one is chosen, its most common skills. */
+export function CategoryRail({ search, onChange, facets, stale, gutter }: Props) {
+  const [browsing, setBrowsing] = useState(false);
+  const categories = useCategories().data ?? [];
+  const skills = (stale ? [] : (facets?.skills ?? []))
+    .filter(({ value }) => !hasSkill(search.skills, value))
+    .slice(0, SKILLS_SHOWN);
+  return (
+    <>
+      <ScrollView
+        key={search.category ? 'skills' : 'categories'}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={{ marginHorizontal: -gutter }}
+        contentContainerStyle={{ paddingHorizontal: gutter, gap: 8 }}
+      >
+        <Chip
+          label="Browse"
+          spoken="Browse by category"
+          icon={LayoutGrid}
+          onPress={() => setBrowsing(true)}
+        />
+        {search.category
+          ? skills.map(({ value, count }) => (
+              <Chip
+                key={value}
+                label={value}
+                spoken={`Add ${value}, ${formatCount(count)}`}
+                icon={Plus}
+                count={count}
+                onPress={() => onChange({ ...search, skills: withSkill(search.skills, value) })}
+              />
+            ))
+          : categories
+              .filter(({ id }) => countIn(facets?.category, id) !== 0)
+              .map(({ id, name }) => (
+                <Chip
+                  key={id}
+                  label={name}
+                  icon={categoryIcon(id)}
+                  count={countIn(facets?.category, id)}
+                  onPress={() => onChange({ ...search, category: id })}
+                />
+              ))}
+      </ScrollView>
+      {browsing && (
+        <CategorySheet
+          value={search.category}
+          counts={facets?.category}
+          onChange={(category) => onChange({ ...search, category })}
+          onClose={() => setBrowsing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,156 @@
+import type { SearchHit } from '@callboard/contract';
+import { router } from 'expo-router';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useSavedSearches } from '@/hooks/useSavedSearches';
+import { useSearchChips } from '@/hooks/useSearchChips';
+import { useTalentSearch } from '@/hooks/useTalentSearch';
+import { artistLink } from '@/lib/talent/links';
+import { SearchField } from './field/SearchField';
+import { FilterPane, FilterSheet } from './filters/Filters';
+import { ProfilePane } from './ProfilePane';
+import { Results } from './results/Results';
+import { useSearchRoute, type SearchControl } from './useSearchRoute';
+
+/** The side panes' widths, which leave the results two columns of faces at 1024 px. */
+const paneWidths = (width: number) => ({
+  filters: width < 1400 ? 272 : 304,
+  profile: Math.min(460, Math.max(360, Math.round(width * 0.29))),
+});
+
+function FiltersButton(control: SearchControl) {
+  const [open, setOpen] = useState(false);
+  const count = useSearchChips()(control.search).length;
+  return (
+    <>
+      <IconButton
+        icon={SlidersHorizontal}
+        label={count ? `Filters, ${count} active` : 'Filters'}
+        variant="raised"
+        count={count}
+        className="h-12 w-12"
+        onPress={() => setOpen(true)}
+      />
+      {open && <FilterSheet {...control} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function SavedSearchesButton() {
+  const count = useSavedSearches().data?.filter(({ newMatches }) => newMatches > 0).length ?? 0;
+  return (
+    <IconButton
+      icon={Bookmark}
+      label={count ? `Saved searches, ${count} with new matches` : 'Saved searches'}
+      variant="raised"
+      count={count}
+      className="h-12 w-12"
+      onPress={() => router.push('/saved-searches')}
+    />
+  );
+}
+
+function PendingNotice({
+  pending,
+  onDismiss,
+}: Pick<ReturnType<typeof useSearchRoute>, 'pending'> & { onDismiss: () => void }) {
+  if (!pending?.error && !pending?.isPaused) return null;
+  const link = { variant: 'ghost', size: 'sm' } as const;
+  return (
+    <Notice
+      className="mx-5 my-1 gap-0 pr-0"
+      message={pending.error?.message ?? 'This search will run when you reconnect.'}
+      action={
+        <>
+          {pending.error && <Button {...link} label="Retry" onPress={() => pending.refetch()} />}
+          <Button {...link} label="Cancel" onPress={onDismiss} />
+        </>
+      }
+    />
+  );
+}
+
+export function TalentScreen() {
+  const { search, pending, brief, setSearch, runSearch, runBrief } = useSearchRoute();
+  const results = useTalentSearch(search, !pending?.isFetching);
+  const { width, split, gutter } = useBreakpoint();
+  const panes = paneWidths(width);
+  const [selected, setSelected] = useState<SearchHit[]>([]);
+  const toggle = useCallback(
+    (hit: SearchHit) =>
+      setSelected((all) =>
+        all.some(({ id }) => id === hit.id) ? all.filter(({ id }) => id !== hit.id) : [...all, hit],
+      ),
+    [],
+  );
+
+  const [openedId, setOpenedId] = useState<string>();
+  const { items } = results;
+  const current = split ? (items.find(({ id }) => id === openedId) ?? items.at(0)) : undefined;
+  // The faces come first; the side panes follow a frame later.
+  const pane = useDeferredValue(
+    useMemo(() => current && { hit: current, search }, [current, search]),
+  );
+  const open = useCallback(
+    ({ id }: SearchHit) => (split ? setOpenedId(id) : router.push(artistLink(id, search))),
+    [split, search],
+  );
+
+  return (
+    <Screen scroll={false} width="full">
+      <View className="flex-1 flex-row">
+        {split && (
+          <View
+            role="region"
+            aria-label="Filters"
+            className="border-r border-line bg-bar"
+            style={{ width: panes.filters }}
+          >
+            <FilterPane search={search} onChange={runSearch} />
+          </View>
+        )}
+        <View className="flex-1">
+          <SearchField
+            search={search}
+            onChange={runSearch}
+            onBrief={runBrief}
+            actions={
+              <>
+                <SavedSearchesButton />
+                {!split && <FiltersButton search={search} onChange={runSearch} />}
+              </>
+            }
+          >
+            <PendingNotice pending={pending} onDismiss={() => setSearch(search)} />
+            <Results
+              {...{ search, results, brief, selected }}
+              width={split ? width - panes.filters - panes.profile : width}
+              gutter={split ? 20 : gutter}
+              currentId={current?.id}
+              onChange={setSearch}
+              onOpen={open}
+              onToggle={toggle}
+            />
+          </SearchField>
+        </View>
+        {split && (
+          <View
+            role="region"
+            aria-label="Profile"
+            className="border-l border-line"
+            style={{ width: panes.profile }}
+          >
+            {pane && <ProfilePane {...pane} />}
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}

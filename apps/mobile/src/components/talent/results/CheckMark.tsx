@@ -1,0 +1,18 @@
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+import { cn } from '@/lib/cn';
+import { colors } from '@/theme';
+
+export function CheckMark({ checked, className }: { checked: boolean; className?: string }) {
+  return (
+    <View
+      className={cn(
+        'h-[26px] w-[26px] items-center justify-center rounded-full border-[1.5px]',
+        checked ? 'border-accent bg-accent' : 'border-white/90 bg-black/35',
+        className,
+      )}
+    >
+      {checked && <Check size={15} strokeWidth={3} color={colors['on-accent']} />}
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import type { SearchHit } from '@callboard/contract';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { Platform, View } from 'react-native';
+import { PagedList } from '@/components/ui/PagedList';
+import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
+import { useCategoryName, useLanguageName } from '@/hooks/useReference';
+import type { HitProps } from './hit';
+import { HitCard } from './HitCard';
+import { HitRow } from './HitRow';
+import { NoResults } from './NoResults';
+import { ResultsHeader, type ResultsHeaderProps } from './ResultsHeader';
+
+const CARD_WIDTH = 168;
+/** Each card carries half of the gap to its neighbour. */
+const HALF_GAP = 6;
+
+function GridSkeleton({ columns }: { columns: number }) {
+  return [0, 1].map((row) => (
+    <View key={row} className="flex-row">
+      {Array.from({ length: columns }, (_, column) => (
+        <View key={column} className="flex-1 gap-2 px-1.5 pb-5">
+          <Skeleton className="aspect-[4/5] rounded-2xl" />
+          <Skeleton className="h-4 w-2/3" />
+          <Skeleton className="h-3 w-5/6" />
+        </View>
+      ))}
+    </View>
+  ));
+}
+
+interface Props extends ResultsHeaderProps, Pick<HitProps, 'onOpen' | 'onToggle'> {
+  width: number;
+  currentId: string | undefined;
+  selected: SearchHit[];
+}
+
+export function Results({ width, currentId, selected, onOpen, onToggle, ...header }: Props) {
+  const { results, search, onChange, gutter } = header;
+  const list = useRef<FlashListRef<SearchHit>>(null);
+  const categoryName = useCategoryName();
+  const languageName = useLanguageName();
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
+
+  const room = width - 2 * (gutter - HALF_GAP);
+  const columns = search.view ? 1 : Math.max(2, Math.floor(room / CARD_WIDTH));
+  const Hit = search.view ? HitRow : HitCard;
+  return (
+    <PagedList
+      ref={list}
+      testID="results"
+      list={results}
+      numColumns={columns}
+      // By position, so that new results redraw the cards on screen instead of replacing them.
+      keyExtractor={(_hit, index) => String(index)}
+      ItemSeparatorComponent={null}
+      ListHeaderComponent={<ResultsHeader {...header} />}
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      contentContainerStyle={{ paddingHorizontal: gutter - HALF_GAP }}
+      skeleton={search.view ? <SkeletonRows /> : <GridSkeleton columns={columns} />}
+      empty={
+        <View className="px-1.5">
+          <NoResults search={search} onChange={onChange} looser={results.first?.looser ?? []} />
+        </View>
+      }
+      renderItem={({ item }) => (
+        <Hit
+          hit={item}
+          selected={selected.some(({ id }) => id === item.id)}
+          current={item.id === currentId}
+          {...{ categoryName, languageName, onOpen, onToggle }}
+        />
+      )}
+    />
+  );
+}

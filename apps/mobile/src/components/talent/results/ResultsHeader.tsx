@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { TalentResults } from '@/hooks/useTalentSearch';
+import type { Brief } from '@/services/talent';
+import { ActiveFilters } from '../ActiveFilters';
+import { CategoryRail } from '../CategoryRail';
+import { ReadingNotes } from '../ReadingNotes';
+import { RoleBanner } from '../RoleBanner';
+import type { SearchControl } from '../useSearchRoute';
+import { Toolbar } from './Toolbar';
+
+export interface ResultsHeaderProps extends SearchControl {
+  results: TalentResults;
+  brief: Brief | undefined;
+  gutter: number;
+}
+
+/** Everything above the faces. It scrolls away with them. */
+export function ResultsHeader({
+  results: { query, first },
+  brief,
+  gutter,
+  ...control
+}: ResultsHeaderProps) {
+  const stale = query.isPlaceholderData;
+  const corrections = [...(brief?.corrections ?? []), ...((!stale && first?.corrections) || [])];
+  return (
+    <View className="px-1.5 pt-1">
+      <RoleBanner {...control} />
+      <ActiveFilters {...control} />
+      <ReadingNotes corrections={corrections} ignored={brief?.ignored} className="py-1" />
+      <CategoryRail {...control} facets={first?.facets} stale={stale} gutter={gutter} />
+      <Toolbar {...control} total={first?.total} updating={stale} />
+      {query.isRefetchError && (
+        <Notice
+          className="mb-3 pr-0"
+          message={`These are earlier results. ${query.error.message}`}
+          action={
+            <Button label="Retry" variant="ghost" size="sm" onPress={() => query.refetch()} />
+          }
+        />
+      )}
+    </View>
+  );
+}

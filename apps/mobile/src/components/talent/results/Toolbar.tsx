@@ -1,0 +1,95 @@
+import { SEARCH_SORTS, type SearchSort } from '@callboard/contract';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
+import Rows3 from 'lucide-react-native/icons/rows-3';
+import { useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { OptionSheet } from '@/components/ui/ChoiceField';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { plural } from '@/lib/format';
+import { SORT_LABELS } from '@/lib/talent/labels';
+import { hasOrigin, originName } from '@/lib/talent/search';
+import { colors } from '@/theme';
+import { PlaceSheet } from '../PlaceSheet';
+import type { SearchControl } from '../useSearchRoute';
+
+interface Props extends SearchControl {
+  total: number | undefined;
+  /** The results below are the last search's. */
+  updating: boolean;
+}
+
+export function Toolbar({ search, onChange, total, updating }: Props) {
+  const [sheet, setSheet] = useState<'sort' | 'place' | 'place-to-sort-by'>();
+  const close = () => setSheet(undefined);
+  const placed = hasOrigin(search);
+  const sort = search.sort ?? 'relevance';
+  const place = placed ? `${search.radiusKm ? 'near' : 'from'} ${originName(search)}` : 'anywhere';
+  const details: Record<SearchSort, string> = {
+    relevance: 'The closest fit first',
+    distance: placed ? `Nearest to ${originName(search)} first` : 'Choose a place to measure from',
+    recent: 'The most likely to answer soon',
+  };
+  return (
+    <View className="-mr-2.5 flex-row items-center">
+      <Text variant="label" role="status" className="text-[14px]">
+        {total === undefined ? 'Artists' : plural(total, 'artist')}
+      </Text>
+      <Touchable
+        label={`Change the place: ${place}`}
+        className="min-h-11 shrink flex-row items-center gap-0.5 pl-1"
+        onPress={() => setSheet('place')}
+      >
+        <Text variant="label" numberOfLines={1} className="shrink text-[14px] text-accent-soft">
+          {place}
+        </Text>
+        <ChevronDown size={14} color={colors['accent-soft']} />
+      </Touchable>
+      <View className="grow items-start pl-1">
+        {updating && <ActivityIndicator aria-label="Updating" size={14} color={colors.muted} />}
+      </View>
+      <Touchable
+        label={`Sort by: ${SORT_LABELS[sort]}`}
+        className="min-h-11 flex-row items-center gap-1.5 px-1"
+        onPress={() => setSheet('sort')}
+      >
+        <ArrowDownUp size={14} color={colors.muted} />
+        <Text variant="label" className="text-muted">
+          {sort === 'recent' ? 'Active' : SORT_LABELS[sort]}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon={search.view ? Grid2x2 : Rows3}
+        label={search.view ? 'Show as a grid' : 'Show as a list'}
+        color={colors.muted}
+        onPress={() => onChange({ ...search, view: search.view ? undefined : 'list' })}
+      />
+      <OptionSheet
+        open={sheet === 'sort'}
+        title="Sort by"
+        value={sort}
+        options={SEARCH_SORTS.map((value) => ({
+          value,
+          label: SORT_LABELS[value],
+          detail: details[value],
+        }))}
+        onClose={close}
+        onChange={(next) =>
+          next === 'distance' && !placed
+            ? setSheet('place-to-sort-by')
+            : onChange({ ...search, sort: next })
+        }
+      />
+      {(sheet === 'place' || sheet === 'place-to-sort-by') && (
+        <PlaceSheet
+          search={sheet === 'place' ? search : { ...search, sort: 'distance' }}
+          onChange={onChange}
+          onClose={close}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import { mayBeUnder18, type SearchHit } from '@callboard/contract';
+import Play from 'lucide-react-native/icons/play';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { dotted, formatActive, formatKm, LEVEL_LABELS, UNDER_18 } from '@/lib/talent/labels';
+import { colors } from '@/theme';
+import { CheckMark } from './CheckMark';
+
+/** What the grid's card and the list's row share. */
+export interface HitProps {
+  hit: SearchHit;
+  selected: boolean;
+  /** The profile pane is showing this artist. */
+  current: boolean;
+  categoryName: (id: string) => string;
+  languageName: (code: string) => string;
+  onOpen: (hit: SearchHit) => void;
+  onToggle: (hit: SearchHit) => void;
+}
+
+export function describeHit({ hit, languageName }: HitProps) {
+  const { age, heightCm, experience, city, distanceKm, matched } = hit;
+  const facts = dotted(
+    String(age),
+    heightCm !== null && `${heightCm} cm`,
+    LEVEL_LABELS[experience],
+  );
+  const distance = distanceKm === null ? undefined : formatKm(distanceKm);
+  const reasons = [...matched.skills, ...matched.languages.map(languageName)].join(', ');
+  const spoken = [
+    hit.stageName,
+    `age ${facts}`,
+    mayBeUnder18(age) && UNDER_18,
+    dotted(city, distance),
+    reasons && `matches ${reasons}`,
+    hit.hasReel && 'has a reel',
+    formatActive(hit.lastActiveAt),
+  ];
+  return { facts, distance, reasons, spoken: spoken.filter(Boolean).join(', ') };
+}
+
+/** A long city name gives way to the distance. */
+export function Whereabouts({ city, distance }: { city: string; distance?: string }) {
+  return (
+    <View className="flex-row">
+      <Text variant="caption" numberOfLines={1} className="shrink">
+        {city}
+      </Text>
+      {distance && <Text variant="caption">{` · ${distance}`}</Text>}
+    </View>
+  );
+}
+
+export const PHOTO_MARK =
+  'absolute bottom-1.5 h-5 flex-row items-center gap-1 rounded-full bg-black/70 px-2';
+export const PHOTO_MARK_TEXT = 'font-semibold text-[11px] leading-[14px]';
+
+export function ReelMark() {
+  return (
+    <View className={`${PHOTO_MARK} left-1.5`}>
+      <Play size={9} color={colors.ink} fill={colors.ink} />
+      <Text maxFontSizeMultiplier={1.2} className={PHOTO_MARK_TEXT}>
+        Reel
+      </Text>
+    </View>
+  );
+}
+
+/** Always there, so that choosing an artist is one tap with no mode to enter. */
+export function SelectToggle({
+  hit,
+  selected,
+  onToggle,
+  className,
+}: HitProps & { className: string }) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={selected}
+      label={`Select ${hit.stageName}`}
+      className={`absolute h-12 w-12 items-center justify-center ${className}`}
+      onPress={() => onToggle(hit)}
+    >
+      <CheckMark checked={selected} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,17 @@
+import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
+import { fetchSuggestions, readBrief } from '@/services/talent';
+
+export const briefQuery = (text: string) =>
+  queryOptions({ queryKey: ['talent', 'brief', text], queryFn: () => readBrief(text) });
+
+/** What the text typed so far means as a brief, and what it might be the start of. */
+export function useSuggestions(text: string) {
+  const whileTyping = { enabled: text !== '', placeholderData: keepPreviousData };
+  const brief = useQuery({ ...briefQuery(text), ...whileTyping });
+  const suggestions = useQuery({
+    queryKey: ['talent', 'suggestions', text],
+    queryFn: ({ signal }) => fetchSuggestions(text, signal),
+    ...whileTyping,
+  });
+  return { brief: brief.data, suggestions: suggestions.data };
+}
