@@ -75,6 +75,11 @@ export function patchCached<Reply extends Page<Row>, Filters>(
   );
 }
 
+/** Keeps a record that was just saved, so that its screen opens with it. */
+export function cacheRecord(client: QueryClient, { name }: { name: string }, record: Row) {
+  client.setQueryData(workflowKeys.record(name, record.id), record);
+}
+
 export const useProjects = listHook(workflow.projects);
 export const useCalls = listHook(workflow.calls);
 export const useApplications = listHook(workflow.applications);

@@ -4,6 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Send from 'lucide-react-native/icons/send';
 import Star from 'lucide-react-native/icons/star';
 import { create } from 'zustand';
+import { onSessionEnd } from './session';
 
 export const CONTACT_ACTIONS = {
   shortlist: { label: 'Shortlist', icon: Star },
@@ -45,6 +46,8 @@ export const useContactSheet = create<{
   open: (current) => set({ current }),
   close: (sheet) => set(({ current }) => ({ current: current === sheet ? null : current })),
 }));
+
+onSessionEnd(() => useContactSheet.setState({ current: null }));
 
 /** Returns the function that opens a contact sheet over the current screen. */
 export const useContact = () => useContactSheet(({ open }) => open);

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function MessagesRoute() {
-  return <Screen title="Messages">{null}</Screen>;
-}
+export { MessagesScreen as default } from '@/components/messages/MessagesScreen';

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function ProjectsRoute() {
-  return <Screen title="Projects">{null}</Screen>;
-}
+export { ProjectsScreen as default } from '@/components/projects/ProjectsScreen';

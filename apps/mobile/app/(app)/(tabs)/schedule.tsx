@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function ScheduleRoute() {
-  return <Screen title="Schedule">{null}</Screen>;
-}
+export { ScheduleScreen as default } from '@/components/schedule/ScheduleScreen';

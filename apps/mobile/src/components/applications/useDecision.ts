@@ -1,8 +1,8 @@
 import type { Application } from '@callboard/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { patchCached } from '@/hooks/useWorkflow';
 import { useWrite } from '@/hooks/useWrite';
+import { createQueue } from '@/lib/queue';
 import { applications } from '@/services/workflow';
 import { toast } from '@/stores/toast';
 
@@ -10,6 +10,14 @@ export type Decision = 'shortlisted' | 'rejected' | 'viewed';
 type Applicant = Pick<Application, 'id' | 'status'> & { artist: { stageName: string } | null };
 
 const OUTCOMES = { shortlisted: 'shortlisted', rejected: 'rejected', viewed: 'is back in review' };
+
+const inOrder = createQueue();
+const sendStatus = (id: string, status: Decision) =>
+  inOrder(() => applications.change(id, { status }));
+
+// A read that crosses a decision still says "new", and "viewed" would then undo the decision.
+const decided = new Set<string>();
+export const markViewed = async (id: string) => decided.has(id) || sendStatus(id, 'viewed');
 
 interface Change {
   application: Applicant;
@@ -20,17 +28,16 @@ interface Change {
 /** Shortlists or rejects an applicant. The change shows at once, and its toast offers Undo. */
 export function useDecision() {
   const client = useQueryClient();
-  // Quick changes of mind must reach the API in the order in which they were made.
-  const lastSent = useRef<Promise<unknown>>(Promise.resolve());
   const write = useWrite({
     send: ({ application, to }: Change) => {
+      decided.add(application.id);
       patchCached(client, applications, application.id, { status: to });
-      const send = () => applications.change(application.id, { status: to });
-      lastSent.current = lastSent.current.then(send, send);
-      return lastSent.current;
+      return sendStatus(application.id, to);
     },
-    onError: (_error, { application }) =>
-      patchCached(client, applications, application.id, { status: application.status }),
+    onError: (_error, { application }) => {
+      decided.delete(application.id);
+      patchCached(client, applications, application.id, { status: application.status });
+    },
     onSuccess: (_saved, { application, to, undoable }) => {
       const { status, artist } = application;
       const undo = () =>

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { Sheet } from '@/components/ui/Sheet';
 import { ArtistLine } from '@/components/workflow/ArtistRow';
 import { useContactSheet } from '@/stores/contact';
@@ -17,8 +16,6 @@ const FORMS = {
 /** Shows whichever sheet `useContact` has opened. Mounted once for a signed-in account. */
 export function ContactSheets() {
   const { current, close } = useContactSheet();
-  useEffect(() => () => useContactSheet.setState({ current: null }), []);
-
   if (!current) return null;
   if (current.action === 'reschedule') return <RescheduleSheet request={current} />;
   if (current.action === 'outcome') {

@@ -4,8 +4,9 @@ import { router } from 'expo-router';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useForm, useWatch } from 'react-hook-form';
+import { NoteField } from '@/components/shortlist/NoteField';
 import { Button } from '@/components/ui/Button';
-import { FormError, FormSelect, FormText } from '@/components/ui/form';
+import { FormError, FormSelect } from '@/components/ui/form';
 import { Notice } from '@/components/ui/Notice';
 import { useAllCalls, useAllProjects, useCall } from '@/hooks/useWorkflow';
 import { shortlist } from '@/services/workflow';
@@ -92,14 +93,7 @@ export function ShortlistSheet({ request }: { request: ContactRequest }) {
           ]}
         />
       )}
-      <FormText
-        control={control}
-        name="note"
-        label="Private note"
-        hint="Only you see this"
-        multiline
-        limit={500}
-      />
+      <NoteField control={control} name="note" />
     </ContactSheet>
   );
 }

@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { cn } from '@/lib/cn';
 import { formatAgo } from '@/lib/format';
+import { recordPath } from '@/services/push/record-link';
 import { tones, type Tone } from '@/theme';
-import { recordPath } from './notification-link';
 import { useMarkRead } from './useMarkRead';
 
 // No green or red: a response may be a yes or a no.
@@ -32,7 +32,7 @@ export function NotificationRow({ notification }: { notification: Notification }
       label={`${read ? '' : 'Unread: '}${text}, ${when}`}
       className="min-h-14 flex-row items-center gap-3 py-2"
       onPress={() => {
-        markRead(notification);
+        if (!read) markRead(notification.id);
         router.push(recordPath(notification));
       }}
     >

@@ -43,6 +43,8 @@ export function ArtistLine({
         name={artist?.stageName ?? ''}
         url={artist?.photoUrl}
         initialsSize={18}
+        // A browser would drag the photo instead of swiping the row.
+        pointerEvents="none"
         className="h-16 w-[52px]"
       >
         {!artist && (

@@ -1,0 +1,1 @@
+export { NewCall as default } from '@/components/calls/CallEditor';

@@ -1,0 +1,4 @@
+import { ApplicationDetail } from '@/components/applications/ApplicationDetail';
+import { recordRoute } from '@/components/workflow/record-route';
+
+export default recordRoute(ApplicationDetail);

@@ -1,0 +1,4 @@
+import { InviteDetail } from '@/components/invites/InviteDetail';
+import { recordRoute } from '@/components/workflow/record-route';
+
+export default recordRoute(InviteDetail);

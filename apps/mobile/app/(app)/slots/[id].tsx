@@ -1,0 +1,4 @@
+import { SlotDetail } from '@/components/schedule/SlotDetail';
+import { recordRoute } from '@/components/workflow/record-route';
+
+export default recordRoute(SlotDetail);

@@ -1,0 +1,5 @@
+import { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
+
+export default function CallSlotsRoute() {
+  return <ScheduleScreen back="/schedule" />;
+}

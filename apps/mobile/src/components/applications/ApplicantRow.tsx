@@ -1,0 +1,51 @@
+import type { Application } from '@callboard/contract';
+import { View } from 'react-native';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { Text } from '@/components/ui/Text';
+import { ArtistRow } from '@/components/workflow/ArtistRow';
+import { useArtistSummary } from '@/components/workflow/useArtistSummary';
+import { formatAgo } from '@/lib/format';
+import { dotted, formatKm } from '@/lib/talent/labels';
+import { DecisionButtons } from './DecisionButtons';
+import { canDecide, type Verdict } from './decisions';
+import { Swipeable } from './Swipeable';
+import type { useDecision } from './useDecision';
+
+interface Props {
+  application: Application;
+  withCall: boolean;
+  selected: boolean;
+  decide: ReturnType<typeof useDecision>;
+  onPress: () => void;
+}
+
+export function ApplicantRow({ application, withCall, decide, ...row }: Props) {
+  const { artist, status, distanceKm, callTitle, createdAt, coverNote } = application;
+  const summaryOf = useArtistSummary();
+  const offers = (verdict: Verdict) => status !== verdict && canDecide(application, verdict);
+  return (
+    <Swipeable
+      canShortlist={offers('shortlisted')}
+      canReject={offers('rejected')}
+      onSwipe={(verdict) => decide(application, verdict)}
+    >
+      <ArtistRow
+        {...row}
+        artist={artist}
+        detail={summaryOf(artist, distanceKm === null ? undefined : formatKm(distanceKm))}
+        caption={dotted(formatAgo(createdAt), withCall && callTitle)}
+        trailing={<StatusBadge status={status} />}
+        spoken={status}
+      >
+        {status !== 'withdrawn' && (
+          <View className="flex-row items-center gap-3">
+            <Text variant="caption" numberOfLines={2} className="flex-1">
+              {coverNote ? `“${coverNote}”` : 'No cover note'}
+            </Text>
+            <DecisionButtons compact {...{ application, decide }} />
+          </View>
+        )}
+      </ArtistRow>
+    </Swipeable>
+  );
+}

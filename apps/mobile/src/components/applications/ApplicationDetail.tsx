@@ -1,0 +1,54 @@
+import type { Application } from '@callboard/contract';
+import { useEffect } from 'react';
+import { Unavailable } from '@/components/artist/ArtistProfile';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { Passage } from '@/components/workflow/Facts';
+import { DetailScreen } from '@/components/workflow/ListDetail';
+import { Loaded } from '@/components/workflow/Loaded';
+import { RecordProfile } from '@/components/workflow/RecordProfile';
+import { useInSight } from '@/hooks/useInSight';
+import { useQuietWrite } from '@/hooks/useQuietWrite';
+import { useApplication } from '@/hooks/useWorkflow';
+import { formatAgo } from '@/lib/format';
+import { DecisionButtons } from './DecisionButtons';
+import { markViewed, useDecision } from './useDecision';
+
+function ApplicationView({ application }: { application: Application }) {
+  const { artist, callId, callTitle, status, coverNote, createdAt } = application;
+  const decide = useDecision();
+  const screen = {
+    eyebrow: callTitle,
+    title: 'Application',
+    back: '/applications',
+    actions: <StatusBadge status={status} className="self-center" />,
+    footer: status !== 'withdrawn' && <DecisionButtons {...{ application, decide }} />,
+  };
+  if (!artist) {
+    return (
+      <DetailScreen {...screen}>
+        <Unavailable />
+      </DetailScreen>
+    );
+  }
+  return (
+    <RecordProfile {...screen} {...{ artist, callId }}>
+      <Passage label={`Applied ${formatAgo(createdAt)}`} text={coverNote || 'No cover note.'} />
+    </RecordProfile>
+  );
+}
+
+export function ApplicationDetail({ id }: { id: string }) {
+  const query = useApplication(id);
+  const view = useQuietWrite(markViewed);
+  // Only a fresh copy counts: "viewed" would also undo a decision made on another device.
+  const isFresh = query.isSuccess && !query.isFetching;
+  const firstOpen = useInSight() && isFresh && query.data.status === 'new';
+  useEffect(() => {
+    if (firstOpen) view(id);
+  }, [firstOpen, id, view]);
+  return (
+    <Loaded query={query} title="Application" back="/applications">
+      {(application) => <ApplicationView application={application} />}
+    </Loaded>
+  );
+}

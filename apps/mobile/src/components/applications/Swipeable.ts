@@ -1,0 +1,1 @@
+export { SwipeRow as Swipeable } from './SwipeRow';

@@ -1,0 +1,129 @@
+import type { CastingCall } from '@callboard/contract';
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Send from 'lucide-react-native/icons/send';
+import Star from 'lucide-react-native/icons/star';
+import { View } from 'react-native';
+import { ProfileGate } from '@/components/account/ProfileGate';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { Text } from '@/components/ui/Text';
+import { Facts, Passage } from '@/components/workflow/Facts';
+import { FindTalentButton } from '@/components/workflow/FindTalentButton';
+import { LinkRow } from '@/components/workflow/LinkRow';
+import { DetailScreen } from '@/components/workflow/ListDetail';
+import { Loaded } from '@/components/workflow/Loaded';
+import { useCategoryName, useLanguageName } from '@/hooks/useReference';
+import { useCall } from '@/hooks/useWorkflow';
+import { formatCount, formatDate } from '@/lib/format';
+import { CALL_GENDER_LABELS, MODE_LABELS } from './call-text';
+import { CloseCallButton, DeleteCallButton, PublishButton } from './CallActions';
+
+const STATUS_NOTES = {
+  draft: 'Artists can’t see it yet',
+  published: 'Artists can apply',
+  closed: 'No more applications or invites',
+};
+
+function People({ call: { id, projectId, status, applicationCount } }: { call: CastingCall }) {
+  return (
+    <Card className="py-1">
+      {status !== 'draft' && (
+        <LinkRow
+          icon={Inbox}
+          label="Applications"
+          badge={<Text className="text-muted">{formatCount(applicationCount)}</Text>}
+          href={`/applications?callId=${id}`}
+        />
+      )}
+      <LinkRow
+        icon={Star}
+        label="Shortlist"
+        href={`/shortlist?projectId=${projectId}&callId=${id}`}
+      />
+      {status !== 'draft' && (
+        <>
+          <LinkRow icon={Send} label="Invites" href={`/invites?callId=${id}`} />
+          <LinkRow icon={CalendarDays} label="Slots" href={`/slots?callId=${id}`} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function Requirements({ call }: { call: CastingCall }) {
+  const categoryName = useCategoryName();
+  const languageName = useLanguageName();
+  return (
+    <Facts
+      facts={{
+        Category: categoryName(call.categoryId),
+        Gender: CALL_GENDER_LABELS[call.gender],
+        Age: `${call.ageMin}–${call.ageMax}`,
+        Languages: call.languages.map(languageName).join(', '),
+        Location: `${call.city} · ${MODE_LABELS[call.mode]}`,
+        Pay: call.payNote,
+        Openings: formatCount(call.openings),
+        Deadline: `${formatDate(call.deadline)}, end of day in ${call.city}`,
+      }}
+    />
+  );
+}
+
+function CallView({ call }: { call: CastingCall }) {
+  const { id, status } = call;
+  return (
+    <DetailScreen
+      eyebrow={call.projectTitle}
+      title={call.title}
+      back={`/projects/${call.projectId}`}
+      actions={
+        status !== 'closed' && (
+          <IconButton
+            icon={Pencil}
+            label="Edit call"
+            variant="raised"
+            onPress={() => router.push(`/calls/${id}/edit`)}
+          />
+        )
+      }
+      footer={
+        status === 'draft' && (
+          <>
+            <ProfileGate to="publish this call" />
+            <PublishButton call={call} />
+          </>
+        )
+      }
+    >
+      <View className="flex-row items-center gap-2.5">
+        <StatusBadge status={status} />
+        <Text variant="caption" className="flex-1">
+          {STATUS_NOTES[status]}
+        </Text>
+      </View>
+      {status !== 'closed' && (
+        <FindTalentButton
+          callId={id}
+          variant={status === 'published' ? 'primary' : 'secondary'}
+          className="md:self-start"
+        />
+      )}
+      <People call={call} />
+      <Passage label="The role" text={call.description} />
+      <Requirements call={call} />
+      {status === 'published' ? <CloseCallButton call={call} /> : <DeleteCallButton call={call} />}
+    </DetailScreen>
+  );
+}
+
+export function CallDetail({ id }: { id: string }) {
+  return (
+    <Loaded query={useCall(id)} title="Casting call" back="/projects">
+      {(call) => <CallView call={call} />}
+    </Loaded>
+  );
+}

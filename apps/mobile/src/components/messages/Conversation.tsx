@@ -1,0 +1,100 @@
+import type { Thread } from '@callboard/contract';
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { FlatList, View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Avatar } from '@/components/ui/Headshot';
+import { QueryState } from '@/components/ui/QueryState';
+import { Spinner } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { nameOf } from '@/components/workflow/ArtistRow';
+import { DayHeading } from '@/components/workflow/DayHeading';
+import { DetailScreen } from '@/components/workflow/ListDetail';
+import { Loaded } from '@/components/workflow/Loaded';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useThread } from '@/hooks/useWorkflow';
+import { artistLink } from '@/lib/talent/links';
+import { MessageBubble, UnsentBubble } from './Bubble';
+import { Composer } from './Composer';
+import { useConversation } from './useConversation';
+
+function ConversationView({ thread }: { thread: Thread }) {
+  const { id, artist } = thread;
+  const { gutter } = useBreakpoint();
+  const { list, unsent, send, retry } = useConversation(thread);
+  const { query, items } = list;
+  return (
+    <DetailScreen
+      title={nameOf(artist)}
+      back="/messages"
+      scroll={false}
+      actions={
+        artist && (
+          <Touchable label="View profile" onPress={() => router.push(artistLink(artist.id))}>
+            <Avatar name={artist.stageName} url={artist.photoUrl} />
+          </Touchable>
+        )
+      }
+      footer={
+        artist ? (
+          <Composer threadId={id} onSend={send} />
+        ) : (
+          <Text variant="caption" className="text-center">
+            This artist can no longer be contacted.
+          </Text>
+        )
+      }
+    >
+      {items.length + unsent.length === 0 ? (
+        <QueryState query={query} skeleton={null}>
+          {() => (
+            <EmptyState
+              icon={MessageCircle}
+              title="No messages yet"
+              message="Write the first one below."
+            />
+          )}
+        </QueryState>
+      ) : (
+        // Inverted, so that it opens at the newest message and its header is the foot.
+        <FlatList
+          inverted
+          aria-label="Messages"
+          role="log"
+          tabIndex={0}
+          data={items}
+          contentContainerStyle={{ paddingHorizontal: gutter, paddingVertical: 12 }}
+          keyboardShouldPersistTaps="handled"
+          onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+          ListHeaderComponent={
+            <View>
+              {unsent.map((message) => (
+                <UnsentBubble key={message.id} message={message} onRetry={() => retry(message)} />
+              ))}
+            </View>
+          }
+          ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+          renderItem={({ item, index }) => (
+            <View>
+              <DayHeading
+                date={item.sentAt}
+                previous={items[index + 1]?.sentAt}
+                className="pt-4 text-center"
+              />
+              <MessageBubble message={item} />
+            </View>
+          )}
+        />
+      )}
+    </DetailScreen>
+  );
+}
+
+export function Conversation({ id }: { id: string }) {
+  return (
+    <Loaded query={useThread(id)} title="Conversation" back="/messages">
+      {(thread) => <ConversationView thread={thread} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,2 @@
+// A phone shows the system's own notifications.
+export const PushBanner = () => null;

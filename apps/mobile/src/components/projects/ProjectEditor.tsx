@@ -1,0 +1,79 @@
+import { projectInput, type Project, type ProjectInput } from '@callboard/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import { useForm } from 'react-hook-form';
+import { FormError, FormText } from '@/components/ui/form';
+import { Screen } from '@/components/ui/Screen';
+import { WriteButton } from '@/components/ui/WriteButton';
+import { Loaded } from '@/components/workflow/Loaded';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { cacheRecord, useProject } from '@/hooks/useWorkflow';
+import { useWrite } from '@/hooks/useWrite';
+import { goBack } from '@/lib/navigation';
+import { projects } from '@/services/workflow';
+
+export function ProjectEditor({ project }: { project?: Project }) {
+  const client = useQueryClient();
+  const form = useForm<ProjectInput>({
+    resolver: zodResolver(projectInput),
+    values: { title: project?.title ?? '', description: project?.description ?? '' },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { control, formState } = form;
+  const release = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
+  const save = useWrite({
+    form,
+    send: (input: ProjectInput, key) =>
+      project ? projects.change(project.id, input) : projects.create(input, key),
+    onSuccess: (saved) => {
+      cacheRecord(client, projects, saved);
+      release();
+      if (project) goBack(`/projects/${saved.id}`);
+      else router.replace(`/projects/${saved.id}`);
+    },
+  });
+  return (
+    <Screen
+      width="form"
+      title={project ? 'Edit project' : 'New project'}
+      back="/projects"
+      footer={
+        <>
+          <FormError control={control} />
+          <WriteButton
+            label={project ? 'Save changes' : 'Create project'}
+            loading={save.pending}
+            onPress={form.handleSubmit((input) => save.run(input))}
+          />
+        </>
+      }
+    >
+      <FormText
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="The film, series or campaign"
+        icon={Clapperboard}
+        autoFocus={!project}
+        autoCapitalize="words"
+      />
+      <FormText
+        control={control}
+        name="description"
+        label="Description (optional)"
+        multiline
+        limit={3000}
+      />
+    </Screen>
+  );
+}
+
+export function EditProject({ id }: { id: string }) {
+  return (
+    <Loaded query={useProject(id)} title="Project" back="/projects">
+      {(project) => <ProjectEditor project={project} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,98 @@
+import type { Slot, SlotStatus } from '@callboard/contract';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Video from 'lucide-react-native/icons/video';
+import { Linking, View } from 'react-native';
+import { ContactButton } from '@/components/contact/ContactButton';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { CallLink } from '@/components/workflow/CallLink';
+import { DangerButton } from '@/components/workflow/DangerButton';
+import { Facts } from '@/components/workflow/Facts';
+import { DetailScreen } from '@/components/workflow/ListDetail';
+import { Loaded } from '@/components/workflow/Loaded';
+import { RecordArtist } from '@/components/workflow/RecordArtist';
+import { useSlot } from '@/hooks/useWorkflow';
+import { formatDay } from '@/lib/format';
+import { slots } from '@/services/workflow';
+import { useContact } from '@/stores/contact';
+import { describeOverlaps, formatSpan, SLOT_TYPE_NAMES } from './slot-text';
+
+const RESPONSES: Record<SlotStatus, string> = {
+  proposed: 'Waiting for an answer',
+  confirmed: 'Will be there',
+  declined: 'Can’t make this time',
+  cancelled: 'The time was released',
+  done: 'The time has passed',
+};
+
+/** A list's copy of a slot has no `overlaps`. */
+function SlotView({ slot }: { slot: Slot & { overlaps?: Slot[] } }) {
+  const { id, artist, callId, status, videoLink, overlaps = [] } = slot;
+  const contact = useContact();
+  const isHeld = status === 'proposed' || status === 'confirmed';
+  return (
+    <DetailScreen title={SLOT_TYPE_NAMES[slot.type]} back="/schedule">
+      <RecordArtist record={slot} caption={RESPONSES[status]} />
+      {artist && (
+        <View className="flex-row gap-2">
+          {callId && (isHeld || status === 'declined') && (
+            <Button
+              label="Reschedule"
+              icon={CalendarClock}
+              variant={status === 'declined' ? 'primary' : 'secondary'}
+              className="flex-1"
+              onPress={() => contact({ action: 'reschedule', slot })}
+            />
+          )}
+          <ContactButton {...{ artist, callId }} action="message" className="flex-1" />
+        </View>
+      )}
+      {isHeld && overlaps.length > 0 && <Notice message={describeOverlaps(overlaps)} />}
+      <Facts
+        facts={{
+          Day: formatDay(slot.start),
+          Time: formatSpan(slot),
+          Place: slot.place,
+          Notes: slot.notes,
+        }}
+      />
+      <Card className="py-1">
+        {videoLink ? (
+          <ListRow
+            role="link"
+            icon={Video}
+            label="Join the video call"
+            detail={videoLink}
+            onPress={() => Linking.openURL(videoLink)}
+          />
+        ) : null}
+        <CallLink callId={callId} callTitle={slot.callTitle} />
+      </Card>
+      {(isHeld || status === 'declined') && (
+        <DangerButton
+          label="Cancel slot"
+          question={{
+            title: 'Cancel this slot?',
+            message:
+              status === 'confirmed'
+                ? 'The artist had confirmed, and is told in a message.'
+                : 'The time is released.',
+            cancel: 'Keep slot',
+          }}
+          send={() => slots.change(id, { status: 'cancelled' })}
+          confirmation="Slot cancelled"
+        />
+      )}
+    </DetailScreen>
+  );
+}
+
+export function SlotDetail({ id }: { id: string }) {
+  return (
+    <Loaded query={useSlot(id)} title="Slot" back="/schedule">
+      {(slot) => <SlotView slot={slot} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ArtistCard } from '@callboard/contract';
+import type { ComponentProps } from 'react';
+import { ScrollView, View } from 'react-native';
+import { ArtistProfile } from '@/components/artist/ArtistProfile';
+import { ContactButton } from '@/components/contact/ContactButton';
+import { useArtist } from '@/hooks/useArtist';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { DetailScreen } from './ListDetail';
+
+const ACTIONS = ['invite', 'schedule', 'message'] as const;
+
+interface Props extends ComponentProps<typeof DetailScreen> {
+  artist: ArtistCard;
+  callId: string | null | undefined;
+}
+
+/** The Artist Profile of someone already in play. `children` say what the record adds to it. */
+export function RecordProfile({ artist, callId, children, ...screen }: Props) {
+  const { wide } = useBreakpoint();
+  const lookup = useArtist(artist.id, { callId: callId ?? undefined }, artist);
+  return (
+    <DetailScreen scroll={false} {...screen}>
+      <ScrollView contentContainerClassName="md:px-10">
+        <ArtistProfile lookup={lookup} roomy={wide}>
+          <View className="gap-3">
+            {children}
+            <View className="flex-row flex-wrap gap-2">
+              {ACTIONS.map((action) => (
+                <ContactButton
+                  key={action}
+                  {...{ action, artist, callId }}
+                  size="sm"
+                  className="grow px-2.5"
+                />
+              ))}
+            </View>
+          </View>
+        </ArtistProfile>
+      </ScrollView>
+    </DetailScreen>
+  );
+}
