@@ -6,8 +6,8 @@ import { IMPORT, storeMedia } from '../media/store';
 import { badLine, parseLine, readLines } from './import-lines';
 import { mediaFields, type MediaField } from './write';
 
-/** As many as Node has threads for sharp and the disk. */
-const FILES_AT_ONCE = 4;
+/** Keeps Node's four threads converting while other files wait for the disk or the database. */
+const FILES_AT_ONCE = 12;
 /** Spares most lines of a file without media from being parsed twice. */
 const MAY_NAME_A_FILE = /[Pp]ath"\s*:\s*"|\\u00[4-7]/;
 
