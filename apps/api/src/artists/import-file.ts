@@ -7,6 +7,7 @@ import { IMPORT } from '../media/store';
 import { discardMedia } from '../media/sweep';
 import { OperatorError } from '../operator-error';
 import { badLine, parseLine, readLines, type Line } from './import-lines';
+import { beginImport } from './import-lock';
 import { importMedia, sourceKey } from './import-media';
 import type { ArtistInput } from './input';
 import { ArtistRefusal, mediaFields, writeArtists } from './write';
@@ -28,7 +29,7 @@ async function parseLines(lines: Line[], storedMedia: Map<string, string>) {
   for (const line of lines) {
     const artist = parseLine(line);
     for (const field of mediaFields(artist))
-      field.replace(storedMedia.get(sourceKey(field)) ?? '-');
+      field.replace(storedMedia.get(sourceKey(field)) ?? field.path);
     // Lets the batch before this one send the database its next statement.
     if (batch.push(artist) % LINES_BETWEEN_TURNS === 0) await setImmediate();
   }
@@ -55,7 +56,7 @@ export async function importArtists(core: Core, file: string, report: (progress:
   let lineCount = 0;
 
   async function writeAll(tx: Db) {
-    await tx.execute(sql`set local callboard.importing = 'on'`);
+    await beginImport(tx);
     let writing = Promise.resolve();
     try {
       for await (const { lines, bytes } of readLines(file)) {
@@ -63,6 +64,7 @@ export async function importArtists(core: Core, file: string, report: (progress:
         const batch = await parseLines(lines, storedMedia);
         await writing;
         writing = writeLines(tx, lines, batch, core.now());
+        // A failure is reported by the next await, not as an unhandled rejection.
         writing.catch(() => undefined);
         for (const { id } of batch) ids.add(id);
         lineCount += lines.length;

@@ -1,10 +1,13 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { mkdir } from 'node:fs/promises';
+import { createWriteStream } from 'node:fs';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { uploadedMedia } from '@callboard/contract';
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Core } from '../context';
 import { callerOf } from '../http/access';
@@ -22,28 +25,36 @@ const MAX_UNUSED_LOGOS = 100;
 const FILE_NAME = /^(card-)?([\da-f]{32}\.\w+)$/;
 const ONE_FILE = 'Send one file, in the multipart field "file".';
 
-async function receiveFile(request: FastifyRequest, largest: MediaKind) {
+/** Saves the upload and returns a digest of its content. */
+async function receiveFile(request: FastifyRequest, largest: MediaKind, target: string) {
   const limits = { fileSize: MAX_BYTES[largest], files: 1, fields: 10, fieldSize: 1000 };
-  const { files } = await request.saveRequestFiles({ limits }).catch((error: FastifyError) => {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw overByteLimit(largest);
-    // A full or broken disk is our fault; a body that cannot be parsed is the caller's.
-    throw 'syscall' in error ? error : invalid({ file: ONE_FILE });
-  });
-  if (files.at(0)?.fieldname !== 'file') throw invalid({ file: ONE_FILE });
-  return files[0].filepath;
-}
-
-async function fileDigest(file: string) {
   const hash = createHash('sha256');
-  for await (const chunk of createReadStream(file)) hash.update(chunk);
+  let field: string | undefined;
+  try {
+    for await (const { file, fieldname } of request.files({ limits })) {
+      field = fieldname;
+      await pipeline(
+        file.on('data', (chunk: Buffer) => hash.update(chunk)),
+        createWriteStream(target),
+      );
+    }
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      throw overByteLimit(largest);
+    }
+    // A full or broken disk is our fault; a body that cannot be parsed is the caller's.
+    throw error instanceof Error && 'syscall' in error ? error : invalid({ file: ONE_FILE });
+  }
+  if (field !== 'file') throw invalid({ file: ONE_FILE });
   return hash.digest('hex');
 }
 
 async function upload(core: Core, request: FastifyRequest, accepted: MediaKind[]) {
+  const folder = await mkdtemp(join(tmpdir(), 'callboard-upload-'));
+  const file = join(folder, 'file');
   try {
-    const file = await receiveFile(request, accepted.includes('reel') ? 'reel' : 'image');
-    // This is what tells a repeated upload from another file under the same Idempotency-Key.
-    request.body = await fileDigest(file);
+    // The digest tells a repeated upload from another file under the same Idempotency-Key.
+    request.body = await receiveFile(request, accepted.includes('reel') ? 'reel' : 'image', file);
     const stored = await storeMedia(core, callerOf(request), file, accepted);
     const path = await createOnce(core.db, request, async () => stored);
     if (path !== stored) await discardMedia(core, [stored]);
@@ -51,6 +62,8 @@ async function upload(core: Core, request: FastifyRequest, accepted: MediaKind[]
   } catch (error) {
     if (!(error instanceof MediaRefusal)) throw error;
     throw error.isTooLarge ? tooLarge(error.message) : invalid({ file: error.message });
+  } finally {
+    await rm(folder, { recursive: true, force: true });
   }
 }
 
