@@ -1,12 +1,15 @@
 import * as z from 'zod';
 import { artistCard } from './artist';
-import { id, pageOf, text, wholeNumber } from './common';
+import { id, pageOf, pageQuery, queryNumber, text, wholeNumber } from './common';
 import { city } from './reference';
 
 export const SEARCH_SORTS = ['relevance', 'distance', 'recent'] as const;
 export type SearchSort = (typeof SEARCH_SORTS)[number];
 export const RADIUS_KM = { min: 5, max: 500, near: 50 } as const;
 export const MAX_SEARCH_TEXT = 500;
+
+const between = (min: number, max: number, message: string) =>
+  z.number(message).min(min, message).max(max, message);
 
 /** A search as its query string spells it: `gender`, `exp` and `lang` are comma lists. */
 export const searchParams = z
@@ -16,21 +19,60 @@ export const searchParams = z
     gender: text(0, 100),
     exp: text(0, 100),
     lang: text(0, MAX_SEARCH_TEXT),
-    langMode: z.enum(['any', 'all']),
+    langMode: z.enum(['any', 'all'], 'Choose any or all.'),
     skills: text(0, MAX_SEARCH_TEXT),
     ageMin: wholeNumber(0, 150),
     ageMax: wholeNumber(0, 150),
     heightMin: wholeNumber(0, 300),
     heightMax: wholeNumber(0, 300),
-    lat: z.number().min(-90).max(90),
-    lng: z.number().min(-180).max(180),
-    radiusKm: z.number().min(RADIUS_KM.min).max(RADIUS_KM.max),
-    sort: z.enum(SEARCH_SORTS),
+    lat: between(-90, 90, 'Enter a latitude from -90 to 90.'),
+    lng: between(-180, 180, 'Enter a longitude from -180 to 180.'),
+    radiusKm: between(
+      RADIUS_KM.min,
+      RADIUS_KM.max,
+      `Choose a radius from ${RADIUS_KM.min} to ${RADIUS_KM.max} km.`,
+    ),
+    sort: z.enum(SEARCH_SORTS, 'Sort by relevance, distance or recent.'),
     /** A call's id: leaves out artists whom this recruiter has already contacted for it. */
     notContactedFor: id,
   })
   .partial();
 export type SearchParams = z.infer<typeof searchParams>;
+
+/** A blank value counts as absent, and a repeated parameter as a comma list. */
+const queryText = <T extends z.ZodType>(schema: T) =>
+  z.preprocess((value) => String(value ?? '').trim() || undefined, schema);
+
+const { shape } = searchParams;
+const searchQuery = z.object({
+  q: queryText(shape.q),
+  category: queryText(shape.category),
+  gender: queryText(shape.gender),
+  exp: queryText(shape.exp),
+  lang: queryText(shape.lang),
+  langMode: queryText(shape.langMode),
+  skills: queryText(shape.skills),
+  ageMin: queryNumber(shape.ageMin),
+  ageMax: queryNumber(shape.ageMax),
+  heightMin: queryNumber(shape.heightMin),
+  heightMax: queryNumber(shape.heightMax),
+  lat: queryNumber(shape.lat),
+  lng: queryNumber(shape.lng),
+  radiusKm: queryNumber(shape.radiusKm),
+  sort: queryText(shape.sort),
+  notContactedFor: queryText(shape.notContactedFor),
+} satisfies Record<keyof SearchParams, z.ZodType>);
+
+export const searchRequest = searchQuery.extend({
+  ...pageQuery.shape,
+  facets: queryText(z.stringbool('Use true or false.').default(false)),
+});
+export type SearchRequest = z.output<typeof searchRequest>;
+
+export const suggestRequest = searchQuery.extend({
+  text: queryText(text(0, MAX_SEARCH_TEXT).default('')),
+});
+export type SuggestRequest = z.output<typeof suggestRequest>;
 
 export const searchHit = artistCard.extend({
   /** The artist's own skills and languages that the search asked for. */

@@ -1,3 +1,17 @@
+import { searchRequest, searchResults, suggestions, suggestRequest } from '@callboard/contract';
 import type { Routes } from '../http/routes';
+import { searchArtists } from './results';
+import { suggest } from './suggest';
 
-export const searchRoutes: Routes = async () => {};
+export const searchRoutes: Routes = async (app, { context }) => {
+  app.get(
+    '/artists',
+    { schema: { querystring: searchRequest, response: { 200: searchResults } } },
+    (request) => searchArtists(context, request, request.query),
+  );
+  app.get(
+    '/artists/suggest',
+    { schema: { querystring: suggestRequest, response: { 200: suggestions } } },
+    (request) => suggest(context, request, request.query),
+  );
+};

@@ -1,44 +1,67 @@
 import type { SearchParams } from '@callboard/contract';
 import type { Core } from '../context';
+import { listCategories } from '../reference/categories';
+import { contactedArtistIds } from '../workflow/contacted';
+import { startLiveIndex } from './index/live-index';
+import { match } from './match';
+import { readQuery } from './query';
+import { vocabularyOf } from './vocabulary';
 
-/** What visible artists' skills and names hold. Words are folded, as `wordsOf` gives them. */
-export interface Vocabulary {
-  beginsSkillWord(word: string): boolean;
-  beginsNameWord(word: string): boolean;
-  isSkillWord(word: string): boolean;
-  isNameWord(word: string): boolean;
-  /** The everyday spelling of the whole skill that this text names, if any artist has it. */
-  findSkill(text: string): string | undefined;
-  /** The nearest known word, for a word of five or more letters that begins none. */
-  correct(word: string, among: 'skills' | 'names and skills'): string | undefined;
-}
+export type { Vocabulary } from './vocabulary';
 
-export interface SearchService {
-  vocabulary: Vocabulary;
-  /** Throws the 422 that `GET /artists` would answer these parameters with. */
-  check(params: SearchParams): Promise<void>;
-  /** A search's total; with `newSince`, only artists who first became visible after that instant. */
-  count(params: SearchParams, options: { recruiterId: string; newSince?: string }): Promise<number>;
-  /** Resolves once every artist change committed before the call is searchable. */
-  catchUp(): Promise<void>;
-  stop(): Promise<void>;
-}
+const CATEGORIES_FRESH_MS = 1000;
 
-export async function startSearch(_core: Core): Promise<SearchService> {
-  const no = () => false;
-  const none = () => undefined;
-  return {
-    vocabulary: {
-      beginsSkillWord: no,
-      beginsNameWord: no,
-      isSkillWord: no,
-      isNameWord: no,
-      findSkill: none,
-      correct: none,
-    },
-    check: async () => {},
-    count: async () => 0,
-    catchUp: async () => {},
-    stop: async () => {},
+/** Operators add categories by SQL, which nothing announces, so an unknown one is looked for. */
+function categoryReader({ db }: Core) {
+  let known: Awaited<ReturnType<typeof listCategories>> = [];
+  let freshUntil = 0;
+  return async (wanted?: string) => {
+    const isUnknown = wanted !== undefined && !known.some(({ id }) => id === wanted);
+    if (isUnknown || performance.now() > freshUntil) {
+      known = await listCategories(db);
+      freshUntil = performance.now() + CATEGORIES_FRESH_MS;
+    }
+    return known;
   };
 }
+
+export async function startSearch(core: Core) {
+  const live = await startLiveIndex(core);
+  const vocabulary = vocabularyOf(live.current);
+  const readCategories = categoryReader(core);
+
+  /** Reads what these parameters depend on in the database; all that follows is synchronous. */
+  async function surroundingsOf({ category, notContactedFor }: SearchParams, recruiterId?: string) {
+    const categories = await readCategories(category);
+    const contactedIds =
+      notContactedFor && recruiterId
+        ? await contactedArtistIds(core.db, recruiterId, notContactedFor)
+        : [];
+    const categoryIds = categories.map(({ id }) => id);
+    return { vocabulary, categories, categoryIds, contactedIds, now: core.now() };
+  }
+
+  return {
+    vocabulary,
+    surroundingsOf,
+    index: live.current,
+    applyChanges: live.applyChanges,
+    /** Resolves once every artist change committed before the call is searchable. */
+    catchUp: live.catchUp,
+    stop: live.stop,
+
+    /** Throws the 422 that `GET /artists` would answer these parameters with. */
+    async check(params: SearchParams) {
+      readQuery(params, await surroundingsOf(params));
+    },
+
+    /** A search's total; with `newSince`, only artists who first became visible after it. */
+    async count(params: SearchParams, options: { recruiterId: string; newSince?: string }) {
+      const query = readQuery(params, await surroundingsOf(params, options.recruiterId));
+      const newSince = options.newSince === undefined ? undefined : Date.parse(options.newSince);
+      return match(live.current(), { ...query, newSince }).all.size;
+    },
+  };
+}
+
+export type SearchService = Awaited<ReturnType<typeof startSearch>>;

@@ -60,3 +60,12 @@ export function readSearchText(text: string): SearchText {
     phrases: [...new Set(phrases.filter(Boolean))],
   };
 }
+
+/** The words and quoted phrases of search text as they were typed, with straight quotes. */
+export function splitTerms(text: string): string[] {
+  // Splitting on a capturing group leaves the phrases at the odd places.
+  return text
+    .split(QUOTED)
+    .flatMap((part, at) => (at % 2 ? [quote(part)] : part.split(SEPARATORS)))
+    .filter((term) => wordsOf(term).length > 0);
+}

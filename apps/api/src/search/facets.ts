@@ -1,0 +1,57 @@
+import {
+  EXPERIENCE_LEVELS,
+  GENDERS,
+  type FacetCounts,
+  type SearchFacets,
+} from '@callboard/contract';
+import type { ArtistIndex } from './index/artist-index';
+import type { Selection } from './index/selection';
+import type { Choice, Matches } from './match';
+import type { Query } from './query';
+
+export const SKILL_FACET_SIZE = 30;
+
+export function countSkills(
+  { fields, table }: ArtistIndex,
+  selection: Selection,
+  limit: number,
+  among?: Iterable<number>,
+): FacetCounts {
+  return fields.skills
+    .commonest(selection, limit, among)
+    .map(({ code, count }) => ({ value: table.dictionaries.skills.label(code), count }));
+}
+
+function countValues(index: ArtistIndex, matches: Matches, choice: Choice) {
+  const field = index.fields[choice];
+  const counted = field.commonest(matches.ignoring(choice), Infinity);
+  return new Map(counted.map(({ code, count }) => [field.dictionary.texts[code], count]));
+}
+
+/** Counts for exactly these values, in their order, zeros included. */
+export function countChoices(
+  index: ArtistIndex,
+  matches: Matches,
+  choice: Choice,
+  values: readonly string[],
+): FacetCounts {
+  const counts = countValues(index, matches, choice);
+  return values.map((value) => ({ value, count: counts.get(value) ?? 0 }));
+}
+
+export function countFacets(
+  index: ArtistIndex,
+  query: Query,
+  matches: Matches,
+  categoryIds: readonly string[],
+): SearchFacets {
+  const languages = countValues(index, matches, 'lang');
+  for (const code of query.lang) if (!languages.has(code)) languages.set(code, 0);
+  return {
+    category: countChoices(index, matches, 'category', categoryIds),
+    gender: countChoices(index, matches, 'gender', GENDERS),
+    exp: countChoices(index, matches, 'exp', EXPERIENCE_LEVELS),
+    lang: Array.from(languages, ([value, count]) => ({ value, count })),
+    skills: countSkills(index, matches.all, SKILL_FACET_SIZE),
+  };
+}

@@ -1,0 +1,77 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import { Blocks } from './blocks';
+import { Field } from './field';
+import { RangeIndex } from './range';
+import { emptySet, Selection } from './selection';
+import { FIELDS, perField, type ArtistRow, type ArtistTable, type FieldName } from './table';
+
+/** Changed artists sit unsorted at the end. Past this share of them, the index is sorted again. */
+const MAX_UNSORTED_SHARE = 1 / 16;
+const MIN_UNSORTED_TO_SORT = 256;
+
+/** Every visible artist, in the shapes that searches need. */
+export class ArtistIndex {
+  readonly blocks: Blocks;
+  readonly birthYears = new RangeIndex();
+  readonly heights = new RangeIndex();
+  private readonly current;
+  private currentSelection: Selection | undefined;
+  private changes = 0;
+
+  private constructor(
+    readonly table: ArtistTable,
+    readonly fields: Record<FieldName, Field>,
+  ) {
+    this.blocks = new Blocks(table.columns);
+    this.current = emptySet(table.size);
+    for (let slot = 0; slot < table.size; slot++) this.addColumns(slot);
+  }
+
+  /** Lets other work run between its steps. The given table stays usable, but must not change. */
+  static async of(unsorted: ArtistTable): Promise<ArtistIndex> {
+    const table = await unsorted.sortedByPlace();
+    const fields: Field[] = [];
+    for (const name of FIELDS) {
+      fields.push(new Field(table.lists[name], table.dictionaries[name]));
+      await breathe();
+    }
+    return new ArtistIndex(
+      table,
+      perField((name) => fields[FIELDS.indexOf(name)]),
+    );
+  }
+
+  get everyone(): Selection {
+    return (this.currentSelection ??= Selection.of(this.current, this.table.size));
+  }
+
+  get needsSorting() {
+    return this.changes > Math.max(MIN_UNSORTED_TO_SORT, this.table.size * MAX_UNSORTED_SHARE);
+  }
+
+  /** Replaces the artists with these ids by those of them who are still visible. */
+  update(ids: readonly string[], visible: readonly ArtistRow[]) {
+    for (const id of ids) {
+      const slot = this.table.slotOf(id);
+      if (slot === undefined) continue;
+      this.table.forget(slot);
+      this.current.remove(slot);
+      for (const name of FIELDS) this.fields[name].remove(slot);
+    }
+    for (const row of visible) {
+      const slot = this.table.append(row);
+      this.addColumns(slot);
+      for (const name of FIELDS) this.fields[name].add(slot);
+    }
+    this.changes += ids.length;
+    this.currentSelection = undefined;
+  }
+
+  private addColumns(slot: number) {
+    const { birthYear, heightCm } = this.table.columns;
+    this.current.add(slot);
+    this.blocks.add(slot);
+    this.birthYears.add(slot, birthYear[slot]);
+    this.heights.add(slot, heightCm[slot]);
+  }
+}

@@ -1,0 +1,151 @@
+import type { TypedFastBitSet } from 'typedfastbitset';
+import { withRoom, type CodeLists } from './columns';
+import type { Dictionary } from './dictionary';
+import { blockOf, emptySet, firstSlot, lowestBit, type Selection } from './selection';
+import { Top } from './top';
+
+/** A value that at least one artist in this many holds gets a bitset; a rarer one, a slot list. */
+const COMMON_ONE_IN = 48;
+/** Reading one artist's value takes about as long as this many bitset words or listed slots. */
+const TALLY_COST = 5;
+const NO_SLOTS: readonly number[] = [];
+
+/** Finds and counts the holders of each value of one field. It lists outdated slots too. */
+export class Field {
+  /** By code: how many current artists hold it. */
+  private totals: Uint32Array;
+  private readonly sets = new Map<number, TypedFastBitSet>();
+  private readonly listStarts: Uint32Array;
+  private readonly listedSlots: Uint32Array;
+  private readonly laterSlots = new Map<number, number[]>();
+
+  constructor(
+    readonly lists: CodeLists,
+    readonly dictionary: Dictionary,
+  ) {
+    const { starts, codes, size } = lists;
+    const totals = (this.totals = new Uint32Array(dictionary.texts.length));
+    for (let at = 0; at < starts[size]; at++) totals[codes[at]]++;
+
+    const listStarts = (this.listStarts = new Uint32Array(totals.length + 1));
+    const setWords = Array.from(totals, (total, code) => {
+      const set = total * COMMON_ONE_IN > size ? emptySet(size) : undefined;
+      listStarts[code + 1] = listStarts[code] + (set ? 0 : total);
+      if (set) this.sets.set(code, set);
+      return set?.words;
+    });
+
+    const listedSlots = (this.listedSlots = new Uint32Array(listStarts[totals.length]));
+    const next = listStarts.slice();
+    for (let slot = 0; slot < size; slot++) {
+      for (let at = starts[slot]; at < starts[slot + 1]; at++) {
+        const words = setWords[codes[at]];
+        if (words) words[blockOf(slot)] |= 1 << slot;
+        else listedSlots[next[codes[at]]++] = slot;
+      }
+    }
+  }
+
+  add(slot: number) {
+    this.totals = withRoom(this.totals, this.dictionary.texts.length);
+    for (const code of this.lists.at(slot)) {
+      this.totals[code]++;
+      const set = this.sets.get(code);
+      if (set) set.add(slot);
+      else if (this.laterSlots.has(code)) this.laterSlots.get(code)?.push(slot);
+      else this.laterSlots.set(code, [slot]);
+    }
+  }
+
+  remove(slot: number) {
+    for (const code of this.lists.at(slot)) this.totals[code]--;
+  }
+
+  totalOf(code: number): number {
+    return this.totals[code] ?? 0;
+  }
+
+  /** The slots that hold any of these values. The set may be shared, so leave it unchanged. */
+  holders(codes: readonly number[]): TypedFastBitSet {
+    const shared = codes.length === 1 && this.sets.get(codes[0]);
+    return shared || this.addHolders(codes, emptySet(this.lists.size));
+  }
+
+  holdersOf(...texts: string[]) {
+    return this.holders(this.dictionary.findAll(texts));
+  }
+
+  addHolders(codes: readonly number[], holders: TypedFastBitSet): TypedFastBitSet {
+    const { listStarts, listedSlots } = this;
+    for (const code of codes) {
+      const set = this.sets.get(code);
+      if (set) {
+        holders.union(set);
+        continue;
+      }
+      const { words } = holders;
+      const end = code + 1 < listStarts.length ? listStarts[code + 1] : 0;
+      for (let at = end && listStarts[code]; at < end; at++) {
+        words[blockOf(listedSlots[at])] |= 1 << listedSlots[at];
+      }
+      for (const slot of this.laterSlots.get(code) ?? NO_SLOTS) holders.add(slot);
+    }
+    return holders;
+  }
+
+  /** The values that most of the selected artists hold, commonest first; or only `among` these. */
+  commonest(selection: Selection, limit: number, among?: Iterable<number>) {
+    const { starts, size } = this.lists;
+    const valuesHeld = (selection.size * starts[size]) / (size || 1);
+    const lookUpCost = this.sets.size * selection.blockCount + this.listedSlots.length / 2;
+    const top = new Top(0, limit, (code) => this.dictionary.texts[code]);
+    if (among || (selection.size + valuesHeld) * TALLY_COST > 2 * lookUpCost) {
+      this.lookUp(selection, among ?? this.dictionary.texts.keys(), top);
+    } else {
+      this.tally(selection, top);
+    }
+    return top.page().map(({ item, key }) => ({ code: item, count: -key }));
+  }
+
+  /** For few artists: reads each one's values. */
+  private tally({ pairs }: Selection, top: Top) {
+    const { starts, codes } = this.lists;
+    const counts = new Uint32Array(this.totals.length);
+    const seen: number[] = [];
+    for (let pair = 0; pair < pairs.length; pair += 2) {
+      for (let bits = pairs[pair + 1] | 0; bits !== 0; bits &= bits - 1) {
+        const slot = firstSlot(pairs[pair]) + lowestBit(bits);
+        const end = starts[slot + 1];
+        for (let at = starts[slot]; at < end; at++) {
+          if (counts[codes[at]]++ === 0) seen.push(codes[at]);
+        }
+      }
+    }
+    for (const code of seen) top.offer(code, -counts[code]);
+  }
+
+  /** For many artists: looks up each value's holders, unless it has too few to reach the top. */
+  private lookUp(selection: Selection, codes: Iterable<number>, top: Top) {
+    let selected: TypedFastBitSet | undefined;
+    for (const code of codes) {
+      if (this.totalOf(code) < Math.max(1, -top.limit)) continue;
+      const set = this.sets.get(code);
+      const count = set
+        ? selection.countIn(set)
+        : this.countListed(code, (selected ??= selection.toSet()));
+      if (count > 0) top.offer(code, -count);
+    }
+  }
+
+  private countListed(code: number, selected: TypedFastBitSet) {
+    const { listStarts, listedSlots } = this;
+    const { words } = selected;
+    const end = code + 1 < listStarts.length ? listStarts[code + 1] : 0;
+    let count = 0;
+    for (let at = end && listStarts[code]; at < end; at++) {
+      count += (words[blockOf(listedSlots[at])] >>> listedSlots[at]) & 1;
+    }
+    for (const slot of this.laterSlots.get(code) ?? NO_SLOTS) if (selected.has(slot)) count++;
+    return count;
+  }
+}

@@ -1,0 +1,74 @@
+import type { Core } from '../../context';
+import { followChanges } from '../../db/change-log';
+import { ArtistIndex } from './artist-index';
+import { readAllVisible, readVisible } from './load';
+import { ArtistTable } from './table';
+
+const RENEWAL_CHECK_MS = 100;
+const RENEWAL_RETRY_MS = 1000;
+const IDS_PER_READ = 2000;
+
+/** One loading of the artists, kept current until the change log asks for a reload, and after. */
+async function loadAndFollow(core: Core) {
+  const state = { index: await ArtistIndex.of(new ArtistTable()), loads: 0 };
+  const follower = await followChanges(core, {
+    topic: 'artist',
+    async reload() {
+      if (state.loads++ === 0) state.index = await ArtistIndex.of(await readAllVisible(core));
+    },
+    async apply(changed) {
+      for (let from = 0; from < changed.length; from += IDS_PER_READ) {
+        const ids = changed.slice(from, from + IDS_PER_READ);
+        state.index.update(ids, await readVisible(core, ids));
+      }
+      if (state.index.needsSorting) state.index = await ArtistIndex.of(state.index.table);
+    },
+  });
+  await follower.catchUp().catch(async (error) => {
+    await follower.stop();
+    throw error;
+  });
+  return { ...follower, index: () => state.index, isOutdated: () => state.loads > 1 };
+}
+
+/** The index, kept current. During a reload the old one goes on answering and taking changes. */
+export async function startLiveIndex(core: Core) {
+  let loaded = await loadAndFollow(core);
+  let renewal: Promise<void> | undefined;
+  let retryAt = 0;
+
+  async function replace() {
+    const [old, fresh] = [loaded, await loadAndFollow(core)];
+    loaded = fresh;
+    await old.stop();
+  }
+  const renew = () => (renewal ??= replace().finally(() => (renewal = undefined)));
+
+  const timer = setInterval(() => {
+    if (!loaded.isOutdated() || renewal || performance.now() < retryAt) return;
+    renew().catch((err) => {
+      retryAt = performance.now() + RENEWAL_RETRY_MS;
+      core.log.warn({ err }, 'cannot reload the search index');
+    });
+  }, RENEWAL_CHECK_MS).unref();
+
+  return {
+    current: () => loaded.index(),
+    /** Applies single changes, without waiting for a reload. */
+    applyChanges: () => loaded.catchUp(),
+    async catchUp() {
+      for (let asked = loaded; ; asked = loaded) {
+        await asked.catchUp();
+        if (!asked.isOutdated()) return;
+        if (asked === loaded) await renew();
+      }
+    },
+    async stop() {
+      clearInterval(timer);
+      await Promise.allSettled([renewal]);
+      await loaded.stop();
+    },
+  };
+}
+
+export type LiveIndex = Awaited<ReturnType<typeof startLiveIndex>>;

@@ -1,0 +1,92 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import { coarsePoint } from '@callboard/contract';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Core } from '../../context';
+import { queryRows } from '../../db/database';
+import { ArtistTable, type ArtistRow } from './table';
+
+export type Source = Pick<Core, 'db' | 'settings'>;
+
+/** About 3,000 artists: few enough that reading them never holds up a search for long. */
+const PAGES_PER_READ = 256;
+const READS_AHEAD = 3;
+
+type Columns = { [Name in keyof Omit<ArtistRow, 'point'>]: ArtistRow[Name][] } & {
+  lat: number[];
+  lng: number[];
+};
+
+const milliseconds = (column: string) =>
+  sql.raw(`array_agg(floor(date_part('epoch', ${column}) * 1000 + 0.0005)::int8)`);
+
+/** One JSON text of columns costs the database and the driver a fraction of what rows do. */
+async function readColumns({ db }: Source, which: SQL): Promise<string> {
+  const [{ json }] = await queryRows<{ json: string }>(
+    db,
+    sql`select to_json(found)::text as json from (
+          select array_agg(id) as id, array_agg(stage_name) as "stageName",
+            json_agg(categories) as categories, array_agg(gender) as gender,
+            array_agg(birth_year) as "birthYear", array_agg(height_cm) as "heightCm",
+            json_agg(languages) as languages, json_agg(skills) as skills,
+            array_agg(experience) as experience, array_agg(lat) as lat, array_agg(lng) as lng,
+            array_agg(reels <> '[]') as "hasReel", array_agg(portfolio <> '[]') as "hasPortfolio",
+            ${milliseconds('last_active_at')} as "lastActiveAt",
+            ${milliseconds('first_visible_at')} as "firstVisibleAt"
+          from artists where visible and ${which}) found`,
+  );
+  return json;
+}
+
+function toRows({ settings }: Source, json: string): ArtistRow[] {
+  const found: Columns | { id: null } = JSON.parse(json);
+  if (!found.id) return [];
+  return found.id.map((id, at) => ({
+    id,
+    stageName: found.stageName[at],
+    categories: found.categories[at],
+    gender: found.gender[at],
+    birthYear: found.birthYear[at],
+    heightCm: found.heightCm[at],
+    languages: found.languages[at],
+    skills: found.skills[at],
+    experience: found.experience[at],
+    point: coarsePoint({ lat: found.lat[at], lng: found.lng[at] }, settings.artistPointDecimals),
+    hasReel: found.hasReel[at],
+    hasPortfolio: found.hasPortfolio[at],
+    lastActiveAt: found.lastActiveAt[at],
+    firstVisibleAt: found.firstVisibleAt[at],
+  }));
+}
+
+export async function readVisible(source: Source, ids: string[]): Promise<ArtistRow[]> {
+  return toRows(source, await readColumns(source, sql`id = any(${sql.param(ids)})`));
+}
+
+async function describeFile({ db }: Source) {
+  const [file] = await queryRows<{ name: string; pages: number }>(
+    db,
+    sql`select pg_relation_filepath('artists') as name,
+          (pg_relation_size('artists') / current_setting('block_size')::int)::int as pages`,
+  );
+  return file;
+}
+
+/**
+ * Reads the table in disk order, with no transaction to hold open. A row that moves meanwhile was
+ * changed, so the change log brings it; if the whole file is rewritten, the reading starts again.
+ */
+export async function readAllVisible(source: Source): Promise<ArtistTable> {
+  const table = new ArtistTable();
+  const file = await describeFile(source);
+  let nextPage = 0;
+  async function readOn() {
+    while (nextPage < file.pages) {
+      const [from, to] = [nextPage, (nextPage += PAGES_PER_READ)].map((page) => `(${page},0)`);
+      const json = await readColumns(source, sql`ctid >= ${from}::tid and ctid < ${to}::tid`);
+      for (const row of toRows(source, json)) table.append(row);
+      await breathe();
+    }
+  }
+  await Promise.all(Array.from({ length: READS_AHEAD }, readOn));
+  return (await describeFile(source)).name === file.name ? table : readAllVisible(source);
+}

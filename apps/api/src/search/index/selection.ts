@@ -1,0 +1,118 @@
+import { TypedFastBitSet } from 'typedfastbitset';
+import { hammingWeight } from 'typedfastbitset/lib/utils.js';
+import { withRoom } from './columns';
+
+/** A block is the 32 slots that share one word of a bitset. */
+export const blockOf = (slot: number) => slot >>> 5;
+export const blocksFor = (slotCount: number) => (slotCount + 31) >>> 5;
+export const firstSlot = (block: number) => block << 5;
+/** The place of the lowest set bit. `bits &= bits - 1` then clears it. */
+export const lowestBit = (bits: number) => 31 - Math.clz32(bits & -bits);
+
+export const emptySet = (slotCount: number) =>
+  TypedFastBitSet.fromWords(new Uint32Array(blocksFor(slotCount) + 1));
+
+let scratch = new Uint32Array();
+
+/**
+ * The artists that a search has narrowed to: a bitset without its empty words, so that each further
+ * step costs only as much as what is left.
+ */
+export class Selection {
+  private knownSize: number | undefined;
+
+  private constructor(
+    /** Pairs of a block and its bits. */
+    readonly pairs: Uint32Array,
+    readonly slotCount: number,
+  ) {}
+
+  static of({ words }: TypedFastBitSet, slotCount: number) {
+    const pairs = new Uint32Array(2 * blocksFor(slotCount));
+    let length = 0;
+    for (let block = 0; block < blocksFor(slotCount); block++) {
+      if (!words[block]) continue;
+      pairs[length++] = block;
+      pairs[length++] = words[block];
+    }
+    return new Selection(pairs.subarray(0, length), slotCount);
+  }
+
+  get blockCount() {
+    return this.pairs.length / 2;
+  }
+
+  get size() {
+    if (this.knownSize !== undefined) return this.knownSize;
+    const { pairs } = this;
+    let size = 0;
+    for (let at = 1; at < pairs.length; at += 2) size += hammingWeight(pairs[at] | 0);
+    return (this.knownSize = size);
+  }
+
+  /** The set's words, long enough for every block. */
+  wordsOf(set: TypedFastBitSet) {
+    set.resize(this.slotCount);
+    return set.words;
+  }
+
+  /** Keeps the bits that `keep` gives back for each block. */
+  narrow(keep: (block: number, bits: number) => number): Selection {
+    const { pairs } = this;
+    const kept = (scratch = withRoom(scratch, pairs.length));
+    let length = 0;
+    for (let at = 0; at < pairs.length; at += 2) {
+      const bits = keep(pairs[at], pairs[at + 1] | 0) & pairs[at + 1];
+      if (bits === 0) continue;
+      kept[length++] = pairs[at];
+      kept[length++] = bits;
+    }
+    return new Selection(kept.slice(0, length), this.slotCount);
+  }
+
+  where(test: (slot: number) => boolean): Selection {
+    return this.narrow((block, bits) => passing(block, bits, test));
+  }
+
+  /** The commonest step, so it has a loop of its own with no call or branch. */
+  and(set: TypedFastBitSet): Selection {
+    const { pairs } = this;
+    const words = this.wordsOf(set);
+    const kept = (scratch = withRoom(scratch, pairs.length));
+    let length = 0;
+    for (let at = 0; at < pairs.length; at += 2) {
+      const block = pairs[at];
+      const bits = pairs[at + 1] & words[block];
+      kept[length] = block;
+      kept[length + 1] = bits;
+      length += ((bits | -bits) >>> 31) << 1;
+    }
+    return new Selection(kept.slice(0, length), this.slotCount);
+  }
+
+  countIn(set: TypedFastBitSet): number {
+    const { pairs } = this;
+    const words = this.wordsOf(set);
+    let count = 0;
+    for (let at = 0; at < pairs.length; at += 2) {
+      count += hammingWeight(pairs[at + 1] & words[pairs[at]]);
+    }
+    return count;
+  }
+
+  toSet(): TypedFastBitSet {
+    const { pairs } = this;
+    const set = emptySet(this.slotCount);
+    for (let at = 0; at < pairs.length; at += 2) set.words[pairs[at]] = pairs[at + 1];
+    return set;
+  }
+}
+
+/** Those of a block's bits whose slots pass the test. */
+export function passing(block: number, bits: number, test: (slot: number) => boolean) {
+  let passed = 0;
+  for (; bits !== 0; bits &= bits - 1) {
+    if (test(firstSlot(block) + lowestBit(bits))) passed |= bits & -bits;
+  }
+  return passed;
+}

@@ -1,0 +1,159 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import type { Geo } from '@callboard/contract';
+import { maskContacts } from '../../artists/mask-contacts';
+import { wordsOf } from '../words';
+import { CodeLists, pick, withRoom, type Column } from './columns';
+import { Dictionary, Lexicon, SkillLexicon } from './dictionary';
+import { curvePosition, toVector } from './sphere';
+
+/** What search knows of a visible artist. Instants are milliseconds, and the point is coarse. */
+export interface ArtistRow {
+  id: string;
+  stageName: string;
+  categories: string[];
+  gender: string;
+  birthYear: number;
+  heightCm: number | null;
+  languages: string[];
+  skills: string[];
+  experience: string;
+  point: Geo;
+  hasReel: boolean;
+  hasPortfolio: boolean;
+  lastActiveAt: number;
+  firstVisibleAt: number;
+}
+
+export const FIELDS = ['category', 'gender', 'exp', 'lang', 'skills', 'name', 'trait'] as const;
+export type FieldName = (typeof FIELDS)[number];
+export const perField = <T>(make: (field: FieldName) => T) =>
+  Object.fromEntries(FIELDS.map((field) => [field, make(field)])) as Record<FieldName, T>;
+
+/** Traits affect only rank. An artist's main category is one, under the category's id. */
+export const HAS_REEL = 'has a reel';
+export const HAS_PORTFOLIO = 'has a portfolio';
+
+const newDictionaries = () => ({
+  id: new Dictionary(),
+  category: new Dictionary(),
+  gender: new Dictionary(),
+  exp: new Dictionary(),
+  lang: new Dictionary(),
+  trait: new Dictionary(),
+  skills: new SkillLexicon(),
+  /** Each word of a name is an entry of its own. */
+  name: new Lexicon(),
+});
+
+const newColumns = () => ({
+  id: new Uint32Array(),
+  curve: new Uint32Array(),
+  x: new Float64Array(),
+  y: new Float64Array(),
+  z: new Float64Array(),
+  birthYear: new Uint16Array(),
+  /** Zero when unknown. */
+  heightCm: new Uint16Array(),
+  lastActiveAt: new Float64Array(),
+  firstVisibleAt: new Float64Array(),
+});
+
+/** Artists in columns, one slot each. Slots are only ever added; a changed artist gets a new one. */
+export class ArtistTable {
+  readonly columns = newColumns();
+  readonly lists = perField(() => new CodeLists());
+  size = 0;
+  /** By id code: the artist's slot plus one, or zero. */
+  private slots = new Uint32Array();
+
+  constructor(readonly dictionaries = newDictionaries()) {}
+
+  idAt(slot: number) {
+    return this.dictionaries.id.texts[this.columns.id[slot]];
+  }
+
+  slotOf(id: string): number | undefined {
+    const code = this.dictionaries.id.find(id);
+    return code !== undefined && this.slots[code] ? this.slots[code] - 1 : undefined;
+  }
+
+  forget(slot: number) {
+    this.slots[this.columns.id[slot]] = 0;
+  }
+
+  append(row: ArtistRow): number {
+    const slot = this.size++;
+    const { columns } = this;
+    if (slot >= columns.id.length) {
+      const all: Record<string, Column> = columns;
+      for (const name in all) all[name] = withRoom(all[name], this.size);
+    }
+    const code = this.dictionaries.id.add(row.id);
+    this.slots = withRoom(this.slots, code + 1);
+    this.slots[code] = slot + 1;
+
+    const { x, y, z } = toVector(row.point);
+    columns.id[slot] = code;
+    columns.curve[slot] = curvePosition(row.point);
+    columns.x[slot] = x;
+    columns.y[slot] = y;
+    columns.z[slot] = z;
+    columns.birthYear[slot] = row.birthYear;
+    columns.heightCm[slot] = row.heightCm ?? 0;
+    columns.lastActiveAt[slot] = row.lastActiveAt;
+    columns.firstVisibleAt[slot] = row.firstVisibleAt;
+    this.appendLists(row);
+    return slot;
+  }
+
+  private appendLists(row: ArtistRow) {
+    const { lists, dictionaries } = this;
+    for (const id of row.categories) lists.category.pushOnce(dictionaries.category.add(id));
+    for (const code of row.languages) lists.lang.pushOnce(dictionaries.lang.add(code));
+    lists.gender.push(dictionaries.gender.add(row.gender));
+    lists.exp.push(dictionaries.exp.add(row.experience));
+    if (row.categories.length > 0) lists.trait.push(dictionaries.trait.add(row.categories[0]));
+    if (row.hasReel) lists.trait.push(dictionaries.trait.add(HAS_REEL));
+    if (row.hasPortfolio) lists.trait.push(dictionaries.trait.add(HAS_PORTFOLIO));
+    for (const skill of row.skills) {
+      const code = dictionaries.skills.addSpelling(skill);
+      if (code !== undefined) lists.skills.pushOnce(code);
+    }
+    for (const word of wordsOf(maskContacts(row.stageName))) {
+      lists.name.push(dictionaries.name.add(word));
+    }
+    for (const field of FIELDS) lists[field].endList();
+  }
+
+  private currentSlotsByPlace() {
+    // Each 64-bit number holds a curve position above its slot, so the native sort orders both.
+    const halves = new Uint32Array(2 * this.size);
+    let count = 0;
+    for (const stored of this.slots) {
+      if (stored === 0) continue;
+      halves[2 * count] = stored - 1;
+      halves[2 * count++ + 1] = this.columns.curve[stored - 1];
+    }
+    new BigUint64Array(halves.buffer, 0, count).sort();
+    return new Uint32Array(count).map((_, place) => halves[2 * place]);
+  }
+
+  /** A copy without outdated slots and with neighbours together. Don't append meanwhile. */
+  async sortedByPlace(): Promise<ArtistTable> {
+    const order = this.currentSlotsByPlace();
+    const sorted = new ArtistTable(this.dictionaries);
+    const [from, to]: Record<string, Column>[] = [this.columns, sorted.columns];
+    for (const name in from) {
+      await breathe();
+      to[name] = pick(from[name], order);
+    }
+    for (const field of FIELDS) {
+      await breathe();
+      sorted.lists[field] = this.lists[field].pick(order);
+    }
+    sorted.size = order.length;
+    sorted.slots = new Uint32Array(this.slots.length);
+    for (let slot = 0; slot < sorted.size; slot++) sorted.slots[sorted.columns.id[slot]] = slot + 1;
+    return sorted;
+  }
+}
