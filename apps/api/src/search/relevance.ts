@@ -10,7 +10,7 @@ import type { Scope } from './vocabulary';
 import type { SearchText } from './words';
 
 /** Each text weight exceeds the sum of all below it. Gender and age have none. */
-const POINTS = {
+export const POINTS = {
   wholeWord: 100_000,
   wholeSkillOrName: 10_000,
   language: 20,
