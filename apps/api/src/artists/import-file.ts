@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { access, constants, stat } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
@@ -10,7 +11,7 @@ import { badLine, parseLine, readLines, type Line } from './import-lines';
 import { beginImport } from './import-lock';
 import { importMedia, sourceKey } from './import-media';
 import type { ArtistInput } from './input';
-import { ArtistRefusal, mediaFields, writeArtists } from './write';
+import { ArtistRefusal, artistWriter, mediaFields } from './write';
 
 const LINES_BETWEEN_TURNS = 100;
 
@@ -36,13 +37,25 @@ async function parseLines(lines: Line[], storedMedia: Map<string, string>) {
   return batch;
 }
 
-async function writeLines(tx: Db, lines: Line[], batch: ArtistInput[], now: Date) {
-  try {
-    await writeArtists(tx, IMPORT, batch, now);
-  } catch (error) {
-    if (!(error instanceof ArtistRefusal)) throw error;
-    throw badLine(lines[error.index].number, error.field, error.message);
-  }
+function nameTheLine(error: unknown, lines: Line[]): never {
+  if (!(error instanceof ArtistRefusal)) throw error;
+  throw badLine(lines[error.index].number, error.field, error.message);
+}
+
+/** Counts ids by eight bytes of their hash, a tenth of what a Set of them would take. */
+function idCounter() {
+  const batches: Buffer[] = [];
+  return {
+    add(batch: ArtistInput[]) {
+      batches.push(
+        Buffer.from(batch.map(({ id }) => hash('sha1', id).slice(0, 16)).join(''), 'hex'),
+      );
+    },
+    distinct() {
+      const hashes = new BigInt64Array(new Uint8Array(Buffer.concat(batches)).buffer).sort();
+      return hashes.reduce((count, value, place) => count + Number(value !== hashes[place - 1]), 0);
+    },
+  };
 }
 
 /**
@@ -52,21 +65,24 @@ async function writeLines(tx: Db, lines: Line[], batch: ArtistInput[], now: Date
 export async function importArtists(core: Core, file: string, report: (progress: string) => void) {
   const size = await sizeOf(file);
   const storedMedia = new Map<string, string>();
-  const ids = new Set<string>();
+  const ids = idCounter();
   let lineCount = 0;
 
   async function writeAll(tx: Db) {
     await beginImport(tx);
-    let writing = Promise.resolve();
+    const prepare = await artistWriter(tx, IMPORT, core.now());
+    let writing: Promise<unknown> | undefined;
     try {
       for await (const { lines, bytes } of readLines(file)) {
         // The next batch is parsed while the database writes this one.
         const batch = await parseLines(lines, storedMedia);
+        const refuse = (error: unknown) => nameTheLine(error, lines);
+        const write = await Promise.resolve(batch).then(prepare).catch(refuse);
         await writing;
-        writing = writeLines(tx, lines, batch, core.now());
+        writing = write().catch(refuse);
         // A failure is reported by the next await, not as an unhandled rejection.
         writing.catch(() => undefined);
-        for (const { id } of batch) ids.add(id);
+        ids.add(batch);
         lineCount += lines.length;
         const percent = Math.floor((100 * bytes) / Math.max(size, 1));
         report(`Writing artists: ${lineCount.toLocaleString('en')} (${percent}%)`);
@@ -83,7 +99,8 @@ export async function importArtists(core: Core, file: string, report: (progress:
     // Media is converted first, so that the transaction holds its locks only briefly.
     await importMedia(core, file, storedMedia, report);
     await core.db.transaction(writeAll);
-    return { count: ids.size, repeats: lineCount - ids.size };
+    const count = ids.distinct();
+    return { count, repeats: lineCount - count };
   } finally {
     await discardMedia(core, [...storedMedia.values()]);
   }

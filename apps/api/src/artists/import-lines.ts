@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import * as z from 'zod';
 import { findUnstorableText, UNSTORABLE_TEXT } from '../http/storable-text';
 import { OperatorError } from '../operator-error';
 import { artistInput, type ArtistInput } from './input';
@@ -8,6 +9,8 @@ const MAX_LINE_LENGTH = 1_000_000;
 const LINE_END = /\r\n|\n|\r(?!$)/;
 const UTF_16_MARKS: Record<string, string | undefined> = { fffe: 'utf-16le', feff: 'utf-16be' };
 const ONE_A_LINE = 'Put each artist on a line of its own, as one JSON object.';
+
+const compiledInput = z.compile(artistInput, { strict: true });
 
 export interface Line {
   number: number;
@@ -58,7 +61,7 @@ export function parseLine({ number, text }: Line): ArtistInput {
   } catch {
     throw badLine(number, '', `This is not complete, valid JSON. ${ONE_A_LINE}`);
   }
-  const parsed = artistInput.safeParse(json);
+  const parsed = compiledInput.safeParse(json);
   if (!parsed.success) {
     const [{ path, message }] = parsed.error.issues;
     throw badLine(number, path.join('.'), path.length > 0 ? message : ONE_A_LINE);

@@ -26,26 +26,27 @@ export interface MediaField {
   replace: (path: string) => void;
 }
 
-/** Each place in a profile that names a file. */
-export function mediaFields(artist: ArtistInput): MediaField[] {
-  const fields: MediaField[] = [];
-  function add<Key extends string>(
-    prefix: string,
-    holder: { [_ in NoInfer<Key>]?: string | null },
-    key: Key,
-    kind: MediaKind,
-  ) {
-    const path = holder[key];
-    if (path) fields.push({ field: prefix + key, kind, path, replace: (to) => (holder[key] = to) });
-  }
-  add('', artist, 'photoPath', 'image');
-  artist.portfolio?.forEach((photo, place) => add(`portfolio.${place}.`, photo, 'path', 'image'));
-  artist.reels?.forEach((reel, place) => {
-    add(`reels.${place}.`, reel, 'path', 'reel');
-    add(`reels.${place}.`, reel, 'thumbPath', 'image');
-  });
-  return fields;
+function fieldAt<Key extends string>(
+  prefix: string,
+  holder: { [_ in NoInfer<Key>]?: string | null },
+  key: Key,
+  kind: MediaKind,
+): MediaField[] {
+  const path = holder[key];
+  return path ? [{ field: prefix + key, kind, path, replace: (to) => (holder[key] = to) }] : [];
 }
+
+/** Each place in a profile that names a file. */
+export const mediaFields = (artist: ArtistInput): MediaField[] => [
+  ...fieldAt('', artist, 'photoPath', 'image'),
+  ...(artist.portfolio ?? []).flatMap((photo, place) =>
+    fieldAt(`portfolio.${place}.`, photo, 'path', 'image'),
+  ),
+  ...(artist.reels ?? []).flatMap((reel, place) => [
+    ...fieldAt(`reels.${place}.`, reel, 'path', 'reel'),
+    ...fieldAt(`reels.${place}.`, reel, 'thumbPath', 'image'),
+  ]),
+];
 
 async function checkMedia(tx: Db, uploader: string, batch: ArtistInput[]) {
   const named = batch.map(mediaFields);
@@ -84,48 +85,65 @@ const COLUMNS: Record<string, Column> = getTableColumns(artists);
 type Row = Record<string, unknown>;
 
 /** Writes rows that all have the same fields. A row that would not change is left alone. */
-function upsert(tx: Db, rows: Row[]) {
+function upsert(rows: Row[]) {
   const fields = Object.keys(rows[0]);
   const list = (spell: (column: string, field: string) => string) =>
     sql.raw(fields.map((field) => spell(toSnakeCase(field), field)).join(', '));
   const columns = list((column) => column);
   const incoming = list((column) => `excluded.${column}`);
-  return tx.execute(
-    sql`insert into artists (${columns})
+  return sql`insert into artists (${columns})
         select * from json_to_recordset(${JSON.stringify(rows)}::text::json)
           as given (${list((_, field) => `"${field}" ${COLUMNS[field].getSQLType()}`)})
         order by id
         on conflict (id) do update set (${columns}) = (${incoming})
-        where (${list((column) => `artists.${column}`)}) is distinct from (${incoming})`,
-  );
+        where (${list((column) => `artists.${column}`)}) is distinct from (${incoming})`;
+}
+
+function groupByFields(rows: Iterable<Row>) {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const fields = Object.keys(row).join();
+    const group = groups.get(fields) ?? [];
+    groups.set(fields, group);
+    group.push(row);
+  }
+  return [...groups.values()];
 }
 
 /**
  * Adds or updates artists by id, inside the caller's transaction. Absent optional fields keep their
- * values, and of two entries with one id the later updates the earlier. Throws an ArtistRefusal.
+ * values, and of two entries with one id the later updates the earlier. Preparing a batch needs no
+ * query, so it can overlap the write of the one before. Either step may throw an ArtistRefusal.
  */
-export async function writeArtists(tx: Db, uploader: string, batch: ArtistInput[], now: Date) {
+export async function artistWriter(tx: Db, uploader: string, now: Date) {
   const findCategory = await categoryFinder(tx);
-  await checkMedia(tx, uploader, batch);
 
-  const rowsById = new Map<string, Row>();
-  batch.forEach((artist, index) => {
-    if (artist.birthYear > now.getUTCFullYear()) {
-      throw new ArtistRefusal(index, 'birthYear', 'This year is in the future.');
-    }
-    const row = rowsById.get(artist.id) ?? {};
-    for (const [field, value] of Object.entries(artist)) {
-      if (value !== undefined && field !== 'geo') row[field] = value;
-    }
-    row.categories = [...new Set(artist.categories.map((given) => findCategory(given, index)))];
-    rowsById.set(artist.id, Object.assign(row, artist.geo));
-  });
+  return function prepare(batch: ArtistInput[]) {
+    const rowsById = new Map<string, Row>();
+    batch.forEach((artist, index) => {
+      if (artist.birthYear > now.getUTCFullYear()) {
+        throw new ArtistRefusal(index, 'birthYear', 'This year is in the future.');
+      }
+      const row = rowsById.get(artist.id) ?? {};
+      const given: Row = artist;
+      for (const field in given) {
+        if (given[field] !== undefined && field !== 'geo') row[field] = given[field];
+      }
+      row.categories = [...new Set(artist.categories.map((name) => findCategory(name, index)))];
+      rowsById.set(artist.id, Object.assign(row, artist.geo));
+    });
+    const statements = groupByFields(rowsById.values()).map(upsert);
 
-  const byFields = new Map<string, Row[]>();
-  for (const row of rowsById.values()) {
-    const fields = Object.keys(row).join();
-    if (!byFields.get(fields)?.push(row)) byFields.set(fields, [row]);
-  }
-  for (const rows of byFields.values()) await upsert(tx, rows);
-  return rowsById.size;
+    return async function write() {
+      await checkMedia(tx, uploader, batch);
+      for (const statement of statements) await tx.execute(statement);
+      return rowsById.size;
+    };
+  };
+}
+
+/** Writes one batch, and returns how many artists it held. */
+export async function writeArtists(tx: Db, uploader: string, batch: ArtistInput[], now: Date) {
+  const prepare = await artistWriter(tx, uploader, now);
+  return prepare(batch)();
 }
