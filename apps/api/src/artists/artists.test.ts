@@ -136,7 +136,7 @@ describe('writing artists', () => {
 
   test('reads values as people spell them', async () => {
     const profile = await written({
-      stageName: '  Søren Díaz ',
+      stageName: '  Søren\u00A0\tDíaz ',
       categories: ['Voice Artist', ' ACTORS', 'actor'],
       gender: 'Non-binary',
       experience: ' PRO',

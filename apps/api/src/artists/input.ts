@@ -34,9 +34,12 @@ function asFlag(value: unknown) {
   return word === 'true' || word === 'false' ? word === 'true' : value;
 }
 
-const words = (min: number, max: number) => z.preprocess(asText, text(min, max));
+/** Text on one line: tabs, line breaks and no-break spaces become plain spaces. */
+const oneLine = (min: number, max: number) =>
+  text(min, max).overwrite((line) => line.replace(/\s{2,}|[^\S ]/g, ' '));
+const words = (min: number, max: number) => z.preprocess(asText, oneLine(min, max));
 const optionalWords = (max: number) =>
-  z.preprocess((value) => asText(value ?? ''), text(0, max)).default('');
+  z.preprocess((value) => asText(value ?? ''), oneLine(0, max)).default('');
 
 const oneOf = <const Values extends readonly string[]>(values: Values) =>
   z.preprocess(asWord, z.enum(values, `Use one of: ${values.join(', ')}.`));
@@ -102,7 +105,7 @@ export const artistInput = z.object(
     languages: optionalList(listOf(language, 50).overwrite(distinct)),
     skills: optionalList(listOf(words(0, 200), 100).overwrite(distinct)),
     experience: oneOf(EXPERIENCE_LEVELS),
-    city: text(1, 200),
+    city: oneLine(1, 200),
     geo: record({ lat: degrees('latitude', 90), lng: degrees('longitude', 180) }),
     photoPath: optionalPath.optional(),
     portfolio: optionalList(listOf(photo, 100)),
