@@ -132,6 +132,7 @@ CREATE TABLE "applications" (
 	"cover_note" text DEFAULT '' NOT NULL,
 	"created_at" timestamp with time zone DEFAULT app_now() NOT NULL,
 	"status" text DEFAULT 'new' NOT NULL,
+	"status_at" timestamp with time zone DEFAULT app_now() NOT NULL,
 	CONSTRAINT "applications_once" UNIQUE("call_id","artist_id"),
 	CONSTRAINT "applications_status" CHECK (status in ('new', 'viewed', 'shortlisted', 'rejected', 'withdrawn'))
 );
@@ -159,7 +160,8 @@ CREATE TABLE "calls" (
 	"status" text DEFAULT 'draft' NOT NULL,
 	"application_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT app_now() NOT NULL,
-	CONSTRAINT "calls_status" CHECK (status in ('draft', 'published', 'closed'))
+	CONSTRAINT "calls_status" CHECK (status in ('draft', 'published', 'closed')),
+	CONSTRAINT "calls_age_range" CHECK (status <> 'published' or (0 <= age_min and age_min <= age_max and age_max <= 99))
 );
 --> statement-breakpoint
 CREATE TABLE "invites" (
@@ -181,10 +183,13 @@ CREATE TABLE "messages" (
 	"id" text COLLATE "C" PRIMARY KEY DEFAULT gen_random_uuid()::text NOT NULL,
 	"sequence" bigserial NOT NULL,
 	"thread_id" text COLLATE "C" NOT NULL,
+	"recruiter_id" text COLLATE "C" NOT NULL,
 	"sender_role" text NOT NULL,
 	"body" text NOT NULL,
 	"sent_at" timestamp with time zone DEFAULT app_now() NOT NULL,
-	"read_at" timestamp with time zone
+	"read_at" timestamp with time zone,
+	CONSTRAINT "messages_sender_role" CHECK (sender_role in ('recruiter', 'artist')),
+	CONSTRAINT "messages_body" CHECK (char_length(body) between 1 and 2000)
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -194,7 +199,8 @@ CREATE TABLE "notifications" (
 	"kind" text NOT NULL,
 	"ref_type" text NOT NULL,
 	"ref_id" text COLLATE "C" NOT NULL,
-	"text" text NOT NULL,
+	"artist_id" text COLLATE "C" NOT NULL,
+	"deed" text NOT NULL,
 	"created_at" timestamp with time zone DEFAULT app_now() NOT NULL,
 	"read" boolean DEFAULT false NOT NULL
 );
@@ -241,7 +247,9 @@ CREATE TABLE "slots" (
 	"video_link" text,
 	"notes" text,
 	"status" text DEFAULT 'proposed' NOT NULL,
+	"created_at" timestamp with time zone DEFAULT app_now() NOT NULL,
 	"updated_at" timestamp with time zone DEFAULT app_now() NOT NULL,
+	CONSTRAINT "slots_duration" CHECK (duration_min between 15 and 240),
 	CONSTRAINT "slots_status" CHECK (status in ('proposed', 'confirmed', 'declined', 'cancelled', 'done'))
 );
 --> statement-breakpoint
@@ -282,21 +290,29 @@ CREATE INDEX "media_delete_after" ON "media" USING btree ("delete_after") WHERE 
 CREATE INDEX "media_uses_path" ON "media_uses" USING btree ("path");--> statement-breakpoint
 CREATE INDEX "saved_searches_recruiter" ON "saved_searches" USING btree ("recruiter_id");--> statement-breakpoint
 CREATE INDEX "changes_topic_txid" ON "changes" USING btree ("topic","txid");--> statement-breakpoint
-CREATE INDEX "applications_recruiter" ON "applications" USING btree ("recruiter_id","created_at");--> statement-breakpoint
+CREATE INDEX "applications_recruiter" ON "applications" USING btree ("recruiter_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_by_status" ON "applications" USING btree ("recruiter_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_new" ON "applications" USING btree ("recruiter_id","call_id","created_at") WHERE status = 'new';--> statement-breakpoint
 CREATE INDEX "applications_artist" ON "applications" USING btree ("artist_id");--> statement-breakpoint
 CREATE INDEX "calls_recruiter" ON "calls" USING btree ("recruiter_id","created_at");--> statement-breakpoint
 CREATE INDEX "calls_project" ON "calls" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "calls_published" ON "calls" USING btree ("closes_at") WHERE status = 'published';--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_one_open" ON "invites" USING btree ("call_id","artist_id") WHERE status in ('sent', 'accepted');--> statement-breakpoint
 CREATE INDEX "invites_recruiter" ON "invites" USING btree ("recruiter_id","sent_at");--> statement-breakpoint
 CREATE INDEX "invites_call" ON "invites" USING btree ("call_id","artist_id");--> statement-breakpoint
 CREATE INDEX "invites_artist" ON "invites" USING btree ("artist_id");--> statement-breakpoint
 CREATE INDEX "invites_slot" ON "invites" USING btree ("slot_id");--> statement-breakpoint
+CREATE INDEX "invites_unanswered" ON "invites" USING btree ("expires_at") WHERE status = 'sent';--> statement-breakpoint
 CREATE INDEX "messages_thread" ON "messages" USING btree ("thread_id","sequence");--> statement-breakpoint
+CREATE INDEX "messages_recruiter" ON "messages" USING btree ("recruiter_id","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_recruiter" ON "notifications" USING btree ("recruiter_id","sequence");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("recruiter_id","ref_id") WHERE not read;--> statement-breakpoint
 CREATE INDEX "projects_recruiter" ON "projects" USING btree ("recruiter_id","updated_at");--> statement-breakpoint
 CREATE INDEX "shortlist_calls_call" ON "shortlist_calls" USING btree ("call_id");--> statement-breakpoint
+CREATE INDEX "shortlist_artist" ON "shortlist_entries" USING btree ("artist_id","recruiter_id");--> statement-breakpoint
 CREATE INDEX "shortlist_recruiter" ON "shortlist_entries" USING btree ("recruiter_id","added_at");--> statement-breakpoint
 CREATE INDEX "slots_recruiter" ON "slots" USING btree ("recruiter_id","start");--> statement-breakpoint
 CREATE INDEX "slots_call" ON "slots" USING btree ("call_id","artist_id");--> statement-breakpoint
 CREATE INDEX "slots_artist" ON "slots" USING btree ("artist_id");--> statement-breakpoint
+CREATE INDEX "slots_confirmed" ON "slots" USING btree ("start") WHERE status = 'confirmed';--> statement-breakpoint
 CREATE INDEX "threads_recruiter" ON "threads" USING btree ("recruiter_id","last_message_at");

@@ -1,3 +1,28 @@
 import type { Routes } from '../http/routes';
+import { applicationRoutes } from './applications/routes';
+import { artistSideRoutes } from './artist-side/routes';
+import { callRoutes } from './calls/routes';
+import { eventRoutes } from './events/routes';
+import { inviteRoutes } from './invites/routes';
+import { messageRoutes } from './messages/routes';
+import { notificationRoutes } from './notifications/routes';
+import { projectRoutes } from './projects/routes';
+import { shortlistRoutes } from './shortlist/routes';
+import { slotRoutes } from './slots/routes';
 
-export const workflowRoutes: Routes = async () => {};
+const SUBJECTS = [
+  projectRoutes,
+  callRoutes,
+  applicationRoutes,
+  shortlistRoutes,
+  inviteRoutes,
+  slotRoutes,
+  messageRoutes,
+  notificationRoutes,
+  eventRoutes,
+  artistSideRoutes,
+];
+
+export const workflowRoutes: Routes = async (app, { context }) => {
+  for (const routes of SUBJECTS) await app.register(routes, { context });
+};

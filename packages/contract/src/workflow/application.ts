@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id, instant, pageOf, pageQuery } from '../common';
-import { withArtist, withCall } from './shared';
+import { plausibleInstant, withArtist, withCall } from './shared';
 
 export const APPLICATION_STATUSES = [
   'new',
@@ -18,8 +18,12 @@ export const applicationQuery = pageQuery.extend({
   projectId: id.optional(),
   artistId: id.optional(),
   status: status.optional(),
+  /** Applied at or after `from`, and before `to`. */
+  from: plausibleInstant.optional(),
+  to: plausibleInstant.optional(),
   sort: z.enum(['newest', 'distance']).default('newest'),
 });
+export type ApplicationQuery = z.output<typeof applicationQuery>;
 
 export const application = z.object({
   id: z.string(),

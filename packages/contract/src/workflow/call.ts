@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { GENDERS } from '../artist';
 import { calendarDate, geo, id, instant, pageQuery, text, wholeNumber } from '../common';
+import { plausibleYear } from './shared';
 
 export const CALL_STATUSES = ['draft', 'published', 'closed'] as const;
 const status = z.enum(CALL_STATUSES);
@@ -25,13 +26,14 @@ export const callInput = z.object({
   city: text(1, 120),
   mode: z.enum(CALL_MODES, 'Choose in person or remote.'),
   payNote: text(0, 300).nullish(),
-  deadline: calendarDate,
+  deadline: calendarDate.check(plausibleYear),
   openings: wholeNumber(1, 500),
 });
 export type CallInput = z.infer<typeof callInput>;
 export const callChange = callInput.omit({ projectId: true }).extend({ status }).partial();
 export type CallChange = z.infer<typeof callChange>;
 export const callQuery = pageQuery.extend({ projectId: id.optional(), status: status.optional() });
+export type CallQuery = z.output<typeof callQuery>;
 
 export function ageRangeProblems({ ageMin, ageMax }: Pick<CallInput, 'ageMin' | 'ageMax'>) {
   const problems: { ageMin?: string; ageMax?: string } = {};

@@ -1,4 +1,5 @@
 export * from './application';
+export * from './artist-side';
 export * from './call';
 export * from './invite';
 export * from './message';

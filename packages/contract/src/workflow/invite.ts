@@ -6,11 +6,12 @@ import { slot, slotDetails } from './slot';
 export const INVITE_STATUSES = ['sent', 'accepted', 'declined', 'expired', 'cancelled'] as const;
 const status = z.enum(INVITE_STATUSES);
 export type InviteStatus = z.infer<typeof status>;
+export const MAX_INVITE_LENGTH = 1000;
 
 export const inviteInput = z.object({
   callId: id,
   artistId: id,
-  message: text(0, 1000).optional(),
+  message: text(0, MAX_INVITE_LENGTH).optional(),
   /** A slot made earlier for this artist and call, or in `slot` a new one to propose. */
   slotId: id.nullish(),
   slot: slotDetails.nullish(),
@@ -26,7 +27,10 @@ export const inviteQuery = pageQuery.extend({
   callId: id.optional(),
   artistId: id.optional(),
   status: status.optional(),
+  /** Only invites that were accepted or declined. */
+  answered: z.literal('true').optional(),
 });
+export type InviteQuery = z.output<typeof inviteQuery>;
 
 export const invite = z.object({
   id: z.string(),

@@ -3,7 +3,8 @@ import { id, instant, pageOf, pageQuery, text } from '../common';
 import { artistIds, withArtist } from './shared';
 
 export const SENDER_ROLES = ['recruiter', 'artist'] as const;
-export const messageBody = text(1, 2000);
+export const MAX_MESSAGE_LENGTH = 2000;
+export const messageBody = text(1, MAX_MESSAGE_LENGTH);
 
 export const messageInput = z.object({ artistId: id, body: messageBody });
 export type MessageInput = z.infer<typeof messageInput>;
@@ -12,6 +13,7 @@ export const messageBulkInput = z.object({ artistIds, body: messageBody, callId:
 export type MessageBulkInput = z.infer<typeof messageBulkInput>;
 /** Newest first. */
 export const messageQuery = pageQuery.extend({ threadId: id.optional(), artistId: id.optional() });
+export type MessageQuery = z.output<typeof messageQuery>;
 
 export const message = z.object({
   id: z.string(),
@@ -27,6 +29,7 @@ export const threadInput = z.object({ artistId: id });
 /** Marks the thread as read. */
 export const threadChange = z.object({ unreadForRecruiter: z.literal(0) });
 export const threadQuery = pageQuery.extend({ artistId: id.optional() });
+export type ThreadQuery = z.output<typeof threadQuery>;
 
 export const thread = z.object({
   id: z.string(),

@@ -10,6 +10,7 @@ export type ProjectInput = z.infer<typeof projectInput>;
 export const projectChange = projectInput.extend({ status }).partial();
 export type ProjectChange = z.infer<typeof projectChange>;
 export const projectQuery = pageQuery.extend({ status: status.optional() });
+export type ProjectQuery = z.output<typeof projectQuery>;
 
 export const project = z.object({
   id: z.string(),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { artistCard } from '../artist';
-import { id, MAX_BULK_ARTISTS } from '../common';
+import { id, instant, MAX_BULK_ARTISTS } from '../common';
 
 /** `artist` is null once the artist is hidden or deleted. */
 export const withArtist = { artistId: z.string(), artist: artistCard.nullable() };
@@ -8,10 +8,27 @@ export const withArtist = { artistId: z.string(), artist: artistCard.nullable() 
 /** Records that outlive their call lose `callId` and keep its title. */
 export const withCall = { callId: z.string().nullable(), callTitle: z.string() };
 
+/** Catches a mistyped year, such as 0027, in a date or an instant. */
+export const plausibleYear = z.refine<string>(
+  (date) => date >= '1970' && date < '3000',
+  'Check the year.',
+);
+
+export const plausibleInstant = instant.check(plausibleYear);
+
 export const artistIds = z
   .array(id)
   .min(1, 'Choose at least one artist.')
   .max(MAX_BULK_ARTISTS, `Choose at most ${MAX_BULK_ARTISTS} artists.`);
+
+/** Why a bulk action passed over an artist. The single action fails with the same code. */
+export const SKIP_CODES = [
+  'not_found',
+  'already_invited',
+  'already_shortlisted',
+  'too_long',
+] as const;
+export type SkipCode = (typeof SKIP_CODES)[number];
 
 export const bulkOutcome = z.object({
   results: z.array(

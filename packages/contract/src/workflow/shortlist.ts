@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { id, instant, pageQuery, text } from '../common';
 import { artistIds, withArtist } from './shared';
 
-const note = text(0, 500);
+export const MAX_NOTE_LENGTH = 500;
+const note = text(0, MAX_NOTE_LENGTH);
 
 export const shortlistInput = z.object({
   projectId: id,
@@ -21,6 +22,7 @@ export const shortlistQuery = pageQuery.extend({
   callId: id.optional(),
   artistId: id.optional(),
 });
+export type ShortlistQuery = z.output<typeof shortlistQuery>;
 
 export const shortlistEntry = z.object({
   id: z.string(),

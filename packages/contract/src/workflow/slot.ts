@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { id, instant, pageQuery, text, webLink, wholeNumber } from '../common';
-import { withArtist, withCall } from './shared';
+import { id, instant, pageQuery, queryNumber, text, webLink, wholeNumber } from '../common';
+import { plausibleInstant, withArtist, withCall } from './shared';
 
 export const SLOT_TYPES = ['audition', 'interview'] as const;
 export const SLOT_STATUSES = ['proposed', 'confirmed', 'declined', 'cancelled', 'done'] as const;
@@ -8,10 +8,14 @@ const status = z.enum(SLOT_STATUSES);
 export type SlotStatus = z.infer<typeof status>;
 export const UPCOMING_HOURS = 168;
 
+export const MAX_SLOT_MINUTES = 240;
+
+const durationMin = wholeNumber(15, MAX_SLOT_MINUTES);
+
 export const slotDetails = z.object({
   type: z.enum(SLOT_TYPES, 'Choose audition or interview.'),
-  start: instant,
-  durationMin: wholeNumber(15, 240),
+  start: plausibleInstant,
+  durationMin,
   place: text(0, 300).nullish(),
   videoLink: webLink.nullish(),
   notes: text(0, 1000).nullish(),
@@ -30,6 +34,14 @@ export const slotQuery = pageQuery.extend({
   /** `upcoming` is the dashboard's count; `future` has no end; `past` runs backwards. */
   when: z.enum(['upcoming', 'future', 'past']).optional(),
 });
+export type SlotQuery = z.output<typeof slotQuery>;
+
+export const overlapQuery = pageQuery.extend({
+  start: plausibleInstant,
+  durationMin: queryNumber(durationMin),
+  exceptId: id.optional(),
+});
+export type OverlapQuery = z.output<typeof overlapQuery>;
 
 export function startProblem(start: string, now: Date): string | undefined {
   return Date.parse(start) > now.getTime() ? undefined : 'A slot must start in the future.';
@@ -50,6 +62,6 @@ export const slot = z.object({
 });
 export type Slot = z.infer<typeof slot>;
 
-/** The reply for one slot. `GET /slots/overlaps?start&durationMin&exceptId` asks before saving. */
+/** The reply for one slot. `GET /slots/overlaps` gives a page of them before saving. */
 export const slotWithOverlaps = slot.extend({ overlaps: z.array(slot) });
 export type SlotWithOverlaps = z.infer<typeof slotWithOverlaps>;

@@ -29,6 +29,9 @@ import { recruiterRef } from './accounts';
 import { categories } from './artists';
 import { generatedId, instant, instantNow, key, oneOf, point } from './columns';
 
+/** Lets an insert leave out a required column that a trigger fills. */
+const byTrigger = () => sql`null`;
+
 export const projects = pgTable(
   'projects',
   {
@@ -81,17 +84,24 @@ export const calls = pgTable(
   (table) => [
     index('calls_recruiter').on(table.recruiterId, table.createdAt),
     index('calls_project').on(table.projectId),
+    index('calls_published')
+      .on(table.closesAt)
+      .where(sql`status = 'published'`),
     check('calls_status', oneOf('status', CALL_STATUSES)),
+    check(
+      'calls_age_range',
+      sql`status <> 'published' or (0 <= age_min and age_min <= age_max and age_max <= 99)`,
+    ),
   ],
 );
 
 /** For records that outlive their call. They outlive their artist too, so that is no foreign key. */
 const aboutArtistAndCall = () => ({
   id: generatedId(),
-  recruiterId: recruiterRef(),
+  recruiterId: recruiterRef().$default(byTrigger),
   artistId: key().notNull(),
   callId: key().references(() => calls.id, { onDelete: 'set null' }),
-  callTitle: text().notNull(),
+  callTitle: text().notNull().$default(byTrigger),
 });
 
 export const applications = pgTable(
@@ -101,10 +111,15 @@ export const applications = pgTable(
     coverNote: text().notNull().default(''),
     createdAt: instantNow(),
     status: text({ enum: APPLICATION_STATUSES }).notNull().default('new'),
+    statusAt: instantNow(),
   },
   (table) => [
     unique('applications_once').on(table.callId, table.artistId),
-    index('applications_recruiter').on(table.recruiterId, table.createdAt),
+    index('applications_recruiter').on(table.recruiterId, table.createdAt, table.id),
+    index('applications_by_status').on(table.recruiterId, table.status, table.createdAt, table.id),
+    index('applications_new')
+      .on(table.recruiterId, table.callId, table.createdAt)
+      .where(sql`status = 'new'`),
     index('applications_artist').on(table.artistId),
     check('applications_status', oneOf('status', APPLICATION_STATUSES)),
   ],
@@ -124,6 +139,7 @@ export const shortlistEntries = pgTable(
   },
   (table) => [
     unique('shortlist_once').on(table.projectId, table.artistId),
+    index('shortlist_artist').on(table.artistId, table.recruiterId),
     index('shortlist_recruiter').on(table.recruiterId, table.addedAt),
   ],
 );
@@ -156,12 +172,17 @@ export const slots = pgTable(
     videoLink: text(),
     notes: text(),
     status: text({ enum: SLOT_STATUSES }).notNull().default('proposed'),
+    createdAt: instantNow(),
     updatedAt: instantNow(),
   },
   (table) => [
     index('slots_recruiter').on(table.recruiterId, table.start),
     index('slots_call').on(table.callId, table.artistId),
     index('slots_artist').on(table.artistId),
+    index('slots_confirmed')
+      .on(table.start)
+      .where(sql`status = 'confirmed'`),
+    check('slots_duration', sql`duration_min between 15 and 240`),
     check('slots_status', oneOf('status', SLOT_STATUSES)),
   ],
 );
@@ -186,6 +207,9 @@ export const invites = pgTable(
     index('invites_call').on(table.callId, table.artistId),
     index('invites_artist').on(table.artistId),
     index('invites_slot').on(table.slotId),
+    index('invites_unanswered')
+      .on(table.expiresAt)
+      .where(sql`status = 'sent'`),
     check('invites_status', oneOf('status', INVITE_STATUSES)),
   ],
 );
@@ -214,26 +238,40 @@ export const messages = pgTable(
     threadId: key()
       .notNull()
       .references(() => threads.id, { onDelete: 'cascade' }),
+    recruiterId: key().notNull().$default(byTrigger),
     senderRole: text({ enum: SENDER_ROLES }).notNull(),
     body: text().notNull(),
     sentAt: instantNow(),
     readAt: instant(),
   },
-  (table) => [index('messages_thread').on(table.threadId, table.sequence)],
+  (table) => [
+    index('messages_thread').on(table.threadId, table.sequence),
+    index('messages_recruiter').on(table.recruiterId, table.sequence),
+    check('messages_sender_role', oneOf('sender_role', SENDER_ROLES)),
+    check('messages_body', sql`char_length(body) between 1 and 2000`),
+  ],
 );
 
 export const notifications = pgTable(
   'notifications',
   {
     id: generatedId(),
+    /** In the order of the commits, for one recruiter. An event stream resumes from it. */
     sequence: bigserial({ mode: 'number' }),
     recruiterId: recruiterRef(),
     kind: text({ enum: NOTIFICATION_KINDS }).notNull(),
     refType: text({ enum: NOTIFICATION_REF_TYPES }).notNull(),
     refId: key().notNull(),
-    text: text().notNull(),
+    artistId: key().notNull(),
+    /** The text without its subject. The name is read with it, so that hiding an artist hides it. */
+    deed: text().notNull(),
     createdAt: instantNow(),
     read: boolean().notNull().default(false),
   },
-  (table) => [index('notifications_recruiter').on(table.recruiterId, table.sequence)],
+  (table) => [
+    index('notifications_recruiter').on(table.recruiterId, table.sequence),
+    index('notifications_unread')
+      .on(table.recruiterId, table.refId)
+      .where(sql`not read`),
+  ],
 );
