@@ -14,9 +14,10 @@ import { readCall } from './queries';
 /** A deadline lasts to the end of that day at the call's place. */
 export function closingOf({ geo, deadline }: Pick<CallInput, 'geo' | 'deadline'>) {
   const timeZone = timeZoneAt(geo);
-  // From noon, because midnight is skipped or repeated where the clocks change then.
-  const noon = DateTime.fromISO(`${deadline}T12:00`, { zone: timeZone });
-  return { timeZone, closesAt: noon.plus({ days: 1 }).startOf('day').toJSDate().toISOString() };
+  const midnight = DateTime.fromISO(deadline, { zone: timeZone }).plus({ days: 1 }).startOf('day');
+  // Midnight comes twice where the clocks go back then.
+  const first = Math.min(...midnight.getPossibleOffsets().map((each) => each.toMillis()));
+  return { timeZone, closesAt: new Date(first).toISOString() };
 }
 
 function toLanguageCodes(languages: string[]) {
