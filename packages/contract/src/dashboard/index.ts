@@ -1,1 +1,5 @@
-export * from './counts';
+export * from './audition-day';
+export * from './finder';
+export * from './needs';
+export * from './overview';
+export * from './pipeline';

@@ -1,0 +1,78 @@
+import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { cn } from '@/lib/cn';
+import { CONTACT_ACTIONS, useContact, type Recipient } from '@/stores/contact';
+import { colors } from '@/theme';
+
+interface ActionProps extends Omit<TouchableProps, 'children'> {
+  icon: LucideIcon;
+  primary?: boolean;
+}
+
+/** One of the bar's buttons. A screen reader says "<label> selected". */
+export function SelectionAction({ icon: Icon, label, primary, ...props }: ActionProps) {
+  const color = primary ? colors['on-accent'] : colors.ink;
+  return (
+    <Touchable
+      label={`${label} selected`}
+      className={cn(
+        'min-h-[52px] grow items-center justify-center gap-1 rounded-xl px-2 md:min-h-11 md:grow-0 md:flex-row md:gap-2 md:px-3.5',
+        primary ? 'bg-accent' : 'bg-raised',
+      )}
+      {...props}
+    >
+      <Icon size={18} color={color} />
+      <Text variant="label" className="text-[12px] md:text-[13px]" style={{ color }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface Props {
+  artists: Recipient[];
+  onClear: () => void;
+  /** The role being cast, which the sheets then open with. */
+  callId?: string | null;
+  /** Sits beside the count. */
+  aside?: ReactNode;
+  /** More SelectionActions. */
+  children?: ReactNode;
+}
+
+/** Goes under a list, and shows while anyone in it is selected. */
+export function SelectionBar({ artists, onClear, callId, aside, children }: Props) {
+  const contact = useContact();
+  if (artists.length === 0) return null;
+  return (
+    <View
+      role="toolbar"
+      aria-label="Selection"
+      className="border-t border-line bg-sheet px-3 pb-2 md:flex-row md:flex-wrap md:items-center md:justify-between md:gap-x-4 md:px-7 md:pt-2"
+    >
+      <View className="flex-row items-center gap-1">
+        <IconButton icon={X} label="Clear selection" color={colors.muted} onPress={onClear} />
+        <Text variant="strong" aria-live="polite" className="grow">
+          {artists.length} selected
+        </Text>
+        {aside}
+      </View>
+      <View className="max-w-full flex-row flex-wrap gap-1.5 md:gap-2">
+        {(['shortlist', 'invite', 'message'] as const).map((action) => (
+          <SelectionAction
+            key={action}
+            {...CONTACT_ACTIONS[action]}
+            primary={action === 'invite'}
+            onPress={() => contact({ action, artists, callId, onDone: onClear })}
+          />
+        ))}
+        {children}
+      </View>
+    </View>
+  );
+}

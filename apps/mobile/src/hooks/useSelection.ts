@@ -1,0 +1,35 @@
+import { MAX_BULK_ARTISTS } from '@callboard/contract';
+import { useMemo, useState } from 'react';
+import { createStore, useStore } from 'zustand';
+import { toast } from '@/stores/toast';
+
+function createSelection<Item extends { id: string }>() {
+  const store = createStore<{ items: Item[] }>(() => ({ items: [] }));
+
+  function add(more: Item[]) {
+    const all = [...new Map([...store.getState().items, ...more].map((i) => [i.id, i])).values()];
+    if (all.length > MAX_BULK_ARTISTS) toast(`You can select up to ${MAX_BULK_ARTISTS} at a time.`);
+    store.setState({ items: all.slice(0, MAX_BULK_ARTISTS) });
+  }
+
+  function toggle(item: Item) {
+    const { items } = store.getState();
+    const others = items.filter(({ id }) => id !== item.id);
+    if (others.length < items.length) store.setState({ items: others });
+    else add([item]);
+  }
+
+  return { store, add, toggle, clear: () => store.setState({ items: [] }) };
+}
+
+/** Chosen rows, in the order of choosing. `add`, `toggle` and `clear` never change identity. */
+export function useSelection<Item extends { id: string }>() {
+  const [{ store, add, toggle, clear }] = useState(createSelection<Item>);
+  const { items } = useStore(store);
+  return useMemo(() => {
+    const ids = new Set(items.map(({ id }) => id));
+    return { items, has: (id: string) => ids.has(id), add, toggle, clear };
+  }, [items, add, toggle, clear]);
+}
+
+export type Selection<Item extends { id: string }> = ReturnType<typeof useSelection<Item>>;

@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { artistCard } from '../artist';
+import { instant, pageOf, pageQuery } from '../common';
+
+/** In order of urgency, except that whatever lapses within a day comes first. */
+export const NEED_KINDS = [
+  'unread_reply',
+  'accepted_invite',
+  'declined_slot',
+  'new_applications',
+  'expiring_invite',
+  'closing_call',
+] as const;
+const kind = z.enum(NEED_KINDS);
+export type NeedKind = z.infer<typeof kind>;
+
+export const needsQuery = pageQuery.extend({ kind: kind.optional() });
+export type NeedsQuery = z.output<typeof needsQuery>;
+
+export const need = z.object({
+  id: z.string(),
+  kind,
+  /** The thread, invite, slot or call to act on. */
+  refId: z.string(),
+  /** When it lapses, for an invite or call that is about to; else when it began to wait. */
+  at: instant,
+  artistId: z.string().nullable(),
+  artist: artistCard.nullable(),
+  callId: z.string().nullable(),
+  callTitle: z.string().nullable(),
+  /** Unread messages, new applications, or openings that nobody is shortlisted for. */
+  count: z.int(),
+  /** The start of the latest reply. */
+  excerpt: z.string().nullable(),
+});
+export type Need = z.infer<typeof need>;
+
+/** `counts` ignores the kind filter. */
+export const needsPage = pageOf(need).extend({ counts: z.record(kind, z.int()) });
+export type NeedsPage = z.infer<typeof needsPage>;
