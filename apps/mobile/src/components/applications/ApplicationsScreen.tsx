@@ -17,6 +17,8 @@ import { useScopeTitle } from '@/components/workflow/useScopeTitle';
 import { useDistanceOrigin } from '@/hooks/useArtist';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
 import { useApplications } from '@/hooks/useWorkflow';
+import { formatDay } from '@/lib/format';
+import { dotted } from '@/lib/talent/labels';
 import { ApplicantRow } from './ApplicantRow';
 import { ApplicationDetail } from './ApplicationDetail';
 import { useDecision } from './useDecision';
@@ -60,7 +62,7 @@ function Hint({ callId }: { callId: string | undefined }) {
 
 export function ApplicationsScreen() {
   const filters = useRouteFilters(applicationQuery);
-  const { status, callId, sort } = filters;
+  const { status, callId, sort, from } = filters;
   const list = useApplications(filters);
   // The chips keep their counts while another status loads.
   const counts = list.first?.counts;
@@ -77,7 +79,7 @@ export function ApplicationsScreen() {
       prompt={{ title: 'Choose an applicant', message: 'Their profile and cover note open here.' }}
     >
       <Screen
-        eyebrow={scope}
+        eyebrow={dotted(scope, from && formatDay(from))}
         title="Applications"
         back={callId ? `/calls/${callId}` : '/dashboard'}
         scroll={false}

@@ -1,4 +1,9 @@
-import { fillTemplate, inviteInput, type InviteBulkInput } from '@callboard/contract';
+import {
+  fillTemplate,
+  inviteInput,
+  MAX_INVITE_LENGTH,
+  type InviteBulkInput,
+} from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import X from 'lucide-react-native/icons/x';
@@ -23,12 +28,13 @@ export function InviteSheet({ request }: { request: ContactRequest }) {
   const many = artists.length > 1;
   const choice = useCallChoice(request.callId);
   const role = choice.call?.title;
-  const personal = (text: string) =>
-    many ? text : fillTemplate(text, { name: artists[0].stageName, role: role ?? 'a role' });
+  const greeting = many
+    ? GREETING
+    : fillTemplate(GREETING, { name: artists[0].stageName, role: role ?? 'a role' });
   // The greeting follows the chosen call until it is edited.
   const form = useForm({
     resolver: zodResolver(schema),
-    values: { message: personal(GREETING) },
+    values: { message: greeting },
     resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;
@@ -47,8 +53,7 @@ export function InviteSheet({ request }: { request: ContactRequest }) {
     const callId = choice.require();
     if (!callId) return;
     const details = withSlot ? await slot.read() : null;
-    if (details !== undefined)
-      await write.run({ callId, message: personal(message), slot: details });
+    if (details !== undefined) await write.run({ callId, message, slot: details });
   });
 
   return (
@@ -75,7 +80,7 @@ export function InviteSheet({ request }: { request: ContactRequest }) {
         name="message"
         label="Message"
         multiline
-        limit={1000}
+        limit={MAX_INVITE_LENGTH}
         hint={many ? TEMPLATE_HINT : undefined}
       />
       <TemplatePreview {...{ template, artists, role }} />

@@ -1,4 +1,4 @@
-import { fillTemplate, messageInput } from '@callboard/contract';
+import { fillTemplate, MAX_MESSAGE_LENGTH, messageInput } from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { FormError, FormText } from '@/components/ui/form';
@@ -52,7 +52,7 @@ export function MessageSheet({ request }: { request: ContactRequest }) {
         label="Message"
         autoFocus
         multiline
-        limit={2000}
+        limit={MAX_MESSAGE_LENGTH}
         hint={many ? TEMPLATE_HINT : undefined}
       />
       {namesRole && <CallField choice={choice} hint="Its title stands in for {role}." />}

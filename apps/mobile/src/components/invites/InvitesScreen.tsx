@@ -16,18 +16,23 @@ import { InviteDetail } from './InviteDetail';
 
 export function InvitesScreen() {
   const filters = useRouteFilters(inviteQuery);
-  const { status, callId } = filters;
+  const { status, callId, answered } = filters;
   const list = useInvites(filters);
   const scope = useScopeTitle(filters);
   const { selectedId, open } = usePane(({ id }) => `/invites/${id}`, list.items.at(0));
   return (
     <ListDetail detail={selectedId && <InviteDetail key={selectedId} id={selectedId} />}>
-      <Screen eyebrow={scope} title="Invites" back="/dashboard" scroll={false}>
+      <Screen
+        eyebrow={scope}
+        title={answered ? 'Answered invites' : 'Invites'}
+        back="/dashboard"
+        scroll={false}
+      >
         <FilterChips
           label="Status"
           param="status"
           value={status}
-          filters={statusFilters(INVITE_STATUSES)}
+          filters={statusFilters(answered ? ['accepted', 'declined'] : INVITE_STATUSES)}
         />
         <PagedList
           list={list}

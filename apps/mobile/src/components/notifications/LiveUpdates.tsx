@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { ContactSheets } from '@/components/contact/ContactSheets';
 import { useOnline } from '@/hooks/useOnline';
 import { api } from '@/services/api';
 import { createRefresher } from '@/services/push/refresher';
@@ -47,5 +48,10 @@ export function LiveUpdates({ push = streamPush }: { push?: PushService }) {
     [push, markRead],
   );
 
-  return <PushBanner />;
+  return (
+    <>
+      <PushBanner />
+      <ContactSheets />
+    </>
+  );
 }

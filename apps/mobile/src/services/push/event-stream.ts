@@ -6,16 +6,15 @@ import { useSession } from '@/stores/session';
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 30_000;
 // The API sends heartbeats, so a stream that is silent for this long has been cut somewhere.
-const SILENCE_MS = 75_000;
+const SILENCE_MS = 45_000;
 
 interface Handlers {
   onEvent: (event: EventSourceMessage) => void;
-  /** Runs when the API answers a connection, be it with a refusal: changes may have been missed. */
-  onAnswer: () => void;
+  onSignedOut: () => void;
 }
 
 /** `GET /me/events`. Once started it reconnects by itself, and resumes after the last event. */
-export function createEventStream({ onEvent, onAnswer }: Handlers) {
+export function createEventStream({ onEvent, onSignedOut }: Handlers) {
   let lastEventId: string | undefined;
   let failures = 0;
   let connection: AbortController | undefined;
@@ -35,11 +34,11 @@ export function createEventStream({ onEvent, onAnswer }: Handlers) {
         ...(lastEventId && { 'Last-Event-ID': lastEventId }),
       },
     });
-    if (response.ok || response.status === 401) onAnswer();
+    if (response.status === 401) onSignedOut();
     if (!response.ok || !response.body) return;
-    failures = 0;
     const parser = createParser({
       onEvent(event) {
+        failures = 0;
         lastEventId = event.id ?? lastEventId;
         onEvent(event);
       },

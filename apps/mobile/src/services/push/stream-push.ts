@@ -20,7 +20,8 @@ export const streamPush: PushService = {
 
   onReceive(handler) {
     const stream = createEventStream({
-      onAnswer: () => handler(null),
+      // The refetch meets the same 401, which ends the session.
+      onSignedOut: () => handler(null),
       onEvent({ event, data }) {
         if (event === STREAM_EVENTS.refresh) handler(null);
         if (event !== STREAM_EVENTS.push) return;
