@@ -1,6 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
-import { dependencies } from '../package.json' with { type: 'json' };
+import manifest from '../package.json' with { type: 'json' };
 
 await rm('dist/chunks', { recursive: true, force: true });
 await build({
@@ -13,6 +13,6 @@ await build({
   format: 'esm',
   platform: 'node',
   target: 'node20',
-  external: Object.keys(dependencies),
+  external: Object.keys(manifest.dependencies),
   logLevel: 'warning',
 });

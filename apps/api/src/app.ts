@@ -7,7 +7,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import { version } from '../../../package.json' with { type: 'json' };
+import manifest from '../../../package.json' with { type: 'json' };
 import { accountRoutes } from './accounts/routes';
 import { artistRoutes } from './artists/routes';
 import { briefRoutes } from './brief/routes';
@@ -88,7 +88,7 @@ export async function buildApp(context: Context) {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Callboard API', version },
+      info: { title: 'Callboard API', version: manifest.version },
       servers: [{ url: '/api' }],
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
       security: [{ bearer: [] }],

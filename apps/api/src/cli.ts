@@ -1,14 +1,14 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { description, version } from '../../../package.json' with { type: 'json' };
+import manifest from '../../../package.json' with { type: 'json' };
 import { OperatorError } from './operator-error';
 import { readSettings, SETTINGS_HELP } from './settings';
 
 const settings = () => readSettings(process.env);
 
 const program = new Command('callboard')
-  .description(description)
-  .version(version)
+  .description(manifest.description)
+  .version(manifest.version)
   .showHelpAfterError('Run callboard --help for the commands.')
   .addHelpText('after', `\nSettings, from the environment:\n${SETTINGS_HELP}`);
 
