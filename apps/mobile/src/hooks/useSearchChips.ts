@@ -22,7 +22,9 @@ const labelIn = (labels: Record<string, string>) => (value: string) => labels[va
 
 function placeLabel(search: Search) {
   const place = search.near ? 'me' : originName(search);
-  return search.radiusKm ? `Within ${search.radiusKm} km of ${place}` : `Measured from ${place}`;
+  return search.radiusKm
+    ? `Within ${search.radiusKm} km of ${place}`
+    : `Any distance from ${place}`;
 }
 
 /** Turns a search into one chip for each thing that it asks for. */

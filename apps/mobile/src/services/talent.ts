@@ -14,10 +14,16 @@ import { api, ApiError } from './api';
 import { locateDevice } from './location';
 import { calls } from './workflow';
 
+/** Location is refused or unknown, which no retry mends: a city must be chosen. */
+export class NoLocation extends Error {}
+
+const locate = () =>
+  locateDevice().catch((error: Error) => Promise.reject(new NoLocation(error.message)));
+
 /** Held in memory only, and for long enough that the pages of one search agree. */
 export const DEVICE_POINT_KEY = ['talent', 'device-point'];
 const devicePoint = (client: QueryClient) =>
-  client.fetchQuery({ queryKey: DEVICE_POINT_KEY, queryFn: locateDevice, staleTime: 30 * 60_000 });
+  client.fetchQuery({ queryKey: DEVICE_POINT_KEY, queryFn: locate, staleTime: 30 * 60_000 });
 
 /** A search as the API takes it, with "near me" turned into the device's point. */
 export async function toApiParams(
@@ -54,8 +60,15 @@ export async function fetchArtist(id: string, from: Partial<Geo>, signal: AbortS
   }
 }
 
-export const fetchSuggestions = (text: string, signal: AbortSignal) =>
-  api.get<Suggestions>('/artists/suggest', { text }, signal);
+export async function fetchSuggestions(
+  client: QueryClient,
+  text: string,
+  within: Search,
+  signal: AbortSignal,
+) {
+  const query = { ...(await toApiParams(client, within)), text };
+  return api.get<Suggestions>('/artists/suggest', query, signal);
+}
 
 export async function readBrief(text: string) {
   const reading = await api.get<BriefReading>('/artists/interpret', { text });

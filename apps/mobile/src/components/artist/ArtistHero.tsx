@@ -52,9 +52,9 @@ export function ArtistHero({ artist, fullUrl, distance, className }: Props) {
         )}
       </Headshot>
       <LinearGradient
-        colors={[`${colors.page}00`, `${colors.page}CC`, colors.page]}
-        locations={[0, 0.55, 1]}
-        style={{ marginTop: -104, paddingTop: 56, pointerEvents: 'none' }}
+        colors={[`${colors.page}00`, `${colors.page}D9`, colors.page]}
+        locations={[0, 0.58, 0.8]}
+        style={{ marginTop: -116, paddingTop: 84, pointerEvents: 'none' }}
       >
         <View className="gap-1 px-5">
           <Text variant="eyebrow" className="text-accent-soft">

@@ -1,10 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { ScrollView } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useArtist } from '@/hooks/useArtist';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { cn } from '@/lib/cn';
 import { goBack } from '@/lib/navigation';
 import { readSearch } from '@/lib/talent/search';
 import { ArtistActions } from './ArtistActions';
@@ -13,7 +16,8 @@ import { ArtistProfile } from './ArtistProfile';
 export function ArtistScreen() {
   const route = useLocalSearchParams<{ id: string }>();
   const from = readSearch(route);
-  const { wide } = useBreakpoint();
+  const { wide, width } = useBreakpoint();
+  const [pastPhoto, setPastPhoto] = useState(false);
   const lookup = useArtist(route.id, from);
   const actions = lookup.artist && <ArtistActions artist={lookup.artist} callId={from.callId} />;
 
@@ -26,15 +30,30 @@ export function ArtistScreen() {
   }
   return (
     <Screen scroll={false} footer={actions}>
-      <ScrollView>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setPastPhoto(nativeEvent.contentOffset.y > width - 120)}
+      >
         <ArtistProfile lookup={lookup} />
       </ScrollView>
-      <IconButton
-        icon={ArrowLeft}
-        label="Back"
-        className="absolute left-3 top-3 rounded-full border border-line bg-black/70"
-        onPress={() => goBack('/talent')}
-      />
+      <View
+        className={cn(
+          'absolute left-0 top-0 h-[60px] flex-row items-center gap-1 px-2',
+          pastPhoto && 'right-0 border-b border-line bg-bar',
+        )}
+      >
+        <IconButton
+          icon={ArrowLeft}
+          label="Back"
+          className={cn('rounded-full', !pastPhoto && 'bg-black/70')}
+          onPress={() => goBack('/talent')}
+        />
+        {pastPhoto && (
+          <Text variant="heading" role="none" numberOfLines={1} className="flex-1">
+            {lookup.artist.stageName}
+          </Text>
+        )}
+      </View>
     </Screen>
   );
 }

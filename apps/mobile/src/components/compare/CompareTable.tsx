@@ -52,8 +52,8 @@ export function CompareTable({ columns, origin, from, onRemove }: Props) {
 
   // On a phone the third column shows its edge, which says that the table scrolls sideways.
   const across = wide || columns.length === 2 ? columns.length : 2.2;
-  const room = Math.min(width, 1280) - 2 * gutter;
-  const columnWidth = Math.min(360, (room - GAP * (across - 1)) / across);
+  const room = Math.min(width, 1280, 420 * columns.length + gutter) - 2 * gutter;
+  const columnWidth = (room - GAP * (across - 1)) / across;
   const cell = { width: columnWidth };
   const table = { columns, cell };
   const artists = columns.flatMap(({ artist }) => artist ?? []);
@@ -115,7 +115,7 @@ export function CompareTable({ columns, origin, from, onRemove }: Props) {
           ))}
         </View>
         <View className="bg-page">
-          <View className="flex-row gap-3 border-b border-line py-2.5">
+          <View className="flex-row gap-3 self-start border-b border-line py-2.5">
             {columns.map((column) => (
               <View key={column.id} style={cell}>
                 <Text

@@ -28,7 +28,7 @@ export function CompareRow({ columns, cell, title, note, children }: Props) {
     <View
       role="group"
       aria-label={title}
-      className={title ? 'mt-5 gap-2.5 border-t border-line pt-4' : 'pt-3'}
+      className={title ? 'mt-5 gap-2.5 self-start border-t border-line pt-4' : 'pt-3'}
     >
       {title && (
         <View className="gap-0.5" style={{ maxWidth: cell.width * 2 }}>

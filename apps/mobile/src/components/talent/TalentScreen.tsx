@@ -17,6 +17,7 @@ import { SearchField } from './field/SearchField';
 import { FilterPane, FilterSheet } from './filters/Filters';
 import { ProfilePane } from './ProfilePane';
 import { Results } from './results/Results';
+import { SelectionBar, useSelection } from './SelectionBar';
 import { useSearchRoute, type SearchControl } from './useSearchRoute';
 
 /** The side panes' widths, which leave the results two columns of faces at 1024 px. */
@@ -65,13 +66,13 @@ function PendingNotice({
   const link = { variant: 'ghost', size: 'sm' } as const;
   return (
     <Notice
-      className="mx-5 my-1 gap-0 pr-0"
+      className="mx-5 my-1 pr-0"
       message={pending.error?.message ?? 'This search will run when you reconnect.'}
       action={
-        <>
+        <View className="flex-row">
           {pending.error && <Button {...link} label="Retry" onPress={() => pending.refetch()} />}
           <Button {...link} label="Cancel" onPress={onDismiss} />
-        </>
+        </View>
       }
     />
   );
@@ -82,14 +83,7 @@ export function TalentScreen() {
   const results = useTalentSearch(search, !pending?.isFetching);
   const { width, split, gutter } = useBreakpoint();
   const panes = paneWidths(width);
-  const [selected, setSelected] = useState<SearchHit[]>([]);
-  const toggle = useCallback(
-    (hit: SearchHit) =>
-      setSelected((all) =>
-        all.some(({ id }) => id === hit.id) ? all.filter(({ id }) => id !== hit.id) : [...all, hit],
-      ),
-    [],
-  );
+  const selection = useSelection();
 
   const [openedId, setOpenedId] = useState<string>();
   const { items } = results;
@@ -130,14 +124,16 @@ export function TalentScreen() {
           >
             <PendingNotice pending={pending} onDismiss={() => setSearch(search)} />
             <Results
-              {...{ search, results, brief, selected }}
+              {...{ search, results, brief }}
+              selected={selection.artists}
               width={split ? width - panes.filters - panes.profile : width}
               gutter={split ? 20 : gutter}
               currentId={current?.id}
               onChange={setSearch}
               onOpen={open}
-              onToggle={toggle}
+              onToggle={selection.toggle}
             />
+            <SelectionBar selection={selection} search={search} />
           </SearchField>
         </View>
         {split && (

@@ -1,4 +1,6 @@
 import {
+  EXPERIENCE_LEVELS,
+  GENDERS,
   id,
   searchParams,
   text,
@@ -23,7 +25,7 @@ const searchSchema = searchParams.extend({
 export type Search = z.infer<typeof searchSchema>;
 export type Origin = Pick<Search, 'lat' | 'lng' | 'city' | 'near'>;
 
-export const SEARCH_KEYS = searchSchema.keyof().options;
+const SEARCH_KEYS = searchSchema.keyof().options;
 const NUMBER_KEYS = ['ageMin', 'ageMax', 'heightMin', 'heightMax', 'lat', 'lng', 'radiusKm'];
 
 export const ANYWHERE: Origin = {
@@ -55,9 +57,16 @@ export const filtersOf = ({ callId, notContactedFor, view, ...filters }: Search)
 export const inOrder = (min?: number, max?: number) =>
   min !== undefined && max !== undefined && min > max ? [max, min] : [min, max];
 
+const among = (known: readonly string[], commaList?: string) =>
+  known.filter((value) => listOf(commaList?.toLowerCase()).includes(value)).join();
+
 /** Drops what is blank or has lost its meaning, so that equal searches are equal objects. */
 export function tidy(loose: Search): Search {
-  const search = { ...loose };
+  const search: Search = {
+    ...loose,
+    gender: among(GENDERS, loose.gender),
+    exp: among(EXPERIENCE_LEVELS, loose.exp),
+  };
   if (search.near) Object.assign(search, NEAR_ME);
   else if (search.lat === undefined || search.lng === undefined) Object.assign(search, ANYWHERE);
   if (!hasOrigin(search)) {
@@ -91,7 +100,11 @@ export function fromApiParams(params: SearchParams, origin: Pick<Origin, 'city' 
   return tidy({ ...params, ...(params.lat !== undefined && origin) });
 }
 
-export const listOf = (commaList = '') => commaList.split(',').filter(Boolean);
+export const listOf = (commaList = '') =>
+  commaList
+    .split(',')
+    .map((value) => value.trim())
+    .filter(Boolean);
 
 export function toggleInList(commaList: string | undefined, value: string) {
   const values = listOf(commaList);

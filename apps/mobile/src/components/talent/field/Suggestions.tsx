@@ -17,7 +17,7 @@ import { useSuggestions } from '@/hooks/useSuggestions';
 import { plural } from '@/lib/format';
 import { dotted } from '@/lib/talent/labels';
 import { artistLink } from '@/lib/talent/links';
-import { atCity, contextOf, refine, withSkill } from '@/lib/talent/search';
+import { atCity, refine, tidy, withSkill } from '@/lib/talent/search';
 import { colors } from '@/theme';
 import { categoryIcon } from '../category-icons';
 import { ReadingNotes } from '../ReadingNotes';
@@ -31,12 +31,12 @@ export function Suggestions({
   onLeave,
 }: PanelControl & { text: string }) {
   const settled = useDebounced(text, 80);
-  const { brief, suggestions } = useSuggestions(settled);
+  // Counts keep the current filters, and so does choosing their row.
+  const within = tidy({ ...search, q: undefined });
+  const { brief, suggestions } = useSuggestions(settled, within);
   const categoryName = useCategoryName();
   const chipsOf = useSearchChips();
   const understood = brief ? chipsOf(brief.search).map(({ label }) => label) : [];
-  // A count is of all artists, so choosing its row starts afresh.
-  const fresh = contextOf(search);
 
   return (
     <>
@@ -76,7 +76,7 @@ export function Suggestions({
                 icon={categoryIcon(value)}
                 label={categoryName(value)}
                 detail={plural(count, 'artist')}
-                onPress={() => onChange({ ...fresh, category: value })}
+                onPress={() => onChange({ ...within, category: value })}
               />
             ))}
           </Group>
@@ -87,7 +87,7 @@ export function Suggestions({
                 icon={Tag}
                 label={value}
                 detail={plural(count, 'artist')}
-                onPress={() => onChange({ ...fresh, skills: withSkill('', value) })}
+                onPress={() => onChange({ ...within, skills: withSkill(within.skills, value) })}
               />
             ))}
           </Group>

@@ -37,6 +37,7 @@ export function Slider({ min, max, values, labels, format, onChange }: Props) {
   }
 
   const [from, to] = offsets.length === 2 ? offsets : [0, offsets[0]];
+  const unlimited = from === 0 && to === travel;
   return (
     <View
       className="h-11 justify-center web:cursor-pointer web:touch-pan-y web:select-none"
@@ -52,7 +53,7 @@ export function Slider({ min, max, values, labels, format, onChange }: Props) {
     >
       <View className="pointer-events-none mx-3.5 h-1 rounded-full bg-white/15">
         <View
-          className="h-1 rounded-full bg-accent"
+          className={`h-1 rounded-full ${unlimited ? '' : 'bg-accent'}`}
           style={{ marginLeft: from, width: to - from }}
         />
       </View>
@@ -70,7 +71,7 @@ export function Slider({ min, max, values, labels, format, onChange }: Props) {
           onAccessibilityAction={({ nativeEvent }) =>
             move(thumb, value + (nativeEvent.actionName === 'increment' ? 1 : -1))
           }
-          className="pointer-events-none absolute top-2 h-7 w-7 rounded-full border-4 border-accent bg-ink"
+          className={`pointer-events-none absolute top-2 h-7 w-7 rounded-full border-4 bg-ink ${unlimited ? 'border-raised' : 'border-accent'}`}
           style={{ left: offsets[thumb] }}
         />
       ))}

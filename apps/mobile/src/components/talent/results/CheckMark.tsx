@@ -7,8 +7,8 @@ export function CheckMark({ checked, className }: { checked: boolean; className?
   return (
     <View
       className={cn(
-        'h-[26px] w-[26px] items-center justify-center rounded-full border-[1.5px]',
-        checked ? 'border-accent bg-accent' : 'border-white/90 bg-black/35',
+        'h-[26px] w-[26px] items-center justify-center rounded-full border-2',
+        checked ? 'border-accent bg-accent' : 'border-white bg-black/55',
         className,
       )}
     >

@@ -1,4 +1,5 @@
 import { mayBeUnder18 } from '@callboard/contract';
+import dayjs from 'dayjs';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Headshot } from '@/components/ui/Headshot';
@@ -16,6 +17,8 @@ import {
   type HitProps,
 } from './hit';
 
+const isLatelyActive = (lastActiveAt: string) => dayjs().diff(lastActiveAt, 'day') <= 7;
+
 export const HitCard = memo(function HitCard(props: HitProps) {
   const { hit, selected, current, onOpen } = props;
   const { facts, distance, reasons, spoken } = describeHit(props);
@@ -25,6 +28,9 @@ export const HitCard = memo(function HitCard(props: HitProps) {
         <Headshot name={hit.stageName} url={hit.photoUrl} className="mb-2 aspect-[4/5] rounded-2xl">
           {hit.hasReel && <ReelMark />}
           <View className={`${PHOTO_MARK} right-1.5`}>
+            <View
+              className={`h-1.5 w-1.5 rounded-full ${isLatelyActive(hit.lastActiveAt) ? 'bg-success' : 'bg-muted'}`}
+            />
             <Text maxFontSizeMultiplier={1.2} className={PHOTO_MARK_TEXT}>
               {formatAgo(hit.lastActiveAt)}
             </Text>

@@ -5,6 +5,8 @@ import { Platform, View } from 'react-native';
 import { PagedList } from '@/components/ui/PagedList';
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import { useCategoryName, useLanguageName } from '@/hooks/useReference';
+import { NoLocation } from '@/services/talent';
+import { ChooseCity } from './ChooseCity';
 import type { HitProps } from './hit';
 import { HitCard } from './HitCard';
 import { HitRow } from './HitRow';
@@ -32,11 +34,12 @@ function GridSkeleton({ columns }: { columns: number }) {
 interface Props extends ResultsHeaderProps, Pick<HitProps, 'onOpen' | 'onToggle'> {
   width: number;
   currentId: string | undefined;
-  selected: SearchHit[];
+  selected: { id: string }[];
 }
 
 export function Results({ width, currentId, selected, onOpen, onToggle, ...header }: Props) {
   const { results, search, onChange, gutter } = header;
+  const { error } = results.query;
   const list = useRef<FlashListRef<SearchHit>>(null);
   const categoryName = useCategoryName();
   const languageName = useLanguageName();
@@ -47,6 +50,8 @@ export function Results({ width, currentId, selected, onOpen, onToggle, ...heade
   const Hit = search.view ? HitRow : HitCard;
   return (
     <PagedList
+      // The list keeps its measurements, which another layout makes wrong.
+      key={columns}
       ref={list}
       testID="results"
       list={results}
@@ -54,6 +59,11 @@ export function Results({ width, currentId, selected, onOpen, onToggle, ...heade
       // By position, so that new results redraw the cards on screen instead of replacing them.
       keyExtractor={(_hit, index) => String(index)}
       ItemSeparatorComponent={null}
+      {...(error instanceof NoLocation && {
+        ListEmptyComponent: (
+          <ChooseCity search={search} onChange={onChange} reason={error.message} />
+        ),
+      })}
       ListHeaderComponent={<ResultsHeader {...header} />}
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={{ paddingHorizontal: gutter - HALF_GAP }}
