@@ -5,7 +5,8 @@ import { withProgress } from './progress';
 
 export function importFile(settings: Settings, file: string) {
   return withCore(settings, async (core) => {
-    const { count } = await withProgress((report) => importArtists(core, file, report));
+    const { count, repeats } = await withProgress((report) => importArtists(core, file, report));
     console.log(`Imported ${count.toLocaleString('en')} ${count === 1 ? 'artist' : 'artists'}.`);
+    if (repeats > 0) console.log(`Lines that repeated an earlier id, and replaced it: ${repeats}.`);
   });
 }

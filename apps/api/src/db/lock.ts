@@ -18,7 +18,7 @@ const LOCK_KEEPER = `
     process.kill(process.pid, 'SIGKILL');
   }
   require(library).lock(dataDir, { ...options, onCompromised }).then((release) => {
-    parentPort.once('message', release);
+    parentPort.once('message', () => release());
     parentPort.postMessage('locked');
   });`;
 
