@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { city } from './reference';
 import { correction, searchParams } from './search';
 
+export const MAX_BRIEF_LENGTH = 1000;
+
 /** `GET /artists/interpret?text` */
 export const briefReading = z.object({
   params: searchParams,

@@ -8,6 +8,7 @@ import { nameKey } from './name-key';
 const FOREIGN_NAME_WEIGHT = 1 / 50;
 const MIN_FOREIGN_PREFIX = 5;
 const MAX_AREA_WORDS = 6;
+const LARGE_CITIES = 1500;
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
@@ -20,12 +21,20 @@ function load() {
   const cityPoints = extract.cities.flatMap(([, , , lat, lng, , , isDistrict], index) =>
     isDistrict ? [] : [lat, lng, index],
   );
-  return { ...extract, areasByKey, cityPoints };
+  const largeCityNames = extract.targets
+    .map((target, at) => ({ target, key: extract.keys[at] }))
+    .filter(
+      ({ target }) =>
+        target % NAME_KIND_COUNT === NAME_KINDS.own && target < LARGE_CITIES * NAME_KIND_COUNT,
+    )
+    .sort((a, b) => a.target - b.target)
+    .map(({ key }) => key);
+  return { ...extract, areasByKey, cityPoints, largeCityNames };
 }
 
 let loaded: ReturnType<typeof load> | undefined;
 /** Read on first use, since most commands never look a city up. */
-export const cityList = () => (loaded ??= load());
+const cityList = () => (loaded ??= load());
 
 function cityAt(index: number): City {
   const { cities, zones } = cityList();
@@ -122,6 +131,12 @@ export function cityNamed(name: string, area?: string) {
   const { index, isOwnName } = match;
   return { city: cityAt(index), population: populationAt(index), isOwnName };
 }
+
+/** Whether this is the name of a region or a country. */
+export const isArea = (name: string) => cityList().areasByKey.has(nameKey(name));
+
+/** Name keys of the world's largest cities, largest first. */
+export const largeCityNames = () => cityList().largeCityNames;
 
 /** `points` holds triples of latitude, longitude and a value. Gives the nearest one's value. */
 function nearestValue(points: number[], { lat, lng }: Geo): number {

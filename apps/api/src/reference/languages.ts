@@ -73,11 +73,10 @@ const languages = () => (loaded ??= load());
 /** The stored code for an ISO 639 code or an English name, in any case. */
 export function languageCode(codeOrName: string): string | undefined {
   const { codesByCode, codesByKey, everydayByKey } = languages();
-  const code = codeOrName.trim().toLowerCase();
-  // Irish's code is also the name of Ghana's Ga.
-  if (code.length === 2 && codesByCode.has(code)) return code;
   const key = nameKey(codeOrName);
-  return everydayByKey.get(key) ?? codesByCode.get(code) ?? codesByKey.get(key);
+  // Irish's code is also the name of Ghana's Ga.
+  if (key.length === 2 && codesByCode.has(key)) return key;
+  return everydayByKey.get(key) ?? codesByCode.get(key) ?? codesByKey.get(key);
 }
 
 /** The code of a widely used language of this name. Codes, such as "to" and "in", don't count. */

@@ -81,6 +81,7 @@ describe('languages', () => {
     ['hi', 'hi', 'Hindi'],
     [' HINDI ', 'hi', 'Hindi'],
     ['hin', 'hi', 'Hindi'],
+    ['en.', 'en', 'English'],
     ['bhojpuri', 'bho', 'Bhojpuri'],
     ['Cantonese', 'yue', 'Cantonese'],
     ['Mandarin', 'zh', 'Chinese (Mandarin)'],
