@@ -1,6 +1,10 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { copyFile, mkdir, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { queryRows } from '../db/database';
 import { artists, changes } from '../db/schema';
 import { seedDemoArtists } from '../demo/artists/seed';
 import { sweepMedia } from '../media/sweep';
@@ -75,6 +79,35 @@ test.runIf(TEST_SERVER)('a running import turns away only writes to its own arti
   });
   expect((await put('held')).status).toBe(200);
 });
+
+test.runIf(TEST_SERVER)(
+  'a killed import leaves no artists, and its files are swept',
+  async () => {
+    await writeFile(
+      file,
+      [line({ photoPath: 'photos/Søren 1.jpg' }), ...crowd(100_000)].join('\n'),
+    );
+    const command = ['--import', 'tsx', packageFile('apps/api/src/cli.ts'), 'import-artists', file];
+    const env = { DATABASE_URL: settings.databaseUrl, DATA_DIR: settings.dataDir };
+    const importer = spawn(process.execPath, command, { env, stdio: 'ignore' });
+    const ended = once(importer, 'exit');
+    const isWriting = sql`select 1 from pg_stat_activity
+    where datname = current_database() and backend_xid is not null and query like 'insert into artists%'`;
+    await expect.poll(() => queryRows(api.db, isWriting), { timeout: 50_000 }).toHaveLength(1);
+    importer.kill('SIGKILL');
+    await ended;
+
+    expect(await storedArtists()).toEqual([]);
+    expect(await storedFiles(settings)).toHaveLength(2);
+    await api.setTime(Date.now() + 8 * 24 * 60 * 60 * 1000);
+    // The server may take a moment to notice the lost connection and free its locks.
+    await expect
+      .poll(() => sweepMedia(api.context).then(() => storedFiles(settings)), { timeout: 10_000 })
+      .toEqual([]);
+    await api.setTime();
+  },
+  60_000,
+);
 
 describe('files as tools save them', () => {
   const [first, second] = [line({ id: 'a', stageName: 'Søren' }), line({ id: 'b' })];
