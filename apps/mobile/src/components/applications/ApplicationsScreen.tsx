@@ -52,10 +52,10 @@ function SortButton({ sort }: { sort: keyof typeof SORTS }) {
 
 function Hint({ callId }: { callId: string | undefined }) {
   const { origin } = useDistanceOrigin({ callId });
-  const from = (callId && origin.city) || 'each call’s location';
+  const from = (callId && origin.city) || 'each call';
   return (
     <Text variant="caption" className="pb-3">
-      Swipe right to shortlist, left to reject. Distances are from {from}.
+      Swipe to shortlist or reject. Distances from {from}.
     </Text>
   );
 }

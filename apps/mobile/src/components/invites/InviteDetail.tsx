@@ -55,7 +55,10 @@ function InviteView({ invite }: { invite: Invite }) {
           label="Cancel invite"
           question={{
             title: 'Cancel this invite?',
-            message: 'The artist can no longer answer it, and its proposed slot is released.',
+            message:
+              status === 'sent'
+                ? 'The artist can no longer answer it, and a slot proposed with it is released.'
+                : 'The artist has accepted. A confirmed slot stays until you cancel that too.',
             cancel: 'Keep invite',
           }}
           send={() => invites.change(id, { status: 'cancelled' })}

@@ -1,10 +1,11 @@
 import { messageBody } from '@callboard/contract';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, View, type TextInputKeyPressEvent } from 'react-native';
 import { ProfileGate } from '@/components/account/ProfileGate';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useWriteBlock } from '@/hooks/useWrite';
 import { setDraft, useChat } from '@/stores/chat';
 
@@ -18,6 +19,7 @@ export function Composer({
   onSend: (body: string) => void;
 }) {
   const draft = useChat(({ drafts }) => drafts[threadId] ?? '');
+  const { split } = useBreakpoint();
   const blocked = useWriteBlock(true);
   // A browser's text area does not grow by itself.
   const [contentHeight, setContentHeight] = useState(0);
@@ -28,6 +30,13 @@ export function Composer({
     setDraft(threadId, '');
     setContentHeight(0);
     onSend(body);
+  };
+  // At a desk Enter sends, unless it makes a new line with Shift or confirms an input method's word.
+  const sendOnEnter = (event: TextInputKeyPressEvent) => {
+    const press: { key: string; shiftKey?: boolean; isComposing?: boolean } = event.nativeEvent;
+    if (press.key !== 'Enter' || press.shiftKey || press.isComposing) return;
+    event.preventDefault();
+    (blocked ?? send)();
   };
   return (
     <>
@@ -48,6 +57,7 @@ export function Composer({
             web: ({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height),
           })}
           error={isBlank ? undefined : error?.issues[0].message}
+          onKeyPress={Platform.OS === 'web' && split ? sendOnEnter : undefined}
           value={draft}
           onChangeText={(text) => setDraft(threadId, text)}
         />

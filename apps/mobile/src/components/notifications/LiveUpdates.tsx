@@ -7,13 +7,12 @@ import { useOnline } from '@/hooks/useOnline';
 import { api } from '@/services/api';
 import { createRefresher } from '@/services/push/refresher';
 import { streamPush } from '@/services/push/stream-push';
-import type { PushService } from '@/services/push/types';
 import { useChat } from '@/stores/chat';
 import { PushBanner } from './PushBanner';
 import { useMarkRead } from './useMarkRead';
 
 /** Keeps the lists current, alerts the recruiter, and opens the record behind a tapped alert. */
-export function LiveUpdates({ push = streamPush }: { push?: PushService }) {
+export function LiveUpdates() {
   const client = useQueryClient();
   const online = useOnline();
   const markRead = useMarkRead();
@@ -21,15 +20,15 @@ export function LiveUpdates({ push = streamPush }: { push?: PushService }) {
   useEffect(() => {
     if (!online) return;
     // Pushes come over the stream with or without a stored token, so a failure can wait.
-    push
+    streamPush
       .register()
       .then((token) => api.put('/me/push-token', { token }))
       .catch(() => undefined);
-  }, [push, online]);
+  }, [online]);
 
   useEffect(() => {
     const refresher = createRefresher(client);
-    const stopReceiving = push.onReceive((notification) => {
+    const stopReceiving = streamPush.onReceive((notification) => {
       refresher.request();
       return notification?.refId !== useChat.getState().threadInSight;
     });
@@ -37,15 +36,15 @@ export function LiveUpdates({ push = streamPush }: { push?: PushService }) {
       stopReceiving();
       refresher.stop();
     };
-  }, [push, client]);
+  }, [client]);
 
   useEffect(
     () =>
-      push.onOpen(({ id, url }) => {
+      streamPush.onOpen(({ id, url }) => {
         markRead(id);
         router.push(`/${Linking.parse(url).path}`);
       }),
-    [push, markRead],
+    [markRead],
   );
 
   return (

@@ -16,13 +16,14 @@ import { useWrite, useWriteBlock } from '@/hooks/useWrite';
 import { projects } from '@/services/workflow';
 import { toast } from '@/stores/toast';
 
-export function ProjectMenu({ project: { id, title, status } }: { project: Project }) {
+export function ProjectMenu({ project: { id, title, status, callCount } }: { project: Project }) {
   const [open, setOpen] = useState(false);
   const blocked = useWriteBlock();
   const leave = useLeave('/projects');
   const archived = status === 'archived';
+  const restored = callCount > 0 ? 'active' : 'draft';
   const archive = useWrite({
-    send: () => projects.change(id, { status: archived ? 'active' : 'archived' }),
+    send: () => projects.change(id, { status: archived ? restored : 'archived' }),
     onSuccess: (saved) =>
       toast(saved.status === 'archived' ? 'Project archived' : 'Project restored', {
         tone: 'success',

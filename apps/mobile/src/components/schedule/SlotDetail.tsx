@@ -1,4 +1,5 @@
 import type { Slot, SlotStatus } from '@callboard/contract';
+import dayjs from 'dayjs';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Video from 'lucide-react-native/icons/video';
 import { Linking, View } from 'react-native';
@@ -14,7 +15,6 @@ import { DetailScreen } from '@/components/workflow/ListDetail';
 import { Loaded } from '@/components/workflow/Loaded';
 import { RecordArtist } from '@/components/workflow/RecordArtist';
 import { useSlot } from '@/hooks/useWorkflow';
-import { formatDay } from '@/lib/format';
 import { slots } from '@/services/workflow';
 import { useContact } from '@/stores/contact';
 import { describeOverlaps, formatSpan, SLOT_TYPE_NAMES } from './slot-text';
@@ -52,7 +52,7 @@ function SlotView({ slot }: { slot: Slot & { overlaps?: Slot[] } }) {
       {isHeld && overlaps.length > 0 && <Notice message={describeOverlaps(overlaps)} />}
       <Facts
         facts={{
-          Day: formatDay(slot.start),
+          Day: dayjs(slot.start).format('dddd D MMMM YYYY'),
           Time: formatSpan(slot),
           Place: slot.place,
           Notes: slot.notes,

@@ -9,8 +9,9 @@ import { FilterChips } from '@/components/workflow/FilterChips';
 import { FindTalentButton } from '@/components/workflow/FindTalentButton';
 import { ListDetail, usePane } from '@/components/workflow/ListDetail';
 import { RecordProfile } from '@/components/workflow/RecordProfile';
+import { useScopeTitle } from '@/components/workflow/useScopeTitle';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
-import { useAllCalls, useCall, useProject, useShortlist } from '@/hooks/useWorkflow';
+import { useAllCalls, useCall, useShortlist } from '@/hooks/useWorkflow';
 import { artistLink } from '@/lib/talent/links';
 import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
@@ -25,7 +26,7 @@ export function ShortlistScreen() {
   const { callId } = filters;
   const callsProjectId = useCall(callId).data?.projectId;
   const projectId = filters.projectId ?? callsProjectId;
-  const project = useProject(projectId).data;
+  const scope = useScopeTitle(filters);
   const allCalls = useAllCalls().data ?? [];
   const rolesIn = (id: string | undefined) => allCalls.filter((call) => call.projectId === id);
   const list = useShortlist(filters);
@@ -59,7 +60,7 @@ export function ShortlistScreen() {
       }
     >
       <Screen
-        eyebrow={project?.title}
+        eyebrow={scope}
         title="Shortlist"
         back={projectId ? `/projects/${projectId}` : '/projects'}
         scroll={false}

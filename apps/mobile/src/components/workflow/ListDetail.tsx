@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { goBack } from '@/lib/navigation';
 
+const LIST_WIDTH = 480;
 const InPane = createContext(false);
 
 /** Opens a row beside its list where there is room, and else as the screen that `linkTo` names. */
@@ -35,7 +36,7 @@ export function ListDetail({ children, detail, prompt }: Props) {
   const hasPane = split && Boolean(detail || prompt);
   return (
     <View className="w-full max-w-[1280px] flex-1 flex-row self-center">
-      <View className={hasPane ? 'w-[480px]' : 'flex-1'}>{children}</View>
+      <View style={hasPane ? { width: LIST_WIDTH } : { flex: 1 }}>{children}</View>
       {hasPane && (
         <View className="flex-1 justify-center border-l border-line">
           <InPane value>
@@ -45,6 +46,12 @@ export function ListDetail({ children, detail, prompt }: Props) {
       )}
     </View>
   );
+}
+
+/** The width that a record's screen has to itself. */
+export function useDetailWidth() {
+  const { width } = useBreakpoint();
+  return use(InPane) ? width - LIST_WIDTH : width;
 }
 
 /** A record's Screen. Beside its list it needs no way back. */

@@ -4,8 +4,8 @@ import { ScrollView, View } from 'react-native';
 import { ArtistProfile } from '@/components/artist/ArtistProfile';
 import { ContactButton } from '@/components/contact/ContactButton';
 import { useArtist } from '@/hooks/useArtist';
-import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { DetailScreen } from './ListDetail';
+import { breakpoints } from '@/theme';
+import { DetailScreen, useDetailWidth } from './ListDetail';
 
 const ACTIONS = ['invite', 'schedule', 'message'] as const;
 
@@ -16,12 +16,12 @@ interface Props extends ComponentProps<typeof DetailScreen> {
 
 /** The Artist Profile of someone already in play. `children` say what the record adds to it. */
 export function RecordProfile({ artist, callId, children, ...screen }: Props) {
-  const { wide } = useBreakpoint();
+  const roomy = useDetailWidth() >= breakpoints.wide;
   const lookup = useArtist(artist.id, { callId: callId ?? undefined }, artist);
   return (
     <DetailScreen scroll={false} {...screen}>
       <ScrollView contentContainerClassName="md:px-10">
-        <ArtistProfile lookup={lookup} roomy={wide}>
+        <ArtistProfile lookup={lookup} roomy={roomy}>
           <View className="gap-3">
             {children}
             <View className="flex-row flex-wrap gap-2">
