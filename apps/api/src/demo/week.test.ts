@@ -1,0 +1,76 @@
+import { expect, test } from 'vitest';
+import { CRAFTS } from './artists/crafts';
+import { apiForFile } from '../testing/api-for-file';
+import { aSlot, inviteArtist, messageArtist, proposeSlot, publishCall } from '../testing/workflow';
+import { simulateArtists } from './simulator';
+import { seedDemoWeek } from './week';
+
+const api = await apiForFile();
+const me = await api.signUp();
+const get = async (path) => (await me.get(path)).body;
+const DAY = 86_400_000;
+
+const people = CRAFTS.flatMap(({ id }) =>
+  Array.from({ length: id === 'actor' ? 120 : 30 }, (_, place) => ({
+    categories: [id],
+    gender: place % 2 ? 'male' : 'female',
+  })),
+);
+const [asha, ben] = await api.addArtists(...people);
+await seedDemoWeek(api.context, me.id);
+const since = new Date();
+
+async function simulate(rounds) {
+  for (let round = 0; round < rounds; round++) {
+    await api.setTime(api.context.now().getTime() + 5000);
+    await simulateArtists(api.context, since);
+  }
+}
+
+test('the demo week has work of every kind, in the order that it happened', async () => {
+  const statuses = async (path) =>
+    [...new Set((await get(`${path}?pageSize=100`)).items.map(({ status }) => status))].sort();
+  expect(await statuses('/calls')).toEqual(['closed', 'draft', 'published']);
+  expect(await statuses('/invites')).toEqual([
+    'accepted',
+    'cancelled',
+    'declined',
+    'expired',
+    'sent',
+  ]);
+  expect(await statuses('/slots')).toEqual(['confirmed', 'declined', 'done', 'proposed']);
+  expect(Object.values((await get('/applications')).counts)).not.toContain(0);
+  expect((await get('/threads')).unread).toBe(3);
+
+  const isSoon = (instant) => Date.parse(instant) - Date.now() < 3 * DAY;
+  expect(
+    (await get('/calls?status=published')).items.filter(({ closesAt }) => isSoon(closesAt)),
+  ).toHaveLength(1);
+  expect(
+    (await get('/invites?status=sent')).items.filter(({ expiresAt }) => isSoon(expiresAt)),
+  ).toHaveLength(1);
+  const times = (await get('/notifications?pageSize=100')).items.map(({ createdAt }) => createdAt);
+  expect(times).toEqual(times.toSorted().reverse());
+});
+
+test('simulated artists leave the week alone', async () => {
+  const before = await get('/notifications');
+  await simulate(2);
+  expect(await get('/notifications')).toEqual(before);
+});
+
+test('simulated artists apply, answer and reply, once', async () => {
+  const call = await publishCall(me, { categoryId: 'singer', gender: 'male' });
+  const invite = await inviteArtist(me, call.id, asha, { slot: aSlot() });
+  const slot = await proposeSlot(me, call.id, ben);
+  const { threadId } = await messageArtist(me, ben, 'Are you free tomorrow?');
+  await simulate(8);
+
+  const { items } = await get(`/applications?callId=${call.id}`);
+  expect(items).toMatchObject(
+    Array(6).fill({ artist: { categories: ['singer'], gender: 'male' } }),
+  );
+  expect((await get(`/invites/${invite.id}`)).status).toMatch(/accepted|declined/);
+  expect((await get(`/slots/${slot.id}`)).status).toMatch(/confirmed|declined/);
+  expect((await get(`/threads/${threadId}`)).unreadForRecruiter).toBe(1);
+});
