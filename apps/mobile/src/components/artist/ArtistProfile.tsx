@@ -14,7 +14,7 @@ import { formatKm } from '@/lib/talent/labels';
 import { hasOrigin, originName } from '@/lib/talent/search';
 import { ArtistFacts } from './ArtistFacts';
 import { ArtistHero } from './ArtistHero';
-import { ArtistInvites } from './ArtistInvites';
+import { ArtistHistory } from './ArtistHistory';
 import { Credits } from './Credits';
 import { Portfolio } from './Portfolio';
 import { Reel } from './Reel';
@@ -127,7 +127,7 @@ export function ArtistProfile({ lookup, matched, roomy, actions, children }: Pro
       </View>
       <View className={cn('gap-6 px-5', roomy && 'flex-1 pr-0')}>
         {children}
-        <ArtistInvites artistId={artist.id} />
+        <ArtistHistory artistId={artist.id} />
         <Abilities artist={artist} matched={matched} />
         <QueryState query={query} skeleton={<Skeleton className="h-40" />}>
           {(profile) => profile && <Work profile={profile} roomy={roomy} />}

@@ -1,9 +1,11 @@
 import type { SearchHit } from '@callboard/contract';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Columns2 from 'lucide-react-native/icons/columns-2';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { SelectionAction, SelectionBar } from '@/components/selection/SelectionBar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -11,13 +13,15 @@ import { Screen } from '@/components/ui/Screen';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useSavedSearches } from '@/hooks/useSavedSearches';
 import { useSearchChips } from '@/hooks/useSearchChips';
+import { useSelection } from '@/hooks/useSelection';
 import { useTalentSearch } from '@/hooks/useTalentSearch';
-import { artistLink } from '@/lib/talent/links';
+import { artistLink, COMPARE, compareLink } from '@/lib/talent/links';
+import { toast } from '@/stores/toast';
 import { SearchField } from './field/SearchField';
 import { FilterPane, FilterSheet } from './filters/Filters';
 import { ProfilePane } from './ProfilePane';
 import { Results } from './results/Results';
-import { SelectionBar, useSelection } from './SelectionBar';
+
 import { useSearchRoute, type SearchControl } from './useSearchRoute';
 
 /** The side panes' widths, which leave the results two columns of faces at 1024 px. */
@@ -83,7 +87,13 @@ export function TalentScreen() {
   const results = useTalentSearch(search, !pending?.isFetching);
   const { width, split, gutter } = useBreakpoint();
   const panes = paneWidths(width);
-  const selection = useSelection();
+  const selection = useSelection<SearchHit>();
+  const compare = () => {
+    const ids = selection.items.map(({ id }) => id);
+    if (ids.length >= COMPARE.min && ids.length <= COMPARE.max)
+      router.push(compareLink(ids, search));
+    else toast(`Select ${COMPARE.min} to ${COMPARE.max} artists to compare them.`);
+  };
 
   const [openedId, setOpenedId] = useState<string>();
   const { items } = results;
@@ -125,7 +135,7 @@ export function TalentScreen() {
             <PendingNotice pending={pending} onDismiss={() => setSearch(search)} />
             <Results
               {...{ search, results, brief }}
-              selected={selection.artists}
+              isSelected={selection.has}
               width={split ? width - panes.filters - panes.profile : width}
               gutter={split ? 20 : gutter}
               currentId={current?.id}
@@ -133,7 +143,13 @@ export function TalentScreen() {
               onOpen={open}
               onToggle={selection.toggle}
             />
-            <SelectionBar selection={selection} search={search} />
+            <SelectionBar
+              artists={selection.items}
+              callId={search.callId}
+              onClear={selection.clear}
+            >
+              <SelectionAction icon={Columns2} label="Compare" onPress={compare} />
+            </SelectionBar>
           </SearchField>
         </View>
         {split && (

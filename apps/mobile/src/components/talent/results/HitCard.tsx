@@ -2,6 +2,7 @@ import { mayBeUnder18 } from '@callboard/contract';
 import dayjs from 'dayjs';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { HistoryBadge } from '@/components/pipeline/History';
 import { Headshot } from '@/components/ui/Headshot';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -20,12 +21,17 @@ import {
 const isLatelyActive = (lastActiveAt: string) => dayjs().diff(lastActiveAt, 'day') <= 7;
 
 export const HitCard = memo(function HitCard(props: HitProps) {
-  const { hit, selected, current, onOpen } = props;
+  const { hit, standing, selected, current, onOpen } = props;
   const { facts, distance, reasons, spoken } = describeHit(props);
   return (
     <View className="px-1.5 pb-4">
       <Touchable label={spoken} testID="artist" onPress={() => onOpen(hit)}>
         <Headshot name={hit.stageName} url={hit.photoUrl} className="mb-2 aspect-[4/5] rounded-2xl">
+          {standing && (
+            <View className="absolute left-1.5 top-2.5">
+              <HistoryBadge standing={standing} />
+            </View>
+          )}
           {hit.hasReel && <ReelMark />}
           <View className={`${PHOTO_MARK} right-1.5`}>
             <View

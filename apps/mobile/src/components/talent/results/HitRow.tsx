@@ -2,6 +2,7 @@ import { mayBeUnder18 } from '@callboard/contract';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { CardButton } from '@/components/ui/Card';
+import { HistoryBadge } from '@/components/pipeline/History';
 import { Headshot } from '@/components/ui/Headshot';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
@@ -24,7 +25,7 @@ function Listed({ names, matched }: { names: string[]; matched: string[] }) {
 }
 
 export const HitRow = memo(function HitRow(props: HitProps) {
-  const { hit, selected, current, categoryName, languageName, onOpen } = props;
+  const { hit, standing, selected, current, categoryName, languageName, onOpen } = props;
   const { facts, distance, spoken } = describeHit(props);
   return (
     <View className="px-1.5 pb-2.5">
@@ -60,9 +61,10 @@ export const HitRow = memo(function HitRow(props: HitProps) {
               matched={hit.matched.languages.map(languageName)}
             />
           </View>
-          <View className="flex-row flex-wrap justify-between gap-x-3 pr-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pr-1">
             <Whereabouts city={hit.city} distance={distance} />
             <Text variant="caption">{formatActive(hit.lastActiveAt)}</Text>
+            <HistoryBadge standing={standing} />
             {mayBeUnder18(hit.age) && (
               <Text variant="label" className="text-waiting">
                 {UNDER_18}

@@ -2,8 +2,10 @@ import type { SearchHit } from '@callboard/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
+import { leadStanding } from '@/components/pipeline/History';
 import { PagedList } from '@/components/ui/PagedList';
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
+import { useArtistHistory } from '@/hooks/useArtistHistory';
 import { useCategoryName, useLanguageName } from '@/hooks/useReference';
 import { NoLocation } from '@/services/talent';
 import { ChooseCity } from './ChooseCity';
@@ -34,13 +36,14 @@ function GridSkeleton({ columns }: { columns: number }) {
 interface Props extends ResultsHeaderProps, Pick<HitProps, 'onOpen' | 'onToggle'> {
   width: number;
   currentId: string | undefined;
-  selected: { id: string }[];
+  isSelected: (id: string) => boolean;
 }
 
-export function Results({ width, currentId, selected, onOpen, onToggle, ...header }: Props) {
+export function Results({ width, currentId, isSelected, onOpen, onToggle, ...header }: Props) {
   const { results, search, onChange, gutter } = header;
   const { error } = results.query;
   const list = useRef<FlashListRef<SearchHit>>(null);
+  const history = useArtistHistory(results.items.map(({ id }) => id));
   const categoryName = useCategoryName();
   const languageName = useLanguageName();
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
@@ -76,7 +79,8 @@ export function Results({ width, currentId, selected, onOpen, onToggle, ...heade
       renderItem={({ item }) => (
         <Hit
           hit={item}
-          selected={selected.some(({ id }) => id === item.id)}
+          selected={isSelected(item.id)}
+          standing={leadStanding(history.get(item.id), search.callId)}
           current={item.id === currentId}
           {...{ categoryName, languageName, onOpen, onToggle }}
         />

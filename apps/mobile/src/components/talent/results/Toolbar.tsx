@@ -35,7 +35,7 @@ export function Toolbar({ search, onChange, total, updating }: Props) {
   };
   return (
     <View className="-mr-2.5 flex-row items-center">
-      <Text variant="label" role="status" className="text-[14px]">
+      <Text variant="label" role="status" testID="total" className="text-[14px]">
         {total === undefined ? 'Artists' : plural(total, 'artist')}
       </Text>
       <Touchable

@@ -1,4 +1,4 @@
-import { mayBeUnder18, type SearchHit } from '@callboard/contract';
+import { mayBeUnder18, type SearchHit, type Standing } from '@callboard/contract';
 import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -10,6 +10,7 @@ import { CheckMark } from './CheckMark';
 /** What the grid's card and the list's row share. */
 export interface HitProps {
   hit: SearchHit;
+  standing: Standing | undefined;
   selected: boolean;
   /** The profile pane is showing this artist. */
   current: boolean;
@@ -19,7 +20,7 @@ export interface HitProps {
   onToggle: (hit: SearchHit) => void;
 }
 
-export function describeHit({ hit, languageName }: HitProps) {
+export function describeHit({ hit, standing, languageName }: HitProps) {
   const { age, heightCm, experience, city, distanceKm, matched } = hit;
   const facts = dotted(
     String(age),
@@ -36,6 +37,7 @@ export function describeHit({ hit, languageName }: HitProps) {
     reasons && `matches ${reasons}`,
     hit.hasReel && 'has a reel',
     formatActive(hit.lastActiveAt),
+    standing?.stage,
   ];
   return { facts, distance, reasons, spoken: spoken.filter(Boolean).join(', ') };
 }
