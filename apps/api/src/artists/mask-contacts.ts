@@ -16,7 +16,8 @@ const EMAIL = new RegExp(
 
 const DIGIT_RUN = /(?:\(?\+ ?\(?|\((?=\p{Nd}+\)))?\p{Nd}(?:[\p{Zs}\p{Pd}\p{Cf}./()]{0,3}\p{Nd})+/gu;
 const DIGIT = /\p{Nd}/gu;
-const DIALLING_PREFIX = /^\(?(?:\+|0(?!\d[./-]\d\d?[./-]))/;
+// A zero starts a phone number unless it starts a date or a time.
+const DIALLING_PREFIX = /^\(?(?:\+|0(?!\d[./-]\d\d?\D|\d\/\d{4}(?!\d)))/;
 
 const YEAR = String.raw`(?:19|20)\d\d`;
 const TO = String.raw` ?[\p{Pd}/] ?`;
@@ -28,6 +29,7 @@ const EVERYDAY_NUMBER = new RegExp(
   String.raw`(?<=^|[\s(])(${[
     `${DATE}(?:${TO}${DATE})?`,
     String.raw`${YEAR}(?:${TO}${YEAR})+|${YEAR}${TO}\d\d|${YEAR}(?:\.? ${YEAR})+`,
+    String.raw`[01]?\d/${YEAR}${TO}[01]?\d/${YEAR}`,
     `${TIME}${TO}${TIME}`,
     String.raw`\d{1,4}00${TO}\d{1,4}00|[1-9]\d{0,3}0{5}|[1-9]\d{0,2}(?:[ .]\d00)(?:[ .]000)+`,
     String.raw`(?:1[0-4]\d|[5-9]\d)(?:-(?:1[0-4]\d|[5-9]\d)){2}`,
