@@ -21,6 +21,8 @@ function project(platform) {
     ],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/src/testing/no-styles.ts',
+      // As in Metro. Worklets in the CommonJS build would capture whole modules.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
       '^axios$': require.resolve('axios'),
       ...preset.moduleNameMapper,
     },

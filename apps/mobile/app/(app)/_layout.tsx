@@ -1,5 +1,6 @@
 import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { ContactSheets } from '@/components/contact/ContactSheets';
 import { LiveUpdates } from '@/components/notifications/LiveUpdates';
 import { Frame } from '@/components/shell/Frame';
 import { AccountQueries } from '@/components/shell/Queries';
@@ -31,6 +32,7 @@ export default function SignedInLayout() {
           })}
         />
         <LiveUpdates />
+        <ContactSheets />
       </Frame>
     </AccountQueries>
   );

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
@@ -14,6 +14,9 @@ import { signUpAt } from '../../../api/src/testing/recruiter';
 export { anArtist } from '../../../api/src/testing/fixtures';
 export const artistApp = apiClient(API_URL, ARTIST_API_KEY);
 export const signUp = (options?) => signUpAt(API_URL, options);
+
+// Replies from the API arrive between a test's steps.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const routes = requireContext(path.join(__dirname, '../../app'));

@@ -22,7 +22,9 @@ test('a wrong password is shown inline, and the right one is kept in the keychai
   await type('E-mail', email);
   await type('Password', 'not my password');
   await tap('Sign in');
-  expect(await screen.findByRole('alert')).toHaveTextContent(/e-mail or password/i);
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'The e-mail address or password is wrong.',
+  );
   expect(storedToken()).toBeNull();
 
   await type('Password', password);

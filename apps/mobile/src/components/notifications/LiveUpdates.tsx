@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { ContactSheets } from '@/components/contact/ContactSheets';
 import { useOnline } from '@/hooks/useOnline';
 import { api } from '@/services/api';
 import { createRefresher } from '@/services/push/refresher';
