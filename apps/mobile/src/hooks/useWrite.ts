@@ -1,8 +1,8 @@
 import { onlineManager, useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { getRandomBytes } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { randomId } from '@/lib/random-id';
 import { ApiError } from '@/services/api';
 import { refreshWork } from '@/services/query-client';
 import { toast } from '@/stores/toast';
@@ -37,9 +37,6 @@ export function useWriteBlock(needsProfile = false) {
   return needsProfile && profileMissing ? explainProfile : undefined;
 }
 
-const newKey = () =>
-  Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
-
 function showInForm<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'setError' | 'getValues'>,
   error: ApiError,
@@ -66,7 +63,7 @@ export function useWrite<Input = void, Result = unknown, Values extends FieldVal
   const mutation = useMutation({
     mutationFn: async (input: Input) => {
       const content = JSON.stringify([input]);
-      const key = unanswered.current.get(content) ?? newKey();
+      const key = unanswered.current.get(content) ?? randomId();
       unanswered.current.set(content, key);
       try {
         const result = await send(input, key);

@@ -52,3 +52,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 // The test renderer has no native views for the sheet to find its scroll view by.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock('expo-notifications', () => require('./notifications'));
