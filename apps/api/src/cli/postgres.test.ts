@@ -1,0 +1,139 @@
+import { once } from 'node:events';
+import net from 'node:net';
+import pg from 'pg';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { apiClient } from '../testing/client';
+import { createServerDatabase, runSql, TEST_SERVER } from '../testing/databases';
+import { openEventStream } from '../testing/event-stream';
+import { anArtist } from '../testing/fixtures';
+import { startCli } from '../testing/processes';
+import { signUpAt } from '../testing/recruiter';
+import { scratchFolder, scratchServer } from '../testing/scratch';
+import { artistActions, inviteArtist, publishCall } from '../testing/workflow';
+
+async function emptyDeployment() {
+  const { url, drop } = await createServerDatabase(TEST_SERVER);
+  onTestFinished(drop);
+  return { DATABASE_URL: url, DATA_DIR: scratchFolder() };
+}
+
+/** Stands between the API and PostgreSQL, so that the test can take the database away. */
+async function relayTo(databaseUrl) {
+  const target = new URL(databaseUrl);
+  const sockets = new Set();
+  const relay = net.createServer((inner) => {
+    const outer = net.connect(Number(target.port || 5432), target.hostname);
+    for (const socket of [inner, outer]) sockets.add(socket.on('error', () => socket.destroy()));
+    inner.pipe(outer).pipe(inner);
+  });
+  const open = (port) => once(relay.listen(port, '127.0.0.1'), 'listening');
+  await open(0);
+  const { port } = relay.address();
+  function close() {
+    relay.close();
+    sockets.forEach((socket) => socket.destroy());
+  }
+  onTestFinished(close);
+  return {
+    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${port}` }).href,
+    close,
+    reopen: () => open(port),
+  };
+}
+
+describe.runIf(TEST_SERVER)('the command line on PostgreSQL', () => {
+  test('kill -9 during a migration leaves none of it', async () => {
+    const env = await emptyDeployment();
+    const blocker = new pg.Client(env.DATABASE_URL);
+    await blocker.connect();
+    await blocker.query('begin; create table threads ()');
+    const migrating = startCli(['serve'], env);
+    const blocked = `select from pg_stat_activity where datname = current_database() and wait_event = 'transactionid'`;
+    await expect.poll(() => runSql(env.DATABASE_URL, blocked)).toHaveLength(1);
+    await migrating.signal('SIGKILL');
+    await blocker.end();
+
+    expect(
+      await runSql(env.DATABASE_URL, `select from pg_tables where schemaname = 'public'`),
+    ).toEqual([]);
+    expect((await (await scratchServer(env)).anonymous.get('/health')).status).toBe(200);
+  });
+
+  test('two processes agree', async () => {
+    const env = await emptyDeployment();
+    const [one, two] = await Promise.all([scratchServer(env), scratchServer(env)]);
+    const migrations = await runSql(
+      env.DATABASE_URL,
+      'select created_at from drizzle.__drizzle_migrations',
+    );
+    expect(new Set(migrations.map((row) => row.created_at)).size).toBe(migrations.length);
+
+    const onOne = await signUpAt(one.url);
+    const onTwo = apiClient(two.url, onOne.token);
+    const artist = anArtist();
+    await one.artistApp.put('/artist-app/artists', { artists: [artist] });
+    await expect.poll(async () => (await onTwo.get('/artists')).body.total).toBe(1);
+
+    const create = (client) =>
+      client.post('/projects', { title: 'Once' }, { 'idempotency-key': 'k' });
+    const replies = await Promise.all([onOne, onTwo, onOne, onTwo].map(create));
+    expect(replies.map(({ status }) => status)).toEqual([201, 201, 201, 201]);
+    expect((await onTwo.get('/projects')).body.total).toBe(1);
+
+    const stream = await openEventStream(two.url, onOne.token);
+    const application = await artistActions(one.artistApp).apply(
+      (await publishCall(onOne)).id,
+      artist.id,
+    );
+    await expect.poll(stream.pushes).toMatchObject([{ refId: application.id }]);
+
+    const statuses = [];
+    for (let attempt = 0; attempt < 11; attempt++) {
+      const { anonymous } = [one, two][attempt % 2];
+      statuses.push(
+        (await anonymous.post('/auth/login', { email: onOne.email, password: 'wrong' })).status,
+      );
+    }
+    expect(statuses).toEqual([...Array(10).fill(401), 429]);
+
+    await onOne.post('/auth/logout');
+    expect((await onTwo.get('/me')).status).toBe(401);
+    await stream.ended;
+  });
+
+  test('losing the database gives 503s, then search and event streams catch up', async () => {
+    const env = await emptyDeployment();
+    const relay = await relayTo(env.DATABASE_URL);
+    const server = await scratchServer({ ...env, DATABASE_URL: relay.url });
+    const recruiter = await signUpAt(server.url);
+    const artist = anArtist();
+    await server.artistApp.put('/artist-app/artists', { artists: [artist] });
+    const invite = await inviteArtist(recruiter, (await publishCall(recruiter)).id, artist.id);
+    const stream = await openEventStream(server.url, recruiter.token);
+
+    await runSql(
+      env.DATABASE_URL,
+      `select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and pid <> pg_backend_pid()`,
+    );
+    relay.close();
+    for (const request of [
+      server.anonymous.get('/health'),
+      recruiter.get('/artists'),
+      server.artistApp.put('/artist-app/artists', { artists: [artist] }),
+    ]) {
+      expect(await request).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+    }
+    await runSql(
+      env.DATABASE_URL,
+      `update artists set skills = '{Juggling}'; update invites set status = 'accepted'`,
+    );
+
+    await relay.reopen();
+    await expect
+      .poll(async () => (await recruiter.get('/artists?skills=juggling')).body.total)
+      .toBe(1);
+    await expect.poll(stream.pushes).toMatchObject([{ refId: invite.id }]);
+    stream.close();
+  });
+});
