@@ -2,13 +2,13 @@ import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
-import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import manifest from '../../../../package.json' with { type: 'json' };
 import { apiClient } from '../testing/client';
 import { TEST_SERVER } from '../testing/databases';
 import { openEventStream } from '../testing/event-stream';
 import { anArtist, PASSWORD, PROFILE } from '../testing/fixtures';
+import { upload } from '../testing/media-files';
 import { runCli, startCli } from '../testing/processes';
 import { signUpAt } from '../testing/recruiter';
 import { scratchFolder, scratchServer } from '../testing/scratch';
@@ -65,13 +65,8 @@ describe.skipIf(TEST_SERVER)('the command line on the embedded database', () => 
     const server = await scratchServer({ DATA_DIR: original });
     expect((await server.anonymous.get('/health')).body.demo).toBeNull();
     const recruiter = await signUpAt(server.url);
-    const form = new FormData();
-    const logo = sharp({ create: { width: 64, height: 64, channels: 3, background: 'orange' } });
-    form.set('file', new Blob([await logo.png().toBuffer()]), 'logo.png');
-    await recruiter.put('/me/profile', {
-      ...PROFILE,
-      logoPath: (await recruiter.post('/media', form)).body.path,
-    });
+    const logo = await upload(recruiter, '/media');
+    await recruiter.put('/me/profile', { ...PROFILE, logoPath: logo.path });
     await server.artistApp.put('/artist-app/artists', { artists: [anArtist()] });
 
     const refusal = {

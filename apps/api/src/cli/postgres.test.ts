@@ -5,7 +5,8 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { apiClient } from '../testing/client';
 import { createServerDatabase, runSql, TEST_SERVER } from '../testing/databases';
 import { openEventStream } from '../testing/event-stream';
-import { anArtist } from '../testing/fixtures';
+import { anArtist, PROFILE } from '../testing/fixtures';
+import { statusOf, upload } from '../testing/media-files';
 import { startCli } from '../testing/processes';
 import { signUpAt } from '../testing/recruiter';
 import { scratchFolder, scratchServer } from '../testing/scratch';
@@ -73,6 +74,13 @@ describe.runIf(TEST_SERVER)('the command line on PostgreSQL', () => {
     const artist = anArtist();
     await one.artistApp.put('/artist-app/artists', { artists: [artist] });
     await expect.poll(async () => (await onTwo.get('/artists')).body.total).toBe(1);
+
+    const logo = await upload(onOne, '/media');
+    const { body: profile } = await onTwo.put('/me/profile', { ...PROFILE, logoPath: logo.path });
+    expect([new URL(profile.logoUrl).origin, await statusOf(profile.logoUrl)]).toEqual([
+      two.origin,
+      200,
+    ]);
 
     const create = (client) =>
       client.post('/projects', { title: 'Once' }, { 'idempotency-key': 'k' });

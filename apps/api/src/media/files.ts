@@ -1,9 +1,10 @@
 import { mkdir, open, rm, writeFile, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
+import { MEDIA_FOLDER } from '../paths';
 import type { Settings } from '../settings';
 import { fileName, IMAGE_SIZES, type ImageSize } from './urls';
 
-export const mediaDir = ({ dataDir }: Settings) => path.join(dataDir, 'media');
+export const mediaDir = ({ dataDir }: Settings) => path.join(dataDir, MEDIA_FOLDER);
 
 /** Files are spread over 256 folders. The result is relative to the media folder. */
 export const shelfPath = (mediaPath: string, size: ImageSize) =>

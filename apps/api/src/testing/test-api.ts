@@ -16,7 +16,10 @@ import { signUpAt } from './recruiter';
 const ERROR_LEVEL = 50;
 
 /** The real API, on a loopback port and a database of its own. `env` holds settings. */
-export async function startTestApi(env: Record<string, string | undefined> = {}) {
+export async function startTestApi(
+  env: Record<string, string | undefined> = {},
+  open = openTestDatabase,
+) {
   const logLines: string[] = [];
   const log = createLog('info', {
     write(line) {
@@ -24,7 +27,7 @@ export async function startTestApi(env: Record<string, string | undefined> = {})
       if (JSON.parse(line).level >= ERROR_LEVEL) process.stderr.write(line);
     },
   });
-  const database = await openTestDatabase(log);
+  const database = await open(log);
   const settings = readSettings({
     PORT: '0',
     DATA_DIR: await mkdtemp(path.join(tmpdir(), 'callboard-test-')),
