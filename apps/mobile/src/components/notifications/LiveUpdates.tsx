@@ -46,10 +46,5 @@ export function LiveUpdates() {
     [markRead],
   );
 
-  return (
-    <>
-      <PushBanner />
-      <ContactSheets />
-    </>
-  );
+  return <PushBanner />;
 }
