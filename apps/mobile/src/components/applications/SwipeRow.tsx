@@ -89,8 +89,7 @@ export function SwipeRow({ canShortlist, canReject, onSwipe, children }: SwipeRo
             armed={Math.abs(shownZone) === 2}
           />
         )}
-        {/* Letting go of a mouse would otherwise also click the row. */}
-        <Animated.View style={moved} pointerEvents={shownZone === 0 ? 'auto' : 'none'}>
+        <Animated.View style={moved}>
           {children}
         </Animated.View>
       </View>
