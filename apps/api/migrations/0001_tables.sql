@@ -83,6 +83,48 @@ CREATE TABLE "categories" (
 	"order" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "artist_backlog" (
+	"artist_id" text COLLATE "C" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "dashboard_backlog" (
+	"recruiter_id" text COLLATE "C" NOT NULL,
+	"kind" text NOT NULL,
+	"ref_id" text COLLATE "C" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "finder_entries" (
+	"recruiter_id" text COLLATE "C" NOT NULL,
+	"kind" text NOT NULL,
+	"ref_id" text COLLATE "C" NOT NULL,
+	"words" text COLLATE "C" NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "finder_entries_ref_id_kind_recruiter_id_pk" PRIMARY KEY("ref_id","kind","recruiter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pipeline" (
+	"id" text COLLATE "C" NOT NULL,
+	"recruiter_id" text COLLATE "C" NOT NULL,
+	"artist_id" text COLLATE "C" NOT NULL,
+	"project_id" text COLLATE "C" NOT NULL,
+	"call_id" text COLLATE "C",
+	"stage" text NOT NULL,
+	"since" timestamp with time zone NOT NULL,
+	"slot_start" timestamp with time zone,
+	"role_count" integer NOT NULL,
+	"application_id" text COLLATE "C",
+	"application_status" text,
+	"activity_at" timestamp with time zone NOT NULL,
+	"waiting_since" timestamp with time zone,
+	"sort_name" text COLLATE "C",
+	"distance_km" double precision,
+	"point_decimals" integer NOT NULL,
+	"need" text,
+	"need_ref_id" text COLLATE "C",
+	"need_at" timestamp with time zone,
+	"stale_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"path" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"uploader" text COLLATE "C",
@@ -265,6 +307,9 @@ CREATE TABLE "threads" (
 ALTER TABLE "business_profiles" ADD CONSTRAINT "business_profiles_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dashboard_backlog" ADD CONSTRAINT "dashboard_backlog_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "finder_entries" ADD CONSTRAINT "finder_entries_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pipeline" ADD CONSTRAINT "pipeline_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_path_media_path_fk" FOREIGN KEY ("path") REFERENCES "public"."media"("path") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -286,6 +331,18 @@ ALTER TABLE "slots" ADD CONSTRAINT "slots_recruiter_id_recruiters_id_fk" FOREIGN
 ALTER TABLE "slots" ADD CONSTRAINT "slots_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_recruiter" ON "sessions" USING btree ("recruiter_id");--> statement-breakpoint
+CREATE INDEX "dashboard_backlog_recruiter" ON "dashboard_backlog" USING btree ("recruiter_id","kind");--> statement-breakpoint
+CREATE INDEX "finder_entries_recent" ON "finder_entries" USING btree ("recruiter_id","kind","at");--> statement-breakpoint
+CREATE INDEX "pipeline_artist" ON "pipeline" USING btree ("artist_id","recruiter_id");--> statement-breakpoint
+CREATE INDEX "pipeline_stage" ON "pipeline" USING btree ("recruiter_id","stage");--> statement-breakpoint
+CREATE INDEX "pipeline_project" ON "pipeline" USING btree ("project_id","stage");--> statement-breakpoint
+CREATE INDEX "pipeline_call" ON "pipeline" USING btree ("call_id","stage");--> statement-breakpoint
+CREATE INDEX "pipeline_activity" ON "pipeline" USING btree ("recruiter_id","activity_at","id");--> statement-breakpoint
+CREATE INDEX "pipeline_waiting" ON "pipeline" USING btree ("recruiter_id","waiting_since","id");--> statement-breakpoint
+CREATE INDEX "pipeline_distance" ON "pipeline" USING btree ("recruiter_id","distance_km","id");--> statement-breakpoint
+CREATE INDEX "pipeline_name" ON "pipeline" USING btree ("recruiter_id","sort_name","id");--> statement-breakpoint
+CREATE INDEX "pipeline_need" ON "pipeline" USING btree ("recruiter_id") WHERE need is not null;--> statement-breakpoint
+CREATE INDEX "pipeline_stale" ON "pipeline" USING btree ("recruiter_id","stale_at") WHERE stale_at is not null;--> statement-breakpoint
 CREATE INDEX "media_delete_after" ON "media" USING btree ("delete_after") WHERE "media"."delete_after" is not null;--> statement-breakpoint
 CREATE INDEX "media_uses_path" ON "media_uses" USING btree ("path");--> statement-breakpoint
 CREATE INDEX "saved_searches_recruiter" ON "saved_searches" USING btree ("recruiter_id");--> statement-breakpoint

@@ -1,0 +1,69 @@
+import type { FinderKind } from '@callboard/contract';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { calls, messages, projects, shortlistEntries, threads } from '../db/schema';
+import { among } from './dealings';
+
+export type TextKind = Exclude<FinderKind, 'person'>;
+
+interface Source {
+  id: string;
+  at: string;
+  /** What a hit opens. */
+  refId: string;
+  artistId?: string;
+  title?: string;
+  /** The searched text, in the order in which to look for an excerpt. */
+  passages: string[];
+  /** Shown when only the title matches. */
+  context?: string;
+}
+
+/** Reads the text of each kind of record, both to index it and to show a hit. */
+export const SOURCES: Record<TextKind, (db: Db, ids: string[]) => Promise<Source[]>> = {
+  project: async (db, ids) =>
+    (await db.select().from(projects).where(among(projects.id, ids))).map((project) => ({
+      id: project.id,
+      at: project.updatedAt,
+      refId: project.id,
+      title: project.title,
+      passages: [project.description],
+    })),
+  call: (db, ids) =>
+    db
+      .select({
+        id: calls.id,
+        at: calls.createdAt,
+        refId: calls.id,
+        title: calls.title,
+        passages: sql<string[]>`array[${calls.description}, ${calls.city}]`,
+        context: projects.title,
+      })
+      .from(calls)
+      .innerJoin(projects, eq(projects.id, calls.projectId))
+      .where(among(calls.id, ids)),
+  note: (db, ids) =>
+    db
+      .select({
+        id: shortlistEntries.id,
+        at: shortlistEntries.addedAt,
+        refId: shortlistEntries.projectId,
+        artistId: shortlistEntries.artistId,
+        passages: sql<string[]>`array[${shortlistEntries.note}]`,
+      })
+      .from(shortlistEntries)
+      .where(and(among(shortlistEntries.id, ids), ne(shortlistEntries.note, ''))),
+  thread: (db, ids) =>
+    db
+      .select({
+        id: threads.id,
+        at: threads.lastMessageAt,
+        refId: threads.id,
+        artistId: threads.artistId,
+        passages: sql<string[]>`array_agg(${messages.body} order by ${messages.sequence} desc)`,
+      })
+      .from(threads)
+      .innerJoin(messages, and(eq(messages.threadId, threads.id), among(messages.threadId, ids)))
+      .where(among(threads.id, ids))
+      .groupBy(threads.id),
+};
