@@ -83,6 +83,41 @@ CREATE TABLE "categories" (
 	"order" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" text COLLATE "C" PRIMARY KEY DEFAULT gen_random_uuid()::text NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"thread_id" text COLLATE "C" NOT NULL,
+	"recruiter_id" text COLLATE "C" NOT NULL,
+	"sender_role" text NOT NULL,
+	"body" text NOT NULL,
+	"sent_at" timestamp with time zone DEFAULT app_now() NOT NULL,
+	"read_at" timestamp with time zone,
+	CONSTRAINT "messages_sender_role" CHECK (sender_role in ('recruiter', 'artist')),
+	CONSTRAINT "messages_body" CHECK (char_length(body) between 1 and 2000)
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" text COLLATE "C" PRIMARY KEY DEFAULT gen_random_uuid()::text NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"recruiter_id" text COLLATE "C" NOT NULL,
+	"kind" text NOT NULL,
+	"ref_type" text NOT NULL,
+	"ref_id" text COLLATE "C" NOT NULL,
+	"artist_id" text COLLATE "C" NOT NULL,
+	"deed" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT app_now() NOT NULL,
+	"read" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" text COLLATE "C" PRIMARY KEY DEFAULT gen_random_uuid()::text NOT NULL,
+	"recruiter_id" text COLLATE "C" NOT NULL,
+	"artist_id" text COLLATE "C" NOT NULL,
+	"last_message_at" timestamp with time zone DEFAULT app_now() NOT NULL,
+	"unread_for_recruiter" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "threads_once" UNIQUE("artist_id","recruiter_id")
+);
+--> statement-breakpoint
 CREATE TABLE "artist_backlog" (
 	"artist_id" text COLLATE "C" NOT NULL
 );
@@ -221,32 +256,6 @@ CREATE TABLE "invites" (
 	CONSTRAINT "invites_status" CHECK (status in ('sent', 'accepted', 'declined', 'expired', 'cancelled'))
 );
 --> statement-breakpoint
-CREATE TABLE "messages" (
-	"id" text COLLATE "C" PRIMARY KEY DEFAULT gen_random_uuid()::text NOT NULL,
-	"sequence" bigserial NOT NULL,
-	"thread_id" text COLLATE "C" NOT NULL,
-	"recruiter_id" text COLLATE "C" NOT NULL,
-	"sender_role" text NOT NULL,
-	"body" text NOT NULL,
-	"sent_at" timestamp with time zone DEFAULT app_now() NOT NULL,
-	"read_at" timestamp with time zone,
-	CONSTRAINT "messages_sender_role" CHECK (sender_role in ('recruiter', 'artist')),
-	CONSTRAINT "messages_body" CHECK (char_length(body) between 1 and 2000)
-);
---> statement-breakpoint
-CREATE TABLE "notifications" (
-	"id" text COLLATE "C" PRIMARY KEY DEFAULT gen_random_uuid()::text NOT NULL,
-	"sequence" bigserial NOT NULL,
-	"recruiter_id" text COLLATE "C" NOT NULL,
-	"kind" text NOT NULL,
-	"ref_type" text NOT NULL,
-	"ref_id" text COLLATE "C" NOT NULL,
-	"artist_id" text COLLATE "C" NOT NULL,
-	"deed" text NOT NULL,
-	"created_at" timestamp with time zone DEFAULT app_now() NOT NULL,
-	"read" boolean DEFAULT false NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "projects" (
 	"id" text COLLATE "C" PRIMARY KEY DEFAULT gen_random_uuid()::text NOT NULL,
 	"recruiter_id" text COLLATE "C" NOT NULL,
@@ -295,18 +304,12 @@ CREATE TABLE "slots" (
 	CONSTRAINT "slots_status" CHECK (status in ('proposed', 'confirmed', 'declined', 'cancelled', 'done'))
 );
 --> statement-breakpoint
-CREATE TABLE "threads" (
-	"id" text COLLATE "C" PRIMARY KEY DEFAULT gen_random_uuid()::text NOT NULL,
-	"recruiter_id" text COLLATE "C" NOT NULL,
-	"artist_id" text COLLATE "C" NOT NULL,
-	"last_message_at" timestamp with time zone DEFAULT app_now() NOT NULL,
-	"unread_for_recruiter" integer DEFAULT 0 NOT NULL,
-	CONSTRAINT "threads_once" UNIQUE("artist_id","recruiter_id")
-);
---> statement-breakpoint
 ALTER TABLE "business_profiles" ADD CONSTRAINT "business_profiles_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dashboard_backlog" ADD CONSTRAINT "dashboard_backlog_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "finder_entries" ADD CONSTRAINT "finder_entries_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pipeline" ADD CONSTRAINT "pipeline_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -320,8 +323,6 @@ ALTER TABLE "calls" ADD CONSTRAINT "calls_category_id_categories_id_fk" FOREIGN 
 ALTER TABLE "invites" ADD CONSTRAINT "invites_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist_calls" ADD CONSTRAINT "shortlist_calls_entry_id_shortlist_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."shortlist_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist_calls" ADD CONSTRAINT "shortlist_calls_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -329,8 +330,15 @@ ALTER TABLE "shortlist_entries" ADD CONSTRAINT "shortlist_entries_recruiter_id_r
 ALTER TABLE "shortlist_entries" ADD CONSTRAINT "shortlist_entries_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slots" ADD CONSTRAINT "slots_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slots" ADD CONSTRAINT "slots_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "threads" ADD CONSTRAINT "threads_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_recruiter" ON "sessions" USING btree ("recruiter_id");--> statement-breakpoint
+CREATE INDEX "messages_thread" ON "messages" USING btree ("thread_id","sequence");--> statement-breakpoint
+CREATE INDEX "messages_recruiter" ON "messages" USING btree ("recruiter_id","sequence");--> statement-breakpoint
+CREATE INDEX "messages_tally" ON "messages" USING btree ("recruiter_id");--> statement-breakpoint
+CREATE INDEX "messages_unread" ON "messages" USING btree ("thread_id") WHERE sender_role = 'artist' and read_at is null;--> statement-breakpoint
+CREATE INDEX "notifications_recruiter" ON "notifications" USING btree ("recruiter_id","sequence");--> statement-breakpoint
+CREATE INDEX "notifications_tally" ON "notifications" USING btree ("recruiter_id","read");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("recruiter_id","ref_id") WHERE not read;--> statement-breakpoint
+CREATE INDEX "threads_recruiter" ON "threads" USING btree ("recruiter_id","last_message_at");--> statement-breakpoint
 CREATE INDEX "dashboard_backlog_recruiter" ON "dashboard_backlog" USING btree ("recruiter_id","kind");--> statement-breakpoint
 CREATE INDEX "finder_entries_recent" ON "finder_entries" USING btree ("recruiter_id","kind","at");--> statement-breakpoint
 CREATE INDEX "pipeline_artist" ON "pipeline" USING btree ("artist_id","recruiter_id");--> statement-breakpoint
@@ -349,6 +357,8 @@ CREATE INDEX "saved_searches_recruiter" ON "saved_searches" USING btree ("recrui
 CREATE INDEX "changes_topic_txid" ON "changes" USING btree ("topic","txid");--> statement-breakpoint
 CREATE INDEX "applications_recruiter" ON "applications" USING btree ("recruiter_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "applications_by_status" ON "applications" USING btree ("recruiter_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_tally" ON "applications" USING btree ("recruiter_id","status");--> statement-breakpoint
+CREATE INDEX "applications_call_tally" ON "applications" USING btree ("call_id","recruiter_id","status");--> statement-breakpoint
 CREATE INDEX "applications_new" ON "applications" USING btree ("recruiter_id","call_id","created_at") WHERE status = 'new';--> statement-breakpoint
 CREATE INDEX "applications_artist" ON "applications" USING btree ("artist_id");--> statement-breakpoint
 CREATE INDEX "calls_recruiter" ON "calls" USING btree ("recruiter_id","created_at");--> statement-breakpoint
@@ -360,10 +370,6 @@ CREATE INDEX "invites_call" ON "invites" USING btree ("call_id","artist_id");-->
 CREATE INDEX "invites_artist" ON "invites" USING btree ("artist_id");--> statement-breakpoint
 CREATE INDEX "invites_slot" ON "invites" USING btree ("slot_id");--> statement-breakpoint
 CREATE INDEX "invites_unanswered" ON "invites" USING btree ("expires_at") WHERE status = 'sent';--> statement-breakpoint
-CREATE INDEX "messages_thread" ON "messages" USING btree ("thread_id","sequence");--> statement-breakpoint
-CREATE INDEX "messages_recruiter" ON "messages" USING btree ("recruiter_id","sequence");--> statement-breakpoint
-CREATE INDEX "notifications_recruiter" ON "notifications" USING btree ("recruiter_id","sequence");--> statement-breakpoint
-CREATE INDEX "notifications_unread" ON "notifications" USING btree ("recruiter_id","ref_id") WHERE not read;--> statement-breakpoint
 CREATE INDEX "projects_recruiter" ON "projects" USING btree ("recruiter_id","updated_at");--> statement-breakpoint
 CREATE INDEX "shortlist_calls_call" ON "shortlist_calls" USING btree ("call_id");--> statement-breakpoint
 CREATE INDEX "shortlist_artist" ON "shortlist_entries" USING btree ("artist_id","recruiter_id");--> statement-breakpoint
@@ -371,5 +377,4 @@ CREATE INDEX "shortlist_recruiter" ON "shortlist_entries" USING btree ("recruite
 CREATE INDEX "slots_recruiter" ON "slots" USING btree ("recruiter_id","start");--> statement-breakpoint
 CREATE INDEX "slots_call" ON "slots" USING btree ("call_id","artist_id");--> statement-breakpoint
 CREATE INDEX "slots_artist" ON "slots" USING btree ("artist_id");--> statement-breakpoint
-CREATE INDEX "slots_confirmed" ON "slots" USING btree ("start") WHERE status = 'confirmed';--> statement-breakpoint
-CREATE INDEX "threads_recruiter" ON "threads" USING btree ("recruiter_id","last_message_at");
+CREATE INDEX "slots_confirmed" ON "slots" USING btree ("start") WHERE status = 'confirmed';

@@ -12,16 +12,20 @@ import type { Site } from '../media/urls';
 export type Viewer = Site & { recruiterId: string };
 
 /**
- * Every change to a recruiter's records starts here, so that they take turns: a check still holds
- * when its write lands, and no two deadlock. Returns the database's time.
+ * Every change to a recruiter's records starts with this lock, so that they take turns: a check
+ * still holds when its write lands, and no two deadlock.
  */
-export async function lockRecruiter(tx: Db, recruiterId: string): Promise<Date> {
-  const [recruiter] = await tx
-    .select({ now: sql`app_now()`.mapWith(toInstant) })
+export const lockOwner = (tx: Db, recruiterId: string | SQLWrapper) =>
+  tx
+    .select({ status: recruiters.status, now: sql`app_now()`.mapWith(toInstant) })
     .from(recruiters)
-    .where(and(eq(recruiters.id, recruiterId), eq(recruiters.status, 'active')))
+    .where(eq(recruiters.id, recruiterId))
     .for('no key update');
-  if (!recruiter) throw unauthorized();
+
+/** `lockOwner` for the recruiter's own requests. Returns the database's time. */
+export async function lockRecruiter(tx: Db, recruiterId: string): Promise<Date> {
+  const [recruiter] = await lockOwner(tx, recruiterId);
+  if (recruiter?.status !== 'active') throw unauthorized();
   return new Date(recruiter.now);
 }
 

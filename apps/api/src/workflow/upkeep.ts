@@ -1,7 +1,8 @@
 import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Core } from '../context';
 import type { Db } from '../db/database';
-import { calls, invites, recruiters, slots } from '../db/schema';
+import { calls, invites, slots } from '../db/schema';
+import { lockOwner } from './records';
 import { callHasLapsed, inviteHasLapsed, slotIsOver } from './status';
 
 // The first bound lets the index skip slots that are still to come.
@@ -16,12 +17,7 @@ export async function settleWorkflow({ db }: Core) {
     .union(owners(slots, slotHasLapsed));
   for (const { id } of due) {
     await db.transaction(async (tx) => {
-      // Not `lockRecruiter`, which refuses a deleted account.
-      await tx
-        .select({ id: recruiters.id })
-        .from(recruiters)
-        .where(eq(recruiters.id, id))
-        .for('no key update');
+      await lockOwner(tx, id);
       await tx
         .update(calls)
         .set({ status: 'closed' })

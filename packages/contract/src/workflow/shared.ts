@@ -22,13 +22,7 @@ export const artistIds = z
   .max(MAX_BULK_ARTISTS, `Choose at most ${MAX_BULK_ARTISTS} artists.`);
 
 /** Why a bulk action passed over an artist. The single action fails with the same code. */
-export const SKIP_CODES = [
-  'not_found',
-  'already_invited',
-  'already_shortlisted',
-  'too_long',
-] as const;
-export type SkipCode = (typeof SKIP_CODES)[number];
+export type SkipCode = 'not_found' | 'already_invited' | 'already_shortlisted' | 'too_long';
 
 export const bulkOutcome = z.object({
   results: z.array(

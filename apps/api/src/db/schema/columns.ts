@@ -29,3 +29,6 @@ export const point = () => ({ lat: doublePrecision().notNull(), lng: doublePreci
 /** The body of a CHECK that keeps a column within fixed values. */
 export const oneOf = (column: string, values: readonly string[]) =>
   sql.raw(`${column} in (${values.map((value) => `'${value}'`).join(', ')})`);
+
+/** Lets an insert leave out a required column that a trigger fills. */
+export const byTrigger = () => sql`null`;

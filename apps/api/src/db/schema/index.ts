@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './artists';
+export * from './conversations';
 export * from './dashboard';
 export * from './media';
 export * from './saved-searches';

@@ -4,17 +4,12 @@ import {
   CALL_MODES,
   CALL_STATUSES,
   INVITE_STATUSES,
-  NOTIFICATION_KINDS,
-  NOTIFICATION_REF_TYPES,
   PROJECT_STATUSES,
-  SENDER_ROLES,
   SLOT_STATUSES,
   SLOT_TYPES,
 } from '@callboard/contract';
 import { sql } from 'drizzle-orm';
 import {
-  bigserial,
-  boolean,
   check,
   date,
   index,
@@ -27,10 +22,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { recruiterRef } from './accounts';
 import { categories } from './artists';
-import { generatedId, instant, instantNow, key, oneOf, point } from './columns';
-
-/** Lets an insert leave out a required column that a trigger fills. */
-const byTrigger = () => sql`null`;
+import { byTrigger, generatedId, instant, instantNow, key, oneOf, point } from './columns';
 
 export const projects = pgTable(
   'projects',
@@ -117,6 +109,9 @@ export const applications = pgTable(
     unique('applications_once').on(table.callId, table.artistId),
     index('applications_recruiter').on(table.recruiterId, table.createdAt, table.id),
     index('applications_by_status').on(table.recruiterId, table.status, table.createdAt, table.id),
+    // Narrow indexes whose keys repeat are a fraction of the size, which makes counting quick.
+    index('applications_tally').on(table.recruiterId, table.status),
+    index('applications_call_tally').on(table.callId, table.recruiterId, table.status),
     index('applications_new')
       .on(table.recruiterId, table.callId, table.createdAt)
       .where(sql`status = 'new'`),
@@ -211,67 +206,5 @@ export const invites = pgTable(
       .on(table.expiresAt)
       .where(sql`status = 'sent'`),
     check('invites_status', oneOf('status', INVITE_STATUSES)),
-  ],
-);
-
-export const threads = pgTable(
-  'threads',
-  {
-    id: generatedId(),
-    recruiterId: recruiterRef(),
-    artistId: key().notNull(),
-    lastMessageAt: instantNow(),
-    unreadForRecruiter: integer().notNull().default(0),
-  },
-  (table) => [
-    unique('threads_once').on(table.artistId, table.recruiterId),
-    index('threads_recruiter').on(table.recruiterId, table.lastMessageAt),
-  ],
-);
-
-export const messages = pgTable(
-  'messages',
-  {
-    id: generatedId(),
-    /** Orders messages that share an instant. */
-    sequence: bigserial({ mode: 'number' }),
-    threadId: key()
-      .notNull()
-      .references(() => threads.id, { onDelete: 'cascade' }),
-    recruiterId: key().notNull().$default(byTrigger),
-    senderRole: text({ enum: SENDER_ROLES }).notNull(),
-    body: text().notNull(),
-    sentAt: instantNow(),
-    readAt: instant(),
-  },
-  (table) => [
-    index('messages_thread').on(table.threadId, table.sequence),
-    index('messages_recruiter').on(table.recruiterId, table.sequence),
-    check('messages_sender_role', oneOf('sender_role', SENDER_ROLES)),
-    check('messages_body', sql`char_length(body) between 1 and 2000`),
-  ],
-);
-
-export const notifications = pgTable(
-  'notifications',
-  {
-    id: generatedId(),
-    /** In the order of the commits, for one recruiter. An event stream resumes from it. */
-    sequence: bigserial({ mode: 'number' }),
-    recruiterId: recruiterRef(),
-    kind: text({ enum: NOTIFICATION_KINDS }).notNull(),
-    refType: text({ enum: NOTIFICATION_REF_TYPES }).notNull(),
-    refId: key().notNull(),
-    artistId: key().notNull(),
-    /** The text without its subject. The name is read with it, so that hiding an artist hides it. */
-    deed: text().notNull(),
-    createdAt: instantNow(),
-    read: boolean().notNull().default(false),
-  },
-  (table) => [
-    index('notifications_recruiter').on(table.recruiterId, table.sequence),
-    index('notifications_unread')
-      .on(table.recruiterId, table.refId)
-      .where(sql`not read`),
   ],
 );

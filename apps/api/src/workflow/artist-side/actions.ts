@@ -1,28 +1,18 @@
 import type { ApplicationInput, InviteAnswer, ReplyInput, SlotAnswer } from '@callboard/contract';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import {
-  applications,
-  calls,
-  invites,
-  messages,
-  recruiters,
-  slots,
-  threads,
-} from '../../db/schema';
+import { applications, calls, invites, messages, slots, threads } from '../../db/schema';
 import { conflict } from '../../http/errors';
 import { requireVisible } from '../outcomes';
-import { found } from '../records';
+import { found, lockOwner } from '../records';
 
 // Each action only writes its row. Triggers refuse what is too late, and do the rest.
 
 type Target = typeof calls | typeof applications | typeof invites | typeof slots | typeof threads;
 
-/** Takes turns with the changes of the record's recruiter, as `lockRecruiter` does. */
 async function lockOwnerOf(tx: Db, noun: string, table: Target, id: string) {
   const owner = tx.select({ id: table.recruiterId }).from(table).where(eq(table.id, id));
-  const lock = tx.select({ id: recruiters.id }).from(recruiters).where(eq(recruiters.id, owner));
-  found(noun, await lock.for('no key update'));
+  found(noun, await lockOwner(tx, owner));
 }
 
 export async function apply(tx: Db, input: ApplicationInput) {

@@ -83,6 +83,7 @@ async function bringUpToDate(db: Db, device: Device, { latest, toggles }: Standi
 /** Follows the change log, so it pushes what any process or program wrote. */
 export async function startPushService(core: Core): Promise<PushService> {
   const byRecruiter = new Map<string, Set<Device>>();
+  let isStopped = false;
   const turns = new WeakMap<Device, Promise<unknown>>();
 
   /** A device's updates run one after another, so that nothing reaches it twice or out of order. */
@@ -113,7 +114,8 @@ export async function startPushService(core: Core): Promise<PushService> {
 
   return {
     countDevices: (recruiterId) => byRecruiter.get(recruiterId)?.size ?? 0,
-    register(device) {
+    async register(device) {
+      if (isStopped) return device.onEnd();
       const { recruiterId } = device;
       byRecruiter.set(recruiterId, (byRecruiter.get(recruiterId) ?? new Set()).add(device));
       return update([device]);
@@ -124,6 +126,7 @@ export async function startPushService(core: Core): Promise<PushService> {
       if (devices?.size === 0) byRecruiter.delete(device.recruiterId);
     },
     async stop() {
+      isStopped = true;
       await follower.stop();
       for (const device of devicesOf(byRecruiter.keys())) device.onEnd();
     },

@@ -1,6 +1,6 @@
 import {
   fillTemplate,
-  MAX_INVITE_LENGTH,
+  inviteInput,
   type InviteBulkInput,
   type InviteInput,
   type SlotDetails,
@@ -54,7 +54,7 @@ export async function sendInvites(tx: Db, recruiterId: string, input: InviteBulk
       artistId,
       message: fillTemplate(message, { name, role: call.title }),
     }))
-    .filter((row) => row.message.length <= MAX_INVITE_LENGTH);
+    .filter((row) => inviteInput.shape.message.safeParse(row.message).success);
   const sent =
     rows.length === 0
       ? []

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   fillTemplate,
-  MAX_MESSAGE_LENGTH,
+  messageBody,
   type MessageBulkInput,
   type MessageInput,
 } from '@callboard/contract';
@@ -60,7 +60,7 @@ async function send(
   const names = await visibleNames(tx, artistIds);
   const bodies = [...names]
     .map(([artistId, name]) => [artistId, bodyFor(name)] as const)
-    .filter(([, body]) => body.length <= MAX_MESSAGE_LENGTH);
+    .filter(([, body]) => messageBody.safeParse(body).success);
   const sent = await writeMessages(tx, recruiterId, new Map(bodies));
   return outcomesFor(artistIds, sent, (artistId) =>
     names.has(artistId) ? 'too_long' : 'not_found',

@@ -1,9 +1,9 @@
 import type { NotificationPage, PageQuery } from '@callboard/contract';
-import { and, desc, eq, not, type SQL } from 'drizzle-orm';
+import { count, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { notifications } from '../../db/schema';
 import { visibleNames } from '../outcomes';
-import { found, onePage, owned, pageWith } from '../records';
+import { found, onePage, owned } from '../records';
 
 const FIRST = { page: 1, pageSize: 1 };
 
@@ -32,9 +32,10 @@ export async function listNotifications(
   query: PageQuery,
 ): Promise<NotificationPage> {
   const mine = eq(notifications.recruiterId, recruiterId);
-  const [page, unread] = await Promise.all([
-    pageWith(query, readNotifications(db, mine, query), db.$count(notifications, mine)),
-    db.$count(notifications, and(mine, not(notifications.read))),
+  const unread = sql<number>`count(*) filter (where not ${notifications.read})`;
+  const [items, [totals]] = await Promise.all([
+    readNotifications(db, mine, query),
+    db.select({ total: count(), unread }).from(notifications).where(mine),
   ]);
-  return { ...page, unread };
+  return { items, ...totals, page: query.page, pageSize: query.pageSize };
 }

@@ -1,8 +1,4 @@
-import {
-  MAX_NOTE_LENGTH,
-  type ShortlistBulkInput,
-  type ShortlistChange,
-} from '@callboard/contract';
+import { shortlistInput, type ShortlistBulkInput, type ShortlistChange } from '@callboard/contract';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { applications, calls, shortlistCalls, shortlistEntries } from '../../db/schema';
@@ -52,7 +48,7 @@ export async function shortlistArtists(tx: Db, recruiterId: string, input: Short
       const note = joinNotes(entries.get(artistId)?.note, input.note);
       return { recruiterId, projectId, artistId, note };
     })
-    .filter(({ note }) => note.length <= MAX_NOTE_LENGTH);
+    .filter(({ note }) => shortlistInput.shape.note.safeParse(note).success);
   const saved =
     rows.length === 0
       ? []

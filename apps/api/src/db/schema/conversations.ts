@@ -1,0 +1,81 @@
+import { NOTIFICATION_KINDS, NOTIFICATION_REF_TYPES, SENDER_ROLES } from '@callboard/contract';
+import { sql } from 'drizzle-orm';
+import {
+  bigserial,
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+} from 'drizzle-orm/pg-core';
+import { recruiterRef } from './accounts';
+import { byTrigger, generatedId, instant, instantNow, key, oneOf } from './columns';
+
+export const threads = pgTable(
+  'threads',
+  {
+    id: generatedId(),
+    recruiterId: recruiterRef(),
+    artistId: key().notNull(),
+    lastMessageAt: instantNow(),
+    unreadForRecruiter: integer().notNull().default(0),
+  },
+  (table) => [
+    unique('threads_once').on(table.artistId, table.recruiterId),
+    index('threads_recruiter').on(table.recruiterId, table.lastMessageAt),
+  ],
+);
+
+export const messages = pgTable(
+  'messages',
+  {
+    id: generatedId(),
+    /** Orders messages that share an instant. */
+    sequence: bigserial({ mode: 'number' }),
+    threadId: key()
+      .notNull()
+      .references(() => threads.id, { onDelete: 'cascade' }),
+    recruiterId: key().notNull().$default(byTrigger),
+    senderRole: text({ enum: SENDER_ROLES }).notNull(),
+    body: text().notNull(),
+    sentAt: instantNow(),
+    readAt: instant(),
+  },
+  (table) => [
+    index('messages_thread').on(table.threadId, table.sequence),
+    index('messages_recruiter').on(table.recruiterId, table.sequence),
+    index('messages_tally').on(table.recruiterId),
+    index('messages_unread')
+      .on(table.threadId)
+      .where(sql`sender_role = 'artist' and read_at is null`),
+    check('messages_sender_role', oneOf('sender_role', SENDER_ROLES)),
+    check('messages_body', sql`char_length(body) between 1 and 2000`),
+  ],
+);
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: generatedId(),
+    /** In the order of the commits, for one recruiter. An event stream resumes from it. */
+    sequence: bigserial({ mode: 'number' }),
+    recruiterId: recruiterRef(),
+    kind: text({ enum: NOTIFICATION_KINDS }).notNull(),
+    refType: text({ enum: NOTIFICATION_REF_TYPES }).notNull(),
+    refId: key().notNull(),
+    artistId: key().notNull(),
+    /** The text without its subject. The name is read with it, so that hiding an artist hides it. */
+    deed: text().notNull(),
+    createdAt: instantNow(),
+    read: boolean().notNull().default(false),
+  },
+  (table) => [
+    index('notifications_recruiter').on(table.recruiterId, table.sequence),
+    index('notifications_tally').on(table.recruiterId, table.read),
+    index('notifications_unread')
+      .on(table.recruiterId, table.refId)
+      .where(sql`not read`),
+  ],
+);
