@@ -93,7 +93,9 @@ function decadeBounds(keys: string): Bounds {
 export function readAge({ sentence, params }: Draft) {
   let age: Bounds = {};
   const add = (span: Span, bounds: Bounds) => {
-    const together = combined(age, bounds);
+    // "women 20-30, men 30-40" must leave out neither group.
+    const ends = [age.min, age.max, bounds.min, bounds.max].filter((end) => end !== undefined);
+    const together = ends.length === 4 ? between(...ends) : combined(age, bounds);
     if (together) sentence.read(span);
     else sentence.ignore(span);
     age = together ?? age;

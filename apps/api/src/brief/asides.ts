@@ -1,6 +1,7 @@
+import { findPeople } from './category';
 import type { Draft } from './draft';
-import { endsWith, oneOf, phrase, wordAt, type Span } from './sentence';
-import { MAX_TRADE_WORDS } from './trades';
+import { isOrdinary } from './english';
+import { endsWith, oneOf, phrase, type Span } from './sentence';
 
 const NUMBERS = String.raw`\d[\w.]*(?: (?:-|to|and|/) (?:\$ )?\d[\w.]*)*`;
 const MONTH =
@@ -9,17 +10,17 @@ const MONTH =
 const COUNTED =
   'seconds?|secs?|minutes?|mins|hours?|hrs?|days?|nights?|weeks?|months?|am|pm|k|lakhs?|million|' +
   'followers|subscribers|rupees|dollars|pounds|euros|inr|usd|kgs?|lbs|episodes?|songs?|pages?|' +
-  'words|openings|positions|roles|looks|people|per';
+  'words|openings|positions|roles|looks|people|nos|per';
 
 /** Pay, dates, sizes and stock phrases, whose numbers and words would pass for ages and skills. */
 const ASIDES = [
   String.raw`(?:\$|rs|inr|usd|budget|pay|fee|size|waist|chest|shoe|weight|season|episode) (?:of |is )?(?:\$ )?${NUMBERS}`,
   String.raw`(?:(?:over|under|within|for|in) )?${NUMBERS}(?: \+)? (?:${COUNTED}|min (?!\d)[^ ,]+)`,
-  String.raw`${NUMBERS} (?:of )?(?:${MONTH})(?! (?:be|have|apply|also))|(?:in|from|on|by) (?:${MONTH})(?: ${NUMBERS})?|(?:${MONTH}) ${NUMBERS}`,
-  String.raw`\d+ / \d+ / \d+`,
+  String.raw`${NUMBERS} (?:of )?(?:${MONTH})(?! (?:be|have|apply|also))|(?:in|from|on|by) (?:${MONTH})(?! del)(?: ${NUMBERS})?|(?:${MONTH}) ${NUMBERS}`,
+  String.raw`\d+ [-/] \d+ [-/] \d+`,
   '(?:willing|able|ready|happy|open|free|available|must|can|will|to)(?: to)? (?:travel|relocate|fly)',
   'travel (?:and [^ ,]+ )?(?:is |will be )?(?:paid|covered|provided|included|expenses|required)',
-  '(?:casting|art|creative) (?:directors?|team)|role models?|self tapes?|in person',
+  '(?:casting|art|creative) (?:directors?|team)|role models?|self tapes?|in person|nail polish',
   '(?:any|all|either) (?:genders?|ages?|levels?|languages?|experience(?: levels?)?|locations?)',
   '(?:no|without) (?:(?:prior|previous|acting) )*experience (?:is )?(?:needed|required|necessary)',
 ].map(phrase);
@@ -59,11 +60,9 @@ const BEING_SERVED = oneOf('women|men|kids|children|brides?|grooms?|girls|boys')
  * The clauses that describe the job rather than the artist: "for a music video", "to play a singer".
  * "for audiobooks" names a speciality instead, and is not one of them.
  */
-export function findPurposes({ sentence, trades }: Draft): Span[] {
-  const people = sentence.lookUp(
-    MAX_TRADE_WORDS,
-    (keys) => trades.get(keys)?.isPerson || undefined,
-  );
+export function findPurposes(draft: Draft): Span[] {
+  const { sentence } = draft;
+  const people = findPeople(draft);
   return sentence.find(OPENS_PURPOSE).flatMap((opening) => {
     let end = opening.end;
     while (!ENDS_PURPOSE.test(sentence.keyAt(end))) end++;
@@ -87,11 +86,20 @@ export function findPurposes({ sentence, trades }: Draft): Span[] {
   });
 }
 
-/** "like Priya Rao" and "directed by Asha Menon" name someone who is not being searched for. */
+const LIKENESS = phrase('type|look ?alike|style|vibe');
+
+/** "like Priya Rao" and "a Priya Rao type" name someone who is not being searched for. */
 export function ignoreReferences({ sentence, vocabulary }: Draft) {
-  for (const { start, end } of sentence.find(REFERENCE)) {
-    let last = end;
-    while (sentence.isFree(last) && vocabulary.isNameWord(sentence.keys(wordAt(last)))) last++;
-    sentence.ignore({ start, end: last });
+  const isName = (at: number) =>
+    sentence.isFreeWord(at) &&
+    !isOrdinary(sentence.keyAt(at)) &&
+    vocabulary.beginsNameWord(sentence.keyAt(at));
+  for (const span of sentence.find(REFERENCE)) {
+    while (isName(span.end)) span.end++;
+    sentence.ignore(span);
+  }
+  for (const span of sentence.find(LIKENESS)) {
+    while (isName(span.start - 1)) span.start--;
+    sentence.ignore(span);
   }
 }

@@ -77,9 +77,8 @@ test("a hidden artist's name and skills are unknown words", async () => {
 
 test("an operator's own category is understood", async () => {
   await api.db.insert(categories).values({ id: 'puppeteer', name: 'Puppeteers', order: 19 });
-  await expect
-    .poll(async () => summarise(await read('female puppeteers')))
-    .toBe('puppeteer · female');
+  await search({ category: 'puppeteer' });
+  expect(summarise(await read('female puppeteers'))).toBe('puppeteer · female');
 });
 
 test('a brief that is too long is refused with its limit', async () => {

@@ -17,13 +17,13 @@ export const ARTISTS = [
   skilled('model', 'Runway, Hand modelling, E-commerce, Fitness, Fashion'),
   skilled('photographer', 'Wedding, Portrait, Drone, Travel, Mobile photography'),
   skilled('voice-artist', 'Audiobooks, Dubbing, Character voices'),
-  skilled('makeup-artist', 'Bridal, Prosthetics'),
+  skilled('makeup-artist', 'Bridal, Prosthetics, SFX makeup'),
   skilled('comedian', 'Stand-up, Sketch'),
   skilled('anchor', 'Live events, Teleprompter'),
   skilled('editor', 'Music videos, Video editing, Colour grading, C++'),
   skilled('stunt-performer', 'Wire work, Parkour, Precision driving'),
   ...['Paris Adams', 'Dawn French', 'Bryan Singer', 'Priya Díaz', 'Grant Young'].map(named),
-  ...['Austin Rose', 'London Price', 'Will Long'].map(named),
+  ...['Austin Rose', 'London Price', 'Will Long', 'Ana de los Ángeles'].map(named),
   { stageName: 'Zephyrine Quill', skills: ['Stiltwalking'], visible: false },
 ];
 
@@ -121,6 +121,9 @@ export const BRIEFS = {
     middle-aged man → male · age 40..60
     models, no minors → model · age 18..
     need 20-30 dancers → dancer
+    women 20-30, men 30-40 → female,male · age 20..40
+    over 18s only → age 18..
+    model 34-26-36 → model
     3 singers → singer
     singer for 80s music → singer
     model, size 8-10, 12-15 March, ₹20,000-30,000 → model
@@ -186,6 +189,9 @@ export const BRIEFS = {
     actor in London, Ontario → actor · 50 km of London, Canada
     singer from Hyderabad, Pakistan → singer · 50 km of Hyderabad, Pakistan
     near Portland or Seattle → 50 km of Portland, United States
+    within an hour of Manchester → 50 km of Manchester, United Kingdom
+    singer in Santo Domingo → singer · 50 km of Santo Domingo, Dominican Republic
+    model Long Beach → model · 50 km of Long Beach, United States
     actor in India → actor
     actor in Ontario → actor
     model for a shoot in Goa, based in Mumbai → model · 50 km of Mumbai, India
@@ -211,6 +217,11 @@ export const BRIEFS = {
     young actor with long hair who will travel → actor
     actor named Grant → actor · named Grant
     actress like Priya Diaz → actor · female
+    Will Long → named Will Long
+    actor Rose → actor · named Rose
+    actor Priya Mumbai → actor · named Priya · 50 km of Mumbai, India
+    actress, Los Angeles, CA → actor · female · 50 km of Los Angeles, United States
+    Priya Diaz type, energetic actor → actor
     DÍAZ → named DÍAZ
     pri → named pri`),
   skills: table(`
@@ -224,7 +235,10 @@ export const BRIEFS = {
     actor with a driver’s licence → actor · [drivers license]
     hand model → model · [hand modelling]
     stand-up comedian → comedian · [stand up]
-    tabla player → [tabla]
+    tabla player → musician · [tabla]
+    SFX makeup artist → makeup-artist · [sfx makeup]
+    singer for weddings → singer
+    dancer, send reels to combat@opera.example → dancer
     "bass guitar" → ["Bass guitar"]
     actor for "Dancer in the Dark" → actor
     photographer for weddings → photographer · [wedding]
@@ -240,6 +254,7 @@ export const BRIEFS = {
     choreografer in Banglore → choreographer · 50 km of Bengaluru, India
     telegu actres → actor · female · speaks te
     bharatnatyam → [bharatanatyam]
+    actor Singh → actor
     finger →`),
   'whole briefs': table(`
     Looking for a female lead, 22-28, 5'4" to 5'8", fluent in Hindi and English, Mumbai based → female · age 22..28 · cm 163..173 · speaks hi+en · 50 km of Mumbai, India

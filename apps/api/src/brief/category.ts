@@ -1,7 +1,7 @@
 import type { Gender } from '@callboard/contract';
 import type { Draft } from './draft';
 import { isWanted } from './negation';
-import { endsWith, phrase, type Span } from './sentence';
+import { endsWith, phrase, spanHolding, type Span } from './sentence';
 import { MAX_TRADE_WORDS, type Trade } from './trades';
 
 const ALTERNATIVE = endsWith('or|/');
@@ -17,15 +17,19 @@ const AS_SKILL: Record<string, string[]> = {
   'stunt-performer': ['stunts', 'stunt'],
 };
 
+export const findPeople = ({ sentence, trades }: Draft): Span[] =>
+  sentence.lookUp(MAX_TRADE_WORDS, (keys) => trades.get(keys)?.isPerson || undefined);
+
 /**
  * A search has one category: the first person named, else the first craft. Other trades become
  * skills where artists of that category have them. Returns the gender that the words imply.
  */
 export async function readCategory(draft: Draft, purposes: Span[]): Promise<Gender | undefined> {
   const { sentence, trades, params, vocabulary } = draft;
-  const isInPurpose = ({ start }: Span) => purposes.some((p) => p.start <= start && start < p.end);
   const mentions = sentence.lookUp(MAX_TRADE_WORDS, (keys) => trades.get(keys));
-  const wanted = mentions.filter((span) => isWanted(sentence, span) && !isInPurpose(span));
+  const wanted = mentions.filter(
+    (span) => isWanted(sentence, span) && !spanHolding(purposes, span.start),
+  );
   const main = wanted.find(({ found }) => found.isPerson) ?? wanted.at(0);
   params.category = main?.found.category;
   for (const span of main ? [] : sentence.find(CHILD_ARTIST)) {

@@ -21,7 +21,7 @@ const FILLER = new Set(
   players role roles lead leads part type shoot shoots shooting project job gig paid unpaid work
   works working worked experience background comfortable young old age aged tall short height
   around about near not no non all this next new day days week weeks month time like own valid years
-  year gender language languages location category accent`),
+  year gender language languages location category accent character`),
 );
 
 /** Everyday English without proper nouns, to tell a word from a town, a name or a slip. */

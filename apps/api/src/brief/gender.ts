@@ -1,7 +1,7 @@
 import { GENDERS, type Gender } from '@callboard/contract';
 import { chooseAmong } from './choices';
 import type { Draft } from './draft';
-import { oneOf, phrase, type Span } from './sentence';
+import { oneOf, phrase, spanHolding, type Span } from './sentence';
 
 const FEMALE = 'females?|wom[ae]n|lady|ladies|girls?|gals?';
 const MALE = 'males?|m[ae]n|guys?|boys?|gents?|gentlem[ae]n|lads?';
@@ -29,7 +29,7 @@ export function readGender(draft: Draft, implied: Gender | undefined, purposes: 
   const stated = chooseAmong(sentence, GENDERS, PHRASES);
   const hinted = HINTS.filter(([, hint]) =>
     sentence.tokens.some(({ key }, at) => {
-      const purpose = purposes.find(({ start, end }) => start <= at && at < end);
+      const purpose = spanHolding(purposes, at);
       const isPronoun = /^(she|her|he|his)$/.test(key);
       const isAboutArtist = purpose
         ? describesRole(draft, purpose)

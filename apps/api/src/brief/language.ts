@@ -3,7 +3,7 @@ import { SPOKEN_PRODUCTION } from './asides';
 import type { Draft } from './draft';
 import { isOrdinary } from './english';
 import { isWanted } from './negation';
-import { endsWith, startsWith, type Span } from './sentence';
+import { endsWith, spanHolding, startsWith, type Span } from './sentence';
 
 const MAX_LANGUAGES = 10;
 const MAX_NAME_WORDS = 3;
@@ -43,9 +43,7 @@ export function readLanguages({ sentence, params }: Draft, purposes: Span[]) {
     const previous = spoken.at(-1);
     const continuesList = previous && mention.start - previous.end <= 1 && !isOrdinary(keys);
     const isCued = CUE.test(before) || TAIL.test(after);
-    const isInPurpose = purposes.some(
-      ({ start, end }) => start < mention.start && mention.end <= end,
-    );
+    const isInPurpose = spanHolding(purposes, mention.start);
     const isStyle = NOT_A_LANGUAGE.test(after) && isPlainlyALanguage(mention.found);
     const isMeant = isInPurpose
       ? IN_PRODUCTION.test(after)

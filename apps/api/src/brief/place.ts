@@ -1,10 +1,10 @@
 import { RADIUS_KM, type City } from '@callboard/contract';
-import { isArea, cityNamed, largeCityNames } from '../reference/cities';
+import { isArea, cityNamed, largeCityNames, largestPopulationIn } from '../reference/cities';
 import { everydayLanguageNamed } from '../reference/languages';
 import type { Draft } from './draft';
 import { isFiller, isOrdinary } from './english';
 import { isNegated } from './negation';
-import { endsWith, phrase, startsWith, wordAt, type Span } from './sentence';
+import { endsWith, phrase, startsWith, type Span } from './sentence';
 import { nearestSpelling } from './spelling';
 
 const MAX_NAME_WORDS = 4;
@@ -29,7 +29,7 @@ const SORTS = [
 const FIRM_CUE = endsWith(
   '(?:based|located|living|lives?|residing|stay(?:ing|s)?|settled) (?:in|at|near|around|out of)|' +
     'near(?: to)?|nearby|(?:close|closest|nearest|local) to|in (?:and|or) (?:around|near)|location|city|' +
-    '(?:kms?|mi|miles?|kilomet(?:er|re)s?|radius|away) (?:of|from|around)',
+    '(?:kms?|mi|miles?|kilomet(?:er|re)s?|radius|away|hours?|minutes|mins|drive|distance) (?:of|from|around)',
 );
 const LOOSE_CUE = endsWith(
   '(?:in|from|around|at)(?: (?:the|greater|central|north|south|east|west))?',
@@ -69,8 +69,9 @@ function withArea({ sentence }: Draft, name: string, span: Span) {
 function isPlaceWithoutCue(draft: Draft, span: Span, population: number) {
   const { sentence, vocabulary, trades } = draft;
   const name = sentence.keys(span);
-  if (name.split(' ').every(isOrdinary) && (!name.includes(' ') || population < PEOPLE.overArea))
-    return false;
+  const standsOut =
+    name.includes(' ') && (population >= PEOPLE.overArea || sentence.isCapitalised(span.end - 1));
+  if (name.split(' ').every(isOrdinary) && !standsOut) return false;
   if (population < (name.length > 3 ? PEOPLE.uncued : PEOPLE.overArea)) return false;
   if (vocabulary.isSkillWord(name) || trades.has(name) || everydayLanguageNamed(name)) return false;
   const isPartOfName = [span.start - 1, span.end].some((at) => {
@@ -80,13 +81,10 @@ function isPlaceWithoutCue(draft: Draft, span: Span, population: number) {
       trades.has(word) ||
       everydayLanguageNamed(word) ||
       vocabulary.beginsSkillWord(word);
-    const isSurname = at === span.end && /^\p{Lu}\p{Ll}/u.test(sentence.text(wordAt(at)));
-    return (
-      sentence.isFreeWord(at) &&
-      !isKnown &&
-      !cityNamed(word)?.isOwnName &&
-      (isSurname || vocabulary.isNameWord(word))
-    );
+    if (!sentence.isFreeWord(at) || isKnown || cityNamed(word)?.isOwnName) return false;
+    if (at < span.start) return vocabulary.isNameWord(name) && vocabulary.isNameWord(word);
+    const mayBeFirstName = vocabulary.isNameWord(name) || population < PEOPLE.overName;
+    return mayBeFirstName && (sentence.isCapitalised(at) || vocabulary.isNameWord(word));
   });
   if (isPartOfName) return false;
   if (!vocabulary.isNameWord(name)) return true;
@@ -97,6 +95,13 @@ function isPlaceWithoutCue(draft: Draft, span: Span, population: number) {
     (trades.has(next) && next.endsWith('s')) ||
     sentence.tokens.length > 3
   );
+}
+
+/** "in Ontario" means the province. "in Manchester" does not mean the parish in Jamaica. */
+function meansArea(name: string, town: { population: number; isOwnName: boolean }) {
+  if (!town.isOwnName) return isArea(name);
+  if (town.population >= PEOPLE.overArea || cityNamed(name, name)) return false;
+  return largestPopulationIn(name) > town.population;
 }
 
 function mentionAt(draft: Draft, name: string, span: Span): Omit<Mention, 'start'> | undefined {
@@ -118,26 +123,22 @@ function mentionAt(draft: Draft, name: string, span: Span): Omit<Mention, 'start
   if (placed) return { city: placed.city, firmness: Math.max(firmness, 2), end: placed.end };
 
   const { city, population, isOwnName } = match;
-  // "in Ontario" means the province, not the town in California.
-  const meansArea =
-    isArea(name) && !(isOwnName && (population >= PEOPLE.overArea || cityNamed(name, name)));
   const isWord = isOrdinary(name) || vocabulary.isSkillWord(name) || everydayLanguageNamed(name);
   const next = sentence.keyAt(span.end);
   // "in Nice" and "in Reading who sings", but not "in nice clothes".
   const endsPhrase = !sentence.isFreeWord(span.end) || isFiller(next);
-  const isCapitalised = /^\p{Lu}\p{Ll}/u.test(sentence.text(span));
   const isWordMeantAsTown =
     isOwnName &&
     !vocabulary.findSkill(name) &&
     !everydayLanguageNamed(name) &&
-    (isCapitalised || (endsPhrase && population >= PEOPLE.ordinaryWord));
+    (sentence.isCapitalised(span.start) || (endsPhrase && population >= PEOPLE.ordinaryWord));
   const isMeant = isFirm
     ? isOwnName || !isWord
     : isLoose
       ? !isWord || isWordMeantAsTown
       : (isOwnName || !/^[a-z ]{1,5}$/.test(name)) &&
         isPlaceWithoutCue(draft, span, isOwnName ? population : population / 20);
-  return isMeant && !meansArea ? { city, firmness, end: span.end } : undefined;
+  return isMeant && !meansArea(name, match) ? { city, firmness, end: span.end } : undefined;
 }
 
 export function readDistance({ sentence }: Draft) {

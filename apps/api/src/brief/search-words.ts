@@ -1,13 +1,16 @@
-import { isArea } from '../reference/cities';
+import { cityNamed, isArea } from '../reference/cities';
 import { everydayLanguageNamed } from '../reference/languages';
 import { phraseOf, quote, wordsOf } from '../search/words';
+import { findPeople } from './category';
 import type { Draft } from './draft';
 import { formsOf, isFiller, isOrdinary } from './english';
 import { isWanted } from './negation';
-import { endsWith, phrase, wordAt, type Span } from './sentence';
+import { endsWith, phrase, spanHolding, wordAt, type Span } from './sentence';
 
 const MAX_SKILL_WORDS = 4;
 const MIN_PREFIX = 3;
+const FEW_WORDS = 3;
+const PROSE_WORDS = 20;
 const QUOTED = phrase('"');
 const NAMING = endsWith('named|called|name(?: is)?');
 const PLACE_CUE = endsWith('in|near|from|around|of');
@@ -38,25 +41,21 @@ export async function readQuotes(draft: Draft) {
   }
 }
 
+function mayBeFullName({ sentence, vocabulary, trades }: Draft, span: Span) {
+  const [first, last] = sentence.keys(span).split(' ');
+  if (!last || !vocabulary.isNameWord(first) || everydayLanguageNamed(first)) return false;
+  const isBeingTyped = span.end === sentence.tokens.length && !trades.has(last);
+  if (!(isBeingTyped ? vocabulary.beginsNameWord(last) : vocabulary.isNameWord(last))) return false;
+  if (cityNamed(sentence.keys(span))?.isOwnName) return false;
+  // "Will Young" is a name when it is all that was typed.
+  const isProse = isFiller(first) || isFiller(last) || vocabulary.isSkillWord(first);
+  return sentence.tokens.length === 2 || !(isProse || PLACE_CUE.test(sentence.before(span)));
+}
+
 /** Takes the names of real artists first, so that "Paris Adams" and "Dawn French" stay whole. */
 export async function readFullNames(draft: Draft) {
-  const { sentence, vocabulary, trades } = draft;
-  const pairs = sentence.lookUp(2, (keys, span) => {
-    const [first, last] = keys.split(' ');
-    const isLastTyped = span.end === sentence.tokens.length && !trades.has(last);
-    const isSurname =
-      last &&
-      !isFiller(last) &&
-      (isLastTyped ? vocabulary.beginsNameWord(last) : vocabulary.isNameWord(last));
-    const isDescription =
-      isFiller(first) || everydayLanguageNamed(first) || vocabulary.isSkillWord(first);
-    return isSurname &&
-      !isDescription &&
-      vocabulary.isNameWord(first) &&
-      !PLACE_CUE.test(sentence.before(span))
-      ? keys
-      : undefined;
-  });
+  const { sentence } = draft;
+  const pairs = sentence.lookUp(2, (keys, span) => (mayBeFullName(draft, span) ? keys : undefined));
   for (const pair of pairs) {
     if (!isWanted(sentence, pair) || !(await draft.hasMatches({ q: pair.found }))) continue;
     draft.names.push(sentence.text(pair));
@@ -85,29 +84,31 @@ function wholeSkill({ vocabulary }: Draft, keys: string) {
 export function readLongSkills(draft: Draft, purposes: Span[]): Span[] {
   const { sentence, trades } = draft;
   const taken: Span[] = [];
+  const people = findPeople(draft);
   const matches = sentence.lookUp(MAX_SKILL_WORDS, (keys, span) => {
-    if (!keys.includes(' ') || trades.get(keys)?.isPerson || everydayLanguageNamed(keys))
-      return undefined;
-    if (purposes.some(({ start, end }) => start <= span.start && span.start < end))
-      return undefined;
-    return wholeSkill(draft, keys);
+    const isSomethingElse = trades.get(keys)?.isPerson || everydayLanguageNamed(keys);
+    const isCandidate =
+      keys.includes(' ') && !isSomethingElse && !spanHolding(purposes, span.start);
+    return isCandidate ? wholeSkill(draft, keys) : undefined;
   });
-  for (const match of matches) {
-    // In "hand model" the last word is still needed for the category.
-    const endsInPerson = trades.get(sentence.keyAt(match.end - 1))?.isPerson;
-    addSkill(draft, { ...match, end: match.end - (endsInPerson ? 1 : 0) }, match.found, taken);
+  for (const { start, end, found } of matches) {
+    // In "hand model" and "SFX makeup artist" the last word is still needed for the category.
+    const person = spanHolding(people, end - 1);
+    addSkill(draft, { start, end: Math.max(start, person?.start ?? end) }, found, taken);
   }
   return taken;
 }
 
-async function skillFor(draft: Draft, word: string, isAlone: boolean) {
-  const { vocabulary, params } = draft;
+async function skillFor(draft: Draft, at: number, isAlone: boolean) {
+  const { sentence, vocabulary, params } = draft;
+  const word = sentence.keyAt(at);
   const whole = wholeSkill(draft, word);
-  if (whole) return whole;
-  const part = formsOf(word).find((form) => vocabulary.isSkillWord(form));
-  if (part && (isAlone || !isOrdinary(word))) return part;
-  // An everyday word that is only part of a skill may be there by chance, as "timing" or "live" is.
-  if (part && (await draft.hasMatches({ category: params.category, skills: part }))) return part;
+  const skill = whole ?? formsOf(word).find((form) => vocabulary.isSkillWord(form));
+  // An everyday word may be there by chance, so it must not be what empties the category.
+  const isInPassing =
+    !whole || sentence.keyAt(at - 1) === 'for' || sentence.tokens.length > PROSE_WORDS;
+  if (skill && (isAlone || !isOrdinary(word) || !isInPassing)) return skill;
+  if (skill && (await draft.hasMatches({ category: params.category, skills: skill }))) return skill;
   const mayBeUnfinished = isAlone || (!isOrdinary(word) && word.length >= MIN_PREFIX);
   const isUnfinished =
     mayBeUnfinished && vocabulary.beginsSkillWord(word) && !vocabulary.beginsNameWord(word);
@@ -123,8 +124,10 @@ function isName({ sentence, vocabulary }: Draft, at: number, isAlone: boolean) {
       !isOrdinary(sentence.keyAt(other)) &&
       vocabulary.isNameWord(sentence.keyAt(other)),
   );
-  const isCapitalised = /^\p{Lu}\p{Ll}/u.test(sentence.text(wordAt(at)));
-  if (isOrdinary(word)) return isCapitalised && isNextToName && vocabulary.isNameWord(word);
+  if (isOrdinary(word)) {
+    const standsOut = isNextToName || (at > 0 && sentence.tokens.length <= FEW_WORDS);
+    return standsOut && sentence.isCapitalised(at) && vocabulary.isNameWord(word);
+  }
   if (isArea(word) && PLACE_CUE.test(sentence.before(wordAt(at)))) return false;
   return word.length >= MIN_PREFIX ? vocabulary.beginsNameWord(word) : vocabulary.isNameWord(word);
 }
@@ -133,21 +136,20 @@ function isName({ sentence, vocabulary }: Draft, at: number, isAlone: boolean) {
 export async function readLeftoverWords(draft: Draft, skillSpans: Span[]) {
   const { sentence, vocabulary } = draft;
   const isAlone = sentence.tokens.length === 1;
-  const isSurelyName = (at: number) => isName(draft, at, isAlone);
   const words = sentence
     .lookUp(1, (word) => ((isFiller(word) && !isAlone) || /^[\d.]+$/.test(word) ? undefined : word))
-    .map((span) => ({ ...span, isName: isSurelyName(span.start) }));
+    .map((span) => ({ ...span, isName: isName(draft, span.start, isAlone) }));
 
   for (const span of words) {
     const [word, typed] = [span.found, sentence.text(span)];
-    let skill = await skillFor(draft, word, isAlone);
+    let skill = await skillFor(draft, span.start, isAlone);
     let name = !skill && span.isName ? typed : undefined;
     const mayBeMisspelt =
       !skill && !name && !isOrdinary(word) && !isArea(word) && !everydayLanguageNamed(word);
     if (mayBeMisspelt && isWanted(sentence, span)) {
       skill = vocabulary.correct(word, 'skills');
       // Any long brief has a word within an edit of somebody's name.
-      if (!skill && sentence.tokens.length <= 3)
+      if (!skill && sentence.tokens.length <= FEW_WORDS)
         name = vocabulary.correct(word, 'names and skills');
       const to = skill ?? name;
       if (to) draft.corrections.push({ from: typed, to });

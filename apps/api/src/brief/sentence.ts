@@ -33,6 +33,8 @@ export class Sentence {
   isRead = (at: number) => this.#states[at] === 'read';
   isFreeWord = (at: number) => this.isFree(at) && /[\p{L}\p{N}]/u.test(this.keyAt(at));
 
+  isCapitalised = (at: number) => /^\p{Lu}\p{Ll}/u.test(this.tokens[at]?.text ?? '');
+
   read = ({ start, end }: Span) => void this.#states.fill('read', start, end);
 
   ignore({ start, end }: Span) {
@@ -102,5 +104,8 @@ export class Sentence {
       .join(' ');
   }
 }
+
+export const spanHolding = (spans: Span[], at: number) =>
+  spans.find(({ start, end }) => start <= at && at < end);
 
 export const wordAt = (at: number): Span => ({ start: at, end: at + 1 });

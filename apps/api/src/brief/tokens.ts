@@ -44,6 +44,7 @@ const RESPELLINGS: [RegExp, string][] = [
   [/\by[/.]o\b\.?/gi, 'yo'],
   [/\b(ft|yrs?|cms?|kms?|approx|min|max|st|mt|rs|exp)\./gi, '$1 '],
   [/(?<!\p{L})(\p{L})\.(\p{L})(?!\p{L})\.?/gu, '$1$2'],
+  [/\b((?:over|under)[ -]\d\d)(?<!0)s\b/gi, '$1'],
   [/<=/g, '≤'],
 ];
 
@@ -51,6 +52,7 @@ const WORD_PART = String.raw`[\p{L}\p{M}\p{N}\p{Cf}]+`;
 const TOKEN = new RegExp(
   [
     '["“”„«][^"“”„«»]*["“”»]',
+    String.raw`(?:https?://|www\.|[\w.+-]{1,64}@)\S+`,
     String.raw`\d+\.\d+`,
     String.raw`${WORD_PART}(?:['’‘\u0060&]${WORD_PART})*(?:(?<=\p{L})(?:\+\+|#))?`,
     // A hyphen inside a word only separates: "Hindi-speaking", "25-year-old".

@@ -49,6 +49,10 @@ const PEOPLE: Record<string, string> = {
     action director, stunt driver=driving`,
 };
 
+const INSTRUMENTS = `accordion, banjo, bansuri, bass, cello, clarinet, dhol, dholak, flute, guitar,
+  harmonica, harmonium, harp, horn, keyboard, mandolin, mridangam, oud, piano, santoor, sarangi, sarod,
+  saxophone, shehnai, sitar, tabla, trombone, trumpet, ukulele, veena, viola, violin`;
+
 const CRAFTS: Record<string, string> = {
   actor: 'acting, act, acts',
   model: 'modelling, modeling',
@@ -83,6 +87,10 @@ for (const [category, people] of Object.entries(PEOPLE)) {
       BUILT_IN.set(spelling, trade).set(pluralOf(spelling), trade);
     }
   }
+}
+for (const instrument of INSTRUMENTS.split(/,\s+/)) {
+  const trade = { category: 'musician', isPerson: true, skills: [instrument] };
+  BUILT_IN.set(`${instrument} player`, trade).set(`${instrument} players`, trade);
 }
 for (const [category, crafts] of Object.entries(CRAFTS)) {
   for (const craft of crafts.split(', ')) BUILT_IN.set(craft, { category, isPerson: false });

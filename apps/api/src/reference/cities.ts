@@ -34,7 +34,7 @@ function load() {
 
 let loaded: ReturnType<typeof load> | undefined;
 /** Read on first use, since most commands never look a city up. */
-const cityList = () => (loaded ??= load());
+export const cityList = () => (loaded ??= load());
 
 function cityAt(index: number): City {
   const { cities, zones } = cityList();
@@ -106,7 +106,9 @@ function areaReadings(words: string[], isUnfinished: boolean): string[] {
 
 function liesIn(index: number, areas: string[]) {
   const [, region, country] = cityList().cities[index];
-  return areas.includes(country) || areas.includes(`${country}.${region}`);
+  return areas.some(
+    (area) => area.startsWith(country) && (area === country || area.slice(3) === region),
+  );
 }
 
 /** Cities for text as it is typed, best first: "bomb", "Munchen", "Hyderabad, Pak". */
@@ -134,6 +136,13 @@ export function cityNamed(name: string, area?: string) {
 
 /** Whether this is the name of a region or a country. */
 export const isArea = (name: string) => cityList().areasByKey.has(nameKey(name));
+
+/** The population of the largest city in the region or country of this name, or zero. */
+export function largestPopulationIn(name: string): number {
+  const { areasByKey, cities } = cityList();
+  const areas = areasByKey.get(nameKey(name));
+  return areas ? populationAt(cities.findIndex((_, index) => liesIn(index, areas))) : 0;
+}
 
 /** Name keys of the world's largest cities, largest first. */
 export const largeCityNames = () => cityList().largeCityNames;

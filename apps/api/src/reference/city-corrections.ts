@@ -63,9 +63,10 @@ export const EVERYDAY_NAMES: Record<string, string[]> = {
   'ZA.Johannesburg': ['Joburg'],
 };
 
-/** Where auditions are held. These are missing from the list, and stand for their city. */
+/** Places that are missing from the list, and stand for the city that they are in or around. */
 export const QUARTERS: Record<string, string[]> = {
   'IN.Mumbai': ['Andheri', 'Bandra', 'Goregaon', 'Juhu', 'Versova'],
+  'ID.Denpasar': ['Bali'],
 };
 
 /** Listed as parts of a larger city, which they are not. */

@@ -22,6 +22,7 @@ const OTHER_NAMES: Record<string, string> = {
   odiya: 'or',
   meitei: 'mni',
   mizo: 'lus',
+  pidgin: 'pcm',
   panjabi: 'pa',
   sinhalese: 'si',
   kiswahili: 'sw',
