@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import type { ApiClient } from '../testing/client';
+import { PROFILE } from '../testing/fixtures';
+import type { TestApi } from '../testing/test-api';
+
+export const ARTIST_POINT = { lat: 19.231234, lng: 72.964321 };
+export const CONTACT_DETAILS = ['98200 12345', 'meera@artist.example'];
+const DAY_MS = 86_400_000;
+
+export const daysAhead = (days: number) => new Date(Date.now() + days * DAY_MS).toISOString();
+
+export async function imageForm() {
+  const create = { width: 8, height: 8, channels: 3, background: 'teal' } as const;
+  const form = new FormData();
+  form.set('file', new Blob([new Uint8Array(await sharp({ create }).png().toBuffer())]), 'a.png');
+  return form;
+}
+
+async function done(request: ReturnType<ApiClient['get']>) {
+  const { status, body } = await request;
+  if (status >= 300) throw new Error(`Setting up failed with ${status}: ${JSON.stringify(body)}`);
+  return body;
+}
+
+const idOf = async (request: ReturnType<ApiClient['get']>): Promise<string> =>
+  (await done(request)).id;
+
+/** A recruiter with one record of every kind. All that they wrote holds `marker`. */
+export async function openStudio(api: TestApi) {
+  const marker = `marker${randomUUID().replace(/[\d-]/g, '')}${Date.now().toString(36)}`;
+  const recruiter = await api.signUp({ email: `${marker}@example.com`, profile: false });
+  const { post, patch, put, get } = recruiter;
+  const contact = CONTACT_DETAILS.join(' or ');
+  const stageName = `Meera ${randomUUID().replace(/[\d-]/g, 'z')}`;
+  const [artistId, newArtistId] = await api.addArtists(
+    {
+      stageName,
+      geo: ARTIST_POINT,
+      skills: ['Kathak', `Call ${contact}`],
+      credits: [{ title: `Book me on ${contact}`, role: contact, year: 2024 }],
+    },
+    {},
+  );
+
+  const logoPath: string = (await done(post('/media', await imageForm()))).path;
+  await done(put('/me/profile', { ...PROFILE, companyName: marker, bio: marker, logoPath }));
+  await done(put('/me/push-token', { token: marker }));
+  const projectId = await idOf(post('/projects', { title: marker, description: marker }));
+  const call = {
+    projectId,
+    title: marker,
+    categoryId: 'actor',
+    gender: 'any',
+    ageMin: 0,
+    ageMax: 99,
+    geo: PROFILE.geo,
+    city: 'Mumbai',
+    mode: 'in_person',
+    deadline: daysAhead(60).slice(0, 10),
+    openings: 2,
+  };
+  const callId = await idOf(post('/calls', call));
+  await done(patch(`/calls/${callId}`, { status: 'published' }));
+  const about = { projectId, callId, artistId };
+  const slot = { ...about, type: 'audition', start: daysAhead(2), durationMin: 30, notes: marker };
+  const { id: messageId, threadId } = await done(post('/messages', { artistId, body: marker }));
+
+  const ids: Record<string, string> = {
+    recruiterId: recruiter.id,
+    projectId,
+    callId,
+    logoPath,
+    messageId,
+    threadId,
+    applicationId: await idOf(
+      api.artistApp.post('/artist-app/applications', { ...about, coverNote: `Ring ${contact}` }),
+    ),
+    shortlistId: await idOf(post('/shortlist', { ...about, note: marker })),
+    inviteId: await idOf(post('/invites', { ...about, message: marker })),
+    slotId: await idOf(post('/slots', slot)),
+    savedSearchId: await idOf(post('/saved-searches', { name: marker, params: { q: marker } })),
+  };
+  await done(api.artistApp.post('/artist-app/messages', { threadId, body: `Re: ${marker}` }));
+  ids.notificationId = (await done(get('/notifications'))).items[0].id;
+  return { recruiter, marker, ids, artistId, newArtistId, stageName };
+}
+
+export type Studio = Awaited<ReturnType<typeof openStudio>>;
