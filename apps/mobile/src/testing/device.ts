@@ -14,7 +14,11 @@ jest.mock('expo-constants', () => {
     version: '0.0.0',
     extra: { apiUrl: process.env.TEST_API_URL },
   };
-  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+  return {
+    ...actual,
+    __esModule: true,
+    default: { ...actual.default, expoConfig, linkingUri: 'callboard://' },
+  };
 });
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -53,3 +57,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // The test renderer has no native views for the sheet to find its scroll view by.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
