@@ -1,5 +1,41 @@
-import type * as Contract from '@callboard/contract';
-import { MAX_PAGE_SIZE, type BulkOutcome, type Page } from '@callboard/contract';
+import {
+  MAX_PAGE_SIZE,
+  type ApplicationPage,
+  type applicationQuery,
+  type ApplicationStatus,
+  type BulkOutcome,
+  type CallChange,
+  type CallInput,
+  type callQuery,
+  type CastingCall,
+  type Invite,
+  type InviteBulkInput,
+  type InviteInput,
+  type inviteQuery,
+  type Message,
+  type MessageBulkInput,
+  type MessageInput,
+  type messageQuery,
+  type NotificationPage,
+  type Page,
+  type PageQuery,
+  type pageQuery,
+  type Project,
+  type ProjectChange,
+  type ProjectInput,
+  type projectQuery,
+  type ShortlistBulkInput,
+  type ShortlistChange,
+  type ShortlistEntry,
+  type ShortlistInput,
+  type shortlistQuery,
+  type Slot,
+  type SlotChange,
+  type SlotInput,
+  type slotQuery,
+  type ThreadPage,
+  type threadQuery,
+} from '@callboard/contract';
 import type * as z from 'zod';
 import { api } from './api';
 
@@ -34,82 +70,56 @@ const bulk =
   (input: Input, key: string) =>
     api.post<BulkOutcome>(`/${name}/bulk`, input, key);
 
-export const projects = collection<
-  Page<Contract.Project>,
-  typeof Contract.projectQuery,
-  Contract.ProjectInput,
-  Contract.ProjectChange
->('projects');
+export const projects = collection<Page<Project>, typeof projectQuery, ProjectInput, ProjectChange>(
+  'projects',
+);
 
-export const calls = collection<
-  Page<Contract.CastingCall>,
-  typeof Contract.callQuery,
-  Contract.CallInput,
-  Contract.CallChange
->('calls');
+export const calls = collection<Page<CastingCall>, typeof callQuery, CallInput, CallChange>(
+  'calls',
+);
 
 export const applications = collection<
-  Contract.ApplicationPage,
-  typeof Contract.applicationQuery,
+  ApplicationPage,
+  typeof applicationQuery,
   never,
-  { status: Contract.ApplicationStatus }
+  { status: ApplicationStatus }
 >('applications');
 
 export const shortlist = {
-  ...collection<
-    Page<Contract.ShortlistEntry>,
-    typeof Contract.shortlistQuery,
-    Contract.ShortlistInput,
-    Contract.ShortlistChange
-  >('shortlist'),
-  createMany: bulk<Contract.ShortlistBulkInput>('shortlist'),
+  ...collection<Page<ShortlistEntry>, typeof shortlistQuery, ShortlistInput, ShortlistChange>(
+    'shortlist',
+  ),
+  createMany: bulk<ShortlistBulkInput>('shortlist'),
 };
 
 export const invites = {
-  ...collection<
-    Page<Contract.Invite>,
-    typeof Contract.inviteQuery,
-    Contract.InviteInput,
-    { status: 'cancelled' }
-  >('invites'),
-  createMany: bulk<Contract.InviteBulkInput>('invites'),
+  ...collection<Page<Invite>, typeof inviteQuery, InviteInput, { status: 'cancelled' }>('invites'),
+  createMany: bulk<InviteBulkInput>('invites'),
 };
 
 export const slots = {
-  ...collection<
-    Page<Contract.Slot>,
-    typeof Contract.slotQuery,
-    Contract.SlotInput,
-    Contract.SlotChange
-  >('slots'),
+  ...collection<Page<Slot>, typeof slotQuery, SlotInput, SlotChange>('slots'),
   overlapping: async (span: { start: string; durationMin: number; exceptId?: string }) =>
-    (await api.get<Page<Contract.Slot>>('/slots/overlaps', span)).items,
+    (await api.get<Page<Slot>>('/slots/overlaps', span)).items,
 };
 
-export const threads = collection<
-  Contract.ThreadPage,
-  typeof Contract.threadQuery,
-  never,
-  { unreadForRecruiter: 0 }
->('threads');
+export const threads = collection<ThreadPage, typeof threadQuery, never, { unreadForRecruiter: 0 }>(
+  'threads',
+);
 
 export const messages = {
-  ...collection<Page<Contract.Message>, typeof Contract.messageQuery, Contract.MessageInput>(
-    'messages',
-  ),
-  createMany: bulk<Contract.MessageBulkInput>('messages'),
+  ...collection<Page<Message>, typeof messageQuery, MessageInput>('messages'),
+  createMany: bulk<MessageBulkInput>('messages'),
 };
 
 export const notifications = {
-  ...collection<Contract.NotificationPage, typeof Contract.pageQuery, never, { read: true }>(
-    'notifications',
-  ),
+  ...collection<NotificationPage, typeof pageQuery, never, { read: true }>('notifications'),
   readAll: () => api.patch('/notifications', { read: true }),
 };
 
 /** Every page of a list, for a picker. */
 export async function listAll<Item>(
-  list: (paging: Contract.PageQuery) => Promise<Page<Item>>,
+  list: (paging: PageQuery) => Promise<Page<Item>>,
 ): Promise<Item[]> {
   const items: Item[] = [];
   for (let page = 1; ; page++) {

@@ -1,29 +1,15 @@
-import type { CallInput } from '@callboard/contract';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { ProfileGate } from '@/components/account/ProfileGate';
-import { FormError } from '@/components/ui/form';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { WriteButton } from '@/components/ui/WriteButton';
+import { FormProblems } from '@/components/workflow/FormProblems';
 import { Loaded } from '@/components/workflow/Loaded';
 import { useMe } from '@/hooks/useMe';
 import { useCall, useProject } from '@/hooks/useWorkflow';
 import { CloseCallButton } from './CallActions';
 import { CallFields } from './CallFields';
 import { useCallForm, type CallSource } from './useCallForm';
-
-/** The form is long, so the field with the problem may be out of sight. */
-function ProblemsAbove({ form: { control } }: { form: UseFormReturn<CallInput> }) {
-  const { root, ...fields } = useFormState({ control }).errors;
-  if (Object.keys(fields).length === 0) return <FormError control={control} />;
-  return (
-    <Text variant="caption" className="text-danger">
-      Check the fields marked in red.
-    </Text>
-  );
-}
 
 function CallEditor({ source, projectTitle }: { source: CallSource; projectTitle?: string }) {
   const { call } = source;
@@ -37,7 +23,7 @@ function CallEditor({ source, projectTitle }: { source: CallSource; projectTitle
       back={call ? `/calls/${call.id}` : '/projects'}
       footer={
         <>
-          <ProblemsAbove form={form} />
+          <FormProblems control={form.control} />
           {isDraft && <ProfileGate to="publish this call" />}
           <View className="flex-row gap-2">
             {call?.status === 'published' && (

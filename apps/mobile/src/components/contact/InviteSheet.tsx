@@ -12,7 +12,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { OverlapWarning, SlotFields } from '@/components/schedule/SlotFields';
 import { useSlotForm } from '@/components/schedule/useSlotForm';
 import { Button } from '@/components/ui/Button';
-import { FormError, FormText } from '@/components/ui/form';
+import { FormText } from '@/components/ui/form';
+import { FormProblems } from '@/components/workflow/FormProblems';
 import { invites } from '@/services/workflow';
 import type { ContactRequest } from '@/stores/contact';
 import { CallField, useCallChoice } from './CallField';
@@ -41,6 +42,7 @@ export function InviteSheet({ request }: { request: ContactRequest }) {
   const template = useWatch({ control, name: 'message' }) ?? '';
   const [withSlot, setWithSlot] = useState(false);
   const slot = useSlotForm({ warnOfOverlaps: withSlot });
+  const slotIsWrong = Object.keys(slot.form.formState.errors).length > 0;
   const write = useContactWrite<Omit<InviteBulkInput, 'artistIds'>, { message?: string }>(request, {
     form,
     toOne: invites.create,
@@ -65,7 +67,10 @@ export function InviteSheet({ request }: { request: ContactRequest }) {
       notices={
         <>
           {withSlot && <OverlapWarning slot={slot} />}
-          <FormError control={control} />
+          <FormProblems
+            control={control}
+            invalid={withSlot && (Boolean(choice.error) || slotIsWrong)}
+          />
         </>
       }
       submit={{

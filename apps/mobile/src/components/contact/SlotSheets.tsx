@@ -1,8 +1,8 @@
 import { slotDetails, type Slot, type SlotDetails, type SlotInput } from '@callboard/contract';
 import { OverlapWarning, SlotFields } from '@/components/schedule/SlotFields';
 import { useSlotForm, type SlotForm } from '@/components/schedule/useSlotForm';
-import { FormError } from '@/components/ui/form';
 import { Text } from '@/components/ui/Text';
+import { FormProblems } from '@/components/workflow/FormProblems';
 import { useWrite } from '@/hooks/useWrite';
 import { formatDateTime } from '@/lib/format';
 import { slots } from '@/services/workflow';
@@ -11,11 +11,11 @@ import { toast } from '@/stores/toast';
 import { CallField, useCallChoice } from './CallField';
 import { ContactSheet } from './ContactSheet';
 
-function SlotNotices({ slot }: { slot: SlotForm }) {
+function SlotNotices({ slot, invalid }: { slot: SlotForm; invalid?: boolean }) {
   return (
     <>
       <OverlapWarning slot={slot} />
-      <FormError control={slot.form.control} />
+      <FormProblems control={slot.form.control} invalid={invalid} />
     </>
   );
 }
@@ -49,7 +49,7 @@ export function ScheduleSheet({ request }: { request: ContactRequest }) {
       title="Schedule a slot"
       gate="schedule artists"
       dirty={slot.form.formState.isDirty}
-      notices={<SlotNotices slot={slot} />}
+      notices={<SlotNotices slot={slot} invalid={Boolean(choice.error)} />}
       submit={{ label: 'Propose slot', loading: write.pending, onPress: propose }}
     >
       <CallField choice={choice} />
