@@ -25,6 +25,10 @@ CREATE FUNCTION guard_call() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   was text := CASE WHEN OLD.status = 'published' AND OLD.closes_at <= app_now() THEN 'closed' ELSE OLD.status END;
 BEGIN
+  -- For a program that moves the deadline alone. The API works out both.
+  IF NEW.deadline <> OLD.deadline AND NEW.closes_at = OLD.closes_at THEN
+    NEW.closes_at := (NEW.deadline + 1)::timestamp AT TIME ZONE NEW.time_zone;
+  END IF;
   IF was = 'closed' AND NEW.status = OLD.status THEN
     NEW.status := 'closed';
   END IF;
@@ -44,7 +48,7 @@ BEGIN
   RETURN NEW;
 END $$;
 --> statement-breakpoint
-CREATE TRIGGER calls_guard BEFORE INSERT OR UPDATE OF status, closes_at ON calls
+CREATE TRIGGER calls_guard BEFORE INSERT OR UPDATE OF status, deadline, closes_at ON calls
 FOR EACH ROW EXECUTE FUNCTION guard_call();
 --> statement-breakpoint
 CREATE FUNCTION follow_call() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -63,7 +67,7 @@ BEGIN
   RETURN NULL;
 END $$;
 --> statement-breakpoint
-CREATE TRIGGER calls_follow AFTER UPDATE OF status, closes_at, title ON calls
+CREATE TRIGGER calls_follow AFTER UPDATE OF status, deadline, closes_at, title ON calls
 FOR EACH ROW EXECUTE FUNCTION follow_call();
 --> statement-breakpoint
 CREATE FUNCTION release_call() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -166,6 +166,17 @@ describe('calls', () => {
     expect(rows).toEqual([]);
   });
 
+  test('a deadline moved by plain SQL closes the call and expires its invites', async () => {
+    const call = await publishCall(me);
+    const invite = await inviteArtist(me, call.id, asha);
+    await api.db.execute(sql`update calls set deadline = '2020-03-10' where id = ${call.id}`);
+    expect(await get(`/calls/${call.id}`)).toMatchObject({
+      status: 'closed',
+      closesAt: '2020-03-10T18:30:00.000Z',
+    });
+    expect((await get(`/invites/${invite.id}`)).status).toBe('expired');
+  });
+
   test('a new title reaches the records that keep it', async () => {
     const call = await publishCall(me);
     const application = await artist.apply(call.id, asha);

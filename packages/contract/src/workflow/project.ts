@@ -3,7 +3,6 @@ import { instant, pageQuery, text } from '../common';
 
 export const PROJECT_STATUSES = ['draft', 'active', 'archived'] as const;
 const status = z.enum(PROJECT_STATUSES);
-export type ProjectStatus = z.infer<typeof status>;
 
 export const projectInput = z.object({ title: text(2, 80), description: text(0, 3000).optional() });
 export type ProjectInput = z.infer<typeof projectInput>;
