@@ -4,6 +4,7 @@ import { emptyOldMail } from './accounts/mail';
 import { forgetExpiredSessions } from './accounts/sessions';
 import { forgetLapsedThrottles } from './accounts/throttle';
 import type { Core } from './context';
+import { workOffBacklogs } from './dashboard/backlog';
 import { pruneChanges } from './db/change-log';
 import { sweepRuns } from './db/schema';
 import { forgetIdempotencyKeys } from './http/idempotency';
@@ -19,6 +20,7 @@ async function vacuumEmbedded({ db, settings }: Core) {
 
 const SWEEPS: { name: string; minutes: number; run: (core: Core) => Promise<unknown> }[] = [
   { name: 'workflow', minutes: 1, run: settleWorkflow },
+  { name: 'dashboard', minutes: 1, run: workOffBacklogs },
   { name: 'change-log', minutes: 5, run: pruneChanges },
   { name: 'erasure', minutes: 60, run: eraseDeletedAccounts },
   { name: 'media', minutes: 10, run: sweepMedia },

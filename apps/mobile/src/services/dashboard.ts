@@ -16,6 +16,8 @@ import type {
 } from '@callboard/contract';
 import { api } from './api';
 
+const BOARD_ROWS = 10;
+
 export type PipelineFilters = Partial<Omit<PipelineQuery, 'page' | 'pageSize'>>;
 
 export const fetchDashboard = (signal: AbortSignal) =>
@@ -41,7 +43,7 @@ export const fetchPipeline = (query: Partial<PipelineQuery>, signal: AbortSignal
   api.get<PipelinePage>('/pipeline', query, signal);
 
 export const fetchBoard = (filters: PipelineFilters, signal: AbortSignal) =>
-  api.get<PipelineBoard>('/pipeline/board', filters, signal);
+  api.get<PipelineBoard>("/pipeline/board", { ...filters, pageSize: BOARD_ROWS }, signal);
 
 export const rejectApplications = (applicationIds: string[], key: string) =>
   api.post<BulkOutcome>('/applications/bulk', { applicationIds, status: 'rejected' }, key);

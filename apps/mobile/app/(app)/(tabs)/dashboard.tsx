@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function DashboardRoute() {
-  return <Screen title="Dashboard">{null}</Screen>;
-}
+export { DashboardScreen as default } from '@/components/dashboard/DashboardScreen';

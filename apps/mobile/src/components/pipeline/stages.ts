@@ -1,4 +1,4 @@
-import type { Stage, StageCounts } from '@callboard/contract';
+import type { Stage } from '@callboard/contract';
 import type { Href } from 'expo-router';
 import { statusTone } from '@/components/ui/StatusBadge';
 import type { PipelineFilters } from '@/services/dashboard';
@@ -13,7 +13,7 @@ const FILLS: Partial<Record<Stage, string>> = {
 };
 export const stageFill = (stage: Stage) => FILLS[stage] ?? tones[statusTone(stage)].fill;
 
-export const totalOf = (counts: Partial<StageCounts>) =>
+export const totalOf = (counts: Record<string, number>) =>
   Object.values(counts).reduce((sum, count) => sum + count, 0);
 
 export const pipelineLink = (params: PipelineFilters = {}): Href => ({

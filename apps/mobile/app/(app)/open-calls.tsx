@@ -1,0 +1,1 @@
+export { OpenCallsScreen as default } from '@/components/dashboard/OpenCallsScreen';

@@ -1,0 +1,153 @@
+import type { Need, NeedKind } from '@callboard/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import { router, type Href } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Inbox from 'lucide-react-native/icons/inbox';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Headshot } from '@/components/ui/Headshot';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { nameOf } from '@/components/workflow/ArtistRow';
+import { workflowKeys } from '@/hooks/useWorkflow';
+import { cn } from '@/lib/cn';
+import { formatAgo, plural } from '@/lib/format';
+import { dotted } from '@/lib/talent/labels';
+import { talentLinkForCall } from '@/lib/talent/links';
+import { slots } from '@/services/workflow';
+import { useContact } from '@/stores/contact';
+import { toast } from '@/stores/toast';
+import { colors, tones, type Tone } from '@/theme';
+import { IconTile } from './IconTile';
+import { timeLeft } from './time-left';
+
+interface Look {
+  group: string;
+  icon: LucideIcon;
+  tone: Tone;
+  action: string;
+  record: (id: string) => Href;
+  says: (need: Need) => string;
+}
+
+export const NEEDS: Record<NeedKind, Look> = {
+  unread_reply: {
+    group: 'Replies',
+    icon: MessageCircle,
+    tone: 'info',
+    action: 'Reply',
+    record: (id) => `/messages/${id}`,
+    says: ({ count, at }) => dotted(count > 1 ? `${count} replies` : 'Replied', formatAgo(at)),
+  },
+  accepted_invite: {
+    group: 'Accepted',
+    icon: Check,
+    tone: 'success',
+    action: 'Schedule',
+    record: (id) => `/invites/${id}`,
+    says: () => 'Accepted, no slot yet',
+  },
+  declined_slot: {
+    group: 'Declined slots',
+    icon: CalendarX,
+    tone: 'danger',
+    action: 'New time',
+    record: (id) => `/slots/${id}`,
+    says: () => 'Declined the slot',
+  },
+  new_applications: {
+    group: 'To review',
+    icon: Inbox,
+    tone: 'accent',
+    action: 'Review',
+    record: (callId) => ({ pathname: '/applications', params: { callId, status: 'new' } }),
+    says: ({ count }) => plural(count, 'new application'),
+  },
+  expiring_invite: {
+    group: 'Expiring invites',
+    icon: Hourglass,
+    tone: 'waiting',
+    action: 'Remind',
+    record: (id) => `/invites/${id}`,
+    says: ({ at }) => `Invite expires in ${timeLeft(at)}`,
+  },
+  closing_call: {
+    group: 'Closing calls',
+    icon: Hourglass,
+    tone: 'waiting',
+    action: 'Find talent',
+    record: (id) => `/calls/${id}`,
+    says: ({ at }) => `Closes in ${timeLeft(at)}`,
+  },
+};
+
+function detailOf({ kind, excerpt, callTitle, count, at }: Need) {
+  if (kind === 'new_applications') return `Oldest ${formatAgo(at)}`;
+  if (kind === 'closing_call') return `${plural(count, 'opening')} to shortlist for`;
+  return excerpt ?? callTitle;
+}
+
+export function NeedRow({ need }: { need: Need }) {
+  const { kind, refId, artist, artistId, callId } = need;
+  const { icon: Icon, tone, action, record, says } = NEEDS[kind];
+  const contact = useContact();
+  const client = useQueryClient();
+  const title = artistId ? nameOf(artist) : (need.callTitle ?? '');
+  const open = () => router.push(record(refId));
+
+  function act() {
+    if (kind === 'closing_call') return router.navigate(talentLinkForCall(refId));
+    if (!artist || kind === 'unread_reply') return open();
+    if (kind !== 'declined_slot') {
+      const action = kind === 'accepted_invite' ? 'schedule' : 'message';
+      return contact({ action, artists: [artist], callId });
+    }
+    client
+      .fetchQuery({
+        queryKey: workflowKeys.record(slots.name, refId),
+        queryFn: ({ signal }) => slots.get(refId, signal),
+        networkMode: 'always',
+      })
+      .then(
+        (slot) => contact({ action: 'reschedule', slot }),
+        (error: Error) => toast(error.message, { tone: 'danger' }),
+      );
+  }
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <Touchable
+        label={[title, says(need), detailOf(need)].join(', ')}
+        className="flex-1 flex-row items-center gap-3 py-2.5"
+        onPress={open}
+      >
+        {artist ? (
+          <View>
+            <Headshot name={artist.stageName} url={artist.photoUrl} initialsSize={16} className="h-14 w-12" />
+            <View className={cn('absolute -bottom-1 -right-1 h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-card', tones[tone].fill)}>
+              <Icon size={11} strokeWidth={3} color={colors['on-accent']} />
+            </View>
+          </View>
+        ) : (
+          <IconTile icon={Icon} tone={tone} className="h-14 w-12" />
+        )}
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" numberOfLines={1} className={tones[tone].text}>
+            {says(need)}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {detailOf(need)}
+          </Text>
+        </View>
+      </Touchable>
+      <Button label={action} spoken={`${action}: ${title}`} variant="secondary" size="sm" className="min-w-[84px] px-3" onPress={act} />
+    </View>
+  );
+}

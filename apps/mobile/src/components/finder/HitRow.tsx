@@ -1,0 +1,41 @@
+import type { FinderHit, FinderKind } from '@callboard/contract';
+import { router, type Href } from 'expo-router';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { View } from 'react-native';
+import { IconTile } from '@/components/dashboard/IconTile';
+import { ContactButtons } from '@/components/pipeline/ContactButtons';
+import { Avatar } from '@/components/ui/Headshot';
+import { ListRow } from '@/components/ui/ListRow';
+import { nameOf } from '@/components/workflow/ArtistRow';
+import { artistLink } from '@/lib/talent/links';
+
+export const GROUPS: Record<FinderKind, { title: string; link: (refId: string) => Href }> = {
+  person: { title: 'People', link: artistLink },
+  call: { title: 'Calls', link: (id) => `/calls/${id}` },
+  project: { title: 'Projects', link: (id) => `/projects/${id}` },
+  note: { title: 'Notes', link: (projectId) => ({ pathname: '/shortlist', params: { projectId } }) },
+  thread: { title: 'Conversations', link: (id) => `/messages/${id}` },
+};
+
+export function HitRow({ kind, hit }: { kind: FinderKind; hit: FinderHit }) {
+  const { refId, artist, title, excerpt } = hit;
+  return (
+    <View className="flex-row items-center">
+      <ListRow
+        label={title ?? nameOf(artist)}
+        detail={excerpt ?? artist?.city}
+        leading={
+          title ? (
+            <IconTile icon={kind === 'call' ? Megaphone : Clapperboard} tone="neutral" />
+          ) : (
+            <Avatar name={artist?.stageName ?? ''} url={artist?.photoUrl} />
+          )
+        }
+        className="flex-1 py-2.5"
+        onPress={() => router.push(GROUPS[kind].link(refId))}
+      />
+      {kind === 'person' && artist && <ContactButtons artist={artist} />}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export const FINDER_PROMPT = 'Find people, calls, notes or talent';

@@ -1,0 +1,81 @@
+import type { PipelineRow } from '@callboard/contract';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Headshot } from '@/components/ui/Headshot';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { nameOf } from '@/components/workflow/ArtistRow';
+import { cn } from '@/lib/cn';
+import { dotted, formatKm } from '@/lib/talent/labels';
+import { artistLink } from '@/lib/talent/links';
+import { colors } from '@/theme';
+import { ContactButtons } from './ContactButtons';
+import { standingTime } from './History';
+
+interface Props {
+  row: PipelineRow;
+  selected: boolean;
+  onToggle: (row: PipelineRow) => void;
+  /** In a column, the heading already names the stage. */
+  inColumn?: boolean;
+}
+
+/** The photo selects, and the text opens the application or the profile. */
+export const PipelineCard = memo(function PipelineCard({ row, selected, onToggle, inColumn }: Props) {
+  const { artist, artistId, callId, stage, roleCount, applicationId } = row;
+  const name = nameOf(artist);
+  const role = row.callTitle ?? `${row.projectTitle}, no role yet`;
+  const distance = artist && artist.distanceKm !== null && formatKm(artist.distanceKm);
+  const roles = roleCount > 1 && `${roleCount} roles`;
+  const open = () =>
+    router.push(
+      applicationId && (stage === 'applied' || !artist)
+        ? `/applications/${applicationId}`
+        : artistLink(artistId, { callId: callId ?? undefined }),
+    );
+  return (
+    <Card className={cn('flex-row gap-3 p-2', selected && 'border-accent')}>
+      <Touchable role="checkbox" aria-checked={selected} label={`Select ${name}`} disabled={!artist} onPress={() => onToggle(row)}>
+        <Headshot name={artist?.stageName ?? ''} url={artist?.photoUrl} initialsSize={22} className={cn('min-h-24 flex-1 rounded-[10px]', inColumn ? 'w-[68px]' : 'w-20')}>
+          {artist && (
+            <View className={cn('absolute left-1.5 top-1.5 h-6 w-6 items-center justify-center rounded-full border-2', selected ? 'border-accent bg-accent' : 'border-white bg-black/40')}>
+              {selected && <Check size={14} strokeWidth={3.5} color={colors['on-accent']} />}
+            </View>
+          )}
+          {roles && (
+            <View className="absolute inset-x-0 bottom-0 bg-black/80 py-0.5">
+              <Text variant="label" className="text-center text-[11px] text-accent-soft">
+                {roles}
+              </Text>
+            </View>
+          )}
+        </Headshot>
+      </Touchable>
+      <View className="flex-1">
+        <Touchable label={dotted(name, role, stage, standingTime(row), distance, roles)} className="grow pr-1" onPress={open}>
+          <Text variant="strong" numberOfLines={1} className={cn(!artist && 'text-muted')}>
+            {name}
+          </Text>
+          <Text variant="caption" numberOfLines={1} className="text-ink/80">
+            {role}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {dotted(standingTime(row), distance)}
+          </Text>
+        </Touchable>
+        <View className="-mb-1.5 -mr-1 min-h-11 flex-row flex-wrap items-center justify-between">
+          {!inColumn && <StatusBadge status={stage} className="self-center px-2" />}
+          {artist && (
+            <View className={cn(inColumn && '-ml-3')}>
+              <ContactButtons artist={artist} callId={callId} />
+            </View>
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+});

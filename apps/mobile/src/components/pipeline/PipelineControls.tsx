@@ -1,0 +1,99 @@
+import { PIPELINE_SORTS, STAGES, type PipelineSort, type StageCounts } from '@callboard/contract';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import type { LucideIcon } from 'lucide-react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { OptionSheet, type Option } from '@/components/ui/ChoiceField';
+import { useAllCalls, useAllProjects } from '@/hooks/useWorkflow';
+import type { PipelineFilters } from '@/services/dashboard';
+import { stageName, totalOf } from './stages';
+
+const SORT_NAMES: Record<PipelineSort, string> = {
+  activity: 'Latest activity',
+  waiting: 'Longest waiting',
+  distance: 'Distance',
+  name: 'Name',
+};
+
+interface MenuProps<Value> {
+  title: string;
+  icon: LucideIcon;
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+function MenuChip<Value>({ title, icon, ...choice }: MenuProps<Value>) {
+  const [open, setOpen] = useState(false);
+  const label = choice.options.find(({ value }) => value === choice.value)?.label ?? title;
+  return (
+    <View className="max-w-[220px]">
+      <Chip icon={icon} label={label} spoken={`${title}: ${label}`} onPress={() => setOpen(true)} />
+      <OptionSheet {...choice} {...{ open, title }} onClose={() => setOpen(false)} />
+    </View>
+  );
+}
+
+interface Props {
+  filters: PipelineFilters;
+  counts: StageCounts | undefined;
+  onChange: (change: PipelineFilters) => void;
+}
+
+export function PipelineControls({ filters, counts, onChange }: Props) {
+  const { projectId, callId, stage, sort = 'activity' } = filters;
+  const projects = (useAllProjects().data ?? []).filter(({ status }) => status !== 'archived');
+  const calls = (useAllCalls().data ?? []).filter((call) =>
+    projectId ? call.projectId === projectId : projects.some(({ id }) => id === call.projectId),
+  );
+  return (
+    <View className="px-5 pb-2 md:px-10">
+      <ChipRow scroll>
+        <MenuChip
+          title="Call"
+          icon={Megaphone}
+          value={callId}
+          options={[
+            { value: undefined, label: 'All calls' },
+            ...calls.map((call) => ({ value: call.id, label: call.title, detail: call.projectTitle })),
+          ]}
+          onChange={(id) => onChange({ callId: id })}
+        />
+        <MenuChip
+          title="Project"
+          icon={Clapperboard}
+          value={projectId}
+          options={[
+            { value: undefined, label: 'All projects' },
+            ...projects.map(({ id, title }) => ({ value: id, label: title })),
+          ]}
+          onChange={(id) => onChange({ projectId: id, callId: undefined })}
+        />
+        <MenuChip
+          title="Sort"
+          icon={ArrowUpDown}
+          value={sort}
+          options={PIPELINE_SORTS.map((value) => ({ value, label: SORT_NAMES[value] }))}
+          onChange={(value) => onChange({ sort: value })}
+        />
+      </ChipRow>
+      <View role="radiogroup" aria-label="Stage">
+        <ChipRow scroll>
+          {[undefined, ...STAGES].map((each) => (
+            <Chip
+              key={each ?? 'all'}
+              role="radio"
+              label={each ? stageName(each) : 'All'}
+              count={counts && (each ? counts[each] : totalOf(counts))}
+              selected={each === stage}
+              onPress={() => onChange({ stage: each })}
+            />
+          ))}
+        </ChipRow>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,98 @@
+import { pipelineQuery, type PipelineRow } from '@callboard/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useBoard, usePipeline } from '@/hooks/useDashboard';
+import { useSelection } from '@/hooks/useSelection';
+import { talentLink, talentLinkForCall } from '@/lib/talent/links';
+import type { PipelineFilters } from '@/services/dashboard';
+import { Board } from './Board';
+import { PipelineCard } from './PipelineCard';
+import { PipelineControls } from './PipelineControls';
+import { PipelineSelection } from './PipelineSelection';
+
+const CARD_WIDTH = 340;
+const CARD_MARGIN = 4;
+const routeFilters = pipelineQuery.omit({ page: true, pageSize: true });
+const change = (filters: PipelineFilters) => router.setParams(filters);
+
+function Nobody({ callId, stage }: PipelineFilters) {
+  return (
+    <EmptyState
+      icon={Users}
+      title={stage ? 'Nobody at this stage' : 'Nobody in play yet'}
+      message="Artists appear here when they apply, or when you shortlist or invite them."
+    >
+      <Button label="Find talent" onPress={() => router.navigate(callId ? talentLinkForCall(callId) : talentLink())} />
+    </EmptyState>
+  );
+}
+
+export function PipelineScreen() {
+  const filters: PipelineFilters = routeFilters.safeParse(useLocalSearchParams()).data ?? {};
+  const { wide, width, gutter } = useBreakpoint();
+  const inColumns = wide && !filters.stage;
+  const list = usePipeline(filters, !inColumns);
+  const board = useBoard(filters, inColumns);
+  const selection = useSelection<PipelineRow>();
+  const shown = inColumns ? [] : list.items.filter(({ artist }) => artist);
+  const columns = Math.max(1, Math.floor((width - 2 * gutter) / CARD_WIDTH));
+
+  return (
+    <Screen
+      title="Pipeline"
+      back="/dashboard"
+      width="full"
+      scroll={false}
+      actions={
+        shown.some(({ id }) => !selection.has(id)) && (
+          <Button
+            label={list.query.hasNextPage ? `Select ${shown.length}` : 'Select all'}
+            variant="ghost"
+            size="sm"
+            className="-mr-3"
+            disabled={list.query.isPlaceholderData}
+            onPress={() => selection.add(shown)}
+          />
+        )
+      }
+    >
+      <PipelineControls filters={filters} counts={(inColumns ? board.data : list.first)?.counts} onChange={change} />
+      <View className="flex-1">
+        {inColumns ? (
+          <QueryState query={board}>
+            {(data) =>
+              data.items.length === 0 ? (
+                <Nobody {...filters} />
+              ) : (
+                <Board {...data} selection={selection} onOpenStage={(stage) => change({ stage })} />
+              )
+            }
+          </QueryState>
+        ) : (
+          <PagedList
+            key={JSON.stringify([filters, columns])}
+            list={list}
+            numColumns={columns}
+            extraData={selection}
+            ItemSeparatorComponent={null}
+            contentContainerStyle={{ paddingHorizontal: gutter - CARD_MARGIN }}
+            renderItem={({ item }) => (
+              <View style={{ padding: CARD_MARGIN }}>
+                <PipelineCard row={item} selected={selection.has(item.id)} onToggle={selection.toggle} />
+              </View>
+            )}
+            empty={<Nobody {...filters} />}
+          />
+        )}
+      </View>
+      <PipelineSelection selection={selection} />
+    </Screen>
+  );
+}
