@@ -43,7 +43,7 @@ export const fetchPipeline = (query: Partial<PipelineQuery>, signal: AbortSignal
   api.get<PipelinePage>('/pipeline', query, signal);
 
 export const fetchBoard = (filters: PipelineFilters, signal: AbortSignal) =>
-  api.get<PipelineBoard>("/pipeline/board", { ...filters, pageSize: BOARD_ROWS }, signal);
+  api.get<PipelineBoard>('/pipeline/board', { ...filters, pageSize: BOARD_ROWS }, signal);
 
 export const rejectApplications = (applicationIds: string[], key: string) =>
   api.post<BulkOutcome>('/applications/bulk', { applicationIds, status: 'rejected' }, key);

@@ -13,10 +13,34 @@ import { IconTile } from './IconTile';
 export const UPCOMING_SLOTS = '/schedule?when=upcoming';
 
 const TILES = [
-  { count: 'openCalls', label: 'Open calls', icon: Megaphone, tone: 'info', href: '/calls?status=published' },
-  { count: 'newApplications', label: 'New applications', icon: Inbox, tone: 'accent', href: '/applications?status=new' },
-  { count: 'pendingInvites', label: 'Pending invites', icon: Send, tone: 'waiting', href: '/invites?status=sent' },
-  { count: 'upcomingSlots', label: 'Upcoming slots', icon: CalendarDays, tone: 'success', href: UPCOMING_SLOTS },
+  {
+    count: 'openCalls',
+    label: 'Open calls',
+    icon: Megaphone,
+    tone: 'info',
+    href: '/calls?status=published',
+  },
+  {
+    count: 'newApplications',
+    label: 'New applications',
+    icon: Inbox,
+    tone: 'accent',
+    href: '/applications?status=new',
+  },
+  {
+    count: 'pendingInvites',
+    label: 'Pending invites',
+    icon: Send,
+    tone: 'waiting',
+    href: '/invites?status=sent',
+  },
+  {
+    count: 'upcomingSlots',
+    label: 'Upcoming slots',
+    icon: CalendarDays,
+    tone: 'success',
+    href: UPCOMING_SLOTS,
+  },
 ] as const;
 
 export function CountTiles({ counts }: { counts: DashboardCounts }) {
@@ -30,7 +54,12 @@ export function CountTiles({ counts }: { counts: DashboardCounts }) {
           onPress={() => router.navigate(href)}
         >
           <View className="flex-1">
-            <Text variant="display" role="none" numberOfLines={1} className="text-[28px] leading-[36px] lg:text-[34px] lg:leading-[42px]">
+            <Text
+              variant="display"
+              role="none"
+              numberOfLines={1}
+              className="text-[28px] leading-[36px] lg:text-[34px] lg:leading-[42px]"
+            >
               {formatCount(counts[count])}
             </Text>
             <Text variant="caption" className="-mr-9">

@@ -19,14 +19,24 @@ export function Breakdown({ parts, of }: { parts: Part[]; of: string }) {
   const filled = parts.filter(({ count }) => count > 0);
   return (
     <View>
-      <View className={cn('h-2 flex-row gap-0.5 overflow-hidden rounded-full', filled.length === 0 && 'bg-raised')}>
+      <View
+        className={cn(
+          'h-2 flex-row gap-0.5 overflow-hidden rounded-full',
+          filled.length === 0 && 'bg-raised',
+        )}
+      >
         {filled.map(({ label, count, fill }) => (
           <View key={label} className={cn('min-w-1', fill)} style={{ flexGrow: count }} />
         ))}
       </View>
       <View className="flex-row flex-wrap justify-between">
         {parts.map(({ label, count, fill, href }) => (
-          <Touchable key={label} label={`${label}, ${formatCount(count)}: ${of}`} className="min-h-11 min-w-11 pt-2.5" onPress={() => router.push(href)}>
+          <Touchable
+            key={label}
+            label={`${label}, ${formatCount(count)}: ${of}`}
+            className="min-h-11 min-w-11 pt-2.5"
+            onPress={() => router.push(href)}
+          >
             <View className="flex-row items-center gap-1">
               <View className={cn('h-1.5 w-1.5 rounded-full', fill)} />
               <Text variant="strong" className={cn(count === 0 && 'text-muted')}>
@@ -45,7 +55,15 @@ export function Breakdown({ parts, of }: { parts: Part[]; of: string }) {
 
 const IN_PLAY = STAGES.filter((stage) => stage !== 'declined' && stage !== 'rejected');
 
-export function Funnel({ counts, of, callId }: { counts: StageCounts; of: string; callId?: string }) {
+export function Funnel({
+  counts,
+  of,
+  callId,
+}: {
+  counts: StageCounts;
+  of: string;
+  callId?: string;
+}) {
   const parts = IN_PLAY.map((stage) => ({
     label: stageName(stage),
     count: counts[stage],

@@ -11,7 +11,13 @@ interface Props {
 
 export function IconTile({ icon: Icon, tone, className }: Props) {
   return (
-    <View className={cn('h-11 w-11 items-center justify-center rounded-xl', tones[tone].tint, className)}>
+    <View
+      className={cn(
+        'h-11 w-11 items-center justify-center rounded-xl',
+        tones[tone].tint,
+        className,
+      )}
+    >
       <Icon size={20} color={tones[tone].color} />
     </View>
   );

@@ -12,7 +12,11 @@ const BAR_HEIGHT = { least: 3, most: 64 };
 
 function Headline({ figure, words, href }: { figure: string; words: string; href: Href }) {
   return (
-    <Touchable label={`${figure} ${words}`} className="min-h-11 flex-row flex-wrap items-baseline gap-x-2" onPress={() => router.push(href)}>
+    <Touchable
+      label={`${figure} ${words}`}
+      className="min-h-11 flex-row flex-wrap items-baseline gap-x-2"
+      onPress={() => router.push(href)}
+    >
       <Text variant="display" role="none" className="text-[28px]">
         {figure}
       </Text>
@@ -46,12 +50,19 @@ export function ApplicationsChart({ days }: { days: Dashboard['applicationDays']
             onPress={() => router.push(applicationsLink(from, to))}
           >
             {count > 0 && (peak < 100 || count === peak) && (
-              <Text variant="caption" maxFontSizeMultiplier={1} className="w-12 text-center text-[11px]">
+              <Text
+                variant="caption"
+                maxFontSizeMultiplier={1}
+                className="w-12 text-center text-[11px]"
+              >
                 {formatCount(count)}
               </Text>
             )}
             <View
-              className={cn('w-full rounded', count === 0 ? 'bg-raised' : date === today.date ? 'bg-accent' : 'bg-accent/50')}
+              className={cn(
+                'w-full rounded',
+                count === 0 ? 'bg-raised' : date === today.date ? 'bg-accent' : 'bg-accent/50',
+              )}
               style={{ height: Math.max(BAR_HEIGHT.least, (BAR_HEIGHT.most * count) / peak) }}
             />
           </Touchable>
@@ -88,7 +99,11 @@ export function ReplyRate({ invites }: Pick<Dashboard, 'invites'>) {
       />
       <Breakdown
         of="invites"
-        parts={ANSWERS.map(({ status, ...part }) => ({ ...part, count: invites[status], href: `/invites?status=${status}` }))}
+        parts={ANSWERS.map(({ status, ...part }) => ({
+          ...part,
+          count: invites[status],
+          href: `/invites?status=${status}`,
+        }))}
       />
     </Card>
   );

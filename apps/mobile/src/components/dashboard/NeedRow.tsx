@@ -127,8 +127,18 @@ export function NeedRow({ need }: { need: Need }) {
       >
         {artist ? (
           <View>
-            <Headshot name={artist.stageName} url={artist.photoUrl} initialsSize={16} className="h-14 w-12" />
-            <View className={cn('absolute -bottom-1 -right-1 h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-card', tones[tone].fill)}>
+            <Headshot
+              name={artist.stageName}
+              url={artist.photoUrl}
+              initialsSize={16}
+              className="h-14 w-12"
+            />
+            <View
+              className={cn(
+                'absolute -bottom-1 -right-1 h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-card',
+                tones[tone].fill,
+              )}
+            >
               <Icon size={11} strokeWidth={3} color={colors['on-accent']} />
             </View>
           </View>
@@ -147,7 +157,14 @@ export function NeedRow({ need }: { need: Need }) {
           </Text>
         </View>
       </Touchable>
-      <Button label={action} spoken={`${action}: ${title}`} variant="secondary" size="sm" className="min-w-[84px] px-3" onPress={act} />
+      <Button
+        label={action}
+        spoken={`${action}: ${title}`}
+        variant="secondary"
+        size="sm"
+        className="min-w-[84px] px-3"
+        onPress={act}
+      />
     </View>
   );
 }

@@ -21,9 +21,22 @@ export function NeedsScreen() {
     <Screen title="Needs you" back="/dashboard" scroll={false}>
       <View role="radiogroup" aria-label="Kind" className="px-5 pb-2 md:px-10">
         <ChipRow scroll>
-          <Chip role="radio" label="All" count={counts && totalOf(counts)} selected={!kind} onPress={() => show()} />
+          <Chip
+            role="radio"
+            label="All"
+            count={counts && totalOf(counts)}
+            selected={!kind}
+            onPress={() => show()}
+          />
           {NEED_KINDS.filter((each) => counts?.[each] || each === kind).map((each) => (
-            <Chip key={each} role="radio" label={NEEDS[each].group} count={counts?.[each]} selected={each === kind} onPress={() => show(each)} />
+            <Chip
+              key={each}
+              role="radio"
+              label={NEEDS[each].group}
+              count={counts?.[each]}
+              selected={each === kind}
+              onPress={() => show(each)}
+            />
           ))}
         </ChipRow>
       </View>
@@ -31,7 +44,14 @@ export function NeedsScreen() {
         list={list}
         ItemSeparatorComponent={Line}
         renderItem={({ item }) => <NeedRow need={item} />}
-        empty={<EmptyState icon={CheckCheck} tone="success" title="All caught up" message="Replies, acceptances and deadlines appear here as they come." />}
+        empty={
+          <EmptyState
+            icon={CheckCheck}
+            tone="success"
+            title="All caught up"
+            message="Replies, acceptances and deadlines appear here as they come."
+          />
+        }
       />
     </Screen>
   );

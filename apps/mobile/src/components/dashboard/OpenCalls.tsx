@@ -14,8 +14,16 @@ const PEEK = 24;
 
 export function NoOpenCalls() {
   return (
-    <EmptyState icon={Megaphone} title="No open calls" message="Publish a casting call, and follow it here from applications to auditions.">
-      <Button label="Go to projects" variant="secondary" onPress={() => router.navigate('/projects')} />
+    <EmptyState
+      icon={Megaphone}
+      title="No open calls"
+      message="Publish a casting call, and follow it here from applications to auditions."
+    >
+      <Button
+        label="Go to projects"
+        variant="secondary"
+        onPress={() => router.navigate('/projects')}
+      />
     </EmptyState>
   );
 }

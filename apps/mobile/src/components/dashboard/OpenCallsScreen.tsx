@@ -6,8 +6,18 @@ import { NoOpenCalls } from './OpenCalls';
 
 export function OpenCallsScreen() {
   return (
-    <Screen title="Open calls" eyebrow="Closing soonest first" back="/dashboard" width="form" scroll={false}>
-      <PagedList list={useOpenCalls()} renderItem={({ item }) => <CallCard call={item} />} empty={<NoOpenCalls />} />
+    <Screen
+      title="Open calls"
+      eyebrow="Closing soonest first"
+      back="/dashboard"
+      width="form"
+      scroll={false}
+    >
+      <PagedList
+        list={useOpenCalls()}
+        renderItem={({ item }) => <CallCard call={item} />}
+        empty={<NoOpenCalls />}
+      />
     </Screen>
   );
 }

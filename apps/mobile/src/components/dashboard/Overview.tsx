@@ -23,9 +23,21 @@ const NEEDS_ON_PHONE = 3;
 function FirstProject() {
   return (
     <Card className="mt-1 py-0">
-      <EmptyState icon={Clapperboard} title="Start casting" message="A project holds your casting calls, applicants and shortlist.">
-        <Button label="Create your first project" icon={Plus} onPress={() => router.push('/projects/new')} />
-        <Button label="Browse talent first" variant="ghost" onPress={() => router.navigate('/talent')} />
+      <EmptyState
+        icon={Clapperboard}
+        title="Start casting"
+        message="A project holds your casting calls, applicants and shortlist."
+      >
+        <Button
+          label="Create your first project"
+          icon={Plus}
+          onPress={() => router.push('/projects/new')}
+        />
+        <Button
+          label="Browse talent first"
+          variant="ghost"
+          onPress={() => router.navigate('/talent')}
+        />
       </EmptyState>
     </Card>
   );

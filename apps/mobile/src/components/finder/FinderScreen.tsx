@@ -44,7 +44,12 @@ function Groups({ groups, only, onOnly }: GroupsProps) {
             ))}
           </Rows>
           {more && !only && (
-            <Button label={`More ${GROUPS[kind].title.toLowerCase()}`} variant="ghost" size="sm" onPress={() => onOnly(kind)} />
+            <Button
+              label={`More ${GROUPS[kind].title.toLowerCase()}`}
+              variant="ghost"
+              size="sm"
+              onPress={() => onOnly(kind)}
+            />
           )}
           {more && only && (
             <Text variant="caption" className="pt-3 text-center">
@@ -53,7 +58,9 @@ function Groups({ groups, only, onOnly }: GroupsProps) {
           )}
         </Section>
       ))}
-      {only && <Button label="Show every kind" variant="ghost" size="sm" onPress={() => onOnly()} />}
+      {only && (
+        <Button label="Show every kind" variant="ghost" size="sm" onPress={() => onOnly()} />
+      )}
     </>
   );
 }
@@ -75,7 +82,11 @@ export function FinderScreen() {
           returnKeyType="search"
           icon={Search}
           placeholder={FINDER_PROMPT}
-          error={typed.length > MAX_FINDER_TEXT ? `Use at most ${MAX_FINDER_TEXT} characters.` : undefined}
+          error={
+            typed.length > MAX_FINDER_TEXT
+              ? `Use at most ${MAX_FINDER_TEXT} characters.`
+              : undefined
+          }
           value={text}
           onChangeText={setText}
           className="flex-1"

@@ -14,7 +14,10 @@ export const GROUPS: Record<FinderKind, { title: string; link: (refId: string) =
   person: { title: 'People', link: artistLink },
   call: { title: 'Calls', link: (id) => `/calls/${id}` },
   project: { title: 'Projects', link: (id) => `/projects/${id}` },
-  note: { title: 'Notes', link: (projectId) => ({ pathname: '/shortlist', params: { projectId } }) },
+  note: {
+    title: 'Notes',
+    link: (projectId) => ({ pathname: '/shortlist', params: { projectId } }),
+  },
   thread: { title: 'Conversations', link: (id) => `/messages/${id}` },
 };
 

@@ -34,7 +34,14 @@ export function AuditionDaySheet({ artists, callId, onClose, onBooked }: Props) 
   const [type, start, durationMin] = useWatch({ control, name: ['type', 'start', 'durationMin'] });
   const [gapMin, setGapMin] = useState(5);
   const artistIds = artists.map(({ id }) => id);
-  const day = auditionDayInput.safeParse({ callId: choice.call?.id, artistIds, type, start, durationMin, gapMin }).data;
+  const day = auditionDayInput.safeParse({
+    callId: choice.call?.id,
+    artistIds,
+    type,
+    start,
+    durationMin,
+    gapMin,
+  }).data;
   const preview = useAuditionDayPlan(day);
   const plan = day && !preview.error ? preview.data : undefined;
   const starts = plan?.results.flatMap((result) => result.start ?? []);

@@ -22,7 +22,12 @@ export function Board({ items, counts, selection, onOpenStage }: Props) {
         const rows = items.filter((row) => row.stage === stage);
         const total = formatCount(counts[stage]);
         return (
-          <View key={stage} role="region" aria-label={stageName(stage)} className={rows.length > 0 ? 'w-[264px]' : 'w-36'}>
+          <View
+            key={stage}
+            role="region"
+            aria-label={stageName(stage)}
+            className={rows.length > 0 ? 'w-[264px]' : 'w-36'}
+          >
             <View className={cn('h-1 rounded-full', stageFill(stage))} />
             <View className="flex-row items-baseline gap-2 py-2.5">
               <Text variant="heading" className="text-[15px]">
@@ -32,11 +37,23 @@ export function Board({ items, counts, selection, onOpenStage }: Props) {
             </View>
             <ScrollView style={{ flex: 1 }} contentContainerStyle={{ gap: 8, paddingBottom: 24 }}>
               {rows.map((row) => (
-                <PipelineCard key={row.id} inColumn row={row} selected={selection.has(row.id)} onToggle={selection.toggle} />
+                <PipelineCard
+                  key={row.id}
+                  inColumn
+                  row={row}
+                  selected={selection.has(row.id)}
+                  onToggle={selection.toggle}
+                />
               ))}
               {rows.length === 0 && <Text variant="caption">Nobody here</Text>}
               {counts[stage] > rows.length && (
-                <Button label={`Show all ${total}`} spoken={`Show all ${total} ${stage}`} variant="secondary" size="sm" onPress={() => onOpenStage(stage)} />
+                <Button
+                  label={`Show all ${total}`}
+                  spoken={`Show all ${total} ${stage}`}
+                  variant="secondary"
+                  size="sm"
+                  onPress={() => onOpenStage(stage)}
+                />
               )}
             </ScrollView>
           </View>

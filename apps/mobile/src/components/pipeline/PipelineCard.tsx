@@ -25,7 +25,12 @@ interface Props {
 }
 
 /** The photo selects, and the text opens the application or the profile. */
-export const PipelineCard = memo(function PipelineCard({ row, selected, onToggle, inColumn }: Props) {
+export const PipelineCard = memo(function PipelineCard({
+  row,
+  selected,
+  onToggle,
+  inColumn,
+}: Props) {
   const { artist, artistId, callId, stage, roleCount, applicationId } = row;
   const name = nameOf(artist);
   const role = row.callTitle ?? `${row.projectTitle}, no role yet`;
@@ -39,10 +44,26 @@ export const PipelineCard = memo(function PipelineCard({ row, selected, onToggle
     );
   return (
     <Card className={cn('flex-row gap-3 p-2', selected && 'border-accent')}>
-      <Touchable role="checkbox" aria-checked={selected} label={`Select ${name}`} disabled={!artist} onPress={() => onToggle(row)}>
-        <Headshot name={artist?.stageName ?? ''} url={artist?.photoUrl} initialsSize={22} className={cn('min-h-24 flex-1 rounded-[10px]', inColumn ? 'w-[68px]' : 'w-20')}>
+      <Touchable
+        role="checkbox"
+        aria-checked={selected}
+        label={`Select ${name}`}
+        disabled={!artist}
+        onPress={() => onToggle(row)}
+      >
+        <Headshot
+          name={artist?.stageName ?? ''}
+          url={artist?.photoUrl}
+          initialsSize={22}
+          className={cn('min-h-24 flex-1 rounded-[10px]', inColumn ? 'w-[68px]' : 'w-20')}
+        >
           {artist && (
-            <View className={cn('absolute left-1.5 top-1.5 h-6 w-6 items-center justify-center rounded-full border-2', selected ? 'border-accent bg-accent' : 'border-white bg-black/40')}>
+            <View
+              className={cn(
+                'absolute left-1.5 top-1.5 h-6 w-6 items-center justify-center rounded-full border-2',
+                selected ? 'border-accent bg-accent' : 'border-white bg-black/40',
+              )}
+            >
               {selected && <Check size={14} strokeWidth={3.5} color={colors['on-accent']} />}
             </View>
           )}
@@ -56,7 +77,11 @@ export const PipelineCard = memo(function PipelineCard({ row, selected, onToggle
         </Headshot>
       </Touchable>
       <View className="flex-1">
-        <Touchable label={dotted(name, role, stage, standingTime(row), distance, roles)} className="grow pr-1" onPress={open}>
+        <Touchable
+          label={dotted(name, role, stage, standingTime(row), distance, roles)}
+          className="grow pr-1"
+          onPress={open}
+        >
           <Text variant="strong" numberOfLines={1} className={cn(!artist && 'text-muted')}>
             {name}
           </Text>

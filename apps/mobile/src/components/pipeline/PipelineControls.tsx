@@ -58,7 +58,11 @@ export function PipelineControls({ filters, counts, onChange }: Props) {
           value={callId}
           options={[
             { value: undefined, label: 'All calls' },
-            ...calls.map((call) => ({ value: call.id, label: call.title, detail: call.projectTitle })),
+            ...calls.map((call) => ({
+              value: call.id,
+              label: call.title,
+              detail: call.projectTitle,
+            })),
           ]}
           onChange={(id) => onChange({ callId: id })}
         />

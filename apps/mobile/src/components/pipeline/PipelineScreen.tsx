@@ -29,7 +29,10 @@ function Nobody({ callId, stage }: PipelineFilters) {
       title={stage ? 'Nobody at this stage' : 'Nobody in play yet'}
       message="Artists appear here when they apply, or when you shortlist or invite them."
     >
-      <Button label="Find talent" onPress={() => router.navigate(callId ? talentLinkForCall(callId) : talentLink())} />
+      <Button
+        label="Find talent"
+        onPress={() => router.navigate(callId ? talentLinkForCall(callId) : talentLink())}
+      />
     </EmptyState>
   );
 }
@@ -63,7 +66,11 @@ export function PipelineScreen() {
         )
       }
     >
-      <PipelineControls filters={filters} counts={(inColumns ? board.data : list.first)?.counts} onChange={change} />
+      <PipelineControls
+        filters={filters}
+        counts={(inColumns ? board.data : list.first)?.counts}
+        onChange={change}
+      />
       <View className="flex-1">
         {inColumns ? (
           <QueryState query={board}>
@@ -85,7 +92,11 @@ export function PipelineScreen() {
             contentContainerStyle={{ paddingHorizontal: gutter - CARD_MARGIN }}
             renderItem={({ item }) => (
               <View style={{ padding: CARD_MARGIN }}>
-                <PipelineCard row={item} selected={selection.has(item.id)} onToggle={selection.toggle} />
+                <PipelineCard
+                  row={item}
+                  selected={selection.has(item.id)}
+                  onToggle={selection.toggle}
+                />
               </View>
             )}
             empty={<Nobody {...filters} />}

@@ -16,7 +16,9 @@ export function PipelineSelection({ selection }: { selection: Selection<Pipeline
   const [booking, setBooking] = useState(false);
   const blocked = useWriteBlock();
   // One artist may be selected for several roles.
-  const artists = [...new Map(rows.flatMap(({ artist }) => (artist ? [[artist.id, artist]] : []))).values()];
+  const artists = [
+    ...new Map(rows.flatMap(({ artist }) => (artist ? [[artist.id, artist]] : []))).values(),
+  ];
   const callId = new Set(rows.map((row) => row.callId)).size === 1 ? rows[0].callId : undefined;
   const applicationIds = rows.flatMap((row) => row.applicationId ?? []);
 
@@ -43,10 +45,17 @@ export function PipelineSelection({ selection }: { selection: Selection<Pipeline
     <>
       <SelectionBar artists={artists} callId={callId} onClear={clear}>
         <SelectionAction icon={CalendarRange} label="Book" onPress={() => setBooking(true)} />
-        {applicationIds.length > 0 && <SelectionAction icon={Ban} label="Reject" blocked={blocked} onPress={reject} />}
+        {applicationIds.length > 0 && (
+          <SelectionAction icon={Ban} label="Reject" blocked={blocked} onPress={reject} />
+        )}
       </SelectionBar>
       {booking && (
-        <AuditionDaySheet artists={artists} callId={callId} onClose={() => setBooking(false)} onBooked={clear} />
+        <AuditionDaySheet
+          artists={artists}
+          callId={callId}
+          onClose={() => setBooking(false)}
+          onBooked={clear}
+        />
       )}
     </>
   );

@@ -24,10 +24,18 @@ export function RunningOrder({ plan: { results, busy }, artists }: Props) {
       const artist = artists.find(({ id }) => id === artistId);
       return { start, artist, note: LEFT_OUT[code] };
     }),
-    ...busy.map((slot) => ({ start: slot.start, artist: undefined, note: `Busy ${formatSpan(slot)}` })),
+    ...busy.map((slot) => ({
+      start: slot.start,
+      artist: undefined,
+      note: `Busy ${formatSpan(slot)}`,
+    })),
   ].sort((a, b) => Number(!a.start) - Number(!b.start) || dayjs(a.start).diff(b.start));
   return (
-    <View role="list" aria-label="Running order" className="rounded-xl border border-line bg-card px-3.5 pb-1.5">
+    <View
+      role="list"
+      aria-label="Running order"
+      className="rounded-xl border border-line bg-card px-3.5 pb-1.5"
+    >
       {lines.map(({ start, artist, note }, at) => (
         <View key={at} role="listitem">
           {(at === 0 || (start && !dayjs(start).isSame(lines[at - 1].start, 'day'))) && (

@@ -2,6 +2,7 @@ import { SLOT_TYPES } from '@callboard/contract';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
 import { FormChoice, FormDate, FormNumber, FormText } from '@/components/ui/form';
 import { Notice } from '@/components/ui/Notice';
 import { describeOverlaps, SLOT_TYPE_NAMES } from './slot-text';
@@ -12,9 +13,12 @@ const TYPES = SLOT_TYPES.map((value) => ({ value, label: SLOT_TYPE_NAMES[value] 
 export function SlotFields({
   slot,
   startLabel = 'Start',
+  children,
 }: {
   slot: SlotForm;
   startLabel?: string;
+  /** Goes between the timing and the place. */
+  children?: ReactNode;
 }) {
   const { control } = slot.form;
   return (
@@ -22,6 +26,7 @@ export function SlotFields({
       <FormChoice control={control} name="type" label="Type" hideLabel options={TYPES} />
       <FormDate control={control} name="start" label={startLabel} mode="datetime" />
       <FormNumber control={control} name="durationMin" label="Length in minutes" icon={Clock} />
+      {children}
       <FormText
         control={control}
         name="place"
