@@ -1,9 +1,17 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TabBar } from '@/components/shell/TabBar';
 import { TopBar } from '@/components/shell/TopBar';
 import { AboveTabBar } from '@/components/ui/Screen';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { cn } from '@/lib/cn';
+
+/** A browser keeps the other tabs behind this one, where the Tab key would still reach them. */
+function TabScene({ children }: { children: ReactNode }) {
+  return <View className={cn('flex-1', !useIsFocused() && 'web:invisible')}>{children}</View>;
+}
 
 export default function TabsLayout() {
   const { wide } = useBreakpoint();
@@ -11,7 +19,12 @@ export default function TabsLayout() {
     <View className="flex-1">
       {!wide && <TopBar />}
       <AboveTabBar value={!wide}>
-        <Tabs backBehavior="history" tabBar={() => null} screenOptions={{ headerShown: false }} />
+        <Tabs
+          screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+          backBehavior="history"
+          tabBar={() => null}
+          screenOptions={{ headerShown: false }}
+        />
       </AboveTabBar>
       {!wide && <TabBar />}
     </View>

@@ -28,7 +28,7 @@ export function AccountMenu() {
       >
         <Avatar size={32} name={name} url={me?.profile?.logoUrl} className="border border-line" />
       </Touchable>
-      <Sheet open={open} title={name || 'Account'} onClose={() => setOpen(false)}>
+      <Sheet corner open={open} title={name || 'Account'} onClose={() => setOpen(false)}>
         <View>
           <ListRow
             icon={Building}

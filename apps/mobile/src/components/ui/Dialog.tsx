@@ -10,6 +10,11 @@ const PLACEMENTS = {
     panel: 'max-w-[520px] rounded-3xl border',
     tall: 'h-[640px]',
   },
+  corner: {
+    stage: 'items-end bg-black/30 px-4 pt-16 lg:px-9',
+    panel: 'max-w-[320px] rounded-2xl border',
+    tall: '',
+  },
   side: { stage: 'items-end', panel: 'h-full max-w-[440px] border-l', tall: '' },
 };
 

@@ -17,6 +17,8 @@ interface Props {
   footer?: ReactNode;
   /** When wide, a side panel instead of a centred dialog. */
   side?: boolean;
+  /** When wide, a menu under the top bar's right corner. */
+  corner?: boolean;
   /** Keeps its full height, for content that changes while typing. */
   tall?: boolean;
   /** Asks before closing. */
@@ -25,7 +27,17 @@ interface Props {
 }
 
 /** On a phone the children render in a portal, out of reach of the screen's React contexts. */
-export function Sheet({ open = true, title, onClose, footer, side, tall, dirty, children }: Props) {
+export function Sheet({
+  open = true,
+  title,
+  onClose,
+  footer,
+  side,
+  corner,
+  tall,
+  dirty,
+  children,
+}: Props) {
   const { wide } = useBreakpoint();
   const { bottom } = useSafeAreaInsets();
   if (!open) return null;
@@ -54,7 +66,7 @@ export function Sheet({ open = true, title, onClose, footer, side, tall, dirty, 
     children: <View className="gap-4 px-5 pb-5 pt-1">{children}</View>,
   };
   return wide ? (
-    <Dialog placement={side ? 'side' : 'center'} {...panel} />
+    <Dialog placement={side ? 'side' : corner ? 'corner' : 'center'} {...panel} />
   ) : (
     <BottomPanel {...panel} />
   );

@@ -27,6 +27,8 @@ export function Touchable({ label, blocked, className, children, ...props }: Tou
           className="absolute inset-0"
           onStartShouldSetResponder={() => true}
           onResponderRelease={blocked}
+          // Inside a disabled button, a browser reports only pointer events.
+          onPointerUp={blocked}
         />
       )}
     </Pressable>
