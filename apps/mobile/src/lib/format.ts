@@ -1,6 +1,8 @@
 import dayjs, { type ConfigType } from 'dayjs';
 
-export const formatCount = (count: number) => count.toLocaleString('en');
+const COUNT_FORMAT = new Intl.NumberFormat('en');
+
+export const formatCount = (count: number) => COUNT_FORMAT.format(count);
 
 /** "1 artist", "2,140 artists". */
 export const plural = (count: number, one: string, many = `${one}s`) =>

@@ -3,8 +3,14 @@ import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import Constants from 'expo-constants';
 import { endSession, useSession } from '@/stores/session';
 
-/** Ends in `/api`. The web app is served by the API itself, so there it needs no setting. */
-export const API_URL: string = Constants.expoConfig?.extra?.apiUrl ?? '/api';
+/** In development the API runs beside the bundler. A built web app is served by the API itself. */
+function defaultApiUrl() {
+  if (!__DEV__) return '/api';
+  const bundlerHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? '127.0.0.1';
+  return `http://${bundlerHost}:4000/api`;
+}
+
+export const API_URL: string = Constants.expoConfig?.extra?.apiUrl ?? defaultApiUrl();
 
 /** The API's media URLs are relative to its origin, which a phone must be told. */
 export const mediaUrl = (url: string) =>
