@@ -76,7 +76,7 @@ test('a brief becomes removable chips, and says what it left out', async ({ page
     'Dancers',
     'Female',
     'Age 20–30',
-    /^kathak$/i,
+    'Kathak',
     'Marathi',
     'Within 50 km of Pune',
   ]);
@@ -181,7 +181,7 @@ test('results show faces first, say why they match, and outlast a slow reply', a
   await page.route(/api\/artists\?(?!.*skills).*radiusKm/, (route) =>
     held.then(() => route.continue()),
   );
-  await button(page, 'Remove kathak').click();
+  await button(page, 'Remove Kathak').click();
   await expect(page.getByLabel('Updating')).toBeVisible();
   await expectArtists(page, ['Meera Joshi', 'Tara Kulkarni', 'Nila Deshmukh']);
   await searchFor(page, 'models');

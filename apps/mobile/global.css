@@ -6,5 +6,5 @@
    zero, draw them all and lose its place. Hidden this way, it is just as it was left. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }

@@ -18,7 +18,7 @@ export interface SearchChip {
   without: Search;
 }
 
-const labelIn = (labels: Record<string, string>) => (value: string) => labels[value] ?? value;
+const labelIn = (labels: Record<string, string>) => (value: string) => labels[value];
 
 function placeLabel(search: Search) {
   const place = search.near ? 'me' : originName(search);
@@ -53,7 +53,10 @@ export function useSearchChips() {
       ...one(age && `Age ${age}`, { ageMin: undefined, ageMax: undefined }),
       ...skillTerms(skills)
         .map(skillName)
-        .map((label) => ({ label, without: { skills: withoutSkill(skills, label) } })),
+        .map((name) => ({
+          label: name[0].toUpperCase() + name.slice(1),
+          without: { skills: withoutSkill(skills, name) },
+        })),
       ...each('lang', languageName),
       ...one(needsAll && 'All these languages', { langMode: undefined }),
       ...one(cm && `${cm} cm (${feet})`, { heightMin: undefined, heightMax: undefined }),

@@ -50,7 +50,10 @@ function Work({ profile, roomy }: { profile: Profile; roomy?: boolean }) {
         <Section title="Demo reels">
           <View className="-m-1 flex-row flex-wrap">
             {reels.map((reel, index) => (
-              <View key={index} className={cn('p-1', roomy ? 'w-1/2' : 'w-full')}>
+              <View
+                key={index}
+                className={cn('p-1', roomy && reels.length > 1 ? 'w-1/2' : 'w-full max-w-[520px]')}
+              >
                 <Reel reel={reel} name={`${stageName}’s reel ${index + 1}`} />
               </View>
             ))}
@@ -74,7 +77,7 @@ function Work({ profile, roomy }: { profile: Profile; roomy?: boolean }) {
   );
 }
 
-export const Unavailable = () => (
+const Unavailable = () => (
   <EmptyState
     icon={UserX}
     tone="neutral"
@@ -113,7 +116,7 @@ export function ArtistProfile({ lookup, matched, roomy, actions, children }: Pro
       : undefined;
   return (
     <View key={artist.id} className={cn('pb-8', roomy ? 'flex-row items-start gap-5' : 'gap-4')}>
-      <View className={cn('gap-4', roomy && 'w-2/5 max-w-[420px]')}>
+      <View className={cn('gap-4', roomy && 'w-2/5 min-w-[350px] max-w-[420px]')}>
         <ArtistHero
           artist={artist}
           fullUrl={query.data?.photoFullUrl}

@@ -1,6 +1,6 @@
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { SaveSearchSheet } from '@/components/saved-searches/NameSheets';
 import { Button } from '@/components/ui/Button';
@@ -10,7 +10,7 @@ import { useSearchChips } from '@/hooks/useSearchChips';
 import { contextOf, filtersOf, searchKey } from '@/lib/talent/search';
 import type { SearchControl } from './useSearchRoute';
 
-export function ActiveFilters({ search, onChange }: SearchControl) {
+export const ActiveFilters = memo(function ActiveFilters({ search, onChange }: SearchControl) {
   const chips = useSearchChips()(search);
   const [saving, setSaving] = useState(false);
   const key = searchKey(filtersOf(search));
@@ -46,4 +46,4 @@ export function ActiveFilters({ search, onChange }: SearchControl) {
       {saving && <SaveSearchSheet search={search} onClose={() => setSaving(false)} />}
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { SearchFacets } from '@callboard/contract';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Plus from 'lucide-react-native/icons/plus';
+
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
@@ -11,7 +11,7 @@ import { categoryIcon } from './category-icons';
 import { CategorySheet } from './CategorySheet';
 import type { SearchControl } from './useSearchRoute';
 
-const SKILLS_SHOWN = 10;
+const SKILLS_SHOWN = 8;
 
 interface Props extends SearchControl {
   facets: SearchFacets | undefined;
@@ -46,9 +46,9 @@ export function CategoryRail({ search, onChange, facets, stale, gutter }: Props)
           ? skills.map(({ value, count }) => (
               <Chip
                 key={value}
-                label={value}
+                label={`+ ${value}`}
                 spoken={`Add ${value}, ${formatCount(count)}`}
-                icon={Plus}
+
                 count={count}
                 onPress={() => onChange({ ...search, skills: withSkill(search.skills, value) })}
               />

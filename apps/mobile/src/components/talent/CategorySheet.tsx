@@ -41,24 +41,24 @@ export function CategorySheet({ value, counts, onChange, onClose }: Props) {
           const Icon = categoryIcon(id);
           const count = countIn(counts, id);
           return (
-            <View key={id} className="w-1/2 p-1">
+            <View key={id} className="w-1/2 p-1 md:w-[33.3%]">
               <Touchable
                 role="radio"
                 aria-checked={id === value}
                 label={count === undefined ? name : `${name}, ${formatCount(count)}`}
                 className={cn(
-                  'min-h-14 grow flex-row items-center gap-2.5 rounded-xl border px-3 py-1.5 web:hover:border-white/25',
+                  'grow gap-1 rounded-xl border px-3 py-2 web:hover:border-white/25',
                   id === value ? 'border-accent/60 bg-accent/15' : 'border-line bg-white/5',
                 )}
                 onPress={() => choose(id)}
               >
-                <Icon size={20} color={count === 0 ? colors.muted : colors['accent-soft']} />
-                <View className="flex-1">
-                  <Text variant="label" className={cn(count === 0 && 'text-muted')}>
-                    {name}
-                  </Text>
+                <View className="flex-row items-center justify-between">
+                  <Icon size={20} color={count === 0 ? colors.muted : colors['accent-soft']} />
                   {count !== undefined && <Text variant="caption">{formatCount(count)}</Text>}
                 </View>
+                <Text variant="label" className={cn(count === 0 && 'text-muted')}>
+                  {name}
+                </Text>
               </Touchable>
             </View>
           );

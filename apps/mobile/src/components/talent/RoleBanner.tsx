@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +11,7 @@ import { CheckMark } from './results/CheckMark';
 import type { SearchControl } from './useSearchRoute';
 
 /** Names the role being cast, and can leave out whoever was already contacted for it. */
-export function RoleBanner({ search, onChange }: SearchControl) {
+export const RoleBanner = memo(function RoleBanner({ search, onChange }: SearchControl) {
   const callId = search.callId ?? search.notContactedFor;
   const call = useCall(callId);
   if (!callId) return null;
@@ -35,7 +36,7 @@ export function RoleBanner({ search, onChange }: SearchControl) {
         }
       >
         <CheckMark checked={hiding} className="h-5 w-5 rounded-md" />
-        <Text variant="label" className="max-w-[88px] md:max-w-none">
+        <Text variant="label" className="max-w-[88px] xl:max-w-none">
           Hide already contacted
         </Text>
       </Touchable>
@@ -48,4 +49,4 @@ export function RoleBanner({ search, onChange }: SearchControl) {
       />
     </View>
   );
-}
+});

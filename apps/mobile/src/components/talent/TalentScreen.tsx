@@ -3,17 +3,19 @@ import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SelectionAction, SelectionBar } from '@/components/selection/SelectionBar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useSavedSearches } from '@/hooks/useSavedSearches';
 import { useSearchChips } from '@/hooks/useSearchChips';
 import { useSelection } from '@/hooks/useSelection';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import { useTalentSearch } from '@/hooks/useTalentSearch';
 import { artistLink, COMPARE, compareLink } from '@/lib/talent/links';
 import { toast } from '@/stores/toast';
@@ -22,6 +24,7 @@ import { FilterPane, FilterSheet } from './filters/Filters';
 import { ProfilePane } from './ProfilePane';
 import { Results } from './results/Results';
 
+import { ResultsHeader } from './results/ResultsHeader';
 import { useSearchRoute, type SearchControl } from './useSearchRoute';
 
 /** The side panes' widths, which leave the results two columns of faces at 1024 px. */
@@ -30,7 +33,7 @@ const paneWidths = (width: number) => ({
   profile: Math.min(460, Math.max(360, Math.round(width * 0.29))),
 });
 
-function FiltersButton(control: SearchControl) {
+const FiltersButton = memo(function FiltersButton(control: SearchControl) {
   const [open, setOpen] = useState(false);
   const count = useSearchChips()(control.search).length;
   return (
@@ -46,9 +49,9 @@ function FiltersButton(control: SearchControl) {
       {open && <FilterSheet {...control} onClose={() => setOpen(false)} />}
     </>
   );
-}
+});
 
-function SavedSearchesButton() {
+const SavedSearchesButton = memo(function SavedSearchesButton() {
   const count = useSavedSearches().data?.filter(({ newMatches }) => newMatches > 0).length ?? 0;
   return (
     <IconButton
@@ -60,7 +63,7 @@ function SavedSearchesButton() {
       onPress={() => router.push('/saved-searches')}
     />
   );
-}
+});
 
 function PendingNotice({
   pending,
@@ -87,6 +90,7 @@ export function TalentScreen() {
   const results = useTalentSearch(search, !pending?.isFetching);
   const { width, split, gutter } = useBreakpoint();
   const panes = paneWidths(width);
+  const inset = split ? 20 : gutter;
   const selection = useSelection<SearchHit>();
   const compare = () => {
     const ids = selection.items.map(({ id }) => id);
@@ -99,13 +103,14 @@ export function TalentScreen() {
   const { items } = results;
   const current = split ? (items.find(({ id }) => id === openedId) ?? items.at(0)) : undefined;
   // The faces come first; the side panes follow a frame later.
+  const settledSearch = useDeferredValue(search);
   const pane = useDeferredValue(
     useMemo(() => current && { hit: current, search }, [current, search]),
   );
-  const open = useCallback(
-    ({ id }: SearchHit) => (split ? setOpenedId(id) : router.push(artistLink(id, search))),
-    [split, search],
+  const open = useStableHandler(({ id }: SearchHit) =>
+    split ? setOpenedId(id) : router.push(artistLink(id, search)),
   );
+  const run = useStableHandler(runSearch);
 
   return (
     <Screen scroll={false} width="full">
@@ -117,39 +122,39 @@ export function TalentScreen() {
             className="border-r border-line bg-bar"
             style={{ width: panes.filters }}
           >
-            <FilterPane search={search} onChange={runSearch} />
+            <FilterPane search={settledSearch} onChange={run} />
           </View>
         )}
         <View className="flex-1">
           <SearchField
             search={search}
-            onChange={runSearch}
+            onChange={run}
             onBrief={runBrief}
             actions={
               <>
                 <SavedSearchesButton />
-                {!split && <FiltersButton search={search} onChange={runSearch} />}
+                {!split && <FiltersButton search={search} onChange={run} />}
               </>
             }
           >
             <PendingNotice pending={pending} onDismiss={() => setSearch(search)} />
             <Results
-              {...{ search, results, brief }}
+              {...{ search, results }}
+              header={
+                <ResultsHeader
+                  {...{ search, results, brief }}
+                  gutter={inset}
+                  onChange={setSearch}
+                />
+              }
               isSelected={selection.has}
               width={split ? width - panes.filters - panes.profile : width}
-              gutter={split ? 20 : gutter}
+              gutter={inset}
               currentId={current?.id}
               onChange={setSearch}
               onOpen={open}
               onToggle={selection.toggle}
             />
-            <SelectionBar
-              artists={selection.items}
-              callId={search.callId}
-              onClear={selection.clear}
-            >
-              <SelectionAction icon={Columns2} label="Compare" onPress={compare} />
-            </SelectionBar>
           </SearchField>
         </View>
         {split && (
@@ -159,10 +164,19 @@ export function TalentScreen() {
             className="border-l border-line"
             style={{ width: panes.profile }}
           >
-            {pane && <ProfilePane {...pane} />}
+            {pane ? (
+              <ProfilePane {...pane} />
+            ) : (
+              <Text variant="caption" className="m-auto px-10 text-center">
+                The artist you choose is shown here.
+              </Text>
+            )}
           </View>
         )}
       </View>
+      <SelectionBar artists={selection.items} callId={search.callId} onClear={selection.clear}>
+        <SelectionAction icon={Columns2} label="Compare" onPress={compare} />
+      </SelectionBar>
     </Screen>
   );
 }

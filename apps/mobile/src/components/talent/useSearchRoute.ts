@@ -1,4 +1,4 @@
-import { MAX_SEARCH_TEXT } from '@callboard/contract';
+import { MAX_BRIEF_LENGTH } from '@callboard/contract';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
@@ -7,11 +7,13 @@ import { useRecentSearches } from '@/hooks/useRecentSearches';
 import { briefQuery } from '@/hooks/useSuggestions';
 import { contextOf, readSearch, searchKey, tidy, type Search } from '@/lib/talent/search';
 import { searchForCall, type Brief } from '@/services/talent';
+import { onSessionEnd } from '@/stores/session';
 
 type Route = { brief?: string; forCall?: string };
 
 /** The last brief that was read, so that its results can say what was left out of it. */
 const useLastBrief = create<{ brief?: Brief }>(() => ({}));
+onSessionEnd(() => useLastBrief.setState({ brief: undefined }));
 
 /**
  * The search, which lives wholly in the route. A route may instead name a brief or a call: that
@@ -32,7 +34,7 @@ export function useSearchRoute() {
   const { forCall } = route;
   const text = String(route.brief ?? '')
     .trim()
-    .slice(0, MAX_SEARCH_TEXT);
+    .slice(0, MAX_BRIEF_LENGTH);
   const brief = useQuery({ ...briefQuery(text), enabled: text !== '' });
   const role = useQuery({
     queryKey: ['calls', 'search', forCall],

@@ -1,5 +1,6 @@
 import type { Experience, Gender, SearchSort } from '@callboard/contract';
-import { formatAgo } from '@/lib/format';
+import dayjs from 'dayjs';
+import { formatAgo, formatCount } from '@/lib/format';
 
 export const GENDER_LABELS: Record<Gender, string> = {
   female: 'Female',
@@ -28,7 +29,7 @@ export const dotted = (...facts: (string | false | null | undefined)[]) =>
 
 /** "4.2 km". From 1,000 km the decimal would only crowd the line. */
 export const formatKm = (km: number) =>
-  `${km < 1000 ? km.toFixed(1) : Math.round(km).toLocaleString('en')} km`;
+  `${km < 1000 ? km.toFixed(1) : formatCount(Math.round(km))} km`;
 
 export const CM_PER_INCH = 2.54;
 
@@ -39,7 +40,14 @@ export function formatFeet(cm: number) {
 
 export const formatHeight = (cm: number) => `${cm} cm (${formatFeet(cm)})`;
 
-export const formatActive = (lastActiveAt: string) => `Active ${formatAgo(lastActiveAt)}`;
+/** Always relative, and so short enough to sit on a photo. */
+export function formatSince(instant: string) {
+  const days = dayjs().diff(instant, 'day');
+  if (days < 30) return formatAgo(instant);
+  return days < 365 ? `${Math.floor(days / 30)} mo ago` : `${Math.floor(days / 365)} y ago`;
+}
+
+export const formatActive = (lastActiveAt: string) => `Active ${formatSince(lastActiveAt)}`;
 
 export const formatDuration = (seconds: number) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;

@@ -59,7 +59,7 @@ export function SearchField({ search, onChange, onBrief, actions, children }: Pr
           hideLabel
           className="flex-1"
           icon={Search}
-          placeholder={wide ? 'Describe the role, or type a name or skill' : 'Role, name or skill'}
+          placeholder={wide ? 'Describe a role, or type a name' : 'Role, name or skill'}
           autoCorrect={false}
           autoCapitalize="none"
           autoComplete="off"

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -73,7 +73,7 @@ export function FilterSheet({
   );
 }
 
-export function FilterPane(control: SearchControl) {
+export const FilterPane = memo(function FilterPane(control: SearchControl) {
   const { form, foot, changed } = useFilterDraft(control);
   return (
     <>
@@ -86,4 +86,4 @@ export function FilterPane(control: SearchControl) {
       <View className="border-t border-line px-4 py-3">{foot(!changed)}</View>
     </>
   );
-}
+});

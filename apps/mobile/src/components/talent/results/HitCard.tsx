@@ -6,8 +6,8 @@ import { HistoryBadge } from '@/components/pipeline/History';
 import { Headshot } from '@/components/ui/Headshot';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatAgo } from '@/lib/format';
-import { UNDER_18 } from '@/lib/talent/labels';
+
+import { formatSince, UNDER_18 } from '@/lib/talent/labels';
 import {
   describeHit,
   PHOTO_MARK,
@@ -38,7 +38,7 @@ export const HitCard = memo(function HitCard(props: HitProps) {
               className={`h-1.5 w-1.5 rounded-full ${isLatelyActive(hit.lastActiveAt) ? 'bg-success' : 'bg-muted'}`}
             />
             <Text maxFontSizeMultiplier={1.2} className={PHOTO_MARK_TEXT}>
-              {formatAgo(hit.lastActiveAt)}
+              {formatSince(hit.lastActiveAt)}
             </Text>
           </View>
           {(selected || current) && (

@@ -1,19 +1,20 @@
 import type { SearchHit } from '@callboard/contract';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { leadStanding } from '@/components/pipeline/History';
 import { PagedList } from '@/components/ui/PagedList';
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import { useArtistHistory } from '@/hooks/useArtistHistory';
 import { useCategoryName, useLanguageName } from '@/hooks/useReference';
+import type { TalentResults } from '@/hooks/useTalentSearch';
 import { NoLocation } from '@/services/talent';
+import type { SearchControl } from '../useSearchRoute';
 import { ChooseCity } from './ChooseCity';
 import type { HitProps } from './hit';
 import { HitCard } from './HitCard';
 import { HitRow } from './HitRow';
 import { NoResults } from './NoResults';
-import { ResultsHeader, type ResultsHeaderProps } from './ResultsHeader';
 
 const CARD_WIDTH = 168;
 /** Each card carries half of the gap to its neighbour. */
@@ -33,14 +34,17 @@ function GridSkeleton({ columns }: { columns: number }) {
   ));
 }
 
-interface Props extends ResultsHeaderProps, Pick<HitProps, 'onOpen' | 'onToggle'> {
+interface Props extends SearchControl, Pick<HitProps, 'onOpen' | 'onToggle'> {
+  results: TalentResults;
+  header: ReactElement;
   width: number;
+  gutter: number;
   currentId: string | undefined;
   isSelected: (id: string) => boolean;
 }
 
-export function Results({ width, currentId, isSelected, onOpen, onToggle, ...header }: Props) {
-  const { results, search, onChange, gutter } = header;
+export function Results({ width, currentId, isSelected, onOpen, onToggle, ...props }: Props) {
+  const { results, header, search, onChange, gutter } = props;
   const { error } = results.query;
   const list = useRef<FlashListRef<SearchHit>>(null);
   const history = useArtistHistory(results.items.map(({ id }) => id));
@@ -67,7 +71,8 @@ export function Results({ width, currentId, isSelected, onOpen, onToggle, ...hea
           <ChooseCity search={search} onChange={onChange} reason={error.message} />
         ),
       })}
-      ListHeaderComponent={<ResultsHeader {...header} />}
+      ListHeaderComponent={header}
+      drawDistance={250}
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={{ paddingHorizontal: gutter - HALF_GAP }}
       skeleton={search.view ? <SkeletonRows /> : <GridSkeleton columns={columns} />}

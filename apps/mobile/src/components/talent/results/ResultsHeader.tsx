@@ -10,19 +10,14 @@ import { RoleBanner } from '../RoleBanner';
 import type { SearchControl } from '../useSearchRoute';
 import { Toolbar } from './Toolbar';
 
-export interface ResultsHeaderProps extends SearchControl {
+interface Props extends SearchControl {
   results: TalentResults;
   brief: Brief | undefined;
   gutter: number;
 }
 
 /** Everything above the faces. It scrolls away with them. */
-export function ResultsHeader({
-  results: { query, first },
-  brief,
-  gutter,
-  ...control
-}: ResultsHeaderProps) {
+export function ResultsHeader({ results: { query, first }, brief, gutter, ...control }: Props) {
   const stale = query.isPlaceholderData;
   const corrections = [...(brief?.corrections ?? []), ...((!stale && first?.corrections) || [])];
   return (
