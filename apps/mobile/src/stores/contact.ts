@@ -26,7 +26,7 @@ export interface ContactRequest {
   onDone?: () => void;
 }
 
-export interface Failure {
+interface Failure {
   artist: Recipient;
   reason: string;
 }

@@ -6,7 +6,7 @@ import { createQueue } from '@/lib/queue';
 import { applications } from '@/services/workflow';
 import { toast } from '@/stores/toast';
 
-export type Decision = 'shortlisted' | 'rejected' | 'viewed';
+type Decision = 'shortlisted' | 'rejected' | 'viewed';
 type Applicant = Pick<Application, 'id' | 'status'> & { artist: { stageName: string } | null };
 
 const OUTCOMES = { shortlisted: 'shortlisted', rejected: 'rejected', viewed: 'is back in review' };

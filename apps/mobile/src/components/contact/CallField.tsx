@@ -31,7 +31,7 @@ export function useCallChoice(initialId?: string | null, fits = isPublished) {
     },
   };
 }
-export type CallChoice = ReturnType<typeof useCallChoice>;
+type CallChoice = ReturnType<typeof useCallChoice>;
 
 export function CallField({ choice, hint }: { choice: CallChoice; hint?: string }) {
   const { call, options, query, choose, error } = choice;
