@@ -51,7 +51,7 @@ export function CallCard({ call, className, ...props }: ViewProps & { call: Open
           icon={Search}
           variant="ghost"
           size="sm"
-          className="flex-1 bg-accent/15"
+          className="flex-1 border border-accent/20 bg-accent/15"
           onPress={() => router.navigate(talentLinkForCall(id))}
         />
         <Button

@@ -45,7 +45,7 @@ function FirstProject() {
 
 /** The work in one column, and when there is room, the insights beside it. */
 export function Overview({ data }: { data: Dashboard }) {
-  const { wide, split } = useBreakpoint();
+  const { wide } = useBreakpoint();
   const { hasProjects, counts, needs, stages, notifications } = data;
 
   const queue = (
@@ -87,7 +87,6 @@ export function Overview({ data }: { data: Dashboard }) {
           <Section title="Open calls" more={{ href: '/open-calls', total: counts.openCalls }}>
             <OpenCalls calls={data.calls} />
           </Section>
-          {split && latest}
         </View>
         <View className="gap-4 lg:w-[34%] lg:min-w-[340px]">
           <Section title="Pipeline" more={{ href: pipelineLink(), total: totalOf(stages) }}>
@@ -109,7 +108,7 @@ export function Overview({ data }: { data: Dashboard }) {
             </View>
           </Section>
           <SavedSearches />
-          {!split && latest}
+          {latest}
         </View>
       </View>
     </>

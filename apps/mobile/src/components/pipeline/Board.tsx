@@ -1,11 +1,14 @@
 import { STAGES, type PipelineBoard, type PipelineRow, type Stage } from '@callboard/contract';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import type { Selection } from '@/hooks/useSelection';
 import { cn } from '@/lib/cn';
 import { formatCount } from '@/lib/format';
+import { colors } from '@/theme';
 import { PipelineCard } from './PipelineCard';
 import { stageFill, stageName } from './stages';
 
@@ -26,15 +29,20 @@ export function Board({ items, counts, selection, onOpenStage }: Props) {
             key={stage}
             role="region"
             aria-label={stageName(stage)}
-            className={rows.length > 0 ? 'w-[264px]' : 'w-36'}
+            className={rows.length > 0 ? 'w-[236px]' : 'w-36'}
           >
             <View className={cn('h-1 rounded-full', stageFill(stage))} />
-            <View className="flex-row items-baseline gap-2 py-2.5">
-              <Text variant="heading" className="text-[15px]">
+            <Touchable
+              label={`${stageName(stage)}, ${total}`}
+              className="min-h-11 flex-row items-center gap-2"
+              onPress={() => onOpenStage(stage)}
+            >
+              <Text variant="heading" role="none" className="text-[15px]">
                 {stageName(stage)}
               </Text>
               <Text variant="caption">{total}</Text>
-            </View>
+              <ChevronRight size={14} color={colors.muted} />
+            </Touchable>
             <ScrollView style={{ flex: 1 }} contentContainerStyle={{ gap: 8, paddingBottom: 24 }}>
               {rows.map((row) => (
                 <PipelineCard

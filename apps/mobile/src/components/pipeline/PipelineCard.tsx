@@ -43,7 +43,7 @@ export const PipelineCard = memo(function PipelineCard({
         : artistLink(artistId, { callId: callId ?? undefined }),
     );
   return (
-    <Card className={cn('flex-row gap-3 p-2', selected && 'border-accent')}>
+    <Card className={cn('flex-row gap-2.5 p-2', selected && 'border-accent')}>
       <Touchable
         role="checkbox"
         aria-checked={selected}
@@ -55,20 +55,20 @@ export const PipelineCard = memo(function PipelineCard({
           name={artist?.stageName ?? ''}
           url={artist?.photoUrl}
           initialsSize={22}
-          className={cn('min-h-24 flex-1 rounded-[10px]', inColumn ? 'w-[68px]' : 'w-20')}
+          className={cn('min-h-24 flex-1 rounded-[10px]', inColumn ? 'w-16' : 'w-20')}
         >
           {artist && (
             <View
               className={cn(
-                'absolute left-1.5 top-1.5 h-6 w-6 items-center justify-center rounded-full border-2',
+                'absolute left-1 top-1 h-5 w-5 items-center justify-center rounded-full border-2',
                 selected ? 'border-accent bg-accent' : 'border-white bg-black/40',
               )}
             >
-              {selected && <Check size={14} strokeWidth={3.5} color={colors['on-accent']} />}
+              {selected && <Check size={12} strokeWidth={3.5} color={colors['on-accent']} />}
             </View>
           )}
           {roles && (
-            <View className="absolute inset-x-0 bottom-0 bg-black/80 py-0.5">
+            <View className="absolute inset-x-0 bottom-0 bg-raised py-0.5">
               <Text variant="label" className="text-center text-[11px] text-accent-soft">
                 {roles}
               </Text>

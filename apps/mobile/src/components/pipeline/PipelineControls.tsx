@@ -40,10 +40,12 @@ function MenuChip<Value>({ title, icon, ...choice }: MenuProps<Value>) {
 interface Props {
   filters: PipelineFilters;
   counts: StageCounts | undefined;
+  /** Columns name the stages themselves. */
+  inColumns: boolean;
   onChange: (change: PipelineFilters) => void;
 }
 
-export function PipelineControls({ filters, counts, onChange }: Props) {
+export function PipelineControls({ filters, counts, inColumns, onChange }: Props) {
   const { projectId, callId, stage, sort = 'activity' } = filters;
   const projects = (useAllProjects().data ?? []).filter(({ status }) => status !== 'archived');
   const calls = (useAllCalls().data ?? []).filter((call) =>
@@ -84,20 +86,22 @@ export function PipelineControls({ filters, counts, onChange }: Props) {
           onChange={(value) => onChange({ sort: value })}
         />
       </ChipRow>
-      <View role="radiogroup" aria-label="Stage">
-        <ChipRow scroll>
-          {[undefined, ...STAGES].map((each) => (
-            <Chip
-              key={each ?? 'all'}
-              role="radio"
-              label={each ? stageName(each) : 'All'}
-              count={counts && (each ? counts[each] : totalOf(counts))}
-              selected={each === stage}
-              onPress={() => onChange({ stage: each })}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      {!inColumns && (
+        <View role="radiogroup" aria-label="Stage">
+          <ChipRow scroll>
+            {[undefined, ...STAGES].map((each) => (
+              <Chip
+                key={each ?? 'all'}
+                role="radio"
+                label={each ? stageName(each) : 'All'}
+                count={counts && (each ? counts[each] : totalOf(counts))}
+                selected={each === stage}
+                onPress={() => onChange({ stage: each })}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
     </View>
   );
 }

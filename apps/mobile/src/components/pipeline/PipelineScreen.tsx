@@ -16,6 +16,7 @@ import { Board } from './Board';
 import { PipelineCard } from './PipelineCard';
 import { PipelineControls } from './PipelineControls';
 import { PipelineSelection } from './PipelineSelection';
+import { stageName } from './stages';
 
 const CARD_WIDTH = 340;
 const CARD_MARGIN = 4;
@@ -49,7 +50,8 @@ export function PipelineScreen() {
 
   return (
     <Screen
-      title="Pipeline"
+      eyebrow={filters.stage && 'Pipeline'}
+      title={filters.stage ? stageName(filters.stage) : 'Pipeline'}
       back="/dashboard"
       width="full"
       scroll={false}
@@ -68,7 +70,8 @@ export function PipelineScreen() {
     >
       <PipelineControls
         filters={filters}
-        counts={(inColumns ? board.data : list.first)?.counts}
+        counts={list.first?.counts}
+        inColumns={inColumns}
         onChange={change}
       />
       <View className="flex-1">

@@ -39,14 +39,12 @@ interface Props {
   onClear: () => void;
   /** The role being cast, which the sheets then open with. */
   callId?: string | null;
-  /** Sits beside the count. */
-  aside?: ReactNode;
   /** More SelectionActions. */
   children?: ReactNode;
 }
 
 /** Goes under a list, and shows while anyone in it is selected. */
-export function SelectionBar({ artists, onClear, callId, aside, children }: Props) {
+export function SelectionBar({ artists, onClear, callId, children }: Props) {
   const contact = useContact();
   if (artists.length === 0) return null;
   return (
@@ -60,7 +58,6 @@ export function SelectionBar({ artists, onClear, callId, aside, children }: Prop
         <Text variant="strong" aria-live="polite" className="grow">
           {artists.length} selected
         </Text>
-        {aside}
       </View>
       <View className="max-w-full flex-row flex-wrap gap-1.5 md:gap-2">
         {(['shortlist', 'invite', 'message'] as const).map((action) => (
