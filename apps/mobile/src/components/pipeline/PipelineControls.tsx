@@ -7,9 +7,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { OptionSheet, type Option } from '@/components/ui/ChoiceField';
+import { FilterChips, statusFilters } from '@/components/workflow/FilterChips';
 import { useAllCalls, useAllProjects } from '@/hooks/useWorkflow';
 import type { PipelineFilters } from '@/services/dashboard';
-import { stageName, totalOf } from './stages';
 
 const SORT_NAMES: Record<PipelineSort, string> = {
   activity: 'Latest activity',
@@ -52,56 +52,50 @@ export function PipelineControls({ filters, counts, inColumns, onChange }: Props
     projectId ? call.projectId === projectId : projects.some(({ id }) => id === call.projectId),
   );
   return (
-    <View className="px-5 pb-2 md:px-10">
-      <ChipRow scroll>
-        <MenuChip
-          title="Call"
-          icon={Megaphone}
-          value={callId}
-          options={[
-            { value: undefined, label: 'All calls' },
-            ...calls.map((call) => ({
-              value: call.id,
-              label: call.title,
-              detail: call.projectTitle,
-            })),
-          ]}
-          onChange={(id) => onChange({ callId: id })}
-        />
-        <MenuChip
-          title="Project"
-          icon={Clapperboard}
-          value={projectId}
-          options={[
-            { value: undefined, label: 'All projects' },
-            ...projects.map(({ id, title }) => ({ value: id, label: title })),
-          ]}
-          onChange={(id) => onChange({ projectId: id, callId: undefined })}
-        />
-        <MenuChip
-          title="Sort"
-          icon={ArrowUpDown}
-          value={sort}
-          options={PIPELINE_SORTS.map((value) => ({ value, label: SORT_NAMES[value] }))}
-          onChange={(value) => onChange({ sort: value })}
-        />
-      </ChipRow>
+    <>
+      <View className="px-5 md:px-10">
+        <ChipRow scroll>
+          <MenuChip
+            title="Call"
+            icon={Megaphone}
+            value={callId}
+            options={[
+              { value: undefined, label: 'All calls' },
+              ...calls.map((call) => ({
+                value: call.id,
+                label: call.title,
+                detail: call.projectTitle,
+              })),
+            ]}
+            onChange={(id) => onChange({ callId: id })}
+          />
+          <MenuChip
+            title="Project"
+            icon={Clapperboard}
+            value={projectId}
+            options={[
+              { value: undefined, label: 'All projects' },
+              ...projects.map(({ id, title }) => ({ value: id, label: title })),
+            ]}
+            onChange={(id) => onChange({ projectId: id, callId: undefined })}
+          />
+          <MenuChip
+            title="Sort"
+            icon={ArrowUpDown}
+            value={sort}
+            options={PIPELINE_SORTS.map((value) => ({ value, label: SORT_NAMES[value] }))}
+            onChange={(value) => onChange({ sort: value })}
+          />
+        </ChipRow>
+      </View>
       {!inColumns && (
-        <View role="radiogroup" aria-label="Stage">
-          <ChipRow scroll>
-            {[undefined, ...STAGES].map((each) => (
-              <Chip
-                key={each ?? 'all'}
-                role="radio"
-                label={each ? stageName(each) : 'All'}
-                count={counts && (each ? counts[each] : totalOf(counts))}
-                selected={each === stage}
-                onPress={() => onChange({ stage: each })}
-              />
-            ))}
-          </ChipRow>
-        </View>
+        <FilterChips
+          label="Stage"
+          param="stage"
+          value={stage}
+          filters={statusFilters(STAGES, counts)}
+        />
       )}
-    </View>
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { pipelineQuery, type PipelineRow } from '@callboard/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +9,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useBoard, usePipeline } from '@/hooks/useDashboard';
+import { useRouteFilters } from '@/hooks/useRouteFilters';
 import { useSelection } from '@/hooks/useSelection';
 import { talentLink, talentLinkForCall } from '@/lib/talent/links';
 import type { PipelineFilters } from '@/services/dashboard';
@@ -20,7 +21,6 @@ import { stageName } from './stages';
 
 const CARD_WIDTH = 340;
 const CARD_MARGIN = 4;
-const routeFilters = pipelineQuery.omit({ page: true, pageSize: true });
 const change = (filters: PipelineFilters) => router.setParams(filters);
 
 function Nobody({ callId, stage }: PipelineFilters) {
@@ -39,7 +39,7 @@ function Nobody({ callId, stage }: PipelineFilters) {
 }
 
 export function PipelineScreen() {
-  const filters: PipelineFilters = routeFilters.safeParse(useLocalSearchParams()).data ?? {};
+  const filters = useRouteFilters(pipelineQuery);
   const { wide, width, gutter } = useBreakpoint();
   const inColumns = wide && !filters.stage;
   const list = usePipeline(filters, !inColumns);
