@@ -37,7 +37,7 @@ async function precompress(file: string) {
 
 if (!existsSync(STAMP) || (await readFile(STAMP, 'utf8')) !== (await hashSources())) {
   console.log('Building the web app (a minute or two, once)…');
-  execSync(`npm run --silent export:web --workspace ${APP} --global=false`, { stdio: 'inherit' });
+  execSync(`npm run --silent export:web --workspace ${APP}`, { stdio: 'inherit' });
   await Promise.all(
     (await filesIn(OUTPUT)).filter((file) => COMPRESSIBLE.test(file)).map(precompress),
   );
