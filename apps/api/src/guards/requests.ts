@@ -28,6 +28,7 @@ const fieldValues = (studio: Studio): Record<string, unknown> => ({
   notContactedFor: studio.ids.callId,
   exceptId: studio.ids.slotId,
   callIds: [studio.ids.callId],
+  applicationIds: [studio.ids.applicationId],
   artistId: studio.newArtistId,
   artistIds: [studio.newArtistId],
   artists: [anArtist()],
@@ -68,7 +69,12 @@ function sample(
     return Object.fromEntries(
       Object.entries(schema.properties ?? {})
         .filter(([name]) => fill === 'all' || schema.required?.includes(name))
-        .map(([name, field]) => [name, values[name] ?? sample(field, values, fill)]),
+        .map(([name, field]) => {
+          // A made-up id would be refused, and the route would pass every guard untested.
+          if (/Ids?$/.test(name) && !(name in values))
+            throw new Error(`Add ${name} to fieldValues.`);
+          return [name, values[name] ?? sample(field, values, fill)];
+        }),
     );
   }
   if (schema.type === 'array') return [sample([schema.items ?? true].flat()[0], values, fill)];
