@@ -150,7 +150,7 @@ CREATE TABLE "pipeline" (
 	"application_id" text COLLATE "C",
 	"application_status" text,
 	"activity_at" timestamp with time zone NOT NULL,
-	"waiting_since" timestamp with time zone,
+	"is_out" boolean NOT NULL,
 	"sort_name" text COLLATE "C",
 	"distance_km" double precision,
 	"point_decimals" integer NOT NULL,
@@ -345,10 +345,10 @@ CREATE INDEX "pipeline_artist" ON "pipeline" USING btree ("artist_id","recruiter
 CREATE INDEX "pipeline_stage" ON "pipeline" USING btree ("recruiter_id","stage");--> statement-breakpoint
 CREATE INDEX "pipeline_project" ON "pipeline" USING btree ("project_id","stage");--> statement-breakpoint
 CREATE INDEX "pipeline_call" ON "pipeline" USING btree ("call_id","stage");--> statement-breakpoint
-CREATE INDEX "pipeline_activity" ON "pipeline" USING btree ("recruiter_id","activity_at","id");--> statement-breakpoint
-CREATE INDEX "pipeline_waiting" ON "pipeline" USING btree ("recruiter_id","waiting_since","id");--> statement-breakpoint
-CREATE INDEX "pipeline_distance" ON "pipeline" USING btree ("recruiter_id","distance_km","id");--> statement-breakpoint
-CREATE INDEX "pipeline_name" ON "pipeline" USING btree ("recruiter_id","sort_name","id");--> statement-breakpoint
+CREATE INDEX "pipeline_activity" ON "pipeline" USING btree ("recruiter_id","activity_at","id","stage");--> statement-breakpoint
+CREATE INDEX "pipeline_waiting" ON "pipeline" USING btree ("recruiter_id","is_out","since","id","stage");--> statement-breakpoint
+CREATE INDEX "pipeline_distance" ON "pipeline" USING btree ("recruiter_id","distance_km","id","stage");--> statement-breakpoint
+CREATE INDEX "pipeline_name" ON "pipeline" USING btree ("recruiter_id","sort_name","id","stage");--> statement-breakpoint
 CREATE INDEX "pipeline_need" ON "pipeline" USING btree ("recruiter_id") WHERE need is not null;--> statement-breakpoint
 CREATE INDEX "pipeline_stale" ON "pipeline" USING btree ("recruiter_id","stale_at") WHERE stale_at is not null;--> statement-breakpoint
 CREATE INDEX "media_delete_after" ON "media" USING btree ("delete_after") WHERE "media"."delete_after" is not null;--> statement-breakpoint

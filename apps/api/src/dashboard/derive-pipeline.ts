@@ -49,7 +49,7 @@ export async function derivePeople({ db, settings }: Core, recruiterId: string, 
 
   const pointDecimals = settings.artistPointDecimals;
   const rows = standings.map((standing): typeof pipeline.$inferInsert => {
-    const { artistId, stage, since, activityAt } = standing;
+    const { artistId, stage, activityAt } = standing;
     const [artist, thread] = [people.get(artistId), threadOf.get(artistId)];
     const { origin } = describe(standing);
     const need = artist && !isReminded(standing, thread?.wroteAt) ? standing.need : undefined;
@@ -60,7 +60,7 @@ export async function derivePeople({ db, settings }: Core, recruiterId: string, 
       applicationId: standing.applications.at(0)?.id,
       applicationStatus: standing.applications.at(0)?.status,
       activityAt: inTimeOrder([activityAt, thread?.createdAt]).at(-1) ?? activityAt,
-      waitingSince: isOut(stage) ? null : since,
+      isOut: isOut(stage),
       sortName: artist && [...phraseOf(artist.name)].slice(0, SORT_NAME_CHARACTERS).join(''),
       distanceKm: artist && origin && distanceKm(origin, coarsePoint(artist, pointDecimals)),
       pointDecimals,

@@ -14,10 +14,10 @@ import { sumOf, tally } from './tally';
 
 type Filters = Pick<PipelineQuery, 'projectId' | 'callId'>;
 
-// Nulls come last: hidden artists by name and distance, and those who are out by waiting.
+// Hidden artists have no name or distance, and so come last.
 const ORDERS: Record<PipelineSort, SQL> = {
   activity: sql`${desc(pipeline.activityAt)}, ${desc(pipeline.id)}`,
-  waiting: sql`${pipeline.waitingSince}, ${pipeline.id}`,
+  waiting: sql`${pipeline.isOut}, ${pipeline.since}, ${pipeline.id}`,
   distance: sql`${pipeline.distanceKm}, ${pipeline.id}`,
   name: sql`${pipeline.sortName}, ${pipeline.id}`,
 };

@@ -1,6 +1,14 @@
 import { APPLICATION_STATUSES, FINDER_KINDS, NEED_KINDS, STAGES } from '@callboard/contract';
 import { sql } from 'drizzle-orm';
-import { doublePrecision, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
 import { recruiterRef } from './accounts';
 import { instant, key } from './columns';
 
@@ -35,7 +43,8 @@ export const pipeline = pgTable(
     applicationId: key(),
     applicationStatus: text({ enum: APPLICATION_STATUSES }),
     activityAt: instant().notNull(),
-    waitingSince: instant(),
+    /** Declined or rejected, and so not waiting. */
+    isOut: boolean().notNull(),
     sortName: key(),
     distanceKm: doublePrecision(),
     /** The ARTIST_POINT_DECIMALS that the distance was measured with. */
@@ -51,10 +60,17 @@ export const pipeline = pgTable(
     index('pipeline_stage').on(table.recruiterId, table.stage),
     index('pipeline_project').on(table.projectId, table.stage),
     index('pipeline_call').on(table.callId, table.stage),
-    index('pipeline_activity').on(table.recruiterId, table.activityAt, table.id),
-    index('pipeline_waiting').on(table.recruiterId, table.waitingSince, table.id),
-    index('pipeline_distance').on(table.recruiterId, table.distanceKm, table.id),
-    index('pipeline_name').on(table.recruiterId, table.sortName, table.id),
+    // Ending in the stage lets a sort skip other stages without reading their rows.
+    index('pipeline_activity').on(table.recruiterId, table.activityAt, table.id, table.stage),
+    index('pipeline_waiting').on(
+      table.recruiterId,
+      table.isOut,
+      table.since,
+      table.id,
+      table.stage,
+    ),
+    index('pipeline_distance').on(table.recruiterId, table.distanceKm, table.id, table.stage),
+    index('pipeline_name').on(table.recruiterId, table.sortName, table.id, table.stage),
     index('pipeline_need')
       .on(table.recruiterId)
       .where(sql`need is not null`),

@@ -87,7 +87,8 @@ export function PipelineScreen() {
           </QueryState>
         ) : (
           <PagedList
-            key={JSON.stringify([filters, columns])}
+            // A new order starts a new list, or recycled rows would be read out in the old one.
+            key={JSON.stringify([filters, columns, list.query.isPlaceholderData])}
             list={list}
             numColumns={columns}
             extraData={selection}
