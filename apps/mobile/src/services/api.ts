@@ -12,10 +12,6 @@ function defaultApiUrl() {
 
 export const API_URL: string = Constants.expoConfig?.extra?.apiUrl ?? defaultApiUrl();
 
-/** The API's media URLs are relative to its origin, which a phone must be told. */
-export const mediaUrl = (url: string) =>
-  url.startsWith('/') ? API_URL.replace(/\/api\/?$/, '') + url : url;
-
 export class ApiError extends Error {
   readonly code: string;
   readonly fields: Record<string, string>;

@@ -11,7 +11,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useCategoryName } from '@/hooks/useReference';
 import { cn } from '@/lib/cn';
 import { dotted, UNDER_18 } from '@/lib/talent/labels';
-import { mediaUrl } from '@/services/api';
 import { colors } from '@/theme';
 import { PhotoViewer } from './PhotoViewer';
 
@@ -43,7 +42,7 @@ export function ArtistHero({ artist, fullUrl, distance, className }: Props) {
             onPress={() => setViewing(true)}
           >
             <Image
-              source={{ uri: mediaUrl(fullUrl) }}
+              source={{ uri: fullUrl }}
               accessibilityLabel=""
               contentPosition="top"
               style={{ flex: 1 }}

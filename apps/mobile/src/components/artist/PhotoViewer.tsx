@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
 import ImageViewing from 'react-native-image-viewing';
-import { mediaUrl } from '@/services/api';
 import { ViewerCaption, ViewerHeader, type PhotoViewerProps } from './ViewerBars';
 
 /** Full-screen photos: swipe between them, pinch to zoom, pull to close. */
 export function PhotoViewer({ photos, start, onClose }: PhotoViewerProps) {
-  const images = useMemo(() => photos.map(({ url }) => ({ uri: mediaUrl(url) })), [photos]);
+  const images = useMemo(() => photos.map(({ url }) => ({ uri: url })), [photos]);
   return (
     <ImageViewing
       visible

@@ -4,7 +4,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useRef, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { mediaUrl } from '@/services/api';
 import { ViewerCaption, ViewerHeader, type PhotoViewerProps } from './ViewerBars';
 
 const SWIPE_PX = 48;
@@ -37,7 +36,7 @@ export function PhotoViewer({ photos, start, onClose }: PhotoViewerProps) {
           }}
         >
           <Image
-            source={{ uri: mediaUrl(url) }}
+            source={{ uri: url }}
             accessibilityLabel={caption || `Photo ${index + 1}`}
             contentFit="contain"
             style={{ flex: 1 }}

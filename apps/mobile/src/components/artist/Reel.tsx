@@ -11,7 +11,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useOnline } from '@/hooks/useOnline';
 import { formatDuration } from '@/lib/talent/labels';
-import { mediaUrl } from '@/services/api';
 import { toast } from '@/stores/toast';
 import { colors } from '@/theme';
 import { ReelPlayer } from './ReelPlayer';
@@ -49,7 +48,7 @@ export function Reel({ reel, name }: Props) {
         <>
           {reel.thumbUrl && (
             <Image
-              source={{ uri: mediaUrl(reel.thumbUrl) }}
+              source={{ uri: reel.thumbUrl }}
               accessibilityLabel=""
               style={StyleSheet.absoluteFill}
             />

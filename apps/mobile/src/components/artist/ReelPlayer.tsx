@@ -1,7 +1,6 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
-import { mediaUrl } from '@/services/api';
 import { colors } from '@/theme';
 
 interface Props {
@@ -11,7 +10,7 @@ interface Props {
 }
 
 export function ReelPlayer({ url, name, onError }: Props) {
-  const player = useVideoPlayer(mediaUrl(url));
+  const player = useVideoPlayer(url);
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
   // In a browser the player can only start once its view is mounted.
   useEffect(() => player.play(), [player]);

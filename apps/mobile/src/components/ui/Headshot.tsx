@@ -2,7 +2,6 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { cn } from '@/lib/cn';
-import { mediaUrl } from '@/services/api';
 import { Text } from './Text';
 
 interface Props extends ViewProps {
@@ -29,7 +28,7 @@ export function Headshot({ name, url, initialsSize = 32, className, children, ..
     >
       {url && url !== brokenUrl ? (
         <Image
-          source={{ uri: mediaUrl(url) }}
+          source={{ uri: url }}
           recyclingKey={url}
           accessibilityLabel=""
           contentFit="cover"
