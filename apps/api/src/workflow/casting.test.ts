@@ -352,6 +352,35 @@ describe('applications', () => {
     ]);
   });
 
+  test('sorting everything by distance covers archived projects and deleted calls', async () => {
+    const recruiter = await api.signUp();
+    const roles = [
+      await publishCall(recruiter),
+      await publishCall(recruiter),
+      await publishCall(recruiter),
+    ];
+    const ids = await api.addArtists(
+      ...Array.from({ length: 9 }, (_, place) => ({
+        geo: { lat: 19.08 + place / 10, lng: 72.88 },
+      })),
+      { geo: { lat: -19.08, lng: -107.12 } },
+    );
+    for (const [place, id] of ids.entries()) await artist.apply(roles[place % 3].id, id);
+    await recruiter.get('/applications?sort=distance');
+    for (const { id } of roles) await recruiter.patch(`/calls/${id}`, { status: 'closed' });
+    await recruiter.patch(`/projects/${roles[0].projectId}`, { status: 'archived' });
+    await recruiter.delete(`/projects/${roles[1].projectId}`);
+    await api.db.update(artists).set({ visible: false }).where(eq(artists.id, ids[2]));
+
+    const artistsOn = async (query) =>
+      (await recruiter.get(`/applications?sort=distance&${query}`)).body.items.map(
+        ({ artistId }) => artistId,
+      );
+    const pages = await Promise.all([1, 2, 3].map((page) => artistsOn(`pageSize=4&page=${page}`)));
+    expect(pages.flat()).toEqual([...ids.toSpliced(2, 1), ids[2]]);
+    expect(await artistsOn('status=new')).toEqual([0, 3, 5, 6, 8, 9, 2].map((place) => ids[place]));
+  });
+
   test('the list is newest first, and its counts ignore the status filter', async () => {
     const call = await publishCall(me);
     const made = [];

@@ -3,24 +3,12 @@ import {
   type ApplicationQuery,
   type ApplicationStatus,
 } from '@callboard/contract';
-import {
-  and,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  gte,
-  inArray,
-  lt,
-  sql,
-  type Column,
-  type SQL,
-} from 'drizzle-orm';
+import { and, count, desc, getTableColumns, gte, inArray, lt, type SQL } from 'drizzle-orm';
 import { withArtists } from '../../artists/cards';
 import { maskContacts } from '../../artists/mask-contacts';
 import type { Core } from '../../context';
 import type { Db } from '../../db/database';
-import { applications, artists, businessProfiles, calls } from '../../db/schema';
+import { applications, businessProfiles, calls } from '../../db/schema';
 import {
   aboutCallAndArtist,
   found,
@@ -30,15 +18,7 @@ import {
   owned,
   type Viewer,
 } from '../records';
-
-/** Distances are from the call's place, or from the business's when the call is remote or gone. */
-const originAxis = (axis: 'lat' | 'lng') =>
-  sql<
-    number | null
-  >`(case when ${calls.mode} = 'in_person' then ${calls[axis]} else ${businessProfiles[axis]} end)`;
-
-const ofCall = eq(calls.id, applications.callId);
-const ofBusiness = eq(businessProfiles.recruiterId, applications.recruiterId);
+import { nearestApplications, ofBusiness, ofCall, originAxis } from './nearest';
 
 async function readApplications(core: Core, viewer: Viewer, where: SQL | undefined) {
   const rows = await core.db
@@ -63,33 +43,12 @@ export async function readApplication(core: Core, viewer: Viewer, id: string) {
   return found('application', await readApplications(core, viewer, mine));
 }
 
-/** Grows with the distance to the artist's coarse point. Null for a hidden artist. */
-function haversine(decimals: number) {
-  const scale = sql.raw(`${10 ** decimals}::float8`);
-  const coarse = (axis: Column) => sql`floor(${axis} * ${scale} + 0.5) / ${scale}`;
-  const [lat, lng] = [coarse(artists.lat), coarse(artists.lng)];
-  return sql`sin(radians(${lat} - ${originAxis('lat')}) / 2) ^ 2
-    + cos(radians(${originAxis('lat')})) * cos(radians(${lat}))
-    * sin(radians(${lng} - ${originAxis('lng')}) / 2) ^ 2`;
-}
-
-async function idsOnPage({ db, settings }: Core, where: SQL | undefined, query: ApplicationQuery) {
-  const ids = db.select({ id: applications.id }).from(applications).where(where).$dynamic();
-  const sorted =
-    query.sort === 'newest'
-      ? onePage(ids.orderBy(desc(applications.createdAt), desc(applications.id)), query)
-      : onePage(
-          ids
-            .leftJoin(calls, ofCall)
-            .leftJoin(businessProfiles, ofBusiness)
-            .leftJoin(
-              artists,
-              and(eq(artists.id, applications.artistId), eq(artists.visible, true)),
-            )
-            .orderBy(haversine(settings.artistPointDecimals), applications.id),
-          query,
-        );
-  return (await sorted).map(({ id }) => id);
+function newestApplications(db: Db, where: SQL | undefined, query: ApplicationQuery) {
+  const ids = db.select({ id: applications.id }).from(applications).where(where);
+  return onePage(
+    ids.orderBy(desc(applications.createdAt), desc(applications.id)).$dynamic(),
+    query,
+  );
 }
 
 async function countByStatus(db: Db, where: SQL | undefined) {
@@ -121,7 +80,12 @@ export async function listApplications(
     to ? lt(applications.createdAt, inUtc(to)) : undefined,
   );
   async function readPage() {
-    const ids = await idsOnPage(core, and(where, matching(applications.status, status)), query);
+    const shown = and(where, matching(applications.status, status));
+    const sorted =
+      query.sort === 'newest'
+        ? await newestApplications(core.db, shown, query)
+        : await nearestApplications(core, viewer.recruiterId, shown, query);
+    const ids = sorted.map(({ id }) => id);
     const items = await readApplications(core, viewer, inArray(applications.id, ids));
     return items.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
   }
