@@ -5,7 +5,7 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { randomId } from '@/lib/random-id';
 import { ApiError } from '@/services/api';
 import { refreshWork } from '@/services/query-client';
-import { toast } from '@/stores/toast';
+import { dismissToast, toast, useToast } from '@/stores/toast';
 import { useProfileMissing } from './useMe';
 import { useOnline } from './useOnline';
 
@@ -60,6 +60,8 @@ export function useWrite<Input = void, Result = unknown, Values extends FieldVal
   // A write whose reply was lost may have been saved, so repeating it must repeat its key.
   const unanswered = useRef(new Map<string, string>());
 
+  const offeredRetry = useRef<object>(null);
+
   const mutation = useMutation({
     mutationFn: async (input: Input) => {
       const content = JSON.stringify([input]);
@@ -85,11 +87,14 @@ export function useWrite<Input = void, Result = unknown, Values extends FieldVal
       const refused = error instanceof ApiError && !error.retryable;
       if (refused && form) return showInForm(form, error);
       const retry = { label: 'Retry', onPress: () => void run(input) };
+      offeredRetry.current = retry;
       toast(error.message, { tone: 'danger', action: refused ? undefined : retry });
     },
   });
 
   async function run(input: Input): Promise<Result | undefined> {
+    // Retrying the earlier attempt after this one would save twice, or undo an edit.
+    if (useToast.getState().current?.action === offeredRetry.current) dismissToast();
     if (onlineManager.isOnline()) return mutation.mutateAsync(input).catch(() => undefined);
     explainOffline();
     return undefined;

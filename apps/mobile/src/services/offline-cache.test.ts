@@ -5,12 +5,12 @@ import { restoreQueries, storeQueries } from './offline-cache';
 import { createQueryClient } from './query-client';
 
 /** Runs the app's cache for a session, and returns the client of its next start. */
-async function restartAfter(use, nextToken = 'token') {
+async function restartAfter(browse, nextToken = 'token') {
   await AsyncStorage.clear();
   await startSession('token', false);
   const client = createQueryClient();
   const stop = storeQueries(client, 'token');
-  await use((queryKey, offline, queryFn) =>
+  await browse((queryKey, offline, queryFn) =>
     client.prefetchQuery({ queryKey, queryFn, staleTime: 0, meta: { offline } }),
   );
   stop();

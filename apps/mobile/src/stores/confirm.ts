@@ -1,5 +1,6 @@
 import { Alert, Platform } from 'react-native';
 import { create } from 'zustand';
+import { onSessionEnd } from './session';
 
 interface Question {
   title: string;
@@ -14,6 +15,8 @@ interface Question {
 export const useQuestion = create<{
   current: (Question & { cancel: string; answer: (yes: boolean) => void }) | null;
 }>(() => ({ current: null }));
+
+onSessionEnd(() => useQuestion.setState({ current: null }));
 
 export function confirm({ cancel = 'Cancel', ...question }: Question) {
   return new Promise<boolean>((answer) => {

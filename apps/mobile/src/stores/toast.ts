@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { onSessionEnd } from './session';
 
 export interface Toast {
   message: string;
@@ -16,3 +17,6 @@ export const toast = (message: string, options?: Omit<Toast, 'message'>) =>
   useToast.setState({ current: { message, ...options } });
 
 export const dismissToast = () => useToast.setState({ current: null });
+
+// A Retry or Undo must not act for whoever signs in next.
+onSessionEnd(dismissToast);

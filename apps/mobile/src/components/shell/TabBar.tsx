@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Text } from '@/components/ui/Text';
@@ -7,8 +8,22 @@ import { cn } from '@/lib/cn';
 import { colors } from '@/theme';
 import { useTabs } from './tabs';
 
+function useKeyboardShown() {
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return shown;
+}
+
 export function TabBar() {
+  const tabs = useTabs();
   const { bottom } = useSafeAreaInsets();
+  if (useKeyboardShown()) return null;
   return (
     <View
       role="tablist"
@@ -16,7 +31,7 @@ export function TabBar() {
       className="flex-row border-t border-line bg-bar"
       style={{ paddingBottom: bottom }}
     >
-      {useTabs().map(({ name, label, icon: Icon, active, unread, control }) => (
+      {tabs.map(({ name, label, icon: Icon, active, unread, control }) => (
         <Touchable
           key={name}
           {...control}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from '@/lib/cn';
 import { ToastHost } from './ToastHost';
 
@@ -40,11 +41,15 @@ export function Dialog({
   children,
 }: PanelProps & { placement?: keyof typeof PLACEMENTS }) {
   const look = PLACEMENTS[placement];
+  const { top, bottom } = useSafeAreaInsets();
+  const clear =
+    placement === 'side' ? { paddingTop: top, paddingBottom: bottom } : { marginTop: top };
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className={cn('flex-1 bg-black/70', look.stage)}>
           <View
+            style={clear}
             className={cn(
               'z-10 max-h-full w-full border-line bg-sheet',
               look.panel,
