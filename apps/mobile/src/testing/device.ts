@@ -6,7 +6,7 @@ import { nodeFetch } from './node-fetch';
 configure({ asyncUtilTimeout: 20_000 });
 globalThis.fetch = nodeFetch;
 
-jest.mock('expo/fetch', () => ({ fetch: require('./node-fetch').nodeFetch }));
+jest.mock('expo/fetch', () => ({ fetch: jest.requireActual('./node-fetch').nodeFetch }));
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
   const expoConfig = {
@@ -25,7 +25,7 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `callboard://${path}`,
   addEventListener: () => ({ remove() {} }),
 }));
-jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
@@ -39,14 +39,14 @@ jest.mock('expo-image', () => ({
   Image: Object.assign(() => null, { clearDiskCache: jest.fn(), prefetch: jest.fn() }),
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -56,7 +56,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 // The test renderer has no native views for the sheet to find its scroll view by.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
-jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
