@@ -147,6 +147,7 @@ export const BRIEFS = {
     newcomers → new
     fresh faces 18-22 → age 18..22 · new
     professional photographer → photographer · pro
+    editor who knows Final Cut Pro → editor
     semi-pro singer → singer · mid
     dancers, no beginners → dancer · mid,pro
     actor, freshers welcome → actor

@@ -14,7 +14,8 @@ const LEVELS: [words: string, Experience[]][] = [
     ['new'],
   ],
   [
-    '(?:very|highly) experienced|pros?(?: level)?|professionals?|veterans?|seasoned|established|' +
+    '(?:very|highly) experienced|professionals?|veterans?|seasoned|established|' +
+      '(?<!(?:premiere|cut|logic|go) )pros?(?! tools)(?: level)?|' +
       'senior|experts?(?! (?:in|at))',
     ['pro'],
   ],
