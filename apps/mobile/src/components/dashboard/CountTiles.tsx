@@ -4,13 +4,16 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Send from 'lucide-react-native/icons/send';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CardButton } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
 import { IconTile } from './IconTile';
 
 export const UPCOMING_SLOTS = '/schedule?when=upcoming';
+
+/** On a narrower screen, the icons give way to the figures. */
+const WIDTH_PER_DIGIT = 76;
 
 const TILES = [
   {
@@ -44,6 +47,9 @@ const TILES = [
 ] as const;
 
 export function CountTiles({ counts }: { counts: DashboardCounts }) {
+  const { width, fontScale } = useWindowDimensions();
+  const digits = String(Math.max(...Object.values(counts))).length;
+  const hasRoom = width >= digits * WIDTH_PER_DIGIT * fontScale;
   return (
     <View className="flex-row flex-wrap gap-2 lg:gap-4">
       {TILES.map(({ count, label, icon, tone, href }) => (
@@ -66,7 +72,7 @@ export function CountTiles({ counts }: { counts: DashboardCounts }) {
               {label}
             </Text>
           </View>
-          <IconTile icon={icon} tone={tone} className="h-9 w-9 lg:h-11 lg:w-11" />
+          {hasRoom && <IconTile icon={icon} tone={tone} className="h-9 w-9 lg:h-11 lg:w-11" />}
         </CardButton>
       ))}
     </View>

@@ -34,6 +34,8 @@ export function ApplicationsChart({ days }: { days: Dashboard['applicationDays']
   const [first, today] = [days[0], days[days.length - 1]];
   const total = days.reduce((sum, { count }) => sum + count, 0);
   const peak = Math.max(1, ...days.map(({ count }) => count));
+  // Figures of three digits would run into their neighbours, so then only one bar has its own.
+  const busiest = days.find(({ count }) => count === peak);
   return (
     <Card className="pt-3">
       <Headline
@@ -49,7 +51,7 @@ export function ApplicationsChart({ days }: { days: Dashboard['applicationDays']
             className="h-[84px] flex-1 items-center justify-end px-0.5"
             onPress={() => router.push(applicationsLink(from, to))}
           >
-            {count > 0 && (peak < 100 || count === peak) && (
+            {count > 0 && (peak < 100 || date === busiest?.date) && (
               <Text
                 variant="caption"
                 maxFontSizeMultiplier={1}

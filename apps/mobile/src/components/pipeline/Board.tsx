@@ -20,7 +20,10 @@ interface Props extends PipelineBoard {
 export function Board({ items, counts, selection, onOpenStage }: Props) {
   const { gutter } = useBreakpoint();
   return (
-    <ScrollView horizontal contentContainerStyle={{ paddingHorizontal: gutter, gap: 12 }}>
+    <ScrollView
+      horizontal
+      contentContainerStyle={{ paddingHorizontal: gutter, paddingTop: 12, gap: 12 }}
+    >
       {STAGES.map((stage) => {
         const rows = items.filter((row) => row.stage === stage);
         const total = formatCount(counts[stage]);

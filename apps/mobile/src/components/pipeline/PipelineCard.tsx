@@ -89,7 +89,7 @@ export const PipelineCard = memo(function PipelineCard({
             {role}
           </Text>
           <Text variant="caption" numberOfLines={1}>
-            {dotted(standingTime(row), distance)}
+            {dotted(standingTime(row), !(inColumn && row.slotStart) && distance)}
           </Text>
         </Touchable>
         <View className="-mb-1.5 -mr-1 min-h-11 flex-row flex-wrap items-center justify-between">
