@@ -7,6 +7,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useWindowDimensions, View } from 'react-native';
 import { CardButton } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { cn } from '@/lib/cn';
 import { formatCount } from '@/lib/format';
 import { IconTile } from './IconTile';
 
@@ -68,7 +69,7 @@ export function CountTiles({ counts }: { counts: DashboardCounts }) {
             >
               {formatCount(counts[count])}
             </Text>
-            <Text variant="caption" className="-mr-9">
+            <Text variant="caption" className={cn(hasRoom && '-mr-9')}>
               {label}
             </Text>
           </View>

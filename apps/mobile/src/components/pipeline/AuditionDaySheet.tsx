@@ -1,4 +1,5 @@
 import { auditionDayInput } from '@callboard/contract';
+import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ProfileGate } from '@/components/account/ProfileGate';
@@ -13,7 +14,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { WriteButton } from '@/components/ui/WriteButton';
 import { useAuditionDayPlan } from '@/hooks/useDashboard';
 import { useWrite } from '@/hooks/useWrite';
-import { plural } from '@/lib/format';
+import { formatDateTime, plural } from '@/lib/format';
 import { bookAuditionDay } from '@/services/dashboard';
 import type { Recipient } from '@/stores/contact';
 import { RunningOrder } from './RunningOrder';
@@ -45,6 +46,7 @@ export function AuditionDaySheet({ artists, callId, onClose, onBooked }: Props) 
   const preview = useAuditionDayPlan(day);
   const plan = day && !preview.error ? preview.data : undefined;
   const starts = plan?.results.flatMap((result) => result.start ?? []);
+  const overrun = starts?.findLast((each) => !dayjs(each).isSame(start, 'day'));
 
   const booking = useWrite({
     form: slot.form,
@@ -73,6 +75,9 @@ export function AuditionDaySheet({ artists, callId, onClose, onBooked }: Props) 
       footer={
         <>
           <ProfileGate to="book auditions" onLeave={onClose} />
+          {overrun && (
+            <Notice message={`This runs past the day. Last slot: ${formatDateTime(overrun)}.`} />
+          )}
           <FormError control={control} />
           <WriteButton
             needsProfile

@@ -1,10 +1,9 @@
 import type { AuditionDayPlan } from '@callboard/contract';
 import dayjs from 'dayjs';
 import { View } from 'react-native';
-import { formatSpan } from '@/components/schedule/slot-text';
 import { Avatar } from '@/components/ui/Headshot';
 import { Text } from '@/components/ui/Text';
-import { formatDay, formatTime } from '@/lib/format';
+import { formatDay, formatTime, plural } from '@/lib/format';
 import type { Recipient } from '@/stores/contact';
 
 const LEFT_OUT: Record<string, string> = {
@@ -17,50 +16,50 @@ interface Props {
   artists: Recipient[];
 }
 
-/** The planned slots among those that they step around, then whoever is left out. */
+/** The planned slots by day, then whoever is left out. */
 export function RunningOrder({ plan: { results, busy }, artists }: Props) {
-  const lines = [
-    ...results.map(({ artistId, start, code = '' }) => {
-      const artist = artists.find(({ id }) => id === artistId);
-      return { start, artist, note: LEFT_OUT[code] };
-    }),
-    ...busy.map((slot) => ({
-      start: slot.start,
-      artist: undefined,
-      note: `Busy ${formatSpan(slot)}`,
-    })),
-  ].sort((a, b) => Number(!a.start) - Number(!b.start) || dayjs(a.start).diff(b.start));
+  const lines = [...results.filter(({ ok }) => ok), ...results.filter(({ ok }) => !ok)];
+  const headings = lines.map(({ start }) => (start ? formatDay(start) : 'Left out'));
+  const heldBetween = (after: string | undefined, before: string) =>
+    busy.filter(
+      ({ start }) => dayjs(start).isBefore(before) && (!after || dayjs(start).isAfter(after)),
+    ).length;
   return (
     <View
       role="list"
       aria-label="Running order"
       className="rounded-xl border border-line bg-card px-3.5 pb-1.5"
     >
-      {lines.map(({ start, artist, note }, at) => (
-        <View key={at} role="listitem">
-          {(at === 0 || (start && !dayjs(start).isSame(lines[at - 1].start, 'day'))) && (
-            <Text variant="eyebrow" className="pb-1 pt-3">
-              {start ? formatDay(start) : 'Left out'}
-            </Text>
-          )}
-          <View className="min-h-10 flex-row items-center gap-2.5">
-            <Text variant="label" className="min-w-[66px]">
-              {artist && start ? formatTime(start) : ''}
-            </Text>
-            {artist && <Avatar name={artist.stageName} url={artist.photoUrl} size={28} />}
-            {artist && (
+      {lines.map(({ artistId, start, code }, at) => {
+        const artist = artists.find(({ id }) => id === artistId);
+        const held = start ? heldBetween(lines[at - 1]?.start, start) : 0;
+        return (
+          <View key={artistId} role="listitem">
+            {headings[at] !== headings[at - 1] && (
+              <Text variant="eyebrow" className="pb-1 pt-3">
+                {headings[at]}
+              </Text>
+            )}
+            {held > 0 && (
+              <Text variant="caption" className="py-1.5 text-waiting">
+                After {plural(held, 'slot')} that you already hold
+              </Text>
+            )}
+            <View className="min-h-10 flex-row items-center gap-2.5">
+              {start && (
+                <Text variant="label" className="min-w-[66px]">
+                  {formatTime(start)}
+                </Text>
+              )}
+              <Avatar name={artist?.stageName ?? ''} url={artist?.photoUrl} size={28} />
               <Text numberOfLines={1} className="flex-1 text-[14px]">
-                {artist.stageName}
+                {artist?.stageName}
               </Text>
-            )}
-            {note && (
-              <Text variant="caption" className="text-waiting">
-                {note}
-              </Text>
-            )}
+              {code && <Text variant="caption">{LEFT_OUT[code]}</Text>}
+            </View>
           </View>
-        </View>
-      ))}
+        );
+      })}
     </View>
   );
 }
