@@ -1,4 +1,5 @@
 import { APPLICATION_STATUSES, applicationQuery } from '@callboard/contract';
+import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -17,7 +18,7 @@ import { useScopeTitle } from '@/components/workflow/useScopeTitle';
 import { useDistanceOrigin } from '@/hooks/useArtist';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
 import { useApplications } from '@/hooks/useWorkflow';
-import { formatDay } from '@/lib/format';
+import { formatDate, formatDay } from '@/lib/format';
 import { dotted } from '@/lib/talent/labels';
 import { ApplicantRow } from './ApplicantRow';
 import { ApplicationDetail } from './ApplicationDetail';
@@ -60,9 +61,12 @@ function Hint({ callId }: { callId: string | undefined }) {
   );
 }
 
+const describePeriod = (from: string, to: string | undefined) =>
+  to && dayjs(to).diff(from, 'day') <= 1 ? formatDay(from) : `Since ${formatDate(from)}`;
+
 export function ApplicationsScreen() {
   const filters = useRouteFilters(applicationQuery);
-  const { status, callId, sort, from } = filters;
+  const { status, callId, sort, from, to } = filters;
   const list = useApplications(filters);
   // The chips keep their counts while another status loads.
   const counts = list.first?.counts;
@@ -79,7 +83,7 @@ export function ApplicationsScreen() {
       prompt={{ title: 'Choose an applicant', message: 'Their profile and cover note open here.' }}
     >
       <Screen
-        eyebrow={dotted(scope, from && formatDay(from))}
+        eyebrow={dotted(scope, from && describePeriod(from, to))}
         title="Applications"
         back={callId ? `/calls/${callId}` : '/dashboard'}
         scroll={false}
