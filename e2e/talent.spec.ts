@@ -218,6 +218,10 @@ test('scrolling shows everyone once, and Back returns to the same place', async 
   await expect(page.getByRole('heading', { name: 'Chorus 64' })).toBeVisible();
   await page.goBack();
   await expect.poll(() => last.boundingBox()).toEqual(before);
+  await page.getByRole('tab', { name: 'Projects' }).click();
+  await page.getByRole('tab', { name: 'Talent' }).click();
+  await expect(page).toHaveURL(/category=singer/);
+  await expect.poll(() => last.boundingBox()).toEqual(before);
 });
 
 test('a wide window has filters, results and the profile side by side', async ({ page }) => {
@@ -346,6 +350,8 @@ test('a saved search counts new matches, and is renamed and deleted', async ({ p
   await page.getByLabel('Name', { exact: true }).fill('Finale');
   await button(page, 'Save').click();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await searchFor(page, 'male dancers');
+  await expectArtists(page, ['Dev Patil']);
   await publish(
     api,
     dancer('Rhea Late', 30, { categories: ['choreographer'], skills: [], geo: { lat: 0, lng: 0 } }),

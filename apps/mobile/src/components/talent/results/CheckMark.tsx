@@ -1,9 +1,16 @@
 import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { cn } from '@/lib/cn';
 import { colors } from '@/theme';
 
-export function CheckMark({ checked, className }: { checked: boolean; className?: string }) {
+export const CheckMark = memo(function CheckMark({
+  checked,
+  className,
+}: {
+  checked: boolean;
+  className?: string;
+}) {
   return (
     <View
       className={cn(
@@ -15,4 +22,4 @@ export function CheckMark({ checked, className }: { checked: boolean; className?
       {checked && <Check size={15} strokeWidth={3} color={colors['on-accent']} />}
     </View>
   );
-}
+});

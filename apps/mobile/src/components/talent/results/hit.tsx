@@ -1,5 +1,6 @@
 import { mayBeUnder18, type SearchHit, type Standing } from '@callboard/contract';
 import Play from 'lucide-react-native/icons/play';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -58,7 +59,7 @@ export const PHOTO_MARK =
   'absolute bottom-1.5 h-5 flex-row items-center gap-1 rounded-full bg-black/70 px-2';
 export const PHOTO_MARK_TEXT = 'font-semibold text-[11px] leading-[14px]';
 
-export function ReelMark() {
+export const ReelMark = memo(function ReelMark() {
   return (
     <View className={`${PHOTO_MARK} left-1.5`}>
       <Play size={9} color={colors.ink} fill={colors.ink} />
@@ -67,7 +68,7 @@ export function ReelMark() {
       </Text>
     </View>
   );
-}
+});
 
 /** Always there, so that choosing an artist is one tap with no mode to enter. */
 export function SelectToggle({
