@@ -313,7 +313,7 @@ test('every list and record is accessible at both widths', async ({ page, api })
   await proposeSlot(recruiter, call.id, asha, { videoLink: 'meet.example/asha' });
   const { threadId } = await messageArtist(recruiter, asha);
   await artists.reply(threadId);
-  await artists.apply(call.id, kabir);
+  const orphan = await artists.apply(call.id, kabir);
   await api.artistApp.delete(`/artist-app/artists/${kabir}`);
 
   const screens = {
@@ -338,4 +338,7 @@ test('every list and record is accessible at both widths', async ({ page, api })
     await expect(text(inPane)).toBeHidden();
     await expectAccessible(page);
   }
+  await page.goto(`/applications/${orphan.id}`);
+  await expect(text('Profile no longer available')).toBeVisible();
+  await expect(button(/^(Invite|Message|Schedule)/)).toHaveCount(0);
 });

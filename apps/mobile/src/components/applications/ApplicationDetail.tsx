@@ -1,9 +1,7 @@
 import type { Application } from '@callboard/contract';
 import { useEffect } from 'react';
-import { Unavailable } from '@/components/artist/ArtistProfile';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Passage } from '@/components/workflow/Facts';
-import { DetailScreen } from '@/components/workflow/ListDetail';
 import { Loaded } from '@/components/workflow/Loaded';
 import { RecordProfile } from '@/components/workflow/RecordProfile';
 import { useInSight } from '@/hooks/useInSight';
@@ -14,24 +12,17 @@ import { DecisionButtons } from './DecisionButtons';
 import { markViewed, useDecision } from './useDecision';
 
 function ApplicationView({ application }: { application: Application }) {
-  const { artist, callId, callTitle, status, coverNote, createdAt } = application;
+  const { artistId, artist, callId, callTitle, status, coverNote, createdAt } = application;
   const decide = useDecision();
-  const screen = {
-    eyebrow: callTitle,
-    title: 'Application',
-    back: '/applications',
-    actions: <StatusBadge status={status} className="self-center" />,
-    footer: status !== 'withdrawn' && <DecisionButtons {...{ application, decide }} />,
-  };
-  if (!artist) {
-    return (
-      <DetailScreen {...screen}>
-        <Unavailable />
-      </DetailScreen>
-    );
-  }
   return (
-    <RecordProfile {...screen} {...{ artist, callId }}>
+    <RecordProfile
+      {...{ artistId, artist, callId }}
+      eyebrow={callTitle}
+      title="Application"
+      back="/applications"
+      actions={<StatusBadge status={status} className="self-center" />}
+      footer={status !== 'withdrawn' && <DecisionButtons {...{ application, decide }} />}
+    >
       <Passage label={`Applied ${formatAgo(createdAt)}`} text={coverNote || 'No cover note.'} />
     </RecordProfile>
   );

@@ -51,6 +51,7 @@ export function ShortlistScreen() {
           <RecordProfile
             key={selected.id}
             title="Artist profile"
+            artistId={selected.artistId}
             artist={selected.artist}
             callId={roleOf(selected)}
           >

@@ -10,14 +10,15 @@ import { DetailScreen, useDetailWidth } from './ListDetail';
 const ACTIONS = ['invite', 'schedule', 'message'] as const;
 
 interface Props extends ComponentProps<typeof DetailScreen> {
-  artist: ArtistCard;
+  artistId: string;
+  artist: ArtistCard | null;
   callId: string | null | undefined;
 }
 
 /** The Artist Profile of someone already in play. `children` say what the record adds to it. */
-export function RecordProfile({ artist, callId, children, ...screen }: Props) {
+export function RecordProfile({ artistId, artist, callId, children, ...screen }: Props) {
   const roomy = useDetailWidth() >= breakpoints.wide;
-  const lookup = useArtist(artist.id, { callId: callId ?? undefined }, artist);
+  const lookup = useArtist(artistId, { callId: callId ?? undefined }, artist);
   return (
     <DetailScreen scroll={false} {...screen}>
       <ScrollView contentContainerClassName="md:px-10">
