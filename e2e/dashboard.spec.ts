@@ -50,6 +50,7 @@ test('a role is cast from the dashboard, and inviting ten takes at most 15 taps'
   await button(page, 'Invite selected').click();
   await button(page, 'Send 10 invites').click();
   await expect(page.getByText('10 invited')).toBeVisible();
+  await expect(page.getByText('invited', { exact: true }).first()).toBeVisible();
   expect(taps).toBeGreaterThan(10);
   expect(taps).toBeLessThanOrEqual(15);
 
@@ -102,7 +103,6 @@ async function livedIn(api) {
 test('the queue empties as its rows are dealt with, and the dashboard reads offline', async ({
   page,
   api,
-  context,
 }) => {
   await open(page, await livedIn(api));
   const queue = page.getByRole('region', { name: 'Needs you' });
@@ -126,14 +126,17 @@ test('the queue empties as its rows are dealt with, and the dashboard reads offl
   await expect(button(page, /^(Zoya Khan|Søren Díaz), /)).toHaveCount(2);
   await button(page, 'Back').click();
 
-  await context.setOffline(true);
-  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('applicationDays'));
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
   await expect(button(page, 'New applications, 2')).toBeVisible();
-  await context.setOffline(false);
+  await page.unrouteAll();
+  await page.reload();
+  await expect(button(queue, 'Reply: Zoya Khan')).toBeHidden();
 
   await button(page, 'Needs you: All 2').click();
   await page.getByRole('radio', { name: 'Declined slots, 1' }).click();
-  await expect(button(page, 'Review: Café singer')).toBeHidden();
+  await expect(button(page, /^(Reply|New time|Review):/)).toHaveText(['New time']);
   await expectAccessible(page);
   await button(page, 'New time: Mira Sen').click();
   await page.getByLabel('Length in minutes').fill('45');
