@@ -63,3 +63,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// Replies from the real API arrive between a test's steps, where nothing can wrap them in `act`.
+const reportError = console.error;
+console.error = (message, ...rest) => {
+  if (!String(message).includes('not wrapped in act')) reportError(message, ...rest);
+};
