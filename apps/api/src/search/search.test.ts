@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { apiForFile } from '../testing/api-for-file';
 import { MUMBAI } from '../testing/fixtures';
+import { publishCall } from '../testing/workflow';
 
 const api = await apiForFile();
 const recruiter = await api.signUp();
@@ -206,23 +207,7 @@ describe('filters', () => {
 
   test('leaves out those whom this recruiter has contacted for a call', async () => {
     await api.addArtists({ id: 'invited' }, { id: 'other' });
-    const project = await recruiter.post('/projects', { title: 'Monsoon' });
-    const { body: call } = await recruiter.post('/calls', {
-      projectId: project.body.id,
-      title: 'Lead',
-      categoryId: 'actor',
-      description: '',
-      gender: 'any',
-      ageMin: 20,
-      ageMax: 30,
-      languages: [],
-      city: 'Mumbai',
-      geo: MUMBAI,
-      mode: 'in_person',
-      deadline: '2027-03-01',
-      openings: 1,
-    });
-    await recruiter.patch(`/calls/${call.id}`, { status: 'published' });
+    const call = await publishCall(recruiter, { deadline: '2099-01-01' });
     await recruiter.post('/invites', { callId: call.id, artistId: 'invited', message: 'Come' });
 
     const found = await search({ notContactedFor: call.id, facets: true });
