@@ -1,4 +1,4 @@
-import { EXPERIENCE_LEVELS, GENDERS, SEARCH_SORTS } from '@callboard/contract';
+import { EXPERIENCE_LEVELS, GENDERS, SEARCH_SORTS, searchResults } from '@callboard/contract';
 import { inArray, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import pg from 'pg';
@@ -98,6 +98,7 @@ const everyone = () => api.db.select().from(artists);
 async function search(query) {
   const { status, body } = await recruiter.get(`/artists?${new URLSearchParams(query)}`);
   expect(status).toBe(200);
+  expect(searchResults.parse(body)).toEqual(body);
   return body;
 }
 

@@ -6,7 +6,11 @@ import { suggest } from './suggest';
 export const searchRoutes: Routes = async (app, { context }) => {
   app.get(
     '/artists',
-    { schema: { querystring: searchRequest, response: { 200: searchResults } } },
+    {
+      schema: { querystring: searchRequest, response: { 200: searchResults } },
+      // The reply is built field by field, and checking it again would cost more than most searches.
+      serializerCompiler: () => (reply) => JSON.stringify(reply),
+    },
     (request) => searchArtists(context, request, request.query),
   );
   app.get(
