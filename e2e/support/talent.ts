@@ -6,7 +6,7 @@ import type { TestApi } from '../../apps/api/src/testing/test-api';
 import { expect } from './test';
 
 export const PUNE = { lat: 18.52, lng: 73.86 };
-export const bornAged = (age: number) => new Date().getUTCFullYear() - age;
+const bornAged = (age: number) => new Date().getUTCFullYear() - age;
 
 export async function publish(api: TestApi, ...changes: Record<string, unknown>[]) {
   const artists = changes.map((change) => anArtist(change));

@@ -12,7 +12,7 @@ import {
 } from '@/lib/talent/search';
 import { useCategoryName, useLanguageName } from './useReference';
 
-export interface SearchChip {
+interface SearchChip {
   label: string;
   /** The change that removes this filter. */
   without: Search;

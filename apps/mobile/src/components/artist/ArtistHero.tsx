@@ -52,16 +52,15 @@ export function ArtistHero({ artist, fullUrl, distance, className }: Props) {
       </Headshot>
       <LinearGradient
         colors={[`${colors.page}00`, `${colors.page}D9`, colors.page]}
-        locations={[0, 0.58, 0.8]}
-        style={{ marginTop: -116, paddingTop: 84, pointerEvents: 'none' }}
-      >
-        <View className="gap-1 px-5">
-          <Text variant="eyebrow" className="text-accent-soft">
-            {dotted(...artist.categories.map(categoryName))}
-          </Text>
-          <Text variant="display">{stageName}</Text>
-        </View>
-      </LinearGradient>
+        locations={[0, 0.7, 1]}
+        style={{ marginTop: -120, height: 121, pointerEvents: 'none' }}
+      />
+      <View className="-mt-9 gap-1 px-5">
+        <Text variant="eyebrow" className="text-accent-soft">
+          {dotted(...artist.categories.map(categoryName))}
+        </Text>
+        <Text variant="display">{stageName}</Text>
+      </View>
       <View className="gap-2 px-5 pt-1">
         <View className="flex-row items-center gap-1.5">
           <MapPin size={15} color={colors.muted} />

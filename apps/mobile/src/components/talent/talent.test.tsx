@@ -11,8 +11,9 @@ const leela = anArtist({ stageName: 'Leela Nair', heightCm: 160, skills: [skill]
 const card = (name: string) => screen.queryByRole('button', { name: new RegExp(`^${name}, age`) });
 
 let recruiter;
-beforeAll(async () => {
-  await artistApp.put('/artist-app/artists', { artists: [ravi, leela] });
+beforeAll(() => artistApp.put('/artist-app/artists', { artists: [ravi, leela] }));
+// A new account each time, so that no test finds another's searches on the device.
+beforeEach(async () => {
   recruiter = await signUp();
 });
 

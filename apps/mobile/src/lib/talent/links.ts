@@ -19,7 +19,7 @@ export const talentLinkForCall = (callId: string): Href => ({
 });
 
 /** Where distances are measured from, and which role is being cast. */
-export const viewpointOf = (search: Search) => tidy({ ...originOf(search), callId: search.callId });
+const viewpointOf = (search: Search) => tidy({ ...originOf(search), callId: search.callId });
 
 /** With only a `callId`, distance is from that call's place; with nothing, from the business. */
 export const artistLink = (id: string, from: Search = {}): Href => ({
