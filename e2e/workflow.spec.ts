@@ -1,3 +1,4 @@
+import { runSql } from '../apps/api/src/testing/databases';
 import type { Locator, Page } from '@playwright/test';
 import {
   hoursFromNow,
@@ -141,7 +142,10 @@ test('check 8: an acceptance in the database pushes, and opens the invite', asyn
   const { button, text } = controlsOf(page);
   const invite = await inviteArtist(recruiter, call.id, asha);
   await openLive(page, '/notifications');
-  await api.db.execute(`update invites set status = 'accepted' where id = '${invite.id}'`);
+  const acceptance = `update invites set status = 'accepted' where id = '${invite.id}'`;
+  const { databaseUrl } = api.context.settings;
+  // The embedded database has only the API's own connection.
+  await (databaseUrl ? runSql(databaseUrl, acceptance) : api.db.execute(acceptance));
   await button(/^Open: Asha Rao accepted/).click();
   await expect(page).toHaveURL(`/invites/${invite.id}`);
   await expect(text('accepted')).toBeVisible();
@@ -240,6 +244,45 @@ test('check 11: a project is deleted only once its call is closed', async ({ pag
   await deleteProject();
   await expect(text('No projects yet')).toBeVisible();
   expect(await listed('/projects')).toEqual([]);
+});
+
+test('calls, invites and projects can be changed afterwards', async ({ page, api }) => {
+  const { recruiter, call, asha, listed } = await startCasting(page, api);
+  const { button, field, confirm } = controlsOf(page);
+  const invite = await inviteArtist(recruiter, call.id, asha);
+  await page.goto(`/invites/${invite.id}`);
+  await button('Cancel invite').click();
+  await confirm('Cancel invite');
+  await expect.poll(() => listed('/invites')).toMatchObject([{ status: 'cancelled' }]);
+
+  await page.goto(`/calls/${call.id}`);
+  await button('Edit call').click();
+  await field('Title').fill('Second lead');
+  await button('Save changes').click();
+  await expect
+    .poll(() => listed('/calls'))
+    .toMatchObject([{ title: 'Second lead', status: 'published' }]);
+  await button('Close call').click();
+  await confirm('Close call');
+  await button('Delete call').click();
+  await confirm('Delete call');
+  await expect.poll(() => listed('/calls')).toEqual([]);
+
+  await page.goto(`/projects/${call.projectId}`);
+  await button('Project options').click();
+  await button('Edit project').click();
+  await field('Title').fill('Winter Letters');
+  await button('Save changes').click();
+  for (const [action, status] of [
+    ['Archive project', 'archived'],
+    ['Restore project', 'active'],
+  ]) {
+    await button('Project options').click();
+    await button(action).click();
+    await expect
+      .poll(() => listed('/projects'))
+      .toMatchObject([{ title: 'Winter Letters', status }]);
+  }
 });
 
 test.describe('on a New York device', () => {

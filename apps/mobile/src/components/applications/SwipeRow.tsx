@@ -89,9 +89,7 @@ export function SwipeRow({ canShortlist, canReject, onSwipe, children }: SwipeRo
             armed={Math.abs(shownZone) === 2}
           />
         )}
-        <Animated.View style={moved}>
-          {children}
-        </Animated.View>
+        <Animated.View style={moved}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
