@@ -11,6 +11,8 @@ import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+// A toast sits under the bar, so that it never covers Back.
+const BAR_HEIGHT = 60;
 const ICONS = { success: CircleCheck, danger: CircleAlert, neutral: Info };
 
 function ToastCard({ toast }: { toast: Toast }) {
@@ -57,7 +59,7 @@ export function ToastHost() {
     <View
       pointerEvents="box-none"
       className="absolute inset-x-3 items-center"
-      style={{ top: top + 6 }}
+      style={{ top: top + BAR_HEIGHT }}
     >
       <ToastCard toast={toast} />
     </View>
