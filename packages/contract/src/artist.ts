@@ -44,4 +44,3 @@ export const artistProfile = artistCard.extend({
 export type ArtistProfile = z.infer<typeof artistProfile>;
 
 export const uploadedMedia = z.object({ path: z.string(), url: z.string() });
-export type UploadedMedia = z.infer<typeof uploadedMedia>;

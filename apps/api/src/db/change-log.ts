@@ -7,7 +7,7 @@ const POLL_MS = 1000;
 /** Past this many unread changes a rebuild is cheaper. */
 const MAX_BATCH = 100_000;
 
-export interface ChangeHandlers {
+interface ChangeHandlers {
   topic: string;
   /** Gets each changed id at least once after its commit. If it throws, the ids come again. */
   apply(ids: string[]): Promise<void>;
@@ -15,7 +15,7 @@ export interface ChangeHandlers {
   reload(): Promise<void>;
 }
 
-export interface Follower {
+interface Follower {
   /** Resolves once everything committed before the call has been applied. */
   catchUp(): Promise<void>;
   stop(): Promise<void>;

@@ -28,15 +28,10 @@ export interface DatabaseFault {
   message: string;
   /** The SQLSTATE, or a socket error's name. */
   code?: string;
-  constraint?: string;
   hint?: string;
 }
 
 /** The driver's own error behind a failed query. */
 export function databaseFault(error: unknown): DatabaseFault | undefined {
   return error instanceof DrizzleQueryError ? error.cause : undefined;
-}
-
-export function violates(error: unknown, constraint: string): boolean {
-  return databaseFault(error)?.constraint === constraint;
 }

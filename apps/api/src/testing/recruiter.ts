@@ -14,5 +14,3 @@ export async function signUpAt(
   const id: string = (await client.get('/me')).body.id;
   return { ...client, id, email, password: PASSWORD, token };
 }
-
-export type TestRecruiter = Awaited<ReturnType<typeof signUpAt>>;
