@@ -26,11 +26,11 @@ export class CodeLists {
   starts = new Uint32Array(1);
   codes = new Uint32Array(0);
   size = 0;
+  private open = 0;
 
   /** Adds a code to the list that the next `endList` closes. */
-  private open = 0;
   push(code: number) {
-    this.codes = withRoom(this.codes, this.open + 1);
+    if (this.open === this.codes.length) this.codes = withRoom(this.codes, this.open + 1);
     this.codes[this.open++] = code;
   }
 
@@ -40,8 +40,8 @@ export class CodeLists {
   }
 
   endList() {
-    this.starts = withRoom(this.starts, this.size + 2);
-    this.starts[++this.size] = this.open;
+    if (++this.size === this.starts.length) this.starts = withRoom(this.starts, this.size + 1);
+    this.starts[this.size] = this.open;
   }
 
   at(slot: number) {

@@ -7,13 +7,17 @@ import { Top } from './top';
 /** A value that at least one artist in this many holds gets a bitset; a rarer one, a slot list. */
 const COMMON_ONE_IN = 48;
 /** Reading one artist's value takes about as long as this many bitset words or listed slots. */
-const TALLY_COST = 5;
+const TALLY_COST = 3;
 const NO_SLOTS: readonly number[] = [];
+
+/** Lent to each tally, which leaves it as it found it. */
+let zeros = new Uint32Array();
 
 /** Finds and counts the holders of each value of one field. It lists outdated slots too. */
 export class Field {
   /** By code: how many current artists hold it. */
   private totals: Uint32Array;
+  private artistCount: number;
   private readonly sets = new Map<number, TypedFastBitSet>();
   private readonly listStarts: Uint32Array;
   private readonly listedSlots: Uint32Array;
@@ -24,6 +28,7 @@ export class Field {
     readonly dictionary: Dictionary,
   ) {
     const { starts, codes, size } = lists;
+    this.artistCount = size;
     const totals = (this.totals = new Uint32Array(dictionary.texts.length));
     for (let at = 0; at < starts[size]; at++) totals[codes[at]]++;
 
@@ -47,6 +52,7 @@ export class Field {
   }
 
   add(slot: number) {
+    this.artistCount++;
     this.totals = withRoom(this.totals, this.dictionary.texts.length);
     for (const code of this.lists.at(slot)) {
       this.totals[code]++;
@@ -58,6 +64,7 @@ export class Field {
   }
 
   remove(slot: number) {
+    this.artistCount--;
     for (const code of this.lists.at(slot)) this.totals[code]--;
   }
 
@@ -97,9 +104,9 @@ export class Field {
   commonest(selection: Selection, limit: number, among?: Iterable<number>) {
     const { starts, size } = this.lists;
     const valuesHeld = (selection.size * starts[size]) / (size || 1);
-    const lookUpCost = this.sets.size * selection.blockCount + this.listedSlots.length / 2;
+    const lookUpCost = this.sets.size * selection.blockCount + this.listedSlots.length;
     const top = new Top(0, limit, (code) => this.dictionary.texts[code]);
-    if (among || (selection.size + valuesHeld) * TALLY_COST > 2 * lookUpCost) {
+    if (among || (selection.size + valuesHeld) * TALLY_COST > lookUpCost) {
       this.lookUp(selection, among ?? this.dictionary.texts.keys(), top);
     } else {
       this.tally(selection, top);
@@ -110,7 +117,7 @@ export class Field {
   /** For few artists: reads each one's values. */
   private tally({ pairs }: Selection, top: Top) {
     const { starts, codes } = this.lists;
-    const counts = new Uint32Array(this.totals.length);
+    const counts = (zeros = withRoom(zeros, this.totals.length));
     const seen: number[] = [];
     for (let pair = 0; pair < pairs.length; pair += 2) {
       for (let bits = pairs[pair + 1] | 0; bits !== 0; bits &= bits - 1) {
@@ -121,18 +128,25 @@ export class Field {
         }
       }
     }
-    for (const code of seen) top.offer(code, -counts[code]);
+    for (const code of seen) {
+      top.offer(code, -counts[code]);
+      counts[code] = 0;
+    }
   }
 
   /** For many artists: looks up each value's holders, unless it has too few to reach the top. */
   private lookUp(selection: Selection, codes: Iterable<number>, top: Top) {
     let selected: TypedFastBitSet | undefined;
-    for (const code of codes) {
-      if (this.totalOf(code) < Math.max(1, -top.limit)) continue;
+    const countOf = (code: number) => {
+      if (selection.size === this.artistCount) return this.totalOf(code);
       const set = this.sets.get(code);
-      const count = set
+      return set
         ? selection.countIn(set)
         : this.countListed(code, (selected ??= selection.toSet()));
+    };
+    for (const code of codes) {
+      if (this.totalOf(code) < Math.max(1, -top.limit)) continue;
+      const count = countOf(code);
       if (count > 0) top.offer(code, -count);
     }
   }

@@ -1,5 +1,4 @@
 import { TypedFastBitSet } from 'typedfastbitset';
-import { hammingWeight } from 'typedfastbitset/lib/utils.js';
 import { withRoom } from './columns';
 
 /** A block is the 32 slots that share one word of a bitset. */
@@ -8,6 +7,13 @@ export const blocksFor = (slotCount: number) => (slotCount + 31) >>> 5;
 export const firstSlot = (block: number) => block << 5;
 /** The place of the lowest set bit. `bits &= bits - 1` then clears it. */
 export const lowestBit = (bits: number) => 31 - Math.clz32(bits & -bits);
+
+/** The library's version multiplies in floating point, which slows the innermost loop of counting. */
+function countBits(word: number) {
+  const twos = (word - ((word >>> 1) & 0x55555555)) | 0;
+  const fours = (twos & 0x33333333) + ((twos >>> 2) & 0x33333333);
+  return Math.imul((fours + (fours >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
 
 export const emptySet = (slotCount: number) =>
   TypedFastBitSet.fromWords(new Uint32Array(blocksFor(slotCount) + 1));
@@ -46,7 +52,7 @@ export class Selection {
     if (this.knownSize !== undefined) return this.knownSize;
     const { pairs } = this;
     let size = 0;
-    for (let at = 1; at < pairs.length; at += 2) size += hammingWeight(pairs[at] | 0);
+    for (let at = 1; at < pairs.length; at += 2) size += countBits(pairs[at] | 0);
     return (this.knownSize = size);
   }
 
@@ -95,7 +101,7 @@ export class Selection {
     const words = this.wordsOf(set);
     let count = 0;
     for (let at = 0; at < pairs.length; at += 2) {
-      count += hammingWeight(pairs[at + 1] & words[pairs[at]]);
+      count += countBits(pairs[at + 1] & words[pairs[at]]);
     }
     return count;
   }
