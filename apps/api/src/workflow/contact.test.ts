@@ -217,6 +217,13 @@ describe('invites', () => {
 });
 
 describe('slots', () => {
+  test('a start may end at the minute, but needs its offset', async () => {
+    const { me, asha, callId } = await casting();
+    const propose = (start) => me.post('/slots', { callId, artistId: asha, ...aSlot({ start }) });
+    expect((await propose('2099-03-14T10:00+05:30')).body.start).toBe('2099-03-14T04:30:00.000Z');
+    expect((await propose('2099-03-14T10:00')).body.fields).toHaveProperty('start');
+  });
+
   test('a slot starts in the future, and its link is a web address', async () => {
     const { me, asha, callId } = await casting();
     await api.setTime(Date.now());

@@ -14,7 +14,11 @@ export const plausibleYear = z.refine<string>(
   'Check the year.',
 );
 
-export const plausibleInstant = instant.check(plausibleYear);
+/** ISO 8601 lets a time end at the minute, which zod's check does not. */
+export const plausibleInstant = z
+  .string('Enter a date and time.')
+  .overwrite((typed) => typed.trim().replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'))
+  .check(instant, plausibleYear);
 
 export const artistIds = z
   .array(id)
