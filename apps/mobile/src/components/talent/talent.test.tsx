@@ -27,6 +27,7 @@ test('the filter sheet takes a height in feet and a screen reader’s slider ste
   });
   await tap('Show 1 artist');
   await screen.findByRole('button', { name: 'Remove 179+ cm (5′10″+)' });
+  await screen.findByText('1 artist');
   expect(card('Ravi Menon')).toBeOnTheScreen();
   expect(card('Leela Nair')).toBeNull();
 });
