@@ -275,7 +275,7 @@ test('calls, invites and projects can be changed afterwards', async ({ page, api
   await button('Save changes').click();
   for (const [action, status] of [
     ['Archive project', 'archived'],
-    ['Restore project', 'active'],
+    ['Restore project', 'draft'],
   ]) {
     await button('Project options').click();
     await button(action).click();
