@@ -10,27 +10,29 @@ import { useHealth } from '@/hooks/useReference';
 import { useUnread } from '@/hooks/useUnread';
 import { cn } from '@/lib/cn';
 import { AccountMenu } from './AccountMenu';
-import { useTabs } from './tabs';
+import { tabControl, useTabs } from './tabs';
 import { Wordmark } from './Wordmark';
 
 function TopLinks() {
   return (
     <View role="tablist" aria-label="Sections" className="flex-row self-stretch lg:ml-6">
-      {useTabs().map(({ name, label, active, unread, control }) => (
+      {useTabs().map((tab) => (
         <Touchable
-          key={name}
-          {...control}
+          key={tab.name}
+          {...tabControl(tab)}
           className="flex-row items-center justify-center gap-1.5 px-2 lg:px-4"
         >
           <Text
             variant="label"
             maxFontSizeMultiplier={1.15}
-            className={cn('lg:text-[14px]', !active && 'text-muted')}
+            className={cn('lg:text-[14px]', !tab.active && 'text-muted')}
           >
-            {label}
+            {tab.label}
           </Text>
-          <CountBadge count={unread} />
-          {active && <View className="absolute bottom-0 h-[3px] w-8 rounded-t-full bg-accent" />}
+          <CountBadge count={tab.unread} />
+          {tab.active && (
+            <View className="absolute bottom-0 h-[3px] w-8 rounded-t-full bg-accent" />
+          )}
         </Touchable>
       ))}
     </View>

@@ -5,9 +5,10 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { useEffect, useRef } from 'react';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import { useUnread } from '@/hooks/useUnread';
 
-export const TABS = [
+const TABS = [
   { name: 'dashboard', label: 'Dashboard', icon: LayoutDashboard },
   { name: 'talent', label: 'Talent', icon: UserSearch },
   { name: 'projects', label: 'Projects', icon: Clapperboard },
@@ -25,20 +26,25 @@ export function useTabs() {
     if (TABS.some(({ name }) => pathname === `/${name}`)) lastParams.current[pathname] = params;
   }, [pathname, params]);
 
-  return TABS.map((tab) => {
-    const path = `/${tab.name}`;
-    const unread = tab.name === 'messages' ? unreadMessages : 0;
-    const active = pathname.startsWith(path);
-    const onPress = () => {
-      if (router.canDismiss()) router.dismissAll();
-      router.navigate({ pathname: path, params: lastParams.current[path] });
-    };
-    const label = unread ? `${tab.label}, ${unread} unread` : tab.label;
-    return {
-      ...tab,
-      active,
-      unread,
-      control: { role: 'tab', 'aria-selected': active, label, onPress } as const,
-    };
+  const open = useStableHandler((name: string) => {
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate({ pathname: `/${name}`, params: lastParams.current[`/${name}`] });
   });
+
+  return TABS.map((tab) => ({
+    ...tab,
+    active: pathname.startsWith(`/${tab.name}`),
+    unread: tab.name === 'messages' ? unreadMessages : 0,
+    open,
+  }));
 }
+
+export type Tab = ReturnType<typeof useTabs>[number];
+
+export const tabControl = ({ name, label, active, unread, open }: Tab) =>
+  ({
+    role: 'tab',
+    'aria-selected': active,
+    label: unread ? `${label}, ${unread} unread` : label,
+    onPress: () => open(name),
+  }) as const;

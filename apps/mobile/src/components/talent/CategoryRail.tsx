@@ -1,7 +1,6 @@
 import type { SearchFacets } from '@callboard/contract';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { useCategories } from '@/hooks/useReference';
@@ -21,7 +20,8 @@ interface Props extends SearchControl {
 }
 
 /** One line that drills down: the categories, and once one is chosen, its most common skills. */
-export function CategoryRail({ search, onChange, facets, stale, gutter }: Props) {
+export const CategoryRail = memo(function CategoryRail(props: Props) {
+  const { search, onChange, facets, stale, gutter } = props;
   const [browsing, setBrowsing] = useState(false);
   const categories = useCategories().data ?? [];
   const skills = (stale ? [] : (facets?.skills ?? []))
@@ -48,7 +48,6 @@ export function CategoryRail({ search, onChange, facets, stale, gutter }: Props)
                 key={value}
                 label={`+ ${value}`}
                 spoken={`Add ${value}, ${formatCount(count)}`}
-
                 count={count}
                 onPress={() => onChange({ ...search, skills: withSkill(search.skills, value) })}
               />
@@ -75,4 +74,4 @@ export function CategoryRail({ search, onChange, facets, stale, gutter }: Props)
       )}
     </>
   );
-}
+});

@@ -23,7 +23,6 @@ import { SearchField } from './field/SearchField';
 import { FilterPane, FilterSheet } from './filters/Filters';
 import { ProfilePane } from './ProfilePane';
 import { Results } from './results/Results';
-
 import { ResultsHeader } from './results/ResultsHeader';
 import { useSearchRoute, type SearchControl } from './useSearchRoute';
 
@@ -103,7 +102,7 @@ export function TalentScreen() {
   const { items } = results;
   const current = split ? (items.find(({ id }) => id === openedId) ?? items.at(0)) : undefined;
   // The faces come first; the side panes follow a frame later.
-  const settledSearch = useDeferredValue(search);
+  const settledSearch = useDeferredValue(split ? search : undefined) ?? search;
   const pane = useDeferredValue(
     useMemo(() => current && { hit: current, search }, [current, search]),
   );

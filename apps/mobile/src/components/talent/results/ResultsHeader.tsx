@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -20,12 +21,19 @@ interface Props extends SearchControl {
 export function ResultsHeader({ results: { query, first }, brief, gutter, ...control }: Props) {
   const stale = query.isPlaceholderData;
   const corrections = [...(brief?.corrections ?? []), ...((!stale && first?.corrections) || [])];
+  // The faces come first; the rail's counts follow a frame later.
+  const facets = useDeferredValue(first?.facets);
   return (
     <View className="px-1.5 pt-1">
       <RoleBanner {...control} />
       <ActiveFilters {...control} />
       <ReadingNotes corrections={corrections} ignored={brief?.ignored} className="py-1" />
-      <CategoryRail {...control} facets={first?.facets} stale={stale} gutter={gutter} />
+      <CategoryRail
+        {...control}
+        facets={facets}
+        stale={stale || facets !== first?.facets}
+        gutter={gutter}
+      />
       <Toolbar {...control} total={first?.total} updating={stale} />
       {query.isRefetchError && (
         <Notice
