@@ -35,5 +35,6 @@ module.exports = {
   projects: ['ios', 'android'].map(project),
   globalSetup: '<rootDir>/src/testing/start-api.js',
   globalTeardown: '<rootDir>/src/testing/stop-api.js',
+  maxWorkers: '100%',
   testTimeout: 120_000,
 };
