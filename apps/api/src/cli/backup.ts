@@ -3,7 +3,7 @@ import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import * as tar from 'tar';
 import { withDataDirLock } from '../db/lock';
-import { flushFile, flushFolder } from '../flush';
+import { flush, flushFolder } from '../flush';
 import { OperatorError } from '../operator-error';
 import { DATABASE_FOLDER, MEDIA_FOLDER } from '../paths';
 import type { Settings } from '../settings';
@@ -34,7 +34,7 @@ export async function backUp(settings: Settings, file: string) {
     const options = { cwd: dataDir, gzip: { level: 1 }, follow: true, strict: true, mode: 0o600 };
     await tar.create({ ...options, file: partial }, FOLDERS);
   });
-  await flushFile(partial);
+  await flush(partial);
   await rename(partial, file);
   console.log(`Backed up ${dataDir} to ${file}`);
 }

@@ -1,5 +1,6 @@
-import { mkdir, open, rm, writeFile, type FileHandle } from 'node:fs/promises';
+import { mkdir, rm, writeFile, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
+import { flush } from '../flush';
 import { MEDIA_FOLDER } from '../paths';
 import type { Settings } from '../settings';
 import { fileName, IMAGE_SIZES, type ImageSize } from './urls';
@@ -9,16 +10,6 @@ export const mediaDir = ({ dataDir }: Settings) => path.join(dataDir, MEDIA_FOLD
 /** Files are spread over 256 folders. The result is relative to the media folder. */
 export const shelfPath = (mediaPath: string, size: ImageSize) =>
   `${mediaPath.slice(0, 2)}/${fileName(mediaPath, size)}`;
-
-async function flush(target: string, flags: string, edit?: (file: FileHandle) => Promise<void>) {
-  const file = await open(target, flags);
-  try {
-    await edit?.(file);
-    await file.sync();
-  } finally {
-    await file.close();
-  }
-}
 
 export interface StoredFile {
   size: ImageSize;

@@ -70,5 +70,3 @@ export async function startLiveIndex(core: Core) {
     },
   };
 }
-
-export type LiveIndex = Awaited<ReturnType<typeof startLiveIndex>>;
