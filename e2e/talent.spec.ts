@@ -191,6 +191,26 @@ test('results show faces first, say why they match, and outlast a slow reply', a
   await expectArtists(page, ['Mona Model']);
 });
 
+test('changes made faster than they are drawn all reach the search and its route', async ({
+  page,
+}) => {
+  await page.goto('/talent?category=dancer&gender=female&ageMin=30');
+  await expectArtists(page, ['Nila Deshmukh']);
+  const controls = await Promise.all(
+    ['Remove Female', 'Remove Age 30+', /^Add Kathak/, 'Show as a list'].map((name) =>
+      button(page, name).elementHandle(),
+    ),
+  );
+  await page.evaluate((all) => all.forEach((control) => control.click()), controls);
+
+  await expect(chips(page)).toHaveText(['Dancers', 'Kathak']);
+  await expectArtists(page, ['Meera Joshi', 'Tara Kulkarni', 'Nila Deshmukh']);
+  await expect(page).toHaveURL(/talent\?category=dancer&skills=%22Kathak%22&view=list$/);
+  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  await page.getByRole('tab', { name: 'Talent' }).click();
+  await expect(chips(page)).toHaveText(['Dancers', 'Kathak']);
+});
+
 test('scrolling shows everyone once, and Back returns to the same place', async ({ page }) => {
   await page.goto('/talent?category=singer');
   const seen = new Set<string>();

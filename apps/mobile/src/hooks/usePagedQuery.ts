@@ -1,5 +1,10 @@
 import type { Page } from '@callboard/contract';
-import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { OfflineShelf } from '@/services/query-client';
 
@@ -16,14 +21,13 @@ interface Options<P> {
   offline?: OfflineShelf | false;
 }
 
-/** An endless list. `first` is page 1, for the total and whatever else the reply carries. */
-export function usePagedQuery<P extends AnyPage>({
+export function pagedQuery<P extends AnyPage>({
   fetchPage,
   keepPrevious,
   offline = 'lists',
   ...options
 }: Options<P>) {
-  const query = useInfiniteQuery({
+  return infiniteQueryOptions({
     ...options,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: 1,
@@ -31,6 +35,11 @@ export function usePagedQuery<P extends AnyPage>({
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     meta: { offline: offline || undefined },
   });
+}
+
+/** An endless list. `first` is page 1, for the total and whatever else the reply carries. */
+export function usePagedQuery<P extends AnyPage>(options: Options<P>) {
+  const query = useInfiniteQuery(pagedQuery(options));
   const pages = query.data?.pages;
   // Rows shift between pages when records are added meanwhile, so one can arrive twice.
   const items = useMemo((): P['items'][number][] => {

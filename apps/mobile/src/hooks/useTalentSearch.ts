@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { originOf, searchKey, tidy, type Search } from '@/lib/talent/search';
 import { searchArtists, type ResultsPage } from '@/services/talent';
-import { usePagedQuery } from './usePagedQuery';
+import { pagedQuery, usePagedQuery } from './usePagedQuery';
 
 const SEARCH = 'artist-search';
 export const ALL_SEARCHES: QueryFilters = { predicate: ({ queryKey }) => queryKey[1] === SEARCH };
@@ -19,19 +19,25 @@ const keyOf = ({ callId, view, ...filters }: Search) => [
   tidy(filters),
 ];
 
+const pagesOf = (client: QueryClient, search: Search) => ({
+  queryKey: keyOf(search),
+  fetchPage: (page: number, signal: AbortSignal) => searchArtists(client, search, page, signal),
+  offline: 'searches' as const,
+});
+
+/** Resolves once the search has results to show, or has failed, which `useTalentSearch` reports. */
+export const loadSearch = (client: QueryClient, search: Search) =>
+  client
+    .infiniteQuery({ ...pagedQuery(pagesOf(client, search)), staleTime: 'static' })
+    .catch(() => undefined);
+
 /**
  * A search's results, facets and looser searches. The last ones stay until the next arrive.
  * A draft shares its reply with the applied search, so applying it needs no request.
  */
 export function useTalentSearch(search: Search, enabled = true) {
   const client = useQueryClient();
-  const results = usePagedQuery({
-    queryKey: keyOf(search),
-    fetchPage: (page, signal) => searchArtists(client, search, page, signal),
-    enabled,
-    keepPrevious: true,
-    offline: 'searches',
-  });
+  const results = usePagedQuery({ ...pagesOf(client, search), enabled, keepPrevious: true });
   const { isPlaceholderData, isPaused } = results.query;
   if (!isPlaceholderData) return results;
   // Offline the next results will not come, and the last ones would pass for them.

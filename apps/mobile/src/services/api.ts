@@ -43,7 +43,8 @@ function toApiError(error: unknown) {
   });
 }
 
-const client = create({ baseURL: API_URL, timeout: 15_000 });
+// No cookie is used, and looking for an XSRF one would hold up every request.
+const client = create({ baseURL: API_URL, timeout: 15_000, withXSRFToken: false });
 
 async function request<T>(config: AxiosRequestConfig, idempotencyKey?: string) {
   const { token } = useSession.getState();

@@ -1,10 +1,10 @@
 import { mayBeUnder18, type ArtistCard } from '@callboard/contract';
-import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Headshot } from '@/components/ui/Headshot';
+import { Photo } from '@/components/ui/Photo';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -41,12 +41,7 @@ export function ArtistHero({ artist, fullUrl, distance, className }: Props) {
             className="absolute inset-0"
             onPress={() => setViewing(true)}
           >
-            <Image
-              source={{ uri: fullUrl }}
-              accessibilityLabel=""
-              contentPosition="top"
-              style={{ flex: 1 }}
-            />
+            <Photo url={fullUrl} />
           </Touchable>
         )}
       </Headshot>

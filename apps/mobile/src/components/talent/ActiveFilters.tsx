@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useSavedSearches } from '@/hooks/useSavedSearches';
 import { useSearchChips } from '@/hooks/useSearchChips';
-import { contextOf, filtersOf, searchKey } from '@/lib/talent/search';
+import { contextOf, filtersOf, searchKey, setting } from '@/lib/talent/search';
 import type { SearchControl } from './useSearchRoute';
 
 export const ActiveFilters = memo(function ActiveFilters({ search, onChange }: SearchControl) {
@@ -20,7 +20,7 @@ export const ActiveFilters = memo(function ActiveFilters({ search, onChange }: S
     <View role="group" aria-label="Active filters">
       <ChipRow>
         {chips.map(({ label, without }, index) => (
-          <Chip key={index} label={label} onRemove={() => onChange({ ...search, ...without })} />
+          <Chip key={index} label={label} onRemove={() => onChange(setting(without))} />
         ))}
         {saved ? (
           <Chip label="Saved" icon={BookmarkCheck} />
@@ -39,7 +39,7 @@ export const ActiveFilters = memo(function ActiveFilters({ search, onChange }: S
             variant="ghost"
             size="sm"
             className="px-1.5"
-            onPress={() => onChange(contextOf(search))}
+            onPress={() => onChange(contextOf)}
           />
         )}
       </ChipRow>

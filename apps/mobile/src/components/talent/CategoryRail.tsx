@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { useCategories } from '@/hooks/useReference';
 import { formatCount } from '@/lib/format';
-import { countIn, hasSkill, withSkill } from '@/lib/talent/search';
+import { countIn, hasSkill, setting, withSkill } from '@/lib/talent/search';
 import { categoryIcon } from './category-icons';
 import { CategorySheet } from './CategorySheet';
 import type { SearchControl } from './useSearchRoute';
@@ -27,6 +27,8 @@ export const CategoryRail = memo(function CategoryRail(props: Props) {
   const skills = (stale ? [] : (facets?.skills ?? []))
     .filter(({ value }) => !hasSkill(search.skills, value))
     .slice(0, SKILLS_SHOWN);
+  const addSkill = (skill: string) =>
+    onChange((latest) => ({ ...latest, skills: withSkill(latest.skills, skill) }));
   return (
     <>
       <ScrollView
@@ -43,13 +45,13 @@ export const CategoryRail = memo(function CategoryRail(props: Props) {
           onPress={() => setBrowsing(true)}
         />
         {search.category
-          ? skills.map(({ value, count }) => (
+          ? skills.map(({ value, count }, place) => (
               <Chip
-                key={value}
+                key={place}
                 label={`+ ${value}`}
                 spoken={`Add ${value}, ${formatCount(count)}`}
                 count={count}
-                onPress={() => onChange({ ...search, skills: withSkill(search.skills, value) })}
+                onPress={() => addSkill(value)}
               />
             ))
           : categories
@@ -60,7 +62,7 @@ export const CategoryRail = memo(function CategoryRail(props: Props) {
                   label={name}
                   icon={categoryIcon(id)}
                   count={countIn(facets?.category, id)}
-                  onPress={() => onChange({ ...search, category: id })}
+                  onPress={() => onChange(setting({ category: id }))}
                 />
               ))}
       </ScrollView>
@@ -68,7 +70,7 @@ export const CategoryRail = memo(function CategoryRail(props: Props) {
         <CategorySheet
           value={search.category}
           counts={facets?.category}
-          onChange={(category) => onChange({ ...search, category })}
+          onChange={(category) => onChange(setting({ category }))}
           onClose={() => setBrowsing(false)}
         />
       )}

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCall } from '@/hooks/useWorkflow';
-import { filtersOf } from '@/lib/talent/search';
+import { setting } from '@/lib/talent/search';
 import { colors } from '@/theme';
 import { CheckMark } from './results/CheckMark';
 import type { SearchControl } from './useSearchRoute';
@@ -31,9 +31,7 @@ export const RoleBanner = memo(function RoleBanner({ search, onChange }: SearchC
         aria-checked={hiding}
         label="Hide already contacted"
         className="min-h-11 flex-row items-center gap-2"
-        onPress={() =>
-          onChange({ ...search, callId, notContactedFor: hiding ? undefined : callId })
-        }
+        onPress={() => onChange(setting({ callId, notContactedFor: hiding ? undefined : callId }))}
       >
         <CheckMark checked={hiding} className="h-5 w-5 rounded-md" />
         <Text variant="label" className="max-w-[88px] xl:max-w-none">
@@ -45,7 +43,7 @@ export const RoleBanner = memo(function RoleBanner({ search, onChange }: SearchC
         label="Stop casting this role"
         color={colors.muted}
         className="-ml-2"
-        onPress={() => onChange({ ...filtersOf(search), view: search.view })}
+        onPress={() => onChange(setting({ callId: undefined, notContactedFor: undefined }))}
       />
     </View>
   );

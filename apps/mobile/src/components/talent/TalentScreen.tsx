@@ -85,8 +85,8 @@ function PendingNotice({
 }
 
 export function TalentScreen() {
-  const { search, pending, brief, setSearch, runSearch, runBrief } = useSearchRoute();
-  const results = useTalentSearch(search, !pending?.isFetching);
+  const { search, pending, outgoing, brief, setSearch, runSearch, runBrief } = useSearchRoute();
+  const results = useTalentSearch(search, !outgoing);
   const { width, split, gutter } = useBreakpoint();
   const panes = paneWidths(width);
   const inset = split ? 20 : gutter;
@@ -101,15 +101,14 @@ export function TalentScreen() {
   const [openedId, setOpenedId] = useState<string>();
   const { items } = results;
   const current = split ? (items.find(({ id }) => id === openedId) ?? items.at(0)) : undefined;
-  // The faces come first; the side panes follow a frame later.
-  const settledSearch = useDeferredValue(split ? search : undefined) ?? search;
+  // The faces come first; the filters and the profile follow a frame later.
+  const settledSearch = useDeferredValue(search);
   const pane = useDeferredValue(
     useMemo(() => current && { hit: current, search }, [current, search]),
   );
   const open = useStableHandler(({ id }: SearchHit) =>
     split ? setOpenedId(id) : router.push(artistLink(id, search)),
   );
-  const run = useStableHandler(runSearch);
 
   return (
     <Screen scroll={false} width="full">
@@ -121,18 +120,18 @@ export function TalentScreen() {
             className="border-r border-line bg-bar"
             style={{ width: panes.filters }}
           >
-            <FilterPane search={settledSearch} onChange={run} />
+            <FilterPane search={settledSearch} onChange={runSearch} />
           </View>
         )}
         <View className="flex-1">
           <SearchField
             search={search}
-            onChange={run}
+            onChange={runSearch}
             onBrief={runBrief}
             actions={
               <>
                 <SavedSearchesButton />
-                {!split && <FiltersButton search={search} onChange={run} />}
+                {!split && <FiltersButton search={settledSearch} onChange={runSearch} />}
               </>
             }
           >

@@ -1,13 +1,15 @@
 import { MAX_BRIEF_LENGTH } from '@callboard/contract';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import { useRecentSearches } from '@/hooks/useRecentSearches';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import { briefQuery } from '@/hooks/useSuggestions';
-import { contextOf, readSearch, searchKey, tidy, type Search } from '@/lib/talent/search';
+import { changed, contextOf, searchKey, type Search, type SearchChange } from '@/lib/talent/search';
 import { searchForCall, type Brief } from '@/services/talent';
 import { onSessionEnd } from '@/stores/session';
+import { useSearchState } from './useSearchState';
 
 type Route = { brief?: string; forCall?: string };
 
@@ -16,20 +18,14 @@ const useLastBrief = create<{ brief?: Brief }>(() => ({}));
 onSessionEnd(() => useLastBrief.setState({ brief: undefined }));
 
 /**
- * The search, which lives wholly in the route. A route may instead name a brief or a call: that
+ * The route's search. A route may instead name a brief or a call: that
  * is `pending` until the search it stands for has replaced it.
  */
 export function useSearchRoute() {
   const route = useLocalSearchParams<Route>();
   const navigation = useNavigation();
-  const key = searchKey(readSearch(route));
-  const search: Search = useMemo(() => JSON.parse(key), [key]);
+  const [search, setSearch] = useSearchState();
   const { remember } = useRecentSearches();
-  const setSearch = useCallback(
-    (next: Search) =>
-      navigation.dispatch({ type: 'REPLACE_PARAMS', payload: { params: tidy(next) } }),
-    [navigation],
-  );
 
   const { forCall } = route;
   const text = String(route.brief ?? '')
@@ -53,17 +49,21 @@ export function useSearchRoute() {
   useEffect(() => meant && adopt(meant), [meant]);
 
   const lastBrief = useLastBrief((last) => last.brief);
-  const isBriefs = lastBrief && searchKey({ ...contextOf(search), ...lastBrief.search }) === key;
+  const isBriefs =
+    lastBrief && searchKey({ ...contextOf(search), ...lastBrief.search }) === searchKey(search);
+  const runSearch = useStableHandler((change: SearchChange) => {
+    remember(changed(search, change));
+    setSearch(change);
+  });
   return {
     search,
     pending,
+    /** `search` is about to be replaced, and is not worth fetching. */
+    outgoing: Boolean(meant || pending?.isFetching),
     setSearch,
     brief: isBriefs ? lastBrief : undefined,
     /** Runs a search that the recruiter composed, and lists it among the recent ones. */
-    runSearch(next: Search) {
-      remember(next);
-      setSearch(next);
-    },
+    runSearch,
     runBrief: (typed: string) =>
       navigation.dispatch({ type: 'SET_PARAMS', payload: { params: { brief: typed } } }),
   };
@@ -71,5 +71,5 @@ export function useSearchRoute() {
 
 export interface SearchControl {
   search: Search;
-  onChange: (search: Search) => void;
+  onChange: (change: SearchChange) => void;
 }

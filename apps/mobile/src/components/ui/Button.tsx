@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { cn } from '@/lib/cn';
 import { colors } from '@/theme';
+import { Glyph } from './Glyph';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -27,7 +28,7 @@ export function Button({
   spoken = label,
   variant = 'primary',
   size = 'md',
-  icon: Icon,
+  icon,
   loading = false,
   className,
   onPress,
@@ -58,7 +59,7 @@ export function Button({
       {loading ? (
         <ActivityIndicator aria-hidden size={18} color={color} />
       ) : (
-        Icon && <Icon size={18} color={color} />
+        icon && <Glyph icon={icon} size={18} color={color} />
       )}
       <Text
         variant={size === 'sm' ? 'label' : 'strong'}

@@ -6,6 +6,7 @@ import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { cn } from '@/lib/cn';
 import { formatCount } from '@/lib/format';
 import { colors } from '@/theme';
+import { Glyph } from './Glyph';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,7 +28,7 @@ interface Props {
 export function Chip({
   label,
   spoken,
-  icon: Icon,
+  icon,
   count,
   selected,
   role = 'checkbox',
@@ -45,7 +46,7 @@ export function Chip({
         lit ? 'border-accent/60 bg-accent/15' : 'border-line bg-white/5',
       )}
     >
-      {Icon && <Icon size={15} color={lit ? colors['accent-soft'] : colors.muted} />}
+      {icon && <Glyph icon={icon} size={15} color={lit ? colors['accent-soft'] : colors.muted} />}
       <Text variant="label" numberOfLines={1} className={cn('shrink', lit && 'text-accent-soft')}>
         {label}
       </Text>
@@ -54,7 +55,7 @@ export function Chip({
           {formatCount(count)}
         </Text>
       )}
-      {onRemove && <X size={14} color={colors['accent-soft']} />}
+      {onRemove && <Glyph icon={X} size={14} color={colors['accent-soft']} />}
     </View>
   );
   if (!handler) return pill;

@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { cn } from '@/lib/cn';
+import { Photo } from './Photo';
 import { Text } from './Text';
 
 interface Props extends ViewProps {
@@ -27,15 +27,7 @@ export function Headshot({ name, url, initialsSize = 32, className, children, ..
       {...props}
     >
       {url && url !== brokenUrl ? (
-        <Image
-          source={{ uri: url }}
-          recyclingKey={url}
-          accessibilityLabel=""
-          contentFit="cover"
-          contentPosition="top"
-          onError={() => setBrokenUrl(url)}
-          style={StyleSheet.absoluteFill}
-        />
+        <Photo url={url} onError={() => setBrokenUrl(url)} />
       ) : (
         <Text
           aria-hidden

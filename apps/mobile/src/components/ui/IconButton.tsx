@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { cn } from '@/lib/cn';
 import { colors } from '@/theme';
 import { CountBadge } from './CountBadge';
+import { Glyph } from './Glyph';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const VARIANTS = { plain: '', raised: 'border border-line bg-raised', primary: 'bg-accent' };
@@ -14,7 +15,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
 }
 
 export function IconButton({
-  icon: Icon,
+  icon,
   variant = 'plain',
   color = variant === 'primary' ? colors['on-accent'] : colors.ink,
   count = 0,
@@ -30,7 +31,7 @@ export function IconButton({
       )}
       {...props}
     >
-      <Icon size={20} color={color} />
+      <Glyph icon={icon} size={20} color={color} />
       <CountBadge count={count} className="absolute right-0.5 top-0.5" />
     </Touchable>
   );

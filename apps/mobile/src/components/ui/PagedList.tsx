@@ -38,7 +38,7 @@ export function PagedList<T extends { id: string }>({
   const footer = query.isFetchNextPageError ? (
     <Button label="Load more" variant="ghost" loading={query.isFetching} onPress={loadMore} />
   ) : (
-    query.hasNextPage && !query.isPaused && <Spinner />
+    query.isFetchingNextPage && <Spinner />
   );
   return (
     <FlashList

@@ -6,6 +6,7 @@ import { formatCount } from '@/lib/format';
 import { colors, fonts } from '@/theme';
 import { PanelAwareInput } from './BottomPanel';
 import { controlBox, Field, type FieldProps } from './Field';
+import { Glyph } from './Glyph';
 
 export interface TextFieldProps extends FieldProps, ComponentProps<typeof PanelAwareInput> {
   icon?: LucideIcon;
@@ -34,7 +35,7 @@ export function TextField({
   hint,
   error,
   className,
-  icon: Icon,
+  icon,
   trailing,
   limit,
   style,
@@ -50,7 +51,7 @@ export function TextField({
       hint={[hint, count].filter(Boolean).join(' · ')}
     >
       <View className={cn(controlBox(error, focused), trailing ? 'pr-0.5' : '')}>
-        {Icon && <Icon size={18} color={focused ? colors.accent : colors.muted} />}
+        {icon && <Glyph icon={icon} size={18} color={focused ? colors.accent : colors.muted} />}
         <PanelAwareInput
           aria-label={label}
           placeholderTextColor={colors.muted}

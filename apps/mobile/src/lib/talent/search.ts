@@ -82,6 +82,15 @@ export function tidy(loose: Search): Search {
   );
 }
 
+/** A new search, or a way to make one from the latest, which a control may not have seen yet. */
+export type SearchChange = Search | ((latest: Search) => Search);
+
+export const changed = (latest: Search, change: SearchChange) =>
+  typeof change === 'function' ? change(latest) : change;
+
+/** The change that sets these filters and keeps the rest. */
+export const setting = (filters: Search) => (latest: Search) => ({ ...latest, ...filters });
+
 export const searchKey = (search: Search) => JSON.stringify(tidy(search));
 
 /** Reads a route's parameters. One that a link has mangled is left out, and the rest still work. */

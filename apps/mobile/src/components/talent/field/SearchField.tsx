@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import type { SearchChange } from '@/lib/talent/search';
 import { colors } from '@/theme';
 import type { SearchControl } from '../useSearchRoute';
 import { Starters } from './Starters';
@@ -39,7 +40,7 @@ export function SearchField({ search, onChange, onBrief, actions, children }: Pr
   const panel = {
     search,
     onLeave: finish,
-    onChange: (next: typeof search) => (finish(), onChange(next)),
+    onChange: (change: SearchChange) => (finish(), onChange(change)),
     onBrief: (brief: string) => (finish(), onBrief(brief)),
   };
 

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useTalentSearch } from '@/hooks/useTalentSearch';
 import { plural } from '@/lib/format';
-import { contextOf, searchKey } from '@/lib/talent/search';
+import { changed, contextOf, searchKey } from '@/lib/talent/search';
 import type { SearchControl } from '../useSearchRoute';
 import { FilterForm } from './FilterForm';
 
@@ -20,15 +20,14 @@ function useFilterDraft({ search, onChange }: SearchControl) {
   const current = !query.isPlaceholderData && searchKey(counting) === searchKey(draft);
   // Offline there is no count to wait for, and the last one would be wrong.
   const total = current || !query.isPaused ? first?.total : undefined;
-  const changed = searchKey(draft) !== searchKey(search);
   return {
-    changed,
+    edited: searchKey(draft) !== searchKey(search),
     form: (
       <FilterForm
         key={edit.cleared}
         search={draft}
         facets={total === undefined ? undefined : first?.facets}
-        onChange={(next) => setEdit({ ...edit, of: search, draft: next })}
+        onChange={(change) => setEdit({ ...edit, of: search, draft: changed(draft, change) })}
       />
     ),
     foot: (quiet = false) => (
@@ -74,7 +73,7 @@ export function FilterSheet({
 }
 
 export const FilterPane = memo(function FilterPane(control: SearchControl) {
-  const { form, foot, changed } = useFilterDraft(control);
+  const { form, foot, edited } = useFilterDraft(control);
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled">
@@ -83,7 +82,7 @@ export const FilterPane = memo(function FilterPane(control: SearchControl) {
           {form}
         </View>
       </ScrollView>
-      <View className="border-t border-line px-4 py-3">{foot(!changed)}</View>
+      <View className="border-t border-line px-4 py-3">{foot(!edited)}</View>
     </>
   );
 });

@@ -6,7 +6,6 @@ import { HistoryBadge } from '@/components/pipeline/History';
 import { Headshot } from '@/components/ui/Headshot';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-
 import { formatSince, UNDER_18 } from '@/lib/talent/labels';
 import {
   describeHit,
@@ -18,14 +17,28 @@ import {
   type HitProps,
 } from './hit';
 
+/** At the least: a 4:5 photo, three lines and the gaps. */
+export const cardHeight = (width: number) => (width - 12) * 1.25 + 82;
+
 const isLatelyActive = (lastActiveAt: string) => dayjs().diff(lastActiveAt, 'day') <= 7;
+
+const ActivityMark = memo(function ActivityMark(props: { since: string; lately: boolean }) {
+  return (
+    <View className={`${PHOTO_MARK} right-1.5`}>
+      <View className={`h-1.5 w-1.5 rounded-full ${props.lately ? 'bg-success' : 'bg-muted'}`} />
+      <Text maxFontSizeMultiplier={1.2} className={PHOTO_MARK_TEXT}>
+        {props.since}
+      </Text>
+    </View>
+  );
+});
 
 export const HitCard = memo(function HitCard(props: HitProps) {
   const { hit, standing, selected, current, onOpen } = props;
   const { facts, distance, reasons, spoken } = describeHit(props);
   return (
-    <View className="px-1.5 pb-4">
-      <Touchable label={spoken} testID="artist" onPress={() => onOpen(hit)}>
+    <>
+      <Touchable label={spoken} testID="artist" className="mx-1.5 mb-4" onPress={() => onOpen(hit)}>
         <Headshot name={hit.stageName} url={hit.photoUrl} className="mb-2 aspect-[4/5] rounded-2xl">
           {standing && (
             <View className="absolute left-1.5 top-2.5">
@@ -33,14 +46,10 @@ export const HitCard = memo(function HitCard(props: HitProps) {
             </View>
           )}
           {hit.hasReel && <ReelMark />}
-          <View className={`${PHOTO_MARK} right-1.5`}>
-            <View
-              className={`h-1.5 w-1.5 rounded-full ${isLatelyActive(hit.lastActiveAt) ? 'bg-success' : 'bg-muted'}`}
-            />
-            <Text maxFontSizeMultiplier={1.2} className={PHOTO_MARK_TEXT}>
-              {formatSince(hit.lastActiveAt)}
-            </Text>
-          </View>
+          <ActivityMark
+            since={formatSince(hit.lastActiveAt)}
+            lately={isLatelyActive(hit.lastActiveAt)}
+          />
           {(selected || current) && (
             <View
               className={`absolute inset-0 rounded-2xl ${selected ? 'border-[3px] border-accent' : 'border-2 border-ink'}`}
@@ -66,6 +75,6 @@ export const HitCard = memo(function HitCard(props: HitProps) {
         )}
       </Touchable>
       <SelectToggle {...props} className="right-1 -top-0.5" />
-    </View>
+    </>
   );
 });

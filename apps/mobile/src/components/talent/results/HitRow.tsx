@@ -9,6 +9,9 @@ import { cn } from '@/lib/cn';
 import { dotted, formatActive, UNDER_18 } from '@/lib/talent/labels';
 import { describeHit, ReelMark, SelectToggle, Whereabouts, type HitProps } from './hit';
 
+/** At the least: the photo and the gaps. */
+export const ROW_HEIGHT = 164;
+
 /** A line of names, with those that the search asked for first and lit. */
 function Listed({ names, matched }: { names: string[]; matched: string[] }) {
   if (names.length === 0) return null;

@@ -36,7 +36,7 @@ export function NoResults({
         title="Nobody matches all of that"
         message="No single change finds anyone, so try starting wider."
       >
-        <Button label="Start again" onPress={() => onChange(contextOf(search))} />
+        <Button label="Start again" onPress={() => onChange(contextOf)} />
       </EmptyState>
     );
   }

@@ -1,6 +1,6 @@
 import type { SearchHit } from '@callboard/contract';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { leadStanding } from '@/components/pipeline/History';
 import { PagedList } from '@/components/ui/PagedList';
@@ -12,9 +12,10 @@ import { NoLocation } from '@/services/talent';
 import type { SearchControl } from '../useSearchRoute';
 import { ChooseCity } from './ChooseCity';
 import type { HitProps } from './hit';
-import { HitCard } from './HitCard';
-import { HitRow } from './HitRow';
+import { cardHeight, HitCard } from './HitCard';
+import { HitRow, ROW_HEIGHT } from './HitRow';
 import { NoResults } from './NoResults';
+import { useFacesFirst } from './useFacesFirst';
 
 const CARD_WIDTH = 168;
 /** Each card carries half of the gap to its neighbour. */
@@ -47,7 +48,6 @@ export function Results({ width, currentId, isSelected, onOpen, onToggle, ...pro
   const { results, header, search, onChange, gutter } = props;
   const { error } = results.query;
   const list = useRef<FlashListRef<SearchHit>>(null);
-  const history = useArtistHistory(results.items.map(({ id }) => id));
   const categoryName = useCategoryName();
   const languageName = useLanguageName();
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
@@ -55,13 +55,30 @@ export function Results({ width, currentId, isSelected, onOpen, onToggle, ...pro
   const room = width - 2 * (gutter - HALF_GAP);
   const columns = search.view ? 1 : Math.max(2, Math.floor(room / CARD_WIDTH));
   const Hit = search.view ? HitRow : HitCard;
+
+  const rowHeight = search.view ? ROW_HEIGHT : cardHeight(room / columns);
+  const { items, settled } = useFacesFirst(results.items, columns, rowHeight);
+  const history = useArtistHistory(settled.map(({ id }) => id));
+  const { callId } = search;
+  const renderItem = useCallback(
+    ({ item }: { item: SearchHit }) => (
+      <Hit
+        hit={item}
+        selected={isSelected(item.id)}
+        standing={leadStanding(history.get(item.id), callId)}
+        current={item.id === currentId}
+        {...{ categoryName, languageName, onOpen, onToggle }}
+      />
+    ),
+    [Hit, isSelected, history, callId, currentId, categoryName, languageName, onOpen, onToggle],
+  );
   return (
     <PagedList
       // The list keeps its measurements, which another layout makes wrong.
       key={columns}
       ref={list}
       testID="results"
-      list={results}
+      list={{ query: results.query, items }}
       numColumns={columns}
       // By position, so that new results redraw the cards on screen instead of replacing them.
       keyExtractor={(_hit, index) => String(index)}
@@ -81,15 +98,7 @@ export function Results({ width, currentId, isSelected, onOpen, onToggle, ...pro
           <NoResults search={search} onChange={onChange} looser={results.first?.looser ?? []} />
         </View>
       }
-      renderItem={({ item }) => (
-        <Hit
-          hit={item}
-          selected={isSelected(item.id)}
-          standing={leadStanding(history.get(item.id), search.callId)}
-          current={item.id === currentId}
-          {...{ categoryName, languageName, onOpen, onToggle }}
-        />
-      )}
+      renderItem={renderItem}
     />
   );
 }

@@ -1,7 +1,9 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { plural } from '@/lib/format';
 import type { TalentResults } from '@/hooks/useTalentSearch';
 import type { Brief } from '@/services/talent';
 import { ActiveFilters } from '../ActiveFilters';
@@ -21,20 +23,24 @@ interface Props extends SearchControl {
 export function ResultsHeader({ results: { query, first }, brief, gutter, ...control }: Props) {
   const stale = query.isPlaceholderData;
   const corrections = [...(brief?.corrections ?? []), ...((!stale && first?.corrections) || [])];
-  // The faces come first; the rail's counts follow a frame later.
-  const facets = useDeferredValue(first?.facets);
+  // The faces come first; the rail and the toolbar follow a frame later.
+  const { search, onChange } = control;
+  const facets = first?.facets;
+  const settled = useDeferredValue(
+    useMemo(() => ({ search, facets, stale }), [search, facets, stale]),
+  );
   return (
     <View className="px-1.5 pt-1">
       <RoleBanner {...control} />
       <ActiveFilters {...control} />
       <ReadingNotes corrections={corrections} ignored={brief?.ignored} className="py-1" />
-      <CategoryRail
-        {...control}
-        facets={facets}
-        stale={stale || facets !== first?.facets}
-        gutter={gutter}
-      />
-      <Toolbar {...control} total={first?.total} updating={stale} />
+      <CategoryRail {...settled} onChange={onChange} gutter={gutter} />
+      <View className="-mr-2.5 flex-row items-center">
+        <Text variant="label" role="status" testID="total" className="text-[14px]">
+          {first ? plural(first.total, 'artist') : 'Artists'}
+        </Text>
+        <Toolbar search={settled.search} onChange={onChange} updating={settled.stale} />
+      </View>
       {query.isRefetchError && (
         <Notice
           className="mb-3 pr-0"

@@ -3,26 +3,26 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import Rows3 from 'lucide-react-native/icons/rows-3';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { OptionSheet } from '@/components/ui/ChoiceField';
+import { Glyph } from '@/components/ui/Glyph';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { plural } from '@/lib/format';
 import { SORT_LABELS } from '@/lib/talent/labels';
-import { hasOrigin, originName } from '@/lib/talent/search';
+import { hasOrigin, originName, setting } from '@/lib/talent/search';
 import { colors } from '@/theme';
 import { PlaceSheet } from '../PlaceSheet';
 import type { SearchControl } from '../useSearchRoute';
 
 interface Props extends SearchControl {
-  total: number | undefined;
   /** The results below are the last search's. */
   updating: boolean;
 }
 
-export function Toolbar({ search, onChange, total, updating }: Props) {
+/** The place, the order and the layout, in a row after the count. */
+export const Toolbar = memo(function Toolbar({ search, onChange, updating }: Props) {
   const [sheet, setSheet] = useState<'sort' | 'place' | 'place-to-sort-by'>();
   const close = () => setSheet(undefined);
   const placed = hasOrigin(search);
@@ -34,10 +34,7 @@ export function Toolbar({ search, onChange, total, updating }: Props) {
     recent: 'The most likely to answer soon',
   };
   return (
-    <View className="-mr-2.5 flex-row items-center">
-      <Text variant="label" role="status" testID="total" className="text-[14px]">
-        {total === undefined ? 'Artists' : plural(total, 'artist')}
-      </Text>
+    <>
       <Touchable
         label={`Change the place: ${place}`}
         className="min-h-11 shrink flex-row items-center gap-0.5 pl-1"
@@ -46,7 +43,7 @@ export function Toolbar({ search, onChange, total, updating }: Props) {
         <Text variant="label" numberOfLines={1} className="shrink text-[14px] text-accent-soft">
           {place}
         </Text>
-        <ChevronDown size={14} color={colors['accent-soft']} />
+        <Glyph icon={ChevronDown} size={14} color={colors['accent-soft']} />
       </Touchable>
       <View className="grow items-start pl-1">
         {updating && <ActivityIndicator aria-label="Updating" size={14} color={colors.muted} />}
@@ -56,7 +53,7 @@ export function Toolbar({ search, onChange, total, updating }: Props) {
         className="min-h-11 flex-row items-center gap-1.5 px-1"
         onPress={() => setSheet('sort')}
       >
-        <ArrowDownUp size={14} color={colors.muted} />
+        <Glyph icon={ArrowDownUp} size={14} color={colors.muted} />
         <Text variant="label" className="text-muted">
           {sort === 'recent' ? 'Active' : SORT_LABELS[sort]}
         </Text>
@@ -65,7 +62,7 @@ export function Toolbar({ search, onChange, total, updating }: Props) {
         icon={search.view ? Grid2x2 : Rows3}
         label={search.view ? 'Show as a grid' : 'Show as a list'}
         color={colors.muted}
-        onPress={() => onChange({ ...search, view: search.view ? undefined : 'list' })}
+        onPress={() => onChange(setting({ view: search.view ? undefined : 'list' }))}
       />
       <OptionSheet
         open={sheet === 'sort'}
@@ -80,7 +77,7 @@ export function Toolbar({ search, onChange, total, updating }: Props) {
         onChange={(next) =>
           next === 'distance' && !placed
             ? setSheet('place-to-sort-by')
-            : onChange({ ...search, sort: next })
+            : onChange(setting({ sort: next }))
         }
       />
       {(sheet === 'place' || sheet === 'place-to-sort-by') && (
@@ -90,6 +87,6 @@ export function Toolbar({ search, onChange, total, updating }: Props) {
           onClose={close}
         />
       )}
-    </View>
+    </>
   );
-}
+});

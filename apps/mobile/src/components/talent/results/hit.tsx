@@ -45,12 +45,16 @@ export function describeHit({ hit, standing, languageName }: HitProps) {
 
 /** A long city name gives way to the distance. */
 export function Whereabouts({ city, distance }: { city: string; distance?: string }) {
+  const place = (
+    <Text variant="caption" numberOfLines={1} className="shrink">
+      {city}
+    </Text>
+  );
+  if (!distance) return place;
   return (
     <View className="flex-row">
-      <Text variant="caption" numberOfLines={1} className="shrink">
-        {city}
-      </Text>
-      {distance && <Text variant="caption">{` · ${distance}`}</Text>}
+      {place}
+      <Text variant="caption">{` · ${distance}`}</Text>
     </View>
   );
 }
