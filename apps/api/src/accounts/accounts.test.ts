@@ -80,6 +80,23 @@ describe('signing in', () => {
     expect((await phone.get('/me')).status).toBe(401);
     expect((await laptop.get('/me')).status).toBe(200);
   });
+
+  test.each(['/artists?facets=true', '/artists?ageMin=old', '/artists?category=unknown'])(
+    'a session that ended elsewhere gets nothing from %s, though it had just searched',
+    async (search) => {
+      const recruiter = await api.signUp();
+      await api.addArtists({});
+      expect((await recruiter.get('/artists')).body.items).not.toEqual([]);
+      await api.db.delete(sessions);
+      for (const attempt of ['while it is remembered', 'once it is forgotten']) {
+        const { status, body } = await recruiter.get(search);
+        expect({ status, body }, attempt).toEqual({
+          status: 401,
+          body: { code: 'unauthorized', message: expect.any(String) },
+        });
+      }
+    },
+  );
 });
 
 describe('password reset', () => {

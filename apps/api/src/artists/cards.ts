@@ -1,8 +1,10 @@
 import { coarsePoint, distanceKm, type ArtistCard, type Geo } from '@callboard/contract';
 import { and, sql } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Core } from '../context';
 import type { Db } from '../db/database';
 import { artists } from '../db/schema';
+import { toInstant } from '../db/schema/columns';
 import { artistMediaUrl, type Site } from '../media/urls';
 import { maskContacts } from './mask-contacts';
 
@@ -26,23 +28,29 @@ export const CARD_COLUMNS = {
   lastActiveAt: artists.lastActiveAt,
 };
 
+type CardRow = SelectResultFields<typeof CARD_COLUMNS>;
+
+const CARD_JSON = sql.join(
+  Object.entries(CARD_COLUMNS).map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`),
+  sql`, `,
+);
+
+/** One JSON value takes the driver a fraction of the time that rows of arrays do. */
 const prepareCardQuery = (db: Db) =>
   db
-    .select(CARD_COLUMNS)
+    .select({ rows: sql<CardRow[] | null>`json_agg(json_build_object(${CARD_JSON}))` })
     .from(artists)
     .where(and(sql`${artists.id} = any(${sql.placeholder('ids')})`, sql`${artists.visible}`))
     .prepare('artist_cards');
 
-type CardQuery = ReturnType<typeof prepareCardQuery>;
-type CardRow = Awaited<ReturnType<CardQuery['execute']>>[number];
-
-const cardQueries = new WeakMap<Db, CardQuery>();
+const cardQueries = new WeakMap<Db, ReturnType<typeof prepareCardQuery>>();
 
 async function readRows(db: Db, ids: readonly string[]) {
   const query = cardQueries.get(db) ?? prepareCardQuery(db);
   cardQueries.set(db, query);
-  const rows = ids.length > 0 ? await query.execute({ ids }) : [];
-  return new Map(rows.map((row) => [row.id, row]));
+  const rows = ids.length > 0 ? (await query.execute({ ids }))[0].rows : null;
+  for (const row of rows ?? []) row.lastActiveAt = toInstant(row.lastActiveAt);
+  return new Map(rows?.map((row) => [row.id, row]));
 }
 
 export function toCard(reader: Reader, site: Site, row: CardRow, origin?: Geo | null): ArtistCard {

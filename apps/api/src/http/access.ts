@@ -1,19 +1,29 @@
 import { timingSafeEqual } from 'node:crypto';
 import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type {
+  FastifyError,
+  FastifyInstance,
+  FastifyRequest,
+  onSendAsyncHookHandler,
+} from 'fastify';
 import { sessionReader } from '../accounts/sessions';
 import type { Core } from '../context';
 import { digest } from './digest';
+import { errorBody } from './error-handler';
 import { notFound, tooFast, unauthorized } from './errors';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Without this, a route needs a signed-in recruiter. `sign-in` is public but rate limited. */
     access?: 'public' | 'sign-in' | 'artist-app';
+    /** For a route that only reads: it runs while a known session is checked, and replies after. */
+    startsEarly?: boolean;
   }
   interface FastifyRequest {
     /** Empty on routes that need no recruiter. */
     recruiterId: string;
+    /** On a route that started early: why its reply must not be sent, if anything. */
+    refusal?: Promise<FastifyError | undefined>;
   }
 }
 
@@ -35,6 +45,11 @@ function checkArtistKey(request: FastifyRequest, key: string | undefined) {
   }
 }
 
+const awaitSessionCheck: onSendAsyncHookHandler = async (request, reply, payload) => {
+  const refusal = await request.refusal;
+  return refusal ? errorBody(refusal, request, reply) : payload;
+};
+
 export async function guardRoutes(app: FastifyInstance, { db, settings }: Core) {
   await app.register(rateLimit, { global: false });
   const countRequest = app.createRateLimit({
@@ -42,14 +57,30 @@ export async function guardRoutes(app: FastifyInstance, { db, settings }: Core) 
     timeWindow: 60_000,
     keyGenerator: (request) => request.recruiterId || request.ip,
   });
-  const readSession = sessionReader(db);
+  const sessions = sessionReader(db);
+
+  async function identify(request: FastifyRequest) {
+    const token = bearerToken(request);
+    const checking = sessions.check(token);
+    const holder = request.routeOptions.config.startsEarly && sessions.lastHolderOf(token);
+    if (!holder) return checking;
+    request.refusal = checking.then(
+      () => undefined,
+      (error: FastifyError) => error,
+    );
+    return holder;
+  }
 
   app.decorateRequest('recruiterId', '');
+  app.decorateRequest('refusal');
+  app.addHook('onRoute', (route) => {
+    if (route.config?.startsEarly) route.onSend = [awaitSessionCheck, route.onSend ?? []].flat();
+  });
   app.addHook('onRequest', async (request, reply) => {
     const { access } = request.routeOptions.config;
     if (access === 'public') return;
     if (access === 'artist-app') return checkArtistKey(request, settings.artistApiKey);
-    if (!access) request.recruiterId = await readSession(bearerToken(request));
+    if (!access) request.recruiterId = await identify(request);
     const rate = await countRequest(request);
     if (!rate.isAllowed && rate.isExceeded) {
       reply.header('retry-after', rate.ttlInSeconds);

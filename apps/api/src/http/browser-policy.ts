@@ -1,11 +1,12 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 
 export async function setBrowserPolicy(app: FastifyInstance) {
-  await app.register(helmet, {
+  // Fastify's plugin for helmet would build this anew for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -23,6 +24,9 @@ export async function setBrowserPolicy(app: FastifyInstance) {
     },
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   // Sessions are bearer tokens, never cookies, so another origin gains nothing by asking.
   await app.register(cors, {
     origin: '*',

@@ -40,12 +40,13 @@ function toRefusal(error: FastifyError): HttpError {
   return new HttpError(500, 'internal', 'Something went wrong on our side. Try again.');
 }
 
-export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+/** Gives the reply the error's status, and returns its body. */
+export function errorBody(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { status, code, message, fields } = toRefusal(error);
   if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'failed');
-  return reply
-    .code(status)
-    .type('application/json')
-    .header('cache-control', 'no-store')
-    .send(JSON.stringify({ code, message, fields }));
+  reply.code(status).type('application/json').header('cache-control', 'no-store');
+  return JSON.stringify({ code, message, fields });
 }
+
+export const handleError = (error: FastifyError, request: FastifyRequest, reply: FastifyReply) =>
+  reply.send(errorBody(error, request, reply));

@@ -22,11 +22,8 @@ export function countSkills(
     .map(({ code, count }) => ({ value: table.dictionaries.skills.label(code), count }));
 }
 
-function countValues(index: ArtistIndex, matches: Matches, choice: Choice) {
-  const field = index.fields[choice];
-  const counted = field.commonest(matches.ignoring(choice), Infinity);
-  return new Map(counted.map(({ code, count }) => [field.dictionary.texts[code], count]));
-}
+const countValues = (index: ArtistIndex, matches: Matches, choice: Choice) =>
+  index.fields[choice].counts(matches.ignoring(choice));
 
 /** Counts for exactly these values, in their order, zeros included. */
 export function countChoices(
@@ -51,7 +48,9 @@ export function countFacets(
     category: countChoices(index, matches, 'category', categoryIds),
     gender: countChoices(index, matches, 'gender', GENDERS),
     exp: countChoices(index, matches, 'exp', EXPERIENCE_LEVELS),
-    lang: Array.from(languages, ([value, count]) => ({ value, count })),
+    lang: Array.from(languages, ([value, count]) => ({ value, count })).sort(
+      (a, b) => b.count - a.count || (a.value < b.value ? -1 : 1),
+    ),
     skills: countSkills(index, matches.all, SKILL_FACET_SIZE),
   };
 }

@@ -1,7 +1,7 @@
 import type { TypedFastBitSet } from 'typedfastbitset';
 import type { ArtistIndex } from './index/artist-index';
 import { emptySet, type Selection } from './index/selection';
-import { toVector } from './index/sphere';
+import { chordLimit, toVector, type Vector } from './index/sphere';
 import type { Query } from './query';
 import { matchText } from './text-match';
 
@@ -24,15 +24,26 @@ function withoutIds({ table }: ArtistIndex, selection: Selection, ids: readonly 
   return selection.narrow((block) => ~excluded.words[block]);
 }
 
+function within({ table, blocks, regions, everyone }: ArtistIndex, origin: Vector, km: number) {
+  const limit = chordLimit(km);
+  return everyone.narrow(
+    (block, bits) => {
+      if (blocks.longestChord(origin, block) < limit) return bits;
+      return blocks.shortestChord(origin, block) < limit ? table.bitsNear(origin, limit, block) : 0;
+    },
+    (region) => regions.shortestChord(origin, region) < limit,
+  );
+}
+
 /** Applies every filter but the choices. */
 function narrowDown(index: ArtistIndex, query: Query): Selection {
   const { origin, radiusKm, birthYear, heightCm, excludedIds, newSince } = query;
-  let left = matchText(index, index.everyone, 'names and skills', query.q);
+  let left = origin && radiusKm ? within(index, toVector(origin), radiusKm) : index.everyone;
+  left = matchText(index, left, 'names and skills', query.q);
   left = matchText(index, left, 'skills', query.skills);
   for (const code of query.needsAllLanguages ? query.lang : []) {
     left = left.and(index.fields.lang.holdersOf(code));
   }
-  if (origin && radiusKm) left = index.blocks.within(left, toVector(origin), radiusKm);
   if (birthYear) left = index.birthYears.between(left, birthYear.min, birthYear.max);
   if (heightCm) left = index.heights.between(left, heightCm.min, heightCm.max);
   if (excludedIds.length > 0) left = withoutIds(index, left, excludedIds);

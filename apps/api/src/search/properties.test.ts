@@ -175,7 +175,7 @@ async function expectTrueCounts(runs) {
 describe('the index equals a naive scan, and each count the total that it leads to', () => {
   test.each([
     ['when it starts empty', () => add(200)],
-    ['after enough additions to sort it', () => add(1300)],
+    ['after enough additions to sort it', () => add(3000)],
     ['after a few changes', () => changeHideAndDelete(15).then(() => add(40))],
     ['after many changes', () => changeHideAndDelete(60)],
     [

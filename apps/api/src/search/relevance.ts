@@ -50,28 +50,37 @@ function bonusesFor(index: ArtistIndex, query: Query, matches: Selection) {
 }
 
 export function byRelevance(index: ArtistIndex, query: Query, matches: Selection): Order {
-  const { blocks, table } = index;
+  const { table } = index;
   const bonuses = bonusesFor(index, query, matches);
   const origin = query.origin && toVector(query.origin);
   // Measured from the day's end, so the order holds still from one page to the next.
   const today = (Math.floor(query.now.getTime() / DAY_MS) + 1) * DAY_MS;
 
-  /** The best score that any of these bits of a block can have. */
-  function score(block: number, bits: number, lastActiveAt: number, chord: number) {
+  const everyBonus = bonuses.reduce((sum, { points }) => sum + points, 0);
+
+  /** The bonuses that any of these bits of a block earn. */
+  function bonusIn(block: number, bits: number) {
     let points = 0;
     for (const bonus of bonuses) if (bonus.words[block] & bits) points += bonus.points;
-    points += POINTS.activity / (1 + Math.max(0, today - lastActiveAt) / HALF.ms);
-    return points + POINTS.nearness / (1 + chord / HALF.chord);
+    return points;
   }
+  const score = (bonus: number, lastActiveAt: number, chord: number) =>
+    bonus +
+    POINTS.activity / (1 + Math.max(0, today - lastActiveAt) / HALF.ms) +
+    POINTS.nearness / (1 + chord / HALF.chord);
 
   return {
     keyOf(slot) {
-      const chord = origin ? blocks.chordToSlot(origin, slot) : 0;
-      return -score(blockOf(slot), 1 << slot, table.columns.lastActiveAt[slot], chord);
+      const chord = origin ? table.chordTo(origin, slot) : 0;
+      return -score(bonusIn(blockOf(slot), 1 << slot), table.columns.lastActiveAt[slot], chord);
     },
-    lowestKeyIn(block, bits) {
-      const chord = origin ? blocks.shortestChord(origin, block) : 0;
-      return -score(block, bits, blocks.latestActivity(block), chord);
+    lowestKeyIn(bounds, run, bits) {
+      const bonus = bits === undefined ? everyBonus : bonusIn(run, bits);
+      return -score(
+        bonus,
+        bounds.latestActivity(run),
+        origin ? bounds.shortestChord(origin, run) : 0,
+      );
     },
   };
 }

@@ -1,3 +1,4 @@
+import { setImmediate as breathe } from 'node:timers/promises';
 import type { ArtistCard, SearchHit, SearchRequest, SearchResults } from '@callboard/contract';
 import type { FastifyRequest } from 'fastify';
 import { readCards } from '../artists/cards';
@@ -40,13 +41,18 @@ export async function searchArtists(
     const query = readQuery(params, around);
     const matches = match(index, query);
     const ids = rank(index, query, matches.all, offsetOf({ page, pageSize }), pageSize);
-    const facets = wantsFacets ? countFacets(index, query, matches, around.categoryIds) : undefined;
     const looser =
       matches.all.size === 0
         ? relax(params, (each) => match(index, readQuery(each, around)).all.size)
         : undefined;
 
-    const cards = await readCards(context, request, ids, query.origin);
+    // The pause lets the read leave, so the database works while the facets are counted.
+    const [cards, facets] = await Promise.all([
+      readCards(context, request, ids, query.origin),
+      wantsFacets
+        ? breathe().then(() => countFacets(index, query, matches, around.categoryIds))
+        : undefined,
+    ]);
     const justHidden = ids.length - cards.length;
     if (justHidden > 0 && attempt < MAX_ATTEMPTS) {
       // The database is ahead of the index. Catching up gives a full page and a true total.

@@ -7,6 +7,7 @@ export const searchRoutes: Routes = async (app, { context }) => {
   app.get(
     '/artists',
     {
+      config: { startsEarly: true },
       schema: { querystring: searchRequest, response: { 200: searchResults } },
       // The reply is built field by field, and checking it again would cost more than most searches.
       serializerCompiler: () => (reply) => JSON.stringify(reply),

@@ -1,8 +1,8 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { Blocks } from './blocks';
+import { Bounds } from './bounds';
 import { Field } from './field';
 import { RangeIndex } from './range';
-import { emptySet, Selection } from './selection';
+import { BLOCK_SLOTS, emptySet, REGION_SLOTS, Selection } from './selection';
 import { FIELDS, perField, type ArtistRow, type ArtistTable, type FieldName } from './table';
 
 /** Changed artists sit unsorted at the end. Past this share of them, the index is sorted again. */
@@ -11,7 +11,8 @@ const MIN_UNSORTED_TO_SORT = 256;
 
 /** Every visible artist, in the shapes that searches need. */
 export class ArtistIndex {
-  readonly blocks: Blocks;
+  readonly blocks: Bounds;
+  readonly regions: Bounds;
   readonly birthYears = new RangeIndex();
   readonly heights = new RangeIndex();
   private readonly current;
@@ -22,7 +23,8 @@ export class ArtistIndex {
     readonly table: ArtistTable,
     readonly fields: Record<FieldName, Field>,
   ) {
-    this.blocks = new Blocks(table.columns);
+    this.blocks = new Bounds(table, BLOCK_SLOTS);
+    this.regions = new Bounds(table, REGION_SLOTS);
     this.current = emptySet(table.size);
     for (let slot = 0; slot < table.size; slot++) this.addColumns(slot);
   }
@@ -71,6 +73,7 @@ export class ArtistIndex {
     const { birthYear, heightCm } = this.table.columns;
     this.current.add(slot);
     this.blocks.add(slot);
+    this.regions.add(slot);
     this.birthYears.add(slot, birthYear[slot]);
     this.heights.add(slot, heightCm[slot]);
   }

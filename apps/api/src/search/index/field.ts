@@ -6,9 +6,14 @@ import { Top } from './top';
 
 /** A value that at least one artist in this many holds gets a bitset; a rarer one, a slot list. */
 const COMMON_ONE_IN = 48;
+/** In a field of no more values than this, all get one. */
+const FEW_VALUES = 24;
 /** Reading one artist's value takes about as long as this many bitset words or listed slots. */
 const TALLY_COST = 3;
 const NO_SLOTS: readonly number[] = [];
+
+/** Is offered each value with its count negated, so that the commonest has the lowest key. */
+type Collector = Pick<Top, 'limit' | 'offer'>;
 
 /** Lent to each tally, which leaves it as it found it. */
 let zeros = new Uint32Array();
@@ -34,7 +39,8 @@ export class Field {
 
     const listStarts = (this.listStarts = new Uint32Array(totals.length + 1));
     const setWords = Array.from(totals, (total, code) => {
-      const set = total * COMMON_ONE_IN > size ? emptySet(size) : undefined;
+      const isCommon = totals.length <= FEW_VALUES || total * COMMON_ONE_IN > size;
+      const set = isCommon ? emptySet(size) : undefined;
       listStarts[code + 1] = listStarts[code] + (set ? 0 : total);
       if (set) this.sets.set(code, set);
       return set?.words;
@@ -102,20 +108,32 @@ export class Field {
 
   /** The values that most of the selected artists hold, commonest first; or only `among` these. */
   commonest(selection: Selection, limit: number, among?: Iterable<number>) {
-    const { starts, size } = this.lists;
-    const valuesHeld = (selection.size * starts[size]) / (size || 1);
-    const lookUpCost = this.sets.size * selection.blockCount + this.listedSlots.length;
     const top = new Top(0, limit, (code) => this.dictionary.texts[code]);
-    if (among || (selection.size + valuesHeld) * TALLY_COST > lookUpCost) {
-      this.lookUp(selection, among ?? this.dictionary.texts.keys(), top);
-    } else {
-      this.tally(selection, top);
-    }
+    this.count(selection, top, among);
     return top.page().map(({ item, key }) => ({ code: item, count: -key }));
   }
 
+  /** How many of the selected artists hold each value that any of them does. */
+  counts(selection: Selection) {
+    const counts = new Map<string, number>();
+    const { texts } = this.dictionary;
+    this.count(selection, { limit: Infinity, offer: (code, key) => counts.set(texts[code], -key) });
+    return counts;
+  }
+
+  private count(selection: Selection, top: Collector, among?: Iterable<number>) {
+    const { starts, size } = this.lists;
+    const valuesHeld = (selection.size * starts[size]) / (size || 1);
+    const lookUpCost = this.sets.size * selection.blockCount + this.listedSlots.length;
+    if (among || (selection.size + valuesHeld) * TALLY_COST > lookUpCost) {
+      this.lookUp(selection, among, top);
+    } else {
+      this.tally(selection, top);
+    }
+  }
+
   /** For few artists: reads each one's values. */
-  private tally({ pairs }: Selection, top: Top) {
+  private tally({ pairs }: Selection, top: Collector) {
     const { starts, codes } = this.lists;
     const counts = (zeros = withRoom(zeros, this.totals.length));
     const seen: number[] = [];
@@ -135,7 +153,7 @@ export class Field {
   }
 
   /** For many artists: looks up each value's holders, unless it has too few to reach the top. */
-  private lookUp(selection: Selection, codes: Iterable<number>, top: Top) {
+  private lookUp(selection: Selection, among: Iterable<number> | undefined, top: Collector) {
     let selected: TypedFastBitSet | undefined;
     const countOf = (code: number) => {
       if (selection.size === this.artistCount) return this.totalOf(code);
@@ -144,10 +162,18 @@ export class Field {
         ? selection.countIn(set)
         : this.countListed(code, (selected ??= selection.toSet()));
     };
-    for (const code of codes) {
-      if (this.totalOf(code) < Math.max(1, -top.limit)) continue;
+    const { totals } = this;
+    let needed = 1;
+    const offer = (code: number) => {
       const count = countOf(code);
-      if (count > 0) top.offer(code, -count);
+      if (count < needed) return;
+      top.offer(code, -count);
+      needed = Math.max(1, -top.limit);
+    };
+    if (among) {
+      for (const code of among) if (totals[code] >= needed) offer(code);
+    } else {
+      for (let code = 0; code < totals.length; code++) if (totals[code] >= needed) offer(code);
     }
   }
 

@@ -5,6 +5,10 @@ import { withRoom } from './columns';
 export const blockOf = (slot: number) => slot >>> 5;
 export const blocksFor = (slotCount: number) => (slotCount + 31) >>> 5;
 export const firstSlot = (block: number) => block << 5;
+export const BLOCK_SLOTS = 32;
+/** A region is 32 blocks. */
+export const REGION_SLOTS = 32 * BLOCK_SLOTS;
+const regionOf = (block: number) => block >>> 5;
 /** The place of the lowest set bit. `bits &= bits - 1` then clears it. */
 export const lowestBit = (bits: number) => 31 - Math.clz32(bits & -bits);
 
@@ -62,22 +66,49 @@ export class Selection {
     return set.words;
   }
 
-  /** Keeps the bits that `keep` gives back for each block. */
-  narrow(keep: (block: number, bits: number) => number): Selection {
+  /** The region of the pair at this place. */
+  regionAt(at: number) {
+    return regionOf(this.pairs[at]);
+  }
+
+  /** The place of the first later pair that lies in another region. */
+  regionEnd(at: number) {
+    const { pairs } = this;
+    const region = regionOf(pairs[at]);
+    let end = Math.min(pairs.length, at + 2 * (REGION_SLOTS / BLOCK_SLOTS - (pairs[at] & 31)));
+    while (regionOf(pairs[end - 2]) !== region) end -= 2;
+    return end;
+  }
+
+  /** Keeps the bits that `keep` gives back for each block, in the regions worth a visit. */
+  narrow(
+    keep: (block: number, bits: number) => number,
+    isWorthVisiting?: (region: number) => boolean,
+  ): Selection {
     const { pairs } = this;
     const kept = (scratch = withRoom(scratch, pairs.length));
     let length = 0;
-    for (let at = 0; at < pairs.length; at += 2) {
-      const bits = keep(pairs[at], pairs[at + 1] | 0) & pairs[at + 1];
-      if (bits === 0) continue;
-      kept[length++] = pairs[at];
-      kept[length++] = bits;
+    for (let at = 0; at < pairs.length;) {
+      const end = isWorthVisiting ? this.regionEnd(at) : pairs.length;
+      if (isWorthVisiting && !isWorthVisiting(this.regionAt(at))) at = end;
+      for (; at < end; at += 2) {
+        const bits = keep(pairs[at], pairs[at + 1] | 0) & pairs[at + 1];
+        if (bits === 0) continue;
+        kept[length++] = pairs[at];
+        kept[length++] = bits;
+      }
     }
     return new Selection(kept.slice(0, length), this.slotCount);
   }
 
   where(test: (slot: number) => boolean): Selection {
-    return this.narrow((block, bits) => passing(block, bits, test));
+    return this.narrow((block, bits) => {
+      let passed = 0;
+      for (; bits !== 0; bits &= bits - 1) {
+        if (test(firstSlot(block) + lowestBit(bits))) passed |= bits & -bits;
+      }
+      return passed;
+    });
   }
 
   /** The commonest step, so it has a loop of its own with no call or branch. */
@@ -112,13 +143,4 @@ export class Selection {
     for (let at = 0; at < pairs.length; at += 2) set.words[pairs[at]] = pairs[at + 1];
     return set;
   }
-}
-
-/** Those of a block's bits whose slots pass the test. */
-export function passing(block: number, bits: number, test: (slot: number) => boolean) {
-  let passed = 0;
-  for (; bits !== 0; bits &= bits - 1) {
-    if (test(firstSlot(block) + lowestBit(bits))) passed |= bits & -bits;
-  }
-  return passed;
 }

@@ -4,7 +4,8 @@ import { maskContacts } from '../../artists/mask-contacts';
 import { wordsOf } from '../words';
 import { CodeLists, pick, withRoom, type Column } from './columns';
 import { Dictionary, Lexicon, SkillLexicon } from './dictionary';
-import { curvePosition, toVector } from './sphere';
+import { firstSlot } from './selection';
+import { chordOf, curvePosition, toVector, type Vector } from './sphere';
 
 /** What search knows of a visible artist. Instants are milliseconds, and the point is coarse. */
 export interface ArtistRow {
@@ -32,6 +33,8 @@ export const perField = <T>(make: (field: FieldName) => T) =>
 /** Traits affect only rank. An artist's main category is one, under the category's id. */
 export const HAS_REEL = 'has a reel';
 export const HAS_PORTFOLIO = 'has a portfolio';
+
+const KIND_BITS = 0b111111;
 
 const newDictionaries = () => ({
   id: new Dictionary(),
@@ -75,6 +78,22 @@ export class ArtistTable {
   slotOf(id: string): number | undefined {
     const code = this.dictionaries.id.find(id);
     return code !== undefined && this.slots[code] ? this.slots[code] - 1 : undefined;
+  }
+
+  chordTo(origin: Vector, slot: number) {
+    const { x, y, z } = this.columns;
+    return chordOf(x[slot] - origin.x, y[slot] - origin.y, z[slot] - origin.z);
+  }
+
+  /** A block's slots that are nearer than the limit. Without a branch, since half of them may be. */
+  bitsNear({ x, y, z }: Vector, limit: number, block: number) {
+    const { x: xs, y: ys, z: zs } = this.columns;
+    const end = Math.min(this.size, firstSlot(block + 1));
+    let bits = 0;
+    for (let slot = firstSlot(block); slot < end; slot++) {
+      bits |= Number(chordOf(xs[slot] - x, ys[slot] - y, zs[slot] - z) < limit) << slot;
+    }
+    return bits;
   }
 
   forget(slot: number) {
@@ -125,14 +144,21 @@ export class ArtistTable {
     for (const field of FIELDS) lists[field].endList();
   }
 
+  /** By place to about 5 km, then by main category and gender, so that matches share blocks. */
+  private orderOf(slot: number) {
+    const { category, gender } = this.lists;
+    const kind = (category.codes[category.starts[slot]] << 1) | (gender.codes[slot] & 1);
+    return (this.columns.curve[slot] & ~KIND_BITS) | (kind & KIND_BITS);
+  }
+
   private currentSlotsByPlace() {
-    // Each 64-bit number holds a curve position above its slot, so the native sort orders both.
+    // Each 64-bit number holds an order above its slot, so the native sort orders both.
     const halves = new Uint32Array(2 * this.size);
     let count = 0;
     for (const stored of this.slots) {
       if (stored === 0) continue;
       halves[2 * count] = stored - 1;
-      halves[2 * count++ + 1] = this.columns.curve[stored - 1];
+      halves[2 * count++ + 1] = this.orderOf(stored - 1);
     }
     new BigUint64Array(halves.buffer, 0, count).sort();
     return new Uint32Array(count).map((_, place) => halves[2 * place]);
