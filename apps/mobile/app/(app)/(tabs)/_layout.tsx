@@ -8,9 +8,13 @@ import { AboveTabBar } from '@/components/ui/Screen';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { cn } from '@/lib/cn';
 
-/** A browser keeps the other tabs behind this one, where the Tab key would still reach them. */
+/** A browser keeps the other tabs behind this one, where it would still lay them out and tab to them. */
 function TabScene({ children }: { children: ReactNode }) {
-  return <View className={cn('flex-1', !useIsFocused() && 'web:invisible')}>{children}</View>;
+  return (
+    <View className={cn('flex-1', !useIsFocused() && 'web:[content-visibility:hidden]')}>
+      {children}
+    </View>
+  );
 }
 
 export default function TabsLayout() {

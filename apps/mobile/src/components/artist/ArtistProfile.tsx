@@ -1,8 +1,9 @@
 import type { ArtistCard, ArtistProfile as Profile, SearchHit } from '@callboard/contract';
 import UserX from 'lucide-react-native/icons/user-x';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Later } from '@/components/ui/Later';
 import { QueryState } from '@/components/ui/QueryState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -101,8 +102,6 @@ interface Props {
 /** A whole profile. It brings its own gutters, and leaves scrolling to its parent. */
 export function ArtistProfile({ lookup, matched, roomy, actions, children }: Props) {
   const { query, artist, origin } = lookup;
-  // The face and the facts are drawn first, and the rest a frame later.
-  const settled = useDeferredValue(true, false);
   if (artist === null) return <Unavailable />;
   if (artist === undefined) {
     const skeleton = <Skeleton className="aspect-square w-full max-w-[420px] rounded-none" />;
@@ -132,15 +131,13 @@ export function ArtistProfile({ lookup, matched, roomy, actions, children }: Pro
       </View>
       <View className={cn('gap-6 px-5', roomy && 'flex-1 pr-0')}>
         {children}
-        {settled && (
-          <>
-            <ArtistHistory artistId={artist.id} />
-            <Abilities artist={artist} matched={matched} />
-            <QueryState query={query} skeleton={<Skeleton className="h-40" />}>
-              {(profile) => profile && <Work profile={profile} roomy={roomy} />}
-            </QueryState>
-          </>
-        )}
+        <Later>
+          <ArtistHistory artistId={artist.id} />
+          <Abilities artist={artist} matched={matched} />
+          <QueryState query={query} skeleton={<Skeleton className="h-40" />}>
+            {(profile) => profile && <Work profile={profile} roomy={roomy} />}
+          </QueryState>
+        </Later>
       </View>
     </View>
   );

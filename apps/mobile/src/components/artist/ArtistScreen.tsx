@@ -3,6 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
+import { Later } from '@/components/ui/Later';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useArtist } from '@/hooks/useArtist';
@@ -29,7 +30,14 @@ export function ArtistScreen() {
     );
   }
   return (
-    <Screen scroll={false} footer={actions}>
+    <Screen
+      scroll={false}
+      footer={
+        <View className="min-h-12">
+          <Later>{actions}</Later>
+        </View>
+      }
+    >
       <ScrollView
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setPastPhoto(nativeEvent.contentOffset.y > width - 120)}

@@ -2,12 +2,14 @@ import type { Dashboard } from '@callboard/contract';
 import { router } from 'expo-router';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { pipelineLink, totalOf } from '@/components/pipeline/stages';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Later } from '@/components/ui/Later';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { AgendaRow } from './AgendaRow';
 import { CountTiles, UPCOMING_SLOTS } from './CountTiles';
@@ -44,7 +46,7 @@ function FirstProject() {
 }
 
 /** The work in one column, and when there is room, the insights beside it. */
-export function Overview({ data }: { data: Dashboard }) {
+export const Overview = memo(function Overview({ data }: { data: Dashboard }) {
   const { wide } = useBreakpoint();
   const { hasProjects, counts, needs, stages, notifications } = data;
 
@@ -84,33 +86,40 @@ export function Overview({ data }: { data: Dashboard }) {
       <View className="gap-4 lg:flex-row lg:gap-6">
         <View className="gap-4 lg:flex-1">
           {queue}
-          <Section title="Open calls" more={{ href: '/open-calls', total: counts.openCalls }}>
-            <OpenCalls calls={data.calls} />
-          </Section>
+          <Later>
+            <Section title="Open calls" more={{ href: '/open-calls', total: counts.openCalls }}>
+              <OpenCalls calls={data.calls} />
+            </Section>
+          </Later>
         </View>
         <View className="gap-4 lg:w-[34%] lg:min-w-[340px]">
-          <Section title="Pipeline" more={{ href: pipelineLink(), total: totalOf(stages) }}>
-            <Card>
-              <Funnel counts={stages} of="all roles" />
-            </Card>
-          </Section>
-          <Section title="Next 7 days" more={{ href: UPCOMING_SLOTS, total: counts.upcomingSlots }}>
-            <Rows empty="Nothing booked. Select artists in the pipeline to plan an audition day.">
-              {data.agenda.map((slot) => (
-                <AgendaRow key={slot.id} slot={slot} />
-              ))}
-            </Rows>
-          </Section>
-          <Section title="Insights">
-            <View className="gap-3">
-              <ApplicationsChart days={data.applicationDays} />
-              <ReplyRate invites={data.invites} />
-            </View>
-          </Section>
-          <SavedSearches />
-          {latest}
+          <Later>
+            <Section title="Pipeline" more={{ href: pipelineLink(), total: totalOf(stages) }}>
+              <Card>
+                <Funnel counts={stages} of="all roles" />
+              </Card>
+            </Section>
+            <Section
+              title="Next 7 days"
+              more={{ href: UPCOMING_SLOTS, total: counts.upcomingSlots }}
+            >
+              <Rows empty="Nothing booked. Select artists in the pipeline to plan an audition day.">
+                {data.agenda.map((slot) => (
+                  <AgendaRow key={slot.id} slot={slot} />
+                ))}
+              </Rows>
+            </Section>
+            <Section title="Insights">
+              <View className="gap-3">
+                <ApplicationsChart days={data.applicationDays} />
+                <ReplyRate invites={data.invites} />
+              </View>
+            </Section>
+            <SavedSearches />
+            {latest}
+          </Later>{' '}
         </View>
       </View>
     </>
   );
-}
+});
