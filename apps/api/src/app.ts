@@ -7,6 +7,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import * as z from 'zod';
 import manifest from '../../../package.json' with { type: 'json' };
 import { accountRoutes } from './accounts/routes';
 import { artistRoutes } from './artists/routes';
@@ -68,7 +69,9 @@ export async function buildApp(context: Context) {
     routerOptions: { maxParamLength: 2048 },
     frameworkErrors: handleError,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler<z.ZodType>((route) =>
+    validatorCompiler({ ...route, schema: z.compile(route.schema) }),
+  );
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {

@@ -51,7 +51,7 @@ export function rank(
     promising.push(~at, order.lowestKeyIn(index.regions, matches.regionAt(at)));
   }
 
-  const top = new Top(offset, size, (slot) => index.table.idAt(slot));
+  const top = new Top(offset, size, (a, b) => index.table.compareIds(a, b));
   function openRegion(from: number) {
     for (let at = from, end = matches.regionEnd(from); at < end; at += 2) {
       const key = order.lowestKeyIn(index.blocks, pairs[at], pairs[at + 1] | 0);

@@ -18,7 +18,7 @@ function named(index: ArtistIndex, among: Selection, phrase: string): TypedFastB
   const words = phrase.split(' ');
   const codes = name.dictionary.findAll(words);
   if (codes.length < words.length) return emptySet(0);
-  const { starts, codes: held } = name.lists;
+  const { starts, codes: held } = index.table.lists.name;
   const isWholeName = (slot: number) =>
     starts[slot + 1] - starts[slot] === codes.length &&
     codes.every((code, at) => held[starts[slot] + at] === code);

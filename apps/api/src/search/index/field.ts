@@ -1,22 +1,21 @@
 import type { TypedFastBitSet } from 'typedfastbitset';
-import { withRoom, type CodeLists } from './columns';
+import { withRoom } from './columns';
 import type { Dictionary } from './dictionary';
-import { blockOf, emptySet, firstSlot, lowestBit, type Selection } from './selection';
+import type { Lists } from './lists';
+import { blockOf, emptySet, type Selection } from './selection';
+import { Tally } from './tally';
 import { Top } from './top';
 
 /** A value that at least one artist in this many holds gets a bitset; a rarer one, a slot list. */
 const COMMON_ONE_IN = 48;
 /** In a field of no more values than this, all get one. */
 const FEW_VALUES = 24;
-/** Reading one artist's value takes about as long as this many bitset words or listed slots. */
-const TALLY_COST = 3;
 const NO_SLOTS: readonly number[] = [];
 
 /** Is offered each value with its count negated, so that the commonest has the lowest key. */
 type Collector = Pick<Top, 'limit' | 'offer'>;
 
-/** Lent to each tally, which leaves it as it found it. */
-let zeros = new Uint32Array();
+const valueTally = new Tally();
 
 /** Finds and counts the holders of each value of one field. It lists outdated slots too. */
 export class Field {
@@ -29,13 +28,16 @@ export class Field {
   private readonly laterSlots = new Map<number, number[]>();
 
   constructor(
-    readonly lists: CodeLists,
+    readonly lists: Lists,
     readonly dictionary: Dictionary,
   ) {
-    const { starts, codes, size } = lists;
+    const { codes, size } = lists;
     this.artistCount = size;
     const totals = (this.totals = new Uint32Array(dictionary.texts.length));
-    for (let at = 0; at < starts[size]; at++) totals[codes[at]]++;
+    for (let slot = 0; slot < size; slot++) {
+      for (let at = lists.startOf(slot), end = lists.endOf(slot); at < end; at++)
+        totals[codes[at]]++;
+    }
 
     const listStarts = (this.listStarts = new Uint32Array(totals.length + 1));
     const setWords = Array.from(totals, (total, code) => {
@@ -49,7 +51,7 @@ export class Field {
     const listedSlots = (this.listedSlots = new Uint32Array(listStarts[totals.length]));
     const next = listStarts.slice();
     for (let slot = 0; slot < size; slot++) {
-      for (let at = starts[slot]; at < starts[slot + 1]; at++) {
+      for (let at = lists.startOf(slot), end = lists.endOf(slot); at < end; at++) {
         const words = setWords[codes[at]];
         if (words) words[blockOf(slot)] |= 1 << slot;
         else listedSlots[next[codes[at]]++] = slot;
@@ -57,10 +59,14 @@ export class Field {
     }
   }
 
+  codesAt(slot: number) {
+    return this.lists.codes.subarray(this.lists.startOf(slot), this.lists.endOf(slot));
+  }
+
   add(slot: number) {
     this.artistCount++;
     this.totals = withRoom(this.totals, this.dictionary.texts.length);
-    for (const code of this.lists.at(slot)) {
+    for (const code of this.codesAt(slot)) {
       this.totals[code]++;
       const set = this.sets.get(code);
       if (set) set.add(slot);
@@ -71,7 +77,7 @@ export class Field {
 
   remove(slot: number) {
     this.artistCount--;
-    for (const code of this.lists.at(slot)) this.totals[code]--;
+    for (const code of this.codesAt(slot)) this.totals[code]--;
   }
 
   totalOf(code: number): number {
@@ -108,7 +114,8 @@ export class Field {
 
   /** The values that most of the selected artists hold, commonest first; or only `among` these. */
   commonest(selection: Selection, limit: number, among?: Iterable<number>) {
-    const top = new Top(0, limit, (code) => this.dictionary.texts[code]);
+    const { texts } = this.dictionary;
+    const top = new Top(0, limit, (a, b) => (texts[a] < texts[b] ? -1 : 1));
     this.count(selection, top, among);
     return top.page().map(({ item, key }) => ({ code: item, count: -key }));
   }
@@ -122,33 +129,14 @@ export class Field {
   }
 
   private count(selection: Selection, top: Collector, among?: Iterable<number>) {
-    const { starts, size } = this.lists;
-    const valuesHeld = (selection.size * starts[size]) / (size || 1);
+    const isEveryone = selection.size === this.artistCount;
     const lookUpCost = this.sets.size * selection.blockCount + this.listedSlots.length;
-    if (among || (selection.size + valuesHeld) * TALLY_COST > lookUpCost) {
+    if (among || isEveryone || this.lists.costToTally(selection.size) > lookUpCost) {
       this.lookUp(selection, among, top);
     } else {
-      this.tally(selection, top);
-    }
-  }
-
-  /** For few artists: reads each one's values. */
-  private tally({ pairs }: Selection, top: Collector) {
-    const { starts, codes } = this.lists;
-    const counts = (zeros = withRoom(zeros, this.totals.length));
-    const seen: number[] = [];
-    for (let pair = 0; pair < pairs.length; pair += 2) {
-      for (let bits = pairs[pair + 1] | 0; bits !== 0; bits &= bits - 1) {
-        const slot = firstSlot(pairs[pair]) + lowestBit(bits);
-        const end = starts[slot + 1];
-        for (let at = starts[slot]; at < end; at++) {
-          if (counts[codes[at]]++ === 0) seen.push(codes[at]);
-        }
-      }
-    }
-    for (const code of seen) {
-      top.offer(code, -counts[code]);
-      counts[code] = 0;
+      valueTally.makeRoom(this.totals.length);
+      this.lists.tally(selection, valueTally);
+      valueTally.drain((code, count) => top.offer(code, -count));
     }
   }
 

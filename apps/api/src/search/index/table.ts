@@ -2,8 +2,10 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import type { Geo } from '@callboard/contract';
 import { maskContacts } from '../../artists/mask-contacts';
 import { wordsOf } from '../words';
-import { CodeLists, pick, withRoom, type Column } from './columns';
+import { pick, withRoom, type Column } from './columns';
 import { Dictionary, Lexicon, SkillLexicon } from './dictionary';
+import { Ids } from './ids';
+import { CodeLists, SharedLists, type Lists } from './lists';
 import { firstSlot } from './selection';
 import { chordOf, curvePosition, toVector, type Vector } from './sphere';
 
@@ -37,7 +39,7 @@ export const HAS_PORTFOLIO = 'has a portfolio';
 const KIND_BITS = 0b111111;
 
 const newDictionaries = () => ({
-  id: new Dictionary(),
+  id: new Ids(),
   category: new Dictionary(),
   gender: new Dictionary(),
   exp: new Dictionary(),
@@ -46,6 +48,16 @@ const newDictionaries = () => ({
   skills: new SkillLexicon(),
   /** Each word of a name is an entry of its own. */
   name: new Lexicon(),
+});
+
+const newLists = ({ category, gender, exp, lang, trait }: ReturnType<typeof newDictionaries>) => ({
+  category: new SharedLists(category),
+  gender: new SharedLists(gender),
+  exp: new SharedLists(exp),
+  lang: new SharedLists(lang),
+  trait: new SharedLists(trait),
+  skills: new CodeLists(),
+  name: new CodeLists(),
 });
 
 const newColumns = () => ({
@@ -64,15 +76,21 @@ const newColumns = () => ({
 /** Artists in columns, one slot each. Slots are only ever added; a changed artist gets a new one. */
 export class ArtistTable {
   readonly columns = newColumns();
-  readonly lists = perField(() => new CodeLists());
+  readonly lists;
   size = 0;
   /** By id code: the artist's slot plus one, or zero. */
   private slots = new Uint32Array();
 
-  constructor(readonly dictionaries = newDictionaries()) {}
+  constructor(readonly dictionaries = newDictionaries()) {
+    this.lists = newLists(dictionaries);
+  }
 
   idAt(slot: number) {
-    return this.dictionaries.id.texts[this.columns.id[slot]];
+    return this.dictionaries.id.textOf(this.columns.id[slot]);
+  }
+
+  compareIds(slot: number, other: number) {
+    return this.dictionaries.id.compare(this.columns.id[slot], this.columns.id[other]);
   }
 
   slotOf(id: string): number | undefined {
@@ -127,27 +145,30 @@ export class ArtistTable {
 
   private appendLists(row: ArtistRow) {
     const { lists, dictionaries } = this;
-    for (const id of row.categories) lists.category.pushOnce(dictionaries.category.add(id));
-    for (const code of row.languages) lists.lang.pushOnce(dictionaries.lang.add(code));
-    lists.gender.push(dictionaries.gender.add(row.gender));
-    lists.exp.push(dictionaries.exp.add(row.experience));
-    if (row.categories.length > 0) lists.trait.push(dictionaries.trait.add(row.categories[0]));
-    if (row.hasReel) lists.trait.push(dictionaries.trait.add(HAS_REEL));
-    if (row.hasPortfolio) lists.trait.push(dictionaries.trait.add(HAS_PORTFOLIO));
+    lists.category.append(row.categories);
+    lists.lang.append(row.languages);
+    lists.gender.append([row.gender]);
+    lists.exp.append([row.experience]);
+    const traits = row.categories.slice(0, 1);
+    if (row.hasReel) traits.push(HAS_REEL);
+    if (row.hasPortfolio) traits.push(HAS_PORTFOLIO);
+    lists.trait.append(traits);
     for (const skill of row.skills) {
       const code = dictionaries.skills.addSpelling(skill);
       if (code !== undefined) lists.skills.pushOnce(code);
     }
+    lists.skills.endList();
     for (const word of wordsOf(maskContacts(row.stageName))) {
       lists.name.push(dictionaries.name.add(word));
     }
-    for (const field of FIELDS) lists[field].endList();
+    lists.name.endList();
   }
 
   /** By place to about 5 km, then by main category and gender, so that matches share blocks. */
   private orderOf(slot: number) {
     const { category, gender } = this.lists;
-    const kind = (category.codes[category.starts[slot]] << 1) | (gender.codes[slot] & 1);
+    const kind =
+      (category.codes[category.startOf(slot)] << 1) | (gender.codes[gender.startOf(slot)] & 1);
     return (this.columns.curve[slot] & ~KIND_BITS) | (kind & KIND_BITS);
   }
 
@@ -173,9 +194,10 @@ export class ArtistTable {
       await breathe();
       to[name] = pick(from[name], order);
     }
+    const sortedLists: Record<FieldName, Lists> = sorted.lists;
     for (const field of FIELDS) {
       await breathe();
-      sorted.lists[field] = this.lists[field].pick(order);
+      sortedLists[field] = this.lists[field].pick(order);
     }
     sorted.size = order.length;
     sorted.slots = new Uint32Array(this.slots.length);

@@ -27,8 +27,7 @@ export class Top {
   constructor(
     private readonly offset: number,
     private readonly size: number,
-    /** Orders items with equal keys. */
-    private readonly textOf: (item: number) => string,
+    private readonly breakTie: Compare<number>,
   ) {}
 
   offer(item: number, key: number) {
@@ -45,7 +44,7 @@ export class Top {
 
   /** Call once, after the last offer. */
   page(): { item: number; key: number }[] {
-    const { lowest, items, keys, offset, textOf } = this;
+    const { lowest, items, keys, offset, breakTie } = this;
     if (lowest.length <= offset) return [];
     while (lowest.length > offset + 1) lowest.pop();
     const firstKey = -lowest.values[0];
@@ -55,8 +54,7 @@ export class Top {
       if (key < firstKey) skip--;
       else if (key <= this.limit) contenders.push(at);
     });
-    const compare = (a: number, b: number) =>
-      keys[a] - keys[b] || (textOf(items[a]) < textOf(items[b]) ? -1 : 1);
+    const compare = (a: number, b: number) => keys[a] - keys[b] || breakTie(items[a], items[b]);
     return firstInOrder(contenders, skip + this.size, compare)
       .slice(skip)
       .map((at) => ({ item: items[at], key: keys[at] }));
