@@ -32,13 +32,15 @@ async function file({ request }) {
   return response;
 }
 
-self.addEventListener('install', (event) =>
+self.addEventListener('install', (event) => {
+  // Where the browser can, the API's requests pass without waking this worker.
+  event.addRoutes?.({ condition: { urlPattern: '/api/*' }, source: 'network' });
   event.waitUntil(
     fetch('/')
       .then(keepPage)
       .then(() => self.skipWaiting()),
-  ),
-);
+  );
+});
 
 self.addEventListener('fetch', (event) => {
   const { pathname } = new URL(event.request.url);

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import Constants from 'expo-constants';
-import { Image } from 'expo-image';
 import { onSessionEnd, useSession } from '@/stores/session';
 import { ApiError } from './api';
+import { clearPhotoCache } from './photo-cache';
 import type { OfflineShelf } from './query-client';
 
 const PREFIX = 'callboard.cache.';
@@ -31,7 +31,7 @@ async function removeAllBut(kept: string[]) {
 
 onSessionEnd(() => {
   void removeAllBut([]);
-  void Image.clearDiskCache();
+  clearPhotoCache();
 });
 
 const isPaged = (data: unknown): data is { pages: unknown[]; pageParams: unknown[] } =>

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useRef, useState } from 'react';
@@ -35,11 +34,12 @@ export function PhotoViewer({ photos, start, onClose }: PhotoViewerProps) {
             if (Math.abs(moved) > SWIPE_PX) step(Math.sign(moved));
           }}
         >
-          <Image
-            source={{ uri: url }}
-            accessibilityLabel={caption || `Photo ${index + 1}`}
-            contentFit="contain"
-            style={{ flex: 1 }}
+          <img
+            key={url}
+            src={url}
+            alt={caption || `Photo ${index + 1}`}
+            draggable={false}
+            className="absolute inset-0 h-full w-full object-contain"
           />
           {photos.length > 1 && (
             <View className="absolute inset-x-3 flex-row justify-between">

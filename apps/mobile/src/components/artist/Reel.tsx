@@ -1,12 +1,12 @@
 import type { ArtistProfile } from '@callboard/contract';
-import { Image } from 'expo-image';
 import { useIsFocused } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, useId, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from '@/components/ui/Button';
+import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useOnline } from '@/hooks/useOnline';
@@ -46,13 +46,7 @@ export function Reel({ reel, name }: Props) {
         <ReelPlayer url={reel.url} name={name} onError={() => setFailed(true)} />
       ) : (
         <>
-          {reel.thumbUrl && (
-            <Image
-              source={{ uri: reel.thumbUrl }}
-              accessibilityLabel=""
-              style={StyleSheet.absoluteFill}
-            />
-          )}
+          {reel.thumbUrl && <Photo url={reel.thumbUrl} position="center" />}
           {online && !failed ? (
             <Touchable
               label={`Play ${name}, ${formatDuration(reel.durationSec)}`}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from '@/components/ui/svg';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/theme';
 import { MARK } from './mark';

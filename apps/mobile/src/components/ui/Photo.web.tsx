@@ -1,7 +1,7 @@
 import type { PhotoProps } from './Photo';
 
 /** expo-image would add the picture only in a later render, and draw twice more as it loads. */
-export function Photo({ url, onError }: PhotoProps) {
+export function Photo({ url, position = 'top', onError }: PhotoProps) {
   return (
     <img
       // A reused element would show the last face until the next had loaded.
@@ -11,7 +11,7 @@ export function Photo({ url, onError }: PhotoProps) {
       decoding="async"
       draggable={false}
       onError={onError}
-      className="absolute inset-0 h-full w-full object-cover object-top"
+      className={`absolute inset-0 h-full w-full object-cover ${position === 'top' ? 'object-top' : ''}`}
     />
   );
 }

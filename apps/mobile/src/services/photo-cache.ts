@@ -1,0 +1,3 @@
+import { Image } from 'expo-image';
+
+export const clearPhotoCache = () => void Image.clearDiskCache();
