@@ -191,6 +191,24 @@ test('results show faces first, say why they match, and outlast a slow reply', a
   await expectArtists(page, ['Mona Model']);
 });
 
+test('a pressed chip fetches its search once, and applies it only when let go', async ({
+  page,
+}) => {
+  await page.goto('/talent');
+  await button(page, 'Actors, 4').hover();
+  const asked = [];
+  page.on('request', (request) => asked.push(/artists\?category=(\w+)/.exec(request.url())?.[1]));
+  await Promise.all([page.waitForResponse(/category=actor/), page.mouse.down()]);
+  await button(page, 'Models, 1').hover();
+  await page.mouse.up();
+  await Promise.all([page.waitForResponse(/category=model/), page.mouse.down()]);
+  await expect(page.getByTestId('total')).toHaveText('74 artists');
+  await page.mouse.up();
+
+  await expectArtists(page, ['Mona Model']);
+  expect(asked.filter(Boolean)).toEqual(['actor', 'model']);
+});
+
 test('changes made faster than they are drawn all reach the search and its route', async ({
   page,
 }) => {

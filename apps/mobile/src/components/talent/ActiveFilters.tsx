@@ -9,9 +9,11 @@ import { useSavedSearches } from '@/hooks/useSavedSearches';
 import { useSearchChips } from '@/hooks/useSearchChips';
 import { contextOf, filtersOf, searchKey, setting } from '@/lib/talent/search';
 import type { SearchControl } from './useSearchRoute';
+import { useSearchTap } from './useSearchTap';
 
 export const ActiveFilters = memo(function ActiveFilters({ search, onChange }: SearchControl) {
   const chips = useSearchChips()(search);
+  const tap = useSearchTap({ search, onChange });
   const [saving, setSaving] = useState(false);
   const key = searchKey(filtersOf(search));
   const saved = useSavedSearches().data?.some((each) => searchKey(each.search) === key);
@@ -19,9 +21,10 @@ export const ActiveFilters = memo(function ActiveFilters({ search, onChange }: S
   return (
     <View role="group" aria-label="Active filters">
       <ChipRow>
-        {chips.map(({ label, without }, index) => (
-          <Chip key={index} label={label} onRemove={() => onChange(setting(without))} />
-        ))}
+        {chips.map(({ label, without }, index) => {
+          const { onPressIn, onPress } = tap(setting(without));
+          return <Chip key={index} label={label} onPressIn={onPressIn} onRemove={onPress} />;
+        })}
         {saved ? (
           <Chip label="Saved" icon={BookmarkCheck} />
         ) : (
@@ -39,7 +42,7 @@ export const ActiveFilters = memo(function ActiveFilters({ search, onChange }: S
             variant="ghost"
             size="sm"
             className="px-1.5"
-            onPress={() => onChange(contextOf)}
+            {...tap(contextOf)}
           />
         )}
       </ChipRow>

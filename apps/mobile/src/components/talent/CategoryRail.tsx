@@ -9,6 +9,7 @@ import { countIn, hasSkill, setting, withSkill } from '@/lib/talent/search';
 import { categoryIcon } from './category-icons';
 import { CategorySheet } from './CategorySheet';
 import type { SearchControl } from './useSearchRoute';
+import { useSearchTap } from './useSearchTap';
 
 const SKILLS_SHOWN = 8;
 
@@ -27,8 +28,7 @@ export const CategoryRail = memo(function CategoryRail(props: Props) {
   const skills = (stale ? [] : (facets?.skills ?? []))
     .filter(({ value }) => !hasSkill(search.skills, value))
     .slice(0, SKILLS_SHOWN);
-  const addSkill = (skill: string) =>
-    onChange((latest) => ({ ...latest, skills: withSkill(latest.skills, skill) }));
+  const tap = useSearchTap(props);
   return (
     <>
       <ScrollView
@@ -51,7 +51,7 @@ export const CategoryRail = memo(function CategoryRail(props: Props) {
                 label={`+ ${value}`}
                 spoken={`Add ${value}, ${formatCount(count)}`}
                 count={count}
-                onPress={() => addSkill(value)}
+                {...tap((latest) => ({ ...latest, skills: withSkill(latest.skills, value) }))}
               />
             ))
           : categories
@@ -62,7 +62,7 @@ export const CategoryRail = memo(function CategoryRail(props: Props) {
                   label={name}
                   icon={categoryIcon(id)}
                   count={countIn(facets?.category, id)}
-                  onPress={() => onChange(setting({ category: id }))}
+                  {...tap(setting({ category: id }))}
                 />
               ))}
       </ScrollView>

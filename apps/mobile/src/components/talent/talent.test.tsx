@@ -36,10 +36,14 @@ test('with location refused, a search near the device says to choose a city', as
   jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ granted: false });
   await openApp(`/talent?skills=${skill}&near=me&radiusKm=50`, recruiter);
   await screen.findByText(/Location is off/);
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockClear();
+  // A finger that lands on a chip to scroll.
+  fireEvent(screen.getByRole('button', { name: /^Remove Juggling/ }), 'pressIn');
   await tap('Choose a city');
   await type('Search cities', 'Mumbai');
   await tap(/^Mumbai, Maharashtra/);
   await screen.findByText('2 artists');
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('offline, a search that was never loaded does not borrow the last one’s results', async () => {

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useStableHandler } from '@/hooks/useStableHandler';
 import { loadSearch } from '@/hooks/useTalentSearch';
 import {
@@ -38,17 +38,18 @@ export function useSearchState() {
     if (asked.current === next) setDrawn(next);
   });
 
+  const settled = useDeferredValue(drawn);
   useEffect(() => {
-    if (!drawn) return;
+    if (!settled) return;
     function writeRoute() {
-      if (asked.current !== drawn) return;
-      navigation.dispatch({ type: 'REPLACE_PARAMS', payload: { params: drawn } });
+      if (asked.current !== settled) return;
+      navigation.dispatch({ type: 'REPLACE_PARAMS', payload: { params: settled } });
       asked.current = undefined;
       setDrawn(undefined);
     }
     const frame = requestAnimationFrame(() => setTimeout(writeRoute));
     return () => cancelAnimationFrame(frame);
-  }, [drawn, navigation]);
+  }, [settled, navigation]);
 
   return [search, setSearch] as const;
 }

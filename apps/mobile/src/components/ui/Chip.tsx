@@ -19,6 +19,7 @@ interface Props {
   selected?: boolean;
   role?: 'checkbox' | 'radio';
   disabled?: boolean;
+  onPressIn?: () => void;
   onPress?: () => void;
   /** Makes the whole chip a "Remove …" button. */
   onRemove?: () => void;
@@ -33,6 +34,7 @@ export function Chip({
   selected,
   role = 'checkbox',
   disabled,
+  onPressIn,
   onPress,
   onRemove,
 }: Props) {
@@ -65,6 +67,7 @@ export function Chip({
       label={spoken ?? (onRemove ? `Remove ${label}` : name)}
       {...(selected !== undefined && { role, 'aria-checked': selected })}
       disabled={disabled}
+      onPressIn={onPressIn}
       onPress={handler}
       className="min-h-11 max-w-full justify-center"
     >

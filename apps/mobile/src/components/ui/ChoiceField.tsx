@@ -12,6 +12,7 @@ export interface Option<T> {
   value: T;
   label: string;
   detail?: string;
+  onPressIn?: () => void;
 }
 
 interface Choice<T> {
@@ -59,6 +60,7 @@ export function OptionSheet<T>({
             label={option.label}
             detail={option.detail}
             trailing={option.value === value && <Check size={20} color={colors.accent} />}
+            onPressIn={option.onPressIn}
             onPress={() => {
               sheet.onClose();
               onChange(option.value);

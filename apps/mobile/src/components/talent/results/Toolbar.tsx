@@ -15,6 +15,7 @@ import { hasOrigin, originName, setting } from '@/lib/talent/search';
 import { colors } from '@/theme';
 import { PlaceSheet } from '../PlaceSheet';
 import type { SearchControl } from '../useSearchRoute';
+import { useSearchTap } from '../useSearchTap';
 
 interface Props extends SearchControl {
   /** The results below are the last search's. */
@@ -27,6 +28,8 @@ export const Toolbar = memo(function Toolbar({ search, onChange, updating }: Pro
   const close = () => setSheet(undefined);
   const placed = hasOrigin(search);
   const sort = search.sort ?? 'relevance';
+  const tap = useSearchTap({ search, onChange });
+  const needsPlace = (order: SearchSort) => order === 'distance' && !placed;
   const place = placed ? `${search.radiusKm ? 'near' : 'from'} ${originName(search)}` : 'anywhere';
   const details: Record<SearchSort, string> = {
     relevance: 'The closest fit first',
@@ -72,12 +75,11 @@ export const Toolbar = memo(function Toolbar({ search, onChange, updating }: Pro
           value,
           label: SORT_LABELS[value],
           detail: details[value],
+          onPressIn: needsPlace(value) ? undefined : tap(setting({ sort: value })).onPressIn,
         }))}
         onClose={close}
         onChange={(next) =>
-          next === 'distance' && !placed
-            ? setSheet('place-to-sort-by')
-            : onChange(setting({ sort: next }))
+          needsPlace(next) ? setSheet('place-to-sort-by') : onChange(setting({ sort: next }))
         }
       />
       {(sheet === 'place' || sheet === 'place-to-sort-by') && (
