@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { SelectionAction, SelectionBar } from '@/components/selection/SelectionBar';
 import { Button } from '@/components/ui/Button';
@@ -99,13 +99,11 @@ export function TalentScreen() {
   };
 
   const [openedId, setOpenedId] = useState<string>();
-  const { items } = results;
-  const current = split ? (items.find(({ id }) => id === openedId) ?? items.at(0)) : undefined;
-  // The faces come first; the filters and the profile follow a frame later.
+  const openedAmong = (hits: SearchHit[]) =>
+    split ? (hits.find(({ id }) => id === openedId) ?? hits.at(0)) : undefined;
+  // New faces come first; the filters and the profile follow a frame later.
   const settledSearch = useDeferredValue(search);
-  const pane = useDeferredValue(
-    useMemo(() => current && { hit: current, search }, [current, search]),
-  );
+  const inPane = openedAmong(useDeferredValue(results.items));
   const open = useStableHandler(({ id }: SearchHit) =>
     split ? setOpenedId(id) : router.push(artistLink(id, search)),
   );
@@ -148,7 +146,7 @@ export function TalentScreen() {
               isSelected={selection.has}
               width={split ? width - panes.filters - panes.profile : width}
               gutter={inset}
-              currentId={current?.id}
+              currentId={openedAmong(results.items)?.id}
               onChange={setSearch}
               onOpen={open}
               onToggle={selection.toggle}
@@ -162,8 +160,8 @@ export function TalentScreen() {
             className="border-l border-line"
             style={{ width: panes.profile }}
           >
-            {pane ? (
-              <ProfilePane {...pane} />
+            {inPane ? (
+              <ProfilePane hit={inPane} search={settledSearch} />
             ) : (
               <Text variant="caption" className="m-auto px-10 text-center">
                 The artist you choose is shown here.
