@@ -191,6 +191,18 @@ test('results show faces first, say why they match, and outlast a slow reply', a
   await expectArtists(page, ['Mona Model']);
 });
 
+test('the grid loads card-size photos, and a script that is compressed and kept', async ({
+  page,
+}) => {
+  const script = page.waitForResponse(/index-\w+\.js$/);
+  await page.goto('/talent?q=Meera');
+  expect((await script).headers()).toMatchObject({
+    'content-encoding': 'br',
+    'cache-control': expect.stringContaining('immutable'),
+  });
+  await expect(card(page, 'Meera Joshi').locator('img')).toHaveAttribute('src', /media\/card-/);
+});
+
 test('a pressed chip fetches its search once, and applies it only when let go', async ({
   page,
 }) => {
