@@ -21,7 +21,8 @@ const keyOf = ({ callId, view, ...filters }: Search) => [
 
 const pagesOf = (client: QueryClient, search: Search) => ({
   queryKey: keyOf(search),
-  fetchPage: (page: number, signal: AbortSignal) => searchArtists(client, search, page, signal),
+  fetchPage: (page: number, signal: AbortSignal) =>
+    searchArtists(client, tidy(search), page, signal),
   offline: 'searches' as const,
 });
 

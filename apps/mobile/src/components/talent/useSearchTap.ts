@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { loadSearch } from '@/hooks/useTalentSearch';
-import { changed, tidy, type SearchChange } from '@/lib/talent/search';
+import { changed, type SearchChange } from '@/lib/talent/search';
 import { DEVICE_POINT_KEY } from '@/services/talent';
 import type { SearchControl } from './useSearchRoute';
 
@@ -11,7 +11,7 @@ export function useSearchTap({ search, onChange }: SearchControl) {
     onPressIn() {
       // The finger may only be scrolling, which is no reason to ask for the device's location.
       if (search.near && !client.getQueryData(DEVICE_POINT_KEY)) return;
-      void loadSearch(client, tidy(changed(search, change)));
+      void loadSearch(client, changed(search, change));
     },
     onPress: () => onChange(change),
   });
