@@ -59,7 +59,7 @@ export class Field {
     }
   }
 
-  codesAt(slot: number) {
+  private codesAt(slot: number) {
     return this.lists.codes.subarray(this.lists.startOf(slot), this.lists.endOf(slot));
   }
 
@@ -128,10 +128,17 @@ export class Field {
     return counts;
   }
 
+  private isEveryone(selection: Selection) {
+    return selection.size === this.artistCount;
+  }
+
   private count(selection: Selection, top: Collector, among?: Iterable<number>) {
-    const isEveryone = selection.size === this.artistCount;
     const lookUpCost = this.sets.size * selection.blockCount + this.listedSlots.length;
-    if (among || isEveryone || this.lists.costToTally(selection.size) > lookUpCost) {
+    if (
+      among ||
+      this.isEveryone(selection) ||
+      this.lists.costToTally(selection.size) > lookUpCost
+    ) {
       this.lookUp(selection, among, top);
     } else {
       valueTally.makeRoom(this.totals.length);
@@ -144,7 +151,7 @@ export class Field {
   private lookUp(selection: Selection, among: Iterable<number> | undefined, top: Collector) {
     let selected: TypedFastBitSet | undefined;
     const countOf = (code: number) => {
-      if (selection.size === this.artistCount) return this.totalOf(code);
+      if (this.isEveryone(selection)) return this.totalOf(code);
       const set = this.sets.get(code);
       return set
         ? selection.countIn(set)

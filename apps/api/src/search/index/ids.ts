@@ -19,7 +19,7 @@ export class Ids {
     return this.bytes.toString('utf8', this.starts[code], this.starts[code + 1]);
   }
 
-  /** Bytewise, as the database orders ids. */
+  /** Bytewise, as the database orders ids. On ids this short, `Buffer.compare` is slower. */
   compare(a: number, b: number) {
     const { bytes, starts } = this;
     let [left, right] = [starts[a], starts[b]];

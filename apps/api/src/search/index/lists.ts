@@ -3,7 +3,9 @@ import type { Dictionary } from './dictionary';
 import { firstSlot, lowestBit, type Selection } from './selection';
 import { Tally } from './tally';
 
+/** Tallying one code takes about as long as counting this many words of a bitset. */
 const CODE_COST = 1.5;
+const ARTISTS_PER_SHARED_LIST = 4;
 
 export type Lists = CodeLists | SharedLists;
 
@@ -126,7 +128,10 @@ export class SharedLists {
   }
 
   costToTally(artists: number) {
-    return artists + this.distinct.costToTally(Math.min(artists / 4, this.distinct.size));
+    return (
+      artists +
+      this.distinct.costToTally(Math.min(artists / ARTISTS_PER_SHARED_LIST, this.distinct.size))
+    );
   }
 
   tally({ pairs }: Selection, tally: Tally) {
