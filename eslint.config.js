@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { apiLayers } from './scripts/lint/api-layers.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**'];
 
@@ -34,4 +35,5 @@ export default defineConfig(
       ],
     },
   },
+  apiLayers(TESTS),
 );

@@ -10,6 +10,7 @@ import {
 import * as z from 'zod';
 import manifest from '../../../package.json' with { type: 'json' };
 import { accountRoutes } from './accounts/routes';
+import { sessionReader } from './accounts/sessions';
 import { artistRoutes } from './artists/routes';
 import { briefRoutes } from './brief/routes';
 import type { Context } from './context';
@@ -26,7 +27,7 @@ import { savedSearchRoutes } from './saved-searches/routes';
 import { searchRoutes } from './search/routes';
 import { workflowRoutes } from './workflow/routes';
 
-const SUBJECTS = [
+const SUBJECTS: Routes<Context>[] = [
   accountRoutes,
   referenceRoutes,
   mediaRoutes,
@@ -39,8 +40,8 @@ const SUBJECTS = [
 ];
 const MAX_BODY_BYTES = 1024 * 1024;
 
-const api: Routes = async (app, { context }) => {
-  await guardRoutes(app, context);
+const api: Routes<Context> = async (app, { context }) => {
+  await guardRoutes(app, context, sessionReader(context.db));
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });

@@ -3,7 +3,7 @@ import { eraseDeletedAccounts } from './accounts/deletion';
 import { emptyOldMail } from './accounts/mail';
 import { forgetExpiredSessions } from './accounts/sessions';
 import { forgetLapsedThrottles } from './accounts/throttle';
-import type { Core } from './context';
+import type { Core } from './core';
 import { workOffBacklogs } from './dashboard/backlog';
 import { pruneChanges } from './db/change-log';
 import { sweepRuns } from './db/schema';

@@ -1,11 +1,13 @@
 import { eq, lte, sql } from 'drizzle-orm';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import type { Db } from '../db/database';
 import { passwordResets, recruiters } from '../db/schema';
-import { windDownRecruiter } from '../workflow/upkeep';
 import { endAllSessions } from './sessions';
 
-export function deleteAccount(db: Db, recruiterId: string) {
+/** Ends whatever a recruiter has under way, in the transaction that closes their account. */
+export type WindDown = (tx: Db, recruiterId: string) => Promise<unknown>;
+
+export function deleteAccount(db: Db, recruiterId: string, windDown: WindDown) {
   return db.transaction(async (tx) => {
     await tx
       .update(recruiters)
@@ -19,7 +21,7 @@ export function deleteAccount(db: Db, recruiterId: string) {
       .where(eq(recruiters.id, recruiterId));
     await tx.delete(passwordResets).where(eq(passwordResets.recruiterId, recruiterId));
     await endAllSessions(tx, recruiterId);
-    await windDownRecruiter(tx, recruiterId);
+    await windDown(tx, recruiterId);
   });
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createTransport } from 'nodemailer';
-import type { Core } from '../context';
+import type { Core } from '../core';
 
 const OUTBOX_KEEP_MS = 24 * 60 * 60 * 1000;
 

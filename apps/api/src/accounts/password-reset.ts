@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { ResetConfirmInput } from '@callboard/contract';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import type { Db } from '../db/database';
 import { passwordResets, recruiters } from '../db/schema';
 import { digest } from '../http/digest';

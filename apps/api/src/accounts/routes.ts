@@ -16,12 +16,12 @@ import { bearerToken } from '../http/access';
 import type { Routes } from '../http/routes';
 import { tidyMedia } from '../media/sweep';
 import { register, signIn } from './credentials';
-import { deleteAccount } from './deletion';
+import { deleteAccount, type WindDown } from './deletion';
 import { confirmReset, requestReset } from './password-reset';
 import { addPushToken, readMe, saveNotifyPrefs, saveProfile } from './profile';
 import { endSession, startSession } from './sessions';
 
-export const accountRoutes: Routes = async (app, { context }) => {
+export const accountRoutes: Routes<{ windDown: WindDown }> = async (app, { context }) => {
   const { db } = context;
   const config = { access: 'sign-in' } as const;
   const done = { 200: acknowledged };
@@ -60,7 +60,7 @@ export const accountRoutes: Routes = async (app, { context }) => {
   );
 
   app.delete('/account', { schema: { response: done } }, async ({ recruiterId }) => {
-    await deleteAccount(db, recruiterId);
+    await deleteAccount(db, recruiterId, context.windDown);
     return OK;
   });
 

@@ -1,7 +1,7 @@
 import { coarsePoint, distanceKm, type ArtistCard, type Geo } from '@callboard/contract';
 import { and, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import type { Db } from '../db/database';
 import { artists } from '../db/schema';
 import { toInstant } from '../db/schema/columns';

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { access, constants, stat } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import type { Db } from '../db/database';
 import { IMPORT } from '../media/store';
 import { discardMedia } from '../media/sweep';

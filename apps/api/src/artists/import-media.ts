@@ -1,6 +1,6 @@
 import { access, constants, realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import { MediaRefusal } from '../media/formats';
 import { IMPORT, storeMedia } from '../media/store';
 import { badLine, parseLine, readLines } from './import-lines';

@@ -1,6 +1,6 @@
 import type { ArtistProfile, Geo } from '@callboard/contract';
 import { and, eq } from 'drizzle-orm';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import { artists } from '../db/schema';
 import { notFound } from '../http/errors';
 import { artistMediaUrl, type ImageSize, type Site } from '../media/urls';

@@ -26,7 +26,10 @@ const batchInput = z.object({
     .max(MAX_BATCH, `Send at most ${MAX_BATCH.toLocaleString('en')} artists at a time.`),
 });
 
-export const artistRoutes: Routes = async (app, { context }) => {
+export const artistRoutes: Routes<{ search: { catchUp(): Promise<void> } }> = async (
+  app,
+  { context },
+) => {
   const { db } = context;
   const config = { access: 'artist-app' } as const;
   const settle = () => Promise.all([context.search.catchUp(), tidyMedia(context)]);

@@ -3,10 +3,11 @@ import * as z from 'zod';
 import type { Routes } from '../http/routes';
 import { readBrief } from './read-brief';
 import { tradesFor } from './trades';
+import type { SearchContext } from '../search/service';
 
 const briefQuery = z.object({ text: text(0, MAX_BRIEF_LENGTH).default('') });
 
-export const briefRoutes: Routes = async (app, { context: { search } }) => {
+export const briefRoutes: Routes<SearchContext> = async (app, { context: { search } }) => {
   app.get(
     '/artists/interpret',
     { schema: { querystring: briefQuery, response: { 200: briefReading } } },

@@ -1,6 +1,6 @@
 import { cityNamed, isArea } from '../reference/cities';
 import { everydayLanguageNamed } from '../reference/languages';
-import { phraseOf, quote, wordsOf } from '../search/words';
+import { phraseOf, quote, wordsOf } from '../text/words';
 import { findPeople } from './category';
 import type { Draft } from './draft';
 import { formsOf, isFiller, isOrdinary } from './english';

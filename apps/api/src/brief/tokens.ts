@@ -1,4 +1,4 @@
-import { fold } from '../search/words';
+import { fold } from '../text/words';
 
 export interface Token {
   /** As typed, to show back. */

@@ -1,5 +1,5 @@
 import type { Category, Gender } from '@callboard/contract';
-import { phraseOf } from '../search/words';
+import { phraseOf } from '../text/words';
 
 /** What a word for a kind of artist, or for their craft, says about a search. */
 export interface Trade {

@@ -1,4 +1,4 @@
-import type { Core } from '../context';
+import type { Core } from '../core';
 import { openDatabase } from '../db/open';
 import { createLog } from '../log';
 import type { Settings } from '../settings';

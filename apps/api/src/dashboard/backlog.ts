@@ -1,5 +1,5 @@
 import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import { queryRows, type Db } from '../db/database';
 import { artistBacklog, dashboardBacklog, pipeline } from '../db/schema';
 import { derivePeople } from './derive-pipeline';

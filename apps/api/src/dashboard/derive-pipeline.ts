@@ -1,9 +1,9 @@
 import { coarsePoint, distanceKm } from '@callboard/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { maskContacts } from '../artists/mask-contacts';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import { artists, messages, pipeline, threads } from '../db/schema';
-import { phraseOf } from '../search/words';
+import { phraseOf } from '../text/words';
 import { aboutArtists, among, readRecords } from './dealings';
 import { insertMany, replaceEntries } from './derived-rows';
 import { describeRoles } from './roles';

@@ -4,7 +4,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
 import { finderEntries } from '../db/schema';
-import { wordsOf } from '../search/words';
+import { wordsOf } from '../text/words';
 import { among } from './dealings';
 
 /** Sends the rows as one JSON value, which is several times faster than a parameter a cell. */

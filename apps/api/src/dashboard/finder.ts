@@ -1,10 +1,10 @@
 import { FINDER_KINDS, type FinderKind, type FinderQuery } from '@callboard/contract';
 import { and, desc, eq, like } from 'drizzle-orm';
 import { readCards, withArtists } from '../artists/cards';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import { finderEntries } from '../db/schema';
 import { invalid } from '../http/errors';
-import { wordsOf } from '../search/words';
+import { wordsOf } from '../text/words';
 import type { Viewer } from '../workflow/records';
 import { catchUpFinder } from './backlog';
 import { SOURCES } from './finder-sources';

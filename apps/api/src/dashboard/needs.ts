@@ -1,7 +1,7 @@
 import { NEED_KINDS, type Need, type NeedsQuery } from '@callboard/contract';
 import { sql } from 'drizzle-orm';
 import { withArtists } from '../artists/cards';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import { queryRows } from '../db/database';
 import { offsetOf } from '../http/routes';
 import { inUtc, matching, type Viewer } from '../workflow/records';

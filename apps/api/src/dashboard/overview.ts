@@ -1,7 +1,7 @@
 import { STAGES, type Dashboard, type DashboardCounts, type PageQuery } from '@callboard/contract';
 import { and, count, eq, sql, type Column, type SQL, type Table } from 'drizzle-orm';
 import { DateTime, IANAZone } from 'luxon';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import { queryRows, type Db } from '../db/database';
 import {
   applications,

@@ -1,7 +1,7 @@
 import { STAGES, type PipelineQuery, type PipelineSort } from '@callboard/contract';
 import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { withArtists } from '../artists/cards';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import type { Db } from '../db/database';
 import { pipeline } from '../db/schema';
 import { offsetOf } from '../http/routes';

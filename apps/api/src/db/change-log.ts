@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import type { Core } from '../context';
-import { queryRows, type Db } from './database';
+import type { Log } from '../log';
+import { queryRows, type Database, type Db } from './database';
 
 /** Covers notifications lost with a connection. */
 const POLL_MS = 1000;
@@ -60,7 +60,7 @@ async function startingSnapshot(db: Db): Promise<string> {
 
 /** Follows one topic of the change log. Resolves after the first `reload`. */
 export async function followChanges(
-  { db, listen, log }: Pick<Core, 'db' | 'listen' | 'log'>,
+  { db, listen, log }: Pick<Database, 'db' | 'listen'> & { log: Log },
   handlers: ChangeHandlers,
 ): Promise<Follower> {
   let snapshot = await startingSnapshot(db);
@@ -104,7 +104,7 @@ export async function followChanges(
 }
 
 /** Deletes changes that had committed by the previous call, which every live follower has read. */
-export async function pruneChanges({ db }: Pick<Core, 'db'>) {
+export async function pruneChanges({ db }: Pick<Database, 'db'>) {
   await db.execute(
     sql`with horizon as (
           update change_horizon set pruned_below = next_prune_below,

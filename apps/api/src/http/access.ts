@@ -6,8 +6,7 @@ import type {
   FastifyRequest,
   onSendAsyncHookHandler,
 } from 'fastify';
-import { sessionReader } from '../accounts/sessions';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import { digest } from './digest';
 import { errorBody } from './error-handler';
 import { notFound, tooFast, unauthorized } from './errors';
@@ -50,14 +49,22 @@ const awaitSessionCheck: onSendAsyncHookHandler = async (request, reply, payload
   return refusal ? errorBody(refusal, request, reply) : payload;
 };
 
-export async function guardRoutes(app: FastifyInstance, { db, settings }: Core) {
+interface SessionReader {
+  check(token: string): Promise<string>;
+  lastHolderOf(token: string): string | undefined;
+}
+
+export async function guardRoutes(
+  app: FastifyInstance,
+  { settings }: Core,
+  sessions: SessionReader,
+) {
   await app.register(rateLimit, { global: false });
   const countRequest = app.createRateLimit({
     max: settings.rateLimitPerMinute,
     timeWindow: 60_000,
     keyGenerator: (request) => request.recruiterId || request.ip,
   });
-  const sessions = sessionReader(db);
 
   async function identify(request: FastifyRequest) {
     const token = bearerToken(request);

@@ -1,6 +1,6 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import type { Db } from '../db/database';
 import { idempotencyKeys } from '../db/schema';
 import { callerOf } from './access';

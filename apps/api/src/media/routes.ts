@@ -9,7 +9,7 @@ import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import { callerOf } from '../http/access';
 import { invalid, notFound, tooFast, tooLarge } from '../http/errors';
 import { createOnce } from '../http/idempotency';

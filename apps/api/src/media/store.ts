@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { open, stat } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import { media } from '../db/schema';
 import { writeMediaFiles, type StoredFile } from './files';
 import { identify, MAX_BYTES, overByteLimit, STORED_EXTENSION, type MediaKind } from './formats';

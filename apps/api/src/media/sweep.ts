@@ -1,5 +1,5 @@
 import { and, lte, sql } from 'drizzle-orm';
-import type { Core } from '../context';
+import type { Core } from '../core';
 import { queryRows } from '../db/database';
 import { media } from '../db/schema';
 import { isAmong } from './access';

@@ -1,4 +1,4 @@
-import { fold } from '../search/words';
+import { fold } from '../text/words';
 
 const SHORT_FORMS: Record<string, string> = { st: 'saint', ft: 'fort', mt: 'mount' };
 

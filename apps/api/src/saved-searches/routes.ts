@@ -17,8 +17,9 @@ import {
   listSavedSearches,
   readSavedSearch,
 } from './store';
+import type { SearchContext } from '../search/service';
 
-export const savedSearchRoutes: Routes = async (app, { context }) => {
+export const savedSearchRoutes: Routes<SearchContext> = async (app, { context }) => {
   app.get(
     '/saved-searches',
     { schema: { querystring: pageQuery, response: { 200: pageOf(savedSearch) } } },

@@ -7,11 +7,11 @@ import {
   type SavedSearchInput,
 } from '@callboard/contract';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { recruiters, savedSearches } from '../db/schema';
 import { conflict, HttpError, notFound } from '../http/errors';
 import { offsetOf } from '../http/routes';
+import type { SearchContext } from '../search/service';
 
 /** About 1 km: enough to count matches, without recording where the recruiter stood. */
 const DEVICE_POINT_DECIMALS = 2;
@@ -27,7 +27,7 @@ function onlyRow([row]: Row[]): Row {
   return row;
 }
 
-async function withNewMatches({ search }: Context, row: Row): Promise<SavedSearch> {
+async function withNewMatches({ search }: SearchContext, row: Row): Promise<SavedSearch> {
   const { params, recruiterId, lastOpenedAt } = row;
   try {
     return {
@@ -41,7 +41,11 @@ async function withNewMatches({ search }: Context, row: Row): Promise<SavedSearc
   }
 }
 
-export async function listSavedSearches(context: Context, recruiterId: string, query: PageQuery) {
+export async function listSavedSearches(
+  context: SearchContext,
+  recruiterId: string,
+  query: PageQuery,
+) {
   const rows = await context.db
     .select()
     .from(savedSearches)
@@ -54,7 +58,7 @@ export async function listSavedSearches(context: Context, recruiterId: string, q
   return { ...query, items, total: rows.length };
 }
 
-export async function readSavedSearch(context: Context, recruiterId: string, id: string) {
+export async function readSavedSearch(context: SearchContext, recruiterId: string, id: string) {
   const rows = await context.db.select().from(savedSearches).where(ownOne(recruiterId, id));
   return withNewMatches(context, onlyRow(rows));
 }
@@ -86,7 +90,7 @@ export async function addSavedSearch(tx: Db, recruiterId: string, input: SavedSe
 }
 
 export async function changeSavedSearch(
-  context: Context,
+  context: SearchContext,
   recruiterId: string,
   id: string,
   { name, opened }: SavedSearchChange,

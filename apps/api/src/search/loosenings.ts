@@ -1,7 +1,7 @@
 import { RADIUS_KM, searchParams, type SearchParams } from '@callboard/contract';
 import { languageCode, languageName } from '../reference/languages';
 import { commaList } from './query';
-import { splitTerms } from './words';
+import { splitTerms } from '../text/words';
 
 export interface Step {
   label: string;

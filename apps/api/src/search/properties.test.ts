@@ -7,7 +7,7 @@ import { artists } from '../db/schema';
 import { apiForFile } from '../testing/api-for-file';
 import { TEST_SERVER } from '../testing/databases';
 import { naiveSearch } from '../testing/naive-search';
-import { quote } from './words';
+import { quote } from '../text/words';
 
 const NOW = new Date('2027-01-15T12:00:00Z');
 const CATEGORIES = ['actor', 'model', 'dancer', 'singer', 'stylist'];

@@ -9,7 +9,7 @@ import {
 import { invalid } from '../http/errors';
 import { languageCode } from '../reference/languages';
 import type { Scope, Vocabulary } from './vocabulary';
-import { readSearchText, type SearchText } from './words';
+import { readSearchText, type SearchText } from '../text/words';
 
 export interface Range {
   min?: number;

@@ -7,7 +7,7 @@ import type { Query } from './query';
 import type { Order } from './rank';
 import { holdersOfPhrase, holdersOfWord } from './text-match';
 import type { Scope } from './vocabulary';
-import type { SearchText } from './words';
+import type { SearchText } from '../text/words';
 
 /** Each text weight exceeds the sum of all below it. Gender and age have none. */
 export const POINTS = {

@@ -2,14 +2,14 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import type { ArtistCard, SearchHit, SearchRequest, SearchResults } from '@callboard/contract';
 import type { FastifyRequest } from 'fastify';
 import { readCards } from '../artists/cards';
-import type { Context } from '../context';
 import { offsetOf } from '../http/routes';
 import { countFacets } from './facets';
 import { match } from './match';
 import { readQuery, type Query } from './query';
 import { rank } from './rank';
 import { relax } from './relax';
-import { wordsOf } from './words';
+import { wordsOf } from '../text/words';
+import type { SearchContext } from './service';
 
 const MAX_ATTEMPTS = 3;
 
@@ -30,7 +30,7 @@ function matchedBy({ q, skills, lang }: Query) {
 }
 
 export async function searchArtists(
-  context: Context,
+  context: SearchContext,
   request: FastifyRequest,
   { page, pageSize, facets: wantsFacets, ...params }: SearchRequest,
 ): Promise<SearchResults> {

@@ -2,8 +2,9 @@ import { searchRequest, searchResults, suggestions, suggestRequest } from '@call
 import type { Routes } from '../http/routes';
 import { searchArtists } from './results';
 import { suggest } from './suggest';
+import type { SearchContext } from './service';
 
-export const searchRoutes: Routes = async (app, { context }) => {
+export const searchRoutes: Routes<SearchContext> = async (app, { context }) => {
   app.get(
     '/artists',
     {

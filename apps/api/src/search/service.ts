@@ -1,7 +1,7 @@
 import type { SearchParams } from '@callboard/contract';
-import type { Core } from '../context';
+import type { Core } from '../core';
+import type { Db } from '../db/database';
 import { listCategories } from '../reference/categories';
-import { contactedArtistIds } from '../workflow/contacted';
 import { startLiveIndex } from './index/live-index';
 import { match } from './match';
 import { readQuery } from './query';
@@ -25,7 +25,10 @@ function categoryReader({ db }: Core) {
   };
 }
 
-export async function startSearch(core: Core) {
+/** Whom a recruiter has already contacted for a call. */
+type ContactedLookup = (db: Db, recruiterId: string, callId: string) => Promise<string[]>;
+
+export async function startSearch(core: Core, contactedArtistIds: ContactedLookup) {
   const live = await startLiveIndex(core);
   const vocabulary = vocabularyOf(live.current);
   const readCategories = categoryReader(core);
@@ -65,3 +68,7 @@ export async function startSearch(core: Core) {
 }
 
 export type SearchService = Awaited<ReturnType<typeof startSearch>>;
+
+export interface SearchContext extends Core {
+  search: SearchService;
+}

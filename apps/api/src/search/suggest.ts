@@ -1,7 +1,6 @@
 import type { Correction, SuggestRequest, Suggestions } from '@callboard/contract';
 import type { FastifyRequest } from 'fastify';
 import { readCards } from '../artists/cards';
-import type { Context } from '../context';
 import { findCities } from '../reference/cities';
 import { countChoices, countSkills } from './facets';
 import type { ArtistIndex } from './index/artist-index';
@@ -10,7 +9,8 @@ import { readCorrected, readQuery } from './query';
 import { rank } from './rank';
 import { matchText } from './text-match';
 import { codesWithPrefix } from './vocabulary';
-import { wordsOf } from './words';
+import { wordsOf } from '../text/words';
+import type { SearchContext } from './service';
 
 const LIMITS = { artists: 5, skills: 6, categories: 3, cities: 3 };
 
@@ -25,7 +25,7 @@ function skillsBegunBy(index: ArtistIndex, prefixes: string[]) {
 
 /** Counts keep the current filters; artists are found by name among everyone. */
 export async function suggest(
-  context: Context,
+  context: SearchContext,
   request: FastifyRequest,
   { text, ...params }: SuggestRequest,
 ): Promise<Suggestions> {

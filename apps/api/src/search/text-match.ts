@@ -2,7 +2,7 @@ import type { TypedFastBitSet } from 'typedfastbitset';
 import type { ArtistIndex } from './index/artist-index';
 import { emptySet, type Selection } from './index/selection';
 import { codesWithPrefix, codesWithWord, SCOPES, type Scope, type TextField } from './vocabulary';
-import type { SearchText } from './words';
+import type { SearchText } from '../text/words';
 
 function holdersIn(index: ArtistIndex, scope: Scope, codesIn: (field: TextField) => number[]) {
   const holders = emptySet(index.table.size);

@@ -1,5 +1,5 @@
 import type { ArtistIndex } from './index/artist-index';
-import { phraseOf } from './words';
+import { phraseOf } from '../text/words';
 
 export type TextField = 'skills' | 'name';
 export const SCOPES = {

@@ -1,6 +1,6 @@
 import { coarsePoint, distanceKm, type SearchParams } from '@callboard/contract';
 import type { artists } from '../db/schema';
-import { phraseOf, readSearchText, wordsOf } from '../search/words';
+import { phraseOf, readSearchText, wordsOf } from '../text/words';
 
 type Artist = typeof artists.$inferSelect;
 

@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { maskContacts } from '../../artists/mask-contacts';
-import { phraseOf } from '../words';
+import { phraseOf } from '../../text/words';
 
 /** Numbers each distinct text. */
 export class Dictionary {

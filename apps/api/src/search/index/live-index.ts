@@ -1,4 +1,4 @@
-import type { Core } from '../../context';
+import type { Core } from '../../core';
 import { followChanges } from '../../db/change-log';
 import { ArtistIndex } from './artist-index';
 import { readAllVisible, readVisible } from './load';

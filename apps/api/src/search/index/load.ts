@@ -1,7 +1,7 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { coarsePoint } from '@callboard/contract';
 import { sql, type SQL } from 'drizzle-orm';
-import type { Core } from '../../context';
+import type { Core } from '../../core';
 import { queryRows } from '../../db/database';
 import { ArtistTable, type ArtistRow } from './table';
 

@@ -1,7 +1,7 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import type { Geo } from '@callboard/contract';
 import { maskContacts } from '../../artists/mask-contacts';
-import { wordsOf } from '../words';
+import { wordsOf } from '../../text/words';
 import { pick, withRoom, type Column } from './columns';
 import { Dictionary, Lexicon, SkillLexicon } from './dictionary';
 import { Ids } from './ids';

@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_KM, type ApplicationQuery } from '@callboard/contract';
 import { and, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
-import type { Core } from '../../context';
+import type { Core } from '../../core';
 import { catchUpPipeline } from '../../dashboard/backlog';
 import { queryRows } from '../../db/database';
 import { applications, artists, businessProfiles, calls, pipeline } from '../../db/schema';

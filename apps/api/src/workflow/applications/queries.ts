@@ -6,7 +6,7 @@ import {
 import { and, count, desc, getTableColumns, gte, inArray, lt, type SQL } from 'drizzle-orm';
 import { withArtists } from '../../artists/cards';
 import { maskContacts } from '../../artists/mask-contacts';
-import type { Core } from '../../context';
+import type { Core } from '../../core';
 import type { Db } from '../../db/database';
 import { applications, businessProfiles, calls } from '../../db/schema';
 import {

@@ -5,7 +5,7 @@ import {
   type NotifyPrefs,
 } from '@callboard/contract';
 import { and, eq, gt, inArray, lte, not, sql } from 'drizzle-orm';
-import type { Core } from '../../context';
+import type { Core } from '../../core';
 import { followChanges } from '../../db/change-log';
 import { queryRows, type Db } from '../../db/database';
 import { notifications } from '../../db/schema';

@@ -1,7 +1,7 @@
 import type { InviteQuery } from '@callboard/contract';
 import { and, desc, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import { withArtists } from '../../artists/cards';
-import type { Core } from '../../context';
+import type { Core } from '../../core';
 import type { Db } from '../../db/database';
 import { invites, slots } from '../../db/schema';
 import {

@@ -1,7 +1,7 @@
 import type { MessageQuery, ThreadQuery } from '@callboard/contract';
 import { and, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { withArtists } from '../../artists/cards';
-import type { Core } from '../../context';
+import type { Core } from '../../core';
 import type { Db } from '../../db/database';
 import { messages, threads } from '../../db/schema';
 import { found, matching, onePage, owned, pageWith, type Viewer } from '../records';

@@ -1,7 +1,7 @@
 import type { ShortlistQuery } from '@callboard/contract';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { withArtists } from '../../artists/cards';
-import type { Core } from '../../context';
+import type { Core } from '../../core';
 import type { Db } from '../../db/database';
 import { shortlistEntries } from '../../db/schema';
 import { found, matching, onePage, owned, pageWith, type Viewer } from '../records';

@@ -7,7 +7,7 @@ import {
 } from '@callboard/contract';
 import { and, desc, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 import { withArtists } from '../../artists/cards';
-import type { Core } from '../../context';
+import type { Core } from '../../core';
 import type { Db } from '../../db/database';
 import { slots } from '../../db/schema';
 import {
