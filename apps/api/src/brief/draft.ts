@@ -11,7 +11,8 @@ export interface Knowledge {
 }
 
 /** A reading in progress, which each step adds to. */
-export interface Draft extends Knowledge, Omit<BriefReading, 'ignored'> {
+export interface Draft
+  extends Knowledge, Pick<BriefReading, 'params' | 'place' | 'nearMeKm' | 'corrections'> {
   sentence: Sentence;
   skills: string[];
   names: string[];

@@ -66,5 +66,6 @@ export async function readBrief(text: string, knowledge: Knowledge): Promise<Bri
   const { params, place, nearMeKm, corrections, skills, names } = draft;
   params.skills = joinWithinLimit(skills, ', ');
   params.q = joinWithinLimit(names, ' ');
-  return { params, place, nearMeKm, corrections, ignored: ignoredWords(sentence) };
+  const [places, ignored] = [place ? [place] : [], ignoredWords(sentence)];
+  return { params, place, places, evidence: [], nearMeKm, corrections, ignored, roleCount: 1 };
 }
