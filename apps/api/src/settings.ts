@@ -13,12 +13,16 @@ const url = (protocol: RegExp, example: string) =>
 const environment = z.object({
   PORT: integer(0, 65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: url(/^https?:\/\/[^\s/?#@]+\/?$/, 'https://casting.example.com').optional(),
   DATA_DIR: z.string().default('.callboard'),
   DATABASE_URL: url(/^postgres(ql)?:\/\//, 'postgres://user:password@host/database').optional(),
   ARTIST_API_KEY: z.string().optional(),
   SMTP_URL: url(/^smtps?:\/\//, 'smtp://user:password@host:587').optional(),
   MAIL_FROM: z.string().default('Callboard <callboard@localhost>'),
   RATE_LIMIT_PER_MINUTE: integer(1, 1_000_000_000).default(600),
+  SIGNUPS_PER_HOUR: integer(0, 1_000_000_000).default(10),
+  NEW_CONTACTS_PER_DAY: integer(0, 1_000_000_000).default(1000),
+  CARDS_PER_DAY: integer(0, 1_000_000_000).default(100_000),
   ARTIST_POINT_DECIMALS: integer(0, 7).default(2),
   TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
   LOG_LEVEL: z
@@ -28,11 +32,15 @@ const environment = z.object({
 
 export const SETTINGS_HELP = `  PORT                   4000
   HOST                   127.0.0.1
+  PUBLIC_URL             the address in mail and shared links
   DATA_DIR               .callboard
   DATABASE_URL           a PostgreSQL server; unset: the embedded database
   ARTIST_API_KEY         unset: the artist routes are off
   SMTP_URL, MAIL_FROM    unset: mail goes to DATA_DIR/outbox
   RATE_LIMIT_PER_MINUTE  600 requests per recruiter
+  SIGNUPS_PER_HOUR       10 per client address; 0 closes registration
+  NEW_CONTACTS_PER_DAY   1000 per account; a tenth until its address is confirmed
+  CARDS_PER_DAY          100000 search results and profiles, likewise
   ARTIST_POINT_DECIMALS  2, about 1 km
   TRUST_PROXY            true, or the proxy's addresses
   LOG_LEVEL              info, warn, error or silent`;
@@ -48,12 +56,16 @@ export function readSettings(env: Record<string, string | undefined>) {
   return {
     port: values.PORT,
     host: values.HOST,
+    publicUrl: values.PUBLIC_URL?.replace(/\/$/, ''),
     dataDir: path.resolve(values.DATA_DIR),
     databaseUrl: values.DATABASE_URL,
     artistApiKey: values.ARTIST_API_KEY,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,
     rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
+    signupsPerHour: values.SIGNUPS_PER_HOUR,
+    newContactsPerDay: values.NEW_CONTACTS_PER_DAY,
+    cardsPerDay: values.CARDS_PER_DAY,
     artistPointDecimals: values.ARTIST_POINT_DECIMALS,
     trustProxy: values.TRUST_PROXY,
     logLevel: values.LOG_LEVEL,

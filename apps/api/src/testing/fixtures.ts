@@ -31,3 +31,11 @@ export function anArtist(changes: Record<string, unknown> = {}) {
     ...changes,
   };
 }
+
+/** Settings under which tests and benchmarks are counted, but never refused. */
+export const LIFTED_LIMITS = {
+  RATE_LIMIT_PER_MINUTE: '1000000000',
+  SIGNUPS_PER_HOUR: '1000000000',
+  NEW_CONTACTS_PER_DAY: '1000000000',
+  CARDS_PER_DAY: '1000000000',
+};

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { packageFile } from '../paths';
 import { apiClient } from './client';
-import { ARTIST_API_KEY } from './fixtures';
+import { ARTIST_API_KEY, LIFTED_LIMITS } from './fixtures';
 
 type Env = Record<string, string | undefined>;
 
@@ -39,11 +39,7 @@ export function startCli(args: string[], env: Env, cli = BUILT_CLI) {
 export const runCli = (args: string[], env: Env) => startCli(args, env).ended;
 
 export async function startServer(env: Env, command = 'serve', cli = BUILT_CLI) {
-  const server = startCli(
-    [command],
-    { PORT: '0', ARTIST_API_KEY, RATE_LIMIT_PER_MINUTE: '1000000', ...env },
-    cli,
-  );
+  const server = startCli([command], { PORT: '0', ARTIST_API_KEY, ...LIFTED_LIMITS, ...env }, cli);
   const [, origin] = await server.printed(/running at (\S+)\n/);
   const url = `${origin}/api`;
   return {

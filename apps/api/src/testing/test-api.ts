@@ -10,7 +10,7 @@ import { readSettings } from '../settings';
 import { runDueSweeps } from '../sweeps';
 import { apiClient } from './client';
 import { openTestDatabase } from './databases';
-import { anArtist, ARTIST_API_KEY } from './fixtures';
+import { anArtist, ARTIST_API_KEY, LIFTED_LIMITS } from './fixtures';
 import { signUpAt } from './recruiter';
 
 const ERROR_LEVEL = 50;
@@ -33,7 +33,7 @@ export async function startTestApi(
     DATA_DIR: await mkdtemp(path.join(tmpdir(), 'callboard-test-')),
     DATABASE_URL: database.url,
     ARTIST_API_KEY,
-    RATE_LIMIT_PER_MINUTE: '1000000',
+    ...LIFTED_LIMITS,
     ...env,
   });
   const { db, listen } = database;
