@@ -69,6 +69,10 @@ DROP FUNCTION IF EXISTS hold_media;
 --> statement-breakpoint
 DROP FUNCTION IF EXISTS log_change;
 --> statement-breakpoint
+ALTER TABLE "saved_searches" ADD COLUMN "near_names" text[] DEFAULT '{}' NOT NULL;
+--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD COLUMN "call_id" text COLLATE "C";
+--> statement-breakpoint
 CREATE FUNCTION note_first_visible() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   NEW.first_visible_at := app_now();
@@ -546,6 +550,10 @@ BEGIN
     UNION SELECT recruiter_id FROM threads WHERE artist_id = OLD.id));
   RETURN NULL;
 END $$;
+--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE set null ON UPDATE no action;
+--> statement-breakpoint
+CREATE INDEX "saved_searches_call" ON "saved_searches" USING btree ("call_id");
 --> statement-breakpoint
 CREATE TRIGGER artists_first_visible BEFORE INSERT OR UPDATE ON artists FOR EACH ROW
 WHEN (NEW.visible AND NEW.first_visible_at IS NULL) EXECUTE FUNCTION note_first_visible();

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { calendarDate, geo, text } from './common';
 import { city } from './reference';
-import { correction, searchParams } from './search';
+import { searchParams } from './search';
+import { correction } from './search-results';
 import { CALL_GENDERS, CALL_MODES } from './workflow/call';
 
 export const MAX_BRIEF_LENGTH = 5000;

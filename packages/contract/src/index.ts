@@ -1,4 +1,5 @@
 export * from './account';
+export * from './annotation';
 export * from './artist';
 export * from './brief';
 export * from './common';
@@ -7,4 +8,6 @@ export * from './distance';
 export * from './reference';
 export * from './saved-search';
 export * from './search';
+export * from './search-grammar';
+export * from './search-results';
 export * from './workflow';

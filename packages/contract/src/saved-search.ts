@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { instant, text } from './common';
-import { searchParams } from './search';
+import { id, instant, text } from './common';
+import { MAX_MORE_CENTRES, searchParams } from './search';
 
 export const MAX_SAVED_SEARCHES = 50;
 
@@ -9,6 +9,10 @@ export const savedSearchInput = z.object({
   params: searchParams,
   /** What the app calls the point in `params`. */
   placeName: text(1, 120).nullish(),
+  /** And each of the points in `params.near`. */
+  nearNames: z.array(text(1, 120)).max(MAX_MORE_CENTRES).optional(),
+  /** The role that the search is for. */
+  callId: id.nullish(),
   /** The point came from the device, so the app reopens the search as "near me". */
   nearMe: z.boolean().optional(),
 });
@@ -23,6 +27,9 @@ export const savedSearch = z.object({
   name: z.string(),
   params: searchParams,
   placeName: z.string().nullable(),
+  nearNames: z.array(z.string()),
+  /** Null too once the call is deleted. */
+  callId: z.string().nullable(),
   nearMe: z.boolean(),
   createdAt: instant,
   lastOpenedAt: instant,

@@ -1,21 +1,23 @@
 import * as z from 'zod';
-import { artistCard } from './artist';
-import { id, pageOf, pageQuery, queryNumber, text, wholeNumber } from './common';
-import { city } from './reference';
+import { tagName } from './annotation';
+import { id, instant, pageQuery, queryNumber, text, wholeNumber } from './common';
 
 export const SEARCH_SORTS = ['relevance', 'distance', 'recent'] as const;
 export type SearchSort = (typeof SEARCH_SORTS)[number];
 export const RADIUS_KM = { min: 5, max: 500, near: 50 } as const;
 export const MAX_SEARCH_TEXT = 500;
+/** Centres in `near`, besides `lat` and `lng`. */
+export const MAX_MORE_CENTRES = 5;
+export const MAX_GONE_IDS = 1000;
 
 const between = (min: number, max: number, message: string) =>
   z.number(message).min(min, message).max(max, message);
 
-/** A search as its query string spells it: `gender`, `exp` and `lang` are comma lists. */
+/** A search as its query string spells it. `search-grammar.ts` reads and writes the texts. */
 export const searchParams = z
   .object({
     q: text(0, MAX_SEARCH_TEXT),
-    category: id,
+    category: text(1, MAX_SEARCH_TEXT),
     gender: text(0, 100),
     exp: text(0, 100),
     lang: text(0, MAX_SEARCH_TEXT),
@@ -32,6 +34,14 @@ export const searchParams = z
       RADIUS_KM.max,
       `Choose a radius from ${RADIUS_KM.min} to ${RADIUS_KM.max} km.`,
     ),
+    near: text(0, MAX_SEARCH_TEXT),
+    /** Skill words and languages that only raise the rank. */
+    prefer: text(0, MAX_SEARCH_TEXT),
+    preferLang: text(0, MAX_SEARCH_TEXT),
+    credit: text(0, MAX_SEARCH_TEXT),
+    /** An artist's id: ranks by likeness to them, and leaves them out. */
+    like: id,
+    tag: tagName,
     sort: z.enum(SEARCH_SORTS, 'Sort by relevance, distance or recent.'),
     /** A call's id: leaves out artists whom this recruiter has already contacted for it. */
     notContactedFor: id,
@@ -39,9 +49,10 @@ export const searchParams = z
   .partial();
 export type SearchParams = z.infer<typeof searchParams>;
 
-/** A blank value counts as absent, and a repeated parameter as a comma list. */
-const queryText = <T extends z.ZodType>(schema: T) =>
-  z.preprocess((value) => String(value ?? '').trim() || undefined, schema);
+/** A blank value counts as absent, and a repeated parameter as a list. */
+const queryText = <T extends z.ZodType>(schema: T, separator = ',') =>
+  z.preprocess((value) => [value].flat().join(separator).trim() || undefined, schema);
+const queryFlag = () => queryText(z.stringbool('Use true or false.').default(false));
 
 const { shape } = searchParams;
 const searchQuery = z.object({
@@ -59,13 +70,26 @@ const searchQuery = z.object({
   lat: queryNumber(shape.lat),
   lng: queryNumber(shape.lng),
   radiusKm: queryNumber(shape.radiusKm),
+  near: queryText(shape.near, '|'),
+  prefer: queryText(shape.prefer),
+  preferLang: queryText(shape.preferLang),
+  credit: queryText(shape.credit),
+  like: queryText(shape.like),
+  tag: queryText(shape.tag),
   sort: queryText(shape.sort),
   notContactedFor: queryText(shape.notContactedFor),
 } satisfies Record<keyof SearchParams, z.ZodType>);
 
 export const searchRequest = searchQuery.extend({
   ...pageQuery.shape,
-  facets: queryText(z.stringbool('Use true or false.').default(false)),
+  /** The `next` of the previous reply, in place of `page`. */
+  after: queryText(text(1, 1000).optional()),
+  facets: queryFlag(),
+  nearMisses: queryFlag(),
+  /** Marks those who first became visible after this: a saved search's `lastOpenedAt`. */
+  newSince: queryText(instant.optional()),
+  /** Lists only those. */
+  newOnly: queryFlag(),
 });
 export type SearchRequest = z.output<typeof searchRequest>;
 
@@ -74,43 +98,7 @@ export const suggestRequest = searchQuery.extend({
 });
 export type SuggestRequest = z.output<typeof suggestRequest>;
 
-export const searchHit = artistCard.extend({
-  /** The artist's own skills and languages that the search asked for. */
-  matched: z.object({ skills: z.array(z.string()), languages: z.array(z.string()) }),
+/** `POST /artists/gone`: which of these artists have hidden or been deleted. */
+export const goneRequest = z.object({
+  ids: z.array(id).max(MAX_GONE_IDS, 'Ask about at most 1,000 artists.'),
 });
-export type SearchHit = z.infer<typeof searchHit>;
-
-const facetCounts = z.array(z.object({ value: z.string(), count: z.int() }));
-export type FacetCounts = z.infer<typeof facetCounts>;
-
-export const searchFacets = z.object({
-  category: facetCounts,
-  gender: facetCounts,
-  exp: facetCounts,
-  lang: facetCounts,
-  skills: facetCounts,
-});
-export type SearchFacets = z.infer<typeof searchFacets>;
-
-export const relaxation = z.object({ label: z.string(), params: searchParams, total: z.int() });
-export type Relaxation = z.infer<typeof relaxation>;
-
-export const correction = z.object({ from: z.string(), to: z.string() });
-export type Correction = z.infer<typeof correction>;
-
-export const searchResults = pageOf(searchHit).extend({
-  corrections: z.array(correction),
-  facets: searchFacets.optional(),
-  relax: z.array(relaxation).optional(),
-});
-export type SearchResults = z.infer<typeof searchResults>;
-
-/** `GET /artists/suggest?text` */
-export const suggestions = z.object({
-  artists: z.array(artistCard),
-  skills: facetCounts,
-  categories: facetCounts,
-  cities: z.array(city),
-  corrections: z.array(correction),
-});
-export type Suggestions = z.infer<typeof suggestions>;

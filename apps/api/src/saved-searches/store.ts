@@ -8,7 +8,7 @@ import {
 } from '@callboard/contract';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
-import { recruiters, savedSearches } from '../db/schema';
+import { calls, recruiters, savedSearches } from '../db/schema';
 import { conflict, HttpError, notFound } from '../http/errors';
 import { offsetOf } from '../http/routes';
 import type { SearchContext } from '../search/service';
@@ -76,6 +76,11 @@ export async function addSavedSearch(tx: Db, recruiterId: string, input: SavedSe
       'too_many_saved_searches',
       `You can keep ${MAX_SAVED_SEARCHES} saved searches. Delete one to save another.`,
     );
+  }
+  if (input.callId) {
+    const ownCall = and(eq(calls.id, input.callId), eq(calls.recruiterId, recruiterId));
+    const found = await tx.select({ id: calls.id }).from(calls).where(ownCall).for('key share');
+    if (found.length === 0) throw notFound('This casting call no longer exists.');
   }
   const { lat, lng } = input.params;
   const isDevicePoint = input.nearMe && lat !== undefined && lng !== undefined;

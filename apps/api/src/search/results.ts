@@ -65,6 +65,7 @@ export async function searchArtists(
       total: matches.all.size - justHidden,
       page,
       pageSize,
+      next: null,
       corrections: query.corrections,
       facets,
       relax: looser,

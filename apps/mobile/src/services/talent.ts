@@ -74,7 +74,7 @@ export async function readBrief(text: string) {
   const reading = await api.get<BriefReading>('/artists/interpret', { text });
   const { params, place, nearMeKm, ignored, corrections } = reading;
   const origin = nearMeKm === null ? place && atCity(place) : { ...NEAR_ME, radiusKm: nearMeKm };
-  return { search: tidy({ ...params, ...origin }), ignored, corrections };
+  return { search: tidy({ ...params, near: undefined, ...origin }), ignored, corrections };
 }
 export type Brief = Awaited<ReturnType<typeof readBrief>>;
 

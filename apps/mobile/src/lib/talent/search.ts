@@ -106,7 +106,7 @@ export function readSearch(route: Record<string, string | string[] | undefined>)
 
 /** Turns parameters that the API wrote back into a search, with its origin named as before. */
 export function fromApiParams(params: SearchParams, origin: Pick<Origin, 'city' | 'near'>): Search {
-  return tidy({ ...params, ...(params.lat !== undefined && origin) });
+  return tidy({ ...params, near: undefined, ...(params.lat !== undefined && origin) });
 }
 
 export const listOf = (commaList = '') =>
