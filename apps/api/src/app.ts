@@ -13,7 +13,9 @@ import { accountRoutes } from './accounts/routes';
 import { sessionReader } from './accounts/sessions';
 import { artistRoutes } from './artists/routes';
 import { briefRoutes } from './brief/routes';
+import { castingRoutes } from './casting/routes';
 import type { Context } from './context';
+import { conversationRoutes } from './conversations/routes';
 import { dashboardRoutes } from './dashboard/routes';
 import { guardRoutes } from './http/access';
 import { setBrowserPolicy } from './http/browser-policy';
@@ -22,10 +24,11 @@ import type { Routes } from './http/routes';
 import { refuseUnstorableText } from './http/storable-text';
 import { serveWebApp } from './http/web-app';
 import { mediaRoutes } from './media/routes';
+import { notificationRoutes } from './notifications/routes';
+import { streamRoutes } from './notifications/stream';
 import { referenceRoutes } from './reference/routes';
 import { savedSearchRoutes } from './saved-searches/routes';
 import { searchRoutes } from './search/routes';
-import { workflowRoutes } from './workflow/routes';
 
 const SUBJECTS: Routes<Context>[] = [
   accountRoutes,
@@ -35,7 +38,10 @@ const SUBJECTS: Routes<Context>[] = [
   searchRoutes,
   briefRoutes,
   savedSearchRoutes,
-  workflowRoutes,
+  notificationRoutes,
+  streamRoutes,
+  conversationRoutes,
+  castingRoutes,
   dashboardRoutes,
 ];
 const MAX_BODY_BYTES = 1024 * 1024;

@@ -9,7 +9,7 @@ import { pruneChanges } from './db/change-log';
 import { sweepRuns } from './db/schema';
 import { forgetIdempotencyKeys } from './http/idempotency';
 import { sweepMedia } from './media/sweep';
-import { settleWorkflow } from './workflow/upkeep';
+import { settleWorkflow } from './casting/upkeep';
 
 const TICK_MS = 20_000;
 

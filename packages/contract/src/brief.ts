@@ -3,7 +3,7 @@ import { calendarDate, geo, text } from './common';
 import { city } from './reference';
 import { searchParams } from './search';
 import { correction } from './search-results';
-import { CALL_GENDERS, CALL_MODES } from './workflow/call';
+import { CALL_GENDERS, CALL_MODES } from './casting/call';
 
 export const MAX_BRIEF_LENGTH = 5000;
 export const MAX_BREAKDOWN_LENGTH = 20_000;

@@ -10,4 +10,4 @@ export * from './saved-search';
 export * from './search';
 export * from './search-grammar';
 export * from './search-results';
-export * from './workflow';
+export * from './casting';

@@ -8,10 +8,8 @@ import {
   shortlistEntries,
   slots,
 } from '../db/schema';
-import { inviteStatus, slotStatus } from '../workflow/status';
-
-/** One parameter however many ids there are. */
-export const among = (column: Column, ids: string[]) => sql`${column} = any(${sql.param(ids)})`;
+import { among } from '../records';
+import { inviteStatus, slotStatus } from '../casting/status';
 
 export const aboutArtists = (
   table: { recruiterId: Column; artistId: Column },

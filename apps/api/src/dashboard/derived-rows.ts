@@ -5,7 +5,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
 import { finderEntries } from '../db/schema';
 import { wordsOf } from '../text/words';
-import { among } from './dealings';
+import { among } from '../records';
 
 /** Sends the rows as one JSON value, which is several times faster than a parameter a cell. */
 export async function insertMany(db: Db, table: PgTable, rows: Record<string, unknown>[]) {

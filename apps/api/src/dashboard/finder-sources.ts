@@ -2,7 +2,7 @@ import type { FinderKind } from '@callboard/contract';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { calls, messages, projects, shortlistEntries, threads } from '../db/schema';
-import { among } from './dealings';
+import { among } from '../records';
 
 export type TextKind = Exclude<FinderKind, 'person'>;
 

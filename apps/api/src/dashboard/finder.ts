@@ -5,7 +5,7 @@ import type { Core } from '../core';
 import { finderEntries } from '../db/schema';
 import { invalid } from '../http/errors';
 import { wordsOf } from '../text/words';
-import type { Viewer } from '../workflow/records';
+import type { Viewer } from '../records';
 import { catchUpFinder } from './backlog';
 import { SOURCES } from './finder-sources';
 

@@ -4,8 +4,8 @@ import { withArtists } from '../artists/cards';
 import type { Core } from '../core';
 import { queryRows } from '../db/database';
 import { offsetOf } from '../http/routes';
-import { inUtc, matching, type Viewer } from '../workflow/records';
-import { applicationIsNew, callIsOpen } from '../workflow/status';
+import { inUtc, matching, type Viewer } from '../records';
+import { applicationIsNew, callIsOpen } from '../casting/status';
 import { WARNING_MS } from './derive-pipeline';
 import { sumOf, tally } from './tally';
 

@@ -13,18 +13,18 @@ import {
   slots,
 } from '../db/schema';
 import { invalid } from '../http/errors';
-import { readNotifications } from '../workflow/notifications/queries';
-import { onePage, pageWith, type Viewer } from '../workflow/records';
-import { listSlots } from '../workflow/slots/queries';
+import { readNotifications } from '../notifications/queries';
+import { onePage, pageWith, type Viewer } from '../records';
+import { listSlots } from '../casting/slots/queries';
 import {
   applicationIsNew,
   callIsOpen,
   inviteIsPending,
   inviteStatus,
   slotIsUpcoming,
-} from '../workflow/status';
+} from '../casting/status';
 import { catchUpPipeline } from './backlog';
-import { among } from './dealings';
+import { among } from '../records';
 import { listNeeds } from './needs';
 import { countStages } from './pipeline';
 import { tally } from './tally';

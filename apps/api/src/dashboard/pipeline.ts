@@ -5,7 +5,7 @@ import type { Core } from '../core';
 import type { Db } from '../db/database';
 import { pipeline } from '../db/schema';
 import { offsetOf } from '../http/routes';
-import { matching, type Viewer } from '../workflow/records';
+import { matching, type Viewer } from '../records';
 import { catchUpPipeline } from './backlog';
 import { readRecords } from './dealings';
 import { describeRoles } from './roles';

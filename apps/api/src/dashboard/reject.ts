@@ -3,9 +3,9 @@ import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { applications } from '../db/schema';
 import { notFound } from '../http/errors';
-import { setApplicationStatus } from '../workflow/applications/rules';
-import { lockRecruiter } from '../workflow/records';
-import { among } from './dealings';
+import { setApplicationStatus } from '../casting/applications/rules';
+import { lockRecruiter } from '../records';
+import { among } from '../records';
 
 const SKIPPED: Record<string, string | undefined> = {
   rejected: 'already_rejected',

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { findProfile } from '../accounts/profile';
 import type { Db } from '../db/database';
 import { calls, projects } from '../db/schema';
-import { among } from './dealings';
+import { among } from '../records';
 
 interface Role {
   projectId: string;

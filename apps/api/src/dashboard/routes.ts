@@ -21,7 +21,7 @@ import {
 } from '@callboard/contract';
 import { createOnce } from '../http/idempotency';
 import type { Routes } from '../http/routes';
-import { bookAuditionDay, planAuditionDay } from './audition-day';
+import { bookAuditionDay, planAuditionDay } from '../casting/slots/audition-day';
 import { catchUpPipeline, expireOtherDistances } from './backlog';
 import { find } from './finder';
 import { listNeeds } from './needs';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id, instant, MAX_BULK_ARTISTS, wholeNumber } from '../common';
-import { artistIds, slotDetails } from '../workflow';
+import { artistIds, slotDetails } from '../casting';
 
 const MINUTE_MS = 60_000;
 

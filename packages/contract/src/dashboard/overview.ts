@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { calendarDate, instant, pageOf, text } from '../common';
-import { notification, slot } from '../workflow';
+import { notification, slot } from '../casting';
 import { needsPage } from './needs';
 import { stageCounts } from './pipeline';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id, instant, MAX_BULK_ARTISTS, pageOf, pageQuery } from '../common';
-import { APPLICATION_STATUSES, artistIds, withArtist } from '../workflow';
+import { APPLICATION_STATUSES, artistIds, withArtist } from '../casting';
 
 export const STAGES = [
   'applied',

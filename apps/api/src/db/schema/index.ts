@@ -5,4 +5,4 @@ export * from './dashboard';
 export * from './media';
 export * from './saved-searches';
 export * from './upkeep';
-export * from './workflow';
+export * from './casting';

@@ -2,7 +2,7 @@ import type { SearchParams } from '@callboard/contract';
 import { boolean, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { recruiterRef } from './accounts';
 import { generatedId, instantNow, key } from './columns';
-import { calls } from './workflow';
+import { calls } from './casting';
 
 export const savedSearches = pgTable(
   'saved_searches',

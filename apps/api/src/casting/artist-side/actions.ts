@@ -1,0 +1,52 @@
+import type { ApplicationInput, InviteAnswer, ReplyInput, SlotAnswer } from '@callboard/contract';
+import { eq } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { applications, calls, invites, messages, slots, threads } from '../../db/schema';
+import { conflict } from '../../http/errors';
+import { requireVisible } from '../../records/outcomes';
+import { found, lockOwner } from '../../records';
+
+// Each action only writes its row. Triggers refuse what is too late, and do the rest.
+
+type Target = typeof calls | typeof applications | typeof invites | typeof slots | typeof threads;
+
+async function lockOwnerOf(tx: Db, noun: string, table: Target, id: string) {
+  const owner = tx.select({ id: table.recruiterId }).from(table).where(eq(table.id, id));
+  found(noun, await lockOwner(tx, owner));
+}
+
+export async function apply(tx: Db, input: ApplicationInput) {
+  await lockOwnerOf(tx, 'call', calls, input.callId);
+  await requireVisible(tx, input.artistId);
+  const [made] = await tx
+    .insert(applications)
+    .values(input)
+    .onConflictDoNothing()
+    .returning({ id: applications.id });
+  if (!made) throw conflict('already_applied', 'This artist has already applied to this call.');
+  return made.id;
+}
+
+export async function withdraw(tx: Db, id: string) {
+  await lockOwnerOf(tx, 'application', applications, id);
+  await tx.update(applications).set({ status: 'withdrawn' }).where(eq(applications.id, id));
+}
+
+export async function answerInvite(tx: Db, id: string, status: InviteAnswer) {
+  await lockOwnerOf(tx, 'invite', invites, id);
+  await tx.update(invites).set({ status }).where(eq(invites.id, id));
+}
+
+export async function answerSlot(tx: Db, id: string, status: SlotAnswer) {
+  await lockOwnerOf(tx, 'slot', slots, id);
+  await tx.update(slots).set({ status }).where(eq(slots.id, id));
+}
+
+export async function replyToRecruiter(tx: Db, input: ReplyInput) {
+  await lockOwnerOf(tx, 'conversation', threads, input.threadId);
+  const [{ id }] = await tx
+    .insert(messages)
+    .values({ ...input, senderRole: 'artist' })
+    .returning({ id: messages.id });
+  return id;
+}

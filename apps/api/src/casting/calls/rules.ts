@@ -1,0 +1,94 @@
+import { ageRangeProblems, type CallChange, type CallInput } from '@callboard/contract';
+import { eq } from 'drizzle-orm';
+import { DateTime } from 'luxon';
+import { requireProfile } from '../../accounts/profile';
+import type { Db } from '../../db/database';
+import { calls, categories } from '../../db/schema';
+import { conflict, invalid } from '../../http/errors';
+import { timeZoneAt } from '../../reference/cities';
+import { languageCode } from '../../reference/languages';
+import { requireProject } from '../projects/queries';
+import { found, lockRecruiter, owned } from '../../records';
+import { readCall } from './queries';
+
+/** A deadline lasts to the end of that day at the call's place. */
+export function closingOf({ geo, deadline }: Pick<CallInput, 'geo' | 'deadline'>) {
+  const timeZone = timeZoneAt(geo);
+  const midnight = DateTime.fromISO(deadline, { zone: timeZone }).plus({ days: 1 }).startOf('day');
+  // Midnight comes twice where the clocks go back then.
+  const first = Math.min(...midnight.getPossibleOffsets().map((each) => each.toMillis()));
+  return { timeZone, closesAt: new Date(first).toISOString() };
+}
+
+function toLanguageCodes(languages: string[]) {
+  const codes = languages.map((language) => {
+    const code = languageCode(language);
+    if (!code) throw invalid({ languages: `"${language}" is not a language that we know.` });
+    return code;
+  });
+  return [...new Set(codes)];
+}
+
+async function toColumns(db: Db, { geo, languages = [], ...call }: Omit<CallInput, 'projectId'>) {
+  if ((await db.$count(categories, eq(categories.id, call.categoryId))) === 0) {
+    throw invalid({ categoryId: 'Choose one of the categories.' });
+  }
+  const { title, categoryId, description, gender, ageMin, ageMax, city, mode } = call;
+  const { deadline, openings } = call;
+  return {
+    ...{ title, categoryId, description, gender, ageMin, ageMax, city, mode, deadline, openings },
+    ...geo,
+    ...closingOf({ geo, deadline }),
+    languages: toLanguageCodes(languages),
+    payNote: call.payNote || null,
+  };
+}
+
+function checkPublishable(call: { ageMin: number; ageMax: number; closesAt: string }, now: Date) {
+  const problems = {
+    ...ageRangeProblems(call),
+    ...(new Date(call.closesAt) <= now && { deadline: 'The deadline must be today or later.' }),
+  };
+  if (Object.keys(problems).length > 0) throw invalid(problems);
+}
+
+export async function createCall(tx: Db, recruiterId: string, { projectId, ...input }: CallInput) {
+  await lockRecruiter(tx, recruiterId);
+  await requireProject(tx, recruiterId, projectId);
+  const [{ id }] = await tx
+    .insert(calls)
+    .values({ ...(await toColumns(tx, input)), projectId, recruiterId })
+    .returning({ id: calls.id });
+  return id;
+}
+
+/** Edits, publishes or closes. A trigger refuses any other change of status. */
+export async function changeCall(tx: Db, recruiterId: string, id: string, change: CallChange) {
+  const now = await lockRecruiter(tx, recruiterId);
+  const call = await readCall(tx, recruiterId, id);
+  const { status = call.status, ...edits } = change;
+  if (call.status === 'closed' && (status !== 'closed' || Object.keys(edits).length > 0)) {
+    throw conflict('call_closed', 'This call is closed, so it cannot be edited or reopened.');
+  }
+  const columns = await toColumns(tx, { ...call, ...edits });
+  if (status === 'published') {
+    await requireProfile(tx, recruiterId);
+    checkPublishable(columns, now);
+  }
+  await tx
+    .update(calls)
+    .set({ ...columns, status })
+    .where(eq(calls.id, id));
+}
+
+/** A trigger refuses this while the call is published, and otherwise winds it down. */
+export async function deleteCall(tx: Db, recruiterId: string, id: string) {
+  await lockRecruiter(tx, recruiterId);
+  found(
+    'call',
+    await tx
+      .delete(calls)
+      .where(owned(calls, recruiterId, id))
+      .returning(),
+  );
+}

@@ -1,0 +1,54 @@
+import type { InviteQuery } from '@callboard/contract';
+import { and, desc, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { withArtists } from '../../artists/cards';
+import type { Core } from '../../core';
+import type { Db } from '../../db/database';
+import { invites, slots } from '../../db/schema';
+import {
+  aboutCallAndArtist,
+  found,
+  matching,
+  onePage,
+  owned,
+  pageWith,
+  type Viewer,
+} from '../../records';
+import { selectSlots } from '../slots/queries';
+import { inviteStatus } from '../status';
+
+export const INVITE_COLUMNS = { ...getTableColumns(invites), status: inviteStatus };
+
+const selectInvites = (db: Db, where: SQL | undefined) =>
+  db.select(INVITE_COLUMNS).from(invites).where(where).$dynamic();
+
+async function withDetails(
+  core: Core,
+  viewer: Viewer,
+  rows: Awaited<ReturnType<typeof selectInvites>>,
+) {
+  const slotIds = rows.flatMap(({ slotId }) => slotId ?? []);
+  const [shown, proposed] = await Promise.all([
+    withArtists(core, viewer, rows),
+    slotIds.length > 0 ? selectSlots(core.db, inArray(slots.id, slotIds)) : [],
+  ]);
+  return shown.map((row) => ({
+    ...row,
+    slot: proposed.find(({ id }) => id === row.slotId) ?? null,
+  }));
+}
+
+export async function readInvite(core: Core, viewer: Viewer, id: string) {
+  const rows = await selectInvites(core.db, owned(invites, viewer.recruiterId, id));
+  return found('invite', await withDetails(core, viewer, rows));
+}
+
+export function listInvites(core: Core, viewer: Viewer, query: InviteQuery) {
+  const where = and(
+    aboutCallAndArtist(core.db, invites, viewer.recruiterId, query),
+    matching(inviteStatus, query.status),
+    query.answered && inArray(invites.status, ['accepted', 'declined']),
+  );
+  const sorted = selectInvites(core.db, where).orderBy(desc(invites.sentAt), invites.id);
+  const items = onePage(sorted, query).then((rows) => withDetails(core, viewer, rows));
+  return pageWith(query, items, core.db.$count(invites, where));
+}

@@ -1,0 +1,17 @@
+import { pageOf, project, projectChange, projectInput, projectQuery } from '@callboard/contract';
+import type { Routes } from '../../http/routes';
+import { collection } from '../../records/collection';
+import { listProjects, readProject } from './queries';
+import { changeProject, createProject, deleteProject } from './rules';
+
+export const projectRoutes: Routes = async (app, { context: { db } }) => {
+  const projects = collection(app, db, '/projects', project, ({ recruiterId }, id) =>
+    readProject(db, recruiterId, id),
+  );
+  projects.list(projectQuery, pageOf(project), ({ recruiterId }, query) =>
+    listProjects(db, recruiterId, query),
+  );
+  projects.create(projectInput, createProject);
+  projects.change(projectChange, changeProject);
+  projects.remove(deleteProject);
+};

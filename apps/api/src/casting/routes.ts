@@ -1,0 +1,22 @@
+import type { Routes } from '../http/routes';
+import { applicationRoutes } from './applications/routes';
+import { artistSideRoutes } from './artist-side/routes';
+import { callRoutes } from './calls/routes';
+import { inviteRoutes } from './invites/routes';
+import { projectRoutes } from './projects/routes';
+import { shortlistRoutes } from './shortlist/routes';
+import { slotRoutes } from './slots/routes';
+
+const SUBJECTS = [
+  projectRoutes,
+  callRoutes,
+  applicationRoutes,
+  shortlistRoutes,
+  inviteRoutes,
+  slotRoutes,
+  artistSideRoutes,
+];
+
+export const castingRoutes: Routes = async (app, { context }) => {
+  for (const routes of SUBJECTS) await app.register(routes, { context });
+};

@@ -1,0 +1,32 @@
+import {
+  overlapQuery,
+  pageOf,
+  slot,
+  slotChange,
+  slotInput,
+  slotQuery,
+  slotWithOverlaps,
+} from '@callboard/contract';
+import type { Routes } from '../../http/routes';
+import { collection } from '../../records/collection';
+import { soleId } from '../../records/outcomes';
+import { listOverlaps, listSlots, readSlot } from './queries';
+import { changeSlot, deleteSlot, proposeSlots } from './rules';
+
+export const slotRoutes: Routes = async (app, { context }) => {
+  const slots = collection(app, context.db, '/slots', slotWithOverlaps, (viewer, id) =>
+    readSlot(context, viewer, id),
+  );
+  slots.list(slotQuery, pageOf(slot), (viewer, query) => listSlots(context, viewer, query));
+  slots.create(slotInput, async (tx, recruiterId, input) =>
+    soleId(await proposeSlots(tx, recruiterId, input.callId, [input])),
+  );
+  slots.change(slotChange, changeSlot);
+  slots.remove(deleteSlot);
+
+  app.get(
+    '/slots/overlaps',
+    { schema: { querystring: overlapQuery, response: { 200: pageOf(slot) } } },
+    (request) => listOverlaps(context, request, request.query),
+  );
+};

@@ -1,0 +1,79 @@
+import { startProblem, type SlotChange, type SlotDetails } from '@callboard/contract';
+import { and, eq } from 'drizzle-orm';
+import { requireProfile } from '../../accounts/profile';
+import type { Db } from '../../db/database';
+import { invites, slots } from '../../db/schema';
+import { invalid } from '../../http/errors';
+import { readCall } from '../calls/queries';
+import { outcomesFor, requireVisible, visibleNames } from '../../records/outcomes';
+import { found, inUtc, lockRecruiter, owned } from '../../records';
+import { inviteHasLapsed } from '../status';
+import { selectSlots } from './queries';
+
+export function checkStart(start: string, now: Date, field = 'start') {
+  const problem = startProblem(start, now);
+  if (problem) throw invalid({ [field]: problem });
+}
+
+const toColumns = ({ type, start, durationMin, place, videoLink, notes }: SlotDetails) => ({
+  type,
+  start: inUtc(start),
+  durationMin,
+  place: place || null,
+  videoLink: videoLink || null,
+  notes: notes || null,
+});
+
+/** Proposes one slot to each artist. Overlaps are allowed. */
+export async function proposeSlots(
+  tx: Db,
+  recruiterId: string,
+  callId: string,
+  proposals: (SlotDetails & { artistId: string })[],
+) {
+  const now = await lockRecruiter(tx, recruiterId);
+  await requireProfile(tx, recruiterId);
+  await readCall(tx, recruiterId, callId);
+  for (const { start } of proposals) checkStart(start, now);
+  const artistIds = proposals.map(({ artistId }) => artistId);
+  const names = await visibleNames(tx, artistIds);
+  const rows = proposals
+    .filter(({ artistId }) => names.has(artistId))
+    .map((proposal) => ({ ...toColumns(proposal), callId, artistId: proposal.artistId }));
+  const made =
+    rows.length === 0
+      ? []
+      : await tx.insert(slots).values(rows).returning({ id: slots.id, artistId: slots.artistId });
+  return outcomesFor(artistIds, made, () => 'not_found');
+}
+
+/** Triggers return a moved slot to proposed, and tell an artist who had confirmed it. */
+export async function changeSlot(tx: Db, recruiterId: string, id: string, change: SlotChange) {
+  const now = await lockRecruiter(tx, recruiterId);
+  const slot = found('slot', await selectSlots(tx, owned(slots, recruiterId, id)));
+  const columns = toColumns({ ...slot, ...change });
+  if (columns.start !== slot.start || columns.durationMin !== slot.durationMin) {
+    checkStart(columns.start, now);
+    await requireVisible(tx, slot.artistId);
+    // An invite that has lapsed must not go on to release the new proposal.
+    await tx
+      .update(invites)
+      .set({ status: 'expired' })
+      .where(and(eq(invites.slotId, id), inviteHasLapsed));
+  }
+  await tx
+    .update(slots)
+    .set({ ...columns, status: change.status })
+    .where(eq(slots.id, id));
+}
+
+export async function deleteSlot(tx: Db, recruiterId: string, id: string) {
+  await lockRecruiter(tx, recruiterId);
+  found(
+    'slot',
+    await tx
+      .delete(slots)
+      .where(owned(slots, recruiterId, id))
+      .returning(),
+  );
+}
