@@ -1,4 +1,4 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { mailedCodes } from '../apps/api/src/testing/mail';
 import path from 'node:path';
 import sharp from 'sharp';
 import { expect, expectAccessible, test, WIDE } from './support/test';
@@ -106,9 +106,7 @@ test('registering survives an unreachable API, and a mailed code resets the pass
   await button(page, 'Send code').click();
   await field(page, 'New password').fill('second password');
   await expectAccessible(page);
-  const outbox = path.join(api.context.settings.dataDir, 'outbox');
-  const [mail] = await readdir(outbox);
-  const [, code] = /code is (\d{8})/.exec(await readFile(path.join(outbox, mail), 'utf8'));
+  const [code] = await mailedCodes(api.context.settings.dataDir, 'priya@example.com', 'reset');
   await field(page, 'Code').fill(`${code.slice(0, 4)} ${code.slice(4)}`);
   await button(page, 'Change password').click();
 

@@ -1,4 +1,4 @@
--- Made by `npm run generate`, from routines 220c8418cd91a5ad4b27fc470795744a25e7bd0d.
+-- Made by `npm run generate`, from routines c6377fef667d69fdcd18574c968419c65e9787a9.
 SET LOCAL check_function_bodies = off;
 --> statement-breakpoint
 DROP FUNCTION IF EXISTS note_first_visible CASCADE;
@@ -69,9 +69,38 @@ DROP FUNCTION IF EXISTS hold_media;
 --> statement-breakpoint
 DROP FUNCTION IF EXISTS log_change;
 --> statement-breakpoint
+CREATE TABLE "email_confirmations" (
+	"recruiter_id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL
+);
+
+--> statement-breakpoint
+CREATE TABLE "ended_sessions" (
+	"token_hash" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"reason" text NOT NULL,
+	"ended_at" timestamp with time zone DEFAULT app_now() NOT NULL
+);
+
+--> statement-breakpoint
+CREATE TABLE "known_clients" (
+	"recruiter_id" text COLLATE "C" NOT NULL,
+	"mark" text COLLATE "C" NOT NULL,
+	"seen_at" timestamp with time zone DEFAULT app_now() NOT NULL,
+	CONSTRAINT "known_clients_recruiter_id_mark_pk" PRIMARY KEY("recruiter_id","mark")
+);
+
+--> statement-breakpoint
+ALTER TABLE "recruiters" ADD COLUMN "email_confirmed" boolean DEFAULT false NOT NULL;
+--> statement-breakpoint
 ALTER TABLE "saved_searches" ADD COLUMN "near_names" text[] DEFAULT '{}' NOT NULL;
 --> statement-breakpoint
 ALTER TABLE "saved_searches" ADD COLUMN "call_id" text COLLATE "C";
+--> statement-breakpoint
+ALTER TABLE "email_confirmations" ADD CONSTRAINT "email_confirmations_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "known_clients" ADD CONSTRAINT "known_clients_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 CREATE FUNCTION note_first_visible() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -193,6 +222,14 @@ BEGIN
     array_remove(ARRAY[NEW.logo_path], NULL));
   RETURN NULL;
 END $$;
+--> statement-breakpoint
+-- Daily quotas start again at midnight UTC.
+CREATE FUNCTION next_quota_reset() RETURNS timestamptz LANGUAGE sql STABLE
+AS $$ SELECT date_trunc('day', app_now(), 'UTC') + interval '24 hours' $$;
+--> statement-breakpoint
+-- An account gets a tenth until its address is confirmed.
+CREATE FUNCTION daily_limit(setting integer, email_confirmed boolean) RETURNS integer LANGUAGE sql IMMUTABLE
+AS $$ SELECT CASE WHEN email_confirmed THEN setting ELSE ceil(setting / 10.0)::integer END $$;
 --> statement-breakpoint
 -- The casting workflow's rules and side effects live here, so that they hold whichever program
 -- writes the row.

@@ -94,6 +94,7 @@ export async function buildApp(context: Context) {
       text === '' ? done(null, undefined) : void parseJson(request, text, done),
   );
 
+  app.addHook('onClose', context.cardQuota.stop);
   await setBrowserPolicy(app);
   await app.register(swagger, {
     openapi: {

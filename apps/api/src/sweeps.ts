@@ -2,12 +2,13 @@ import { lte, sql } from 'drizzle-orm';
 import { eraseDeletedAccounts } from './accounts/deletion';
 import { emptyOldMail } from './accounts/mail';
 import { forgetExpiredSessions } from './accounts/sessions';
-import { forgetLapsedThrottles } from './accounts/throttle';
+import { forgetOldClients } from './accounts/sign-in-guard';
 import type { Core } from './core';
 import { workOffBacklogs } from './dashboard/backlog';
 import { pruneChanges } from './db/change-log';
 import { sweepRuns } from './db/schema';
 import { forgetIdempotencyKeys } from './http/idempotency';
+import { forgetLapsedThrottles } from './http/throttle';
 import { sweepMedia } from './media/sweep';
 import { settleWorkflow } from './casting/upkeep';
 
@@ -27,6 +28,7 @@ const SWEEPS: { name: string; minutes: number; run: (core: Core) => Promise<unkn
   { name: 'outbox', minutes: 60, run: emptyOldMail },
   { name: 'idempotency-keys', minutes: 60, run: forgetIdempotencyKeys },
   { name: 'sessions', minutes: 60, run: ({ db }) => forgetExpiredSessions(db) },
+  { name: 'known-clients', minutes: 60, run: ({ db }) => forgetOldClients(db) },
   { name: 'throttles', minutes: 60, run: ({ db }) => forgetLapsedThrottles(db) },
   { name: 'vacuum', minutes: 60, run: vacuumEmbedded },
 ];

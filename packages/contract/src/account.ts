@@ -8,27 +8,34 @@ const typedEmail = z.string(EMAIL_MESSAGE).trim().toLowerCase().max(254, EMAIL_M
 const email = typedEmail.regex(/^[^\s@,;<>"]+@[^\s@,;<>".]+(\.[^\s@,;<>".]+)+$/, EMAIL_MESSAGE);
 const password = z.string(PASSWORD_MESSAGE).min(8, PASSWORD_MESSAGE).max(256, PASSWORD_MESSAGE);
 
+const currentPassword = z
+  .string('Enter your password.')
+  .min(1, 'Enter your password.')
+  .max(256, PASSWORD_MESSAGE);
+const code = z
+  .string('Enter the eight-digit code.')
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .regex(/^\d{8}$/, 'Enter the eight-digit code.');
+
+/** A secret that a device makes up once. With it, others' wrong passwords never lock it out. */
+export const fromDevice = { deviceId: text(16, 128).optional() };
+
 export const registerInput = z.object({ email, password });
 /** Looser than registering, so that any wrong e-mail or password gets the same 401. */
 export const loginInput = z.object({
   email: typedEmail.min(1, EMAIL_MESSAGE),
-  password: z
-    .string('Enter your password.')
-    .min(1, 'Enter your password.')
-    .max(256, PASSWORD_MESSAGE),
+  password: currentPassword,
 });
 export type Credentials = z.infer<typeof loginInput>;
 
 export const resetInput = z.object({ email });
-export const resetConfirmInput = z.object({
-  email,
-  code: z
-    .string('Enter the eight-digit code.')
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
-    .regex(/^\d{8}$/, 'Enter the eight-digit code.'),
-  password,
-});
+export const resetConfirmInput = z.object({ email, code, password });
 export type ResetConfirmInput = z.infer<typeof resetConfirmInput>;
+
+export const confirmInput = z.object({ code });
+
+export const passwordChangeInput = z.object({ currentPassword, password });
+export type PasswordChangeInput = z.infer<typeof passwordChangeInput>;
 
 export const session = z.object({ token: z.string() });
 export type Session = z.infer<typeof session>;
@@ -48,6 +55,9 @@ export const businessProfileInput = z.object({
   bio: text(0, 500).optional(),
 });
 export type BusinessProfileInput = z.infer<typeof businessProfileInput>;
+
+export const businessProfileChanges = businessProfileInput.partial();
+export type BusinessProfileChanges = z.infer<typeof businessProfileChanges>;
 
 export const businessProfile = z.object({
   recruiterId: z.string(),
@@ -77,6 +87,7 @@ export const me = z.object({
   id: z.string(),
   authUid: z.string(),
   email: z.string(),
+  emailConfirmed: z.boolean(),
   createdAt: instant,
   pushTokens: z.array(z.string()),
   notifyPrefs,

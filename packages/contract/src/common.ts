@@ -41,14 +41,14 @@ export function queryNumber<T extends z.ZodType>(schema: T) {
   }, schema);
 }
 
-const LINK_MESSAGE = 'Enter a web address that starts with http or https.';
-// A colon before digits is a port, as in "studio.example:8080".
-const HAS_SCHEME = /^[a-z][a-z\d+.-]*:(?!\d)/i;
+const LINK_MESSAGE = 'Enter a web address, such as https://studio.example.';
+// A word such as "none" or "n.a." names no site.
+const STARTS_WITH_DOMAIN = /^(?:[^\s/?#@.:]+\.)+(?:[^\s/?#@.:]{2,}|\d)(?::\d+)?(?:[/?#]|$)/;
 const WEB_ADDRESS = /^https?:\/\/[^\s/?#@.][^\s/?#@]*([/?#]\S*)?$/i;
 
-/** An http(s) link or blank. One typed without a scheme gets https. */
+/** An http(s) link or blank. A domain typed without a scheme gets https. */
 export const webLink = text(0, 500)
-  .overwrite((link) => (link === '' || HAS_SCHEME.test(link) ? link : `https://${link}`))
+  .overwrite((link) => (STARTS_WITH_DOMAIN.test(link) ? `https://${link}` : link))
   .refine((link) => link === '' || WEB_ADDRESS.test(link), LINK_MESSAGE);
 
 export const pageQuery = z.object({
@@ -67,10 +67,21 @@ export interface Page<T> {
   pageSize: number;
 }
 
+export const QUOTAS = ['signups', 'new_contacts', 'cards'] as const;
+export type Quota = (typeof QUOTAS)[number];
+
+export const SIGN_OUT_REASONS = ['password_changed', 'signed_out', 'account_deleted'] as const;
+export type SignOutReason = (typeof SIGN_OUT_REASONS)[number];
+
 export const errorBody = z.object({
   code: z.string(),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  /** With `quota_reached`: which one, and when it starts again. */
+  quota: z.enum(QUOTAS).optional(),
+  resetsAt: instant.optional(),
+  /** With a 401, when another device ended the session. */
+  reason: z.enum(SIGN_OUT_REASONS).optional(),
 });
 export type ErrorBody = z.infer<typeof errorBody>;
 

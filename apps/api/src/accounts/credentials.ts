@@ -1,31 +1,20 @@
-import type { Credentials } from '@callboard/contract';
-import { hash, verify } from '@node-rs/argon2';
+import type { Credentials, PasswordChangeInput } from '@callboard/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
-import { recruiters } from '../db/schema';
-import { HttpError, unauthorized } from '../http/errors';
-import { startSession } from './sessions';
-import { signInThrottle } from './throttle';
+import { passwordResets, recruiters } from '../db/schema';
+import { invalid, unauthorized } from '../http/errors';
+import { throttle } from '../http/throttle';
+import { hashPassword, matchesPassword } from './passwords';
+import { endSessions, startSession } from './sessions';
+import { countSignInTry, trustClient, trustOnly, type Client } from './sign-in-guard';
 
-// Keyboards differ in how they compose accented letters.
-const canonical = (password: string) => password.normalize('NFKC');
+const changeTries = throttle('change-password', 10, 15, 'Too many wrong passwords.');
 
-/** argon2id, at the library's default cost. */
-export const hashPassword = (password: string) => hash(canonical(password));
+const stillHas = (recruiterId: string, passwordHash: string) =>
+  and(eq(recruiters.id, recruiterId), eq(recruiters.passwordHash, passwordHash));
 
-export async function register(db: Db, { email, password }: Credentials): Promise<string> {
-  const [recruiter] = await db
-    .insert(recruiters)
-    .values({ email, passwordHash: await hashPassword(password) })
-    .onConflictDoNothing()
-    .returning({ id: recruiters.id });
-  if (recruiter) return recruiter.id;
-  const message = 'An account with this e-mail address already exists.';
-  throw new HttpError(409, 'email_taken', message, { email: message });
-}
-
-export async function signIn(db: Db, { email, password }: Credentials) {
-  await signInThrottle.attempt(db, email);
+export async function signIn(db: Db, { email, password }: Credentials, client: Client) {
+  const forgiveTry = await countSignInTry(db, email, client);
   const refusal = unauthorized('The e-mail address or password is wrong.');
   const [recruiter] = await db.select().from(recruiters).where(eq(recruiters.email, email));
   const passwordHash = recruiter?.passwordHash;
@@ -34,17 +23,50 @@ export async function signIn(db: Db, { email, password }: Credentials) {
     await hashPassword(password);
     throw refusal;
   }
-  if (!(await verify(passwordHash, canonical(password)))) throw refusal;
+  if (!(await matchesPassword(passwordHash, password))) throw refusal;
 
   return db.transaction(async (tx) => {
     // A reset or deletion during the slow check must not leave this session alive.
     const [unchanged] = await tx
       .select({ id: recruiters.id })
       .from(recruiters)
-      .where(and(eq(recruiters.id, recruiter.id), eq(recruiters.passwordHash, passwordHash)))
+      .where(stillHas(recruiter.id, passwordHash))
       .for('share');
     if (!unchanged) throw refusal;
-    await signInThrottle.clear(tx, email);
+    await forgiveTry(tx);
+    await trustClient(tx, recruiter.id, email, client);
     return startSession(tx, recruiter.id);
+  });
+}
+
+/** Signs out every device but the one that asks. */
+export async function changePassword(
+  db: Db,
+  { recruiterId, token }: { recruiterId: string; token: string },
+  { currentPassword, password }: PasswordChangeInput,
+  client: Client,
+) {
+  await changeTries.attempt(db, recruiterId);
+  const refusal = invalid({ currentPassword: 'This is not your current password.' });
+  const [recruiter] = await db.select().from(recruiters).where(eq(recruiters.id, recruiterId));
+  const { email, passwordHash: current } = recruiter;
+  if (!email || !current) throw unauthorized();
+  // The new password is already the current one when a retry follows a lost reply.
+  const isOwner =
+    (await matchesPassword(current, currentPassword)) || (await matchesPassword(current, password));
+  if (!isOwner) throw refusal;
+
+  const passwordHash = await hashPassword(password);
+  await db.transaction(async (tx) => {
+    const [changed] = await tx
+      .update(recruiters)
+      .set({ passwordHash })
+      .where(stillHas(recruiterId, current))
+      .returning({ id: recruiters.id });
+    if (!changed) throw refusal;
+    await tx.delete(passwordResets).where(eq(passwordResets.recruiterId, recruiterId));
+    await endSessions(tx, recruiterId, 'password_changed', token);
+    await changeTries.clear(tx, recruiterId);
+    await trustOnly(tx, recruiterId, email, client);
   });
 }

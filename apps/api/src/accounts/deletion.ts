@@ -2,7 +2,8 @@ import { eq, lte, sql } from 'drizzle-orm';
 import type { Core } from '../core';
 import type { Db } from '../db/database';
 import { passwordResets, recruiters } from '../db/schema';
-import { endAllSessions } from './sessions';
+import { endSessions } from './sessions';
+import { distrustClients } from './sign-in-guard';
 
 /** Ends whatever a recruiter has under way, in the transaction that closes their account. */
 export type WindDown = (tx: Db, recruiterId: string) => Promise<unknown>;
@@ -20,7 +21,8 @@ export function deleteAccount(db: Db, recruiterId: string, windDown: WindDown) {
       })
       .where(eq(recruiters.id, recruiterId));
     await tx.delete(passwordResets).where(eq(passwordResets.recruiterId, recruiterId));
-    await endAllSessions(tx, recruiterId);
+    await endSessions(tx, recruiterId, 'account_deleted');
+    await distrustClients(tx, recruiterId);
     await windDown(tx, recruiterId);
   });
 }

@@ -6,6 +6,16 @@ import type { Core } from '../core';
 
 const OUTBOX_KEEP_MS = 24 * 60 * 60 * 1000;
 
+/** Short enough that the app, which waits 15 seconds, hears of a silent server. */
+const SMTP_PATIENCE = { connectionTimeout: 5000, greetingTimeout: 8000, socketTimeout: 12_000 };
+
+interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  headers?: Record<string, string>;
+}
+
 const outboxOf = ({ settings }: Core) => path.join(settings.dataDir, 'outbox');
 
 async function openOutbox(core: Core) {
@@ -13,19 +23,32 @@ async function openOutbox(core: Core) {
   return outboxOf(core);
 }
 
-export async function sendMail(core: Core, mail: { to: string; subject: string; text: string }) {
+async function deliver(core: Core, mail: Mail) {
   const { smtpUrl, mailFrom } = core.settings;
   const message = { ...mail, from: mailFrom };
   if (smtpUrl) {
-    // Not awaited: a slow or failing server would reveal which addresses have accounts.
-    createTransport(smtpUrl)
-      .sendMail(message)
-      .catch(({ code }: { code?: string }) => core.log.error({ code }, 'cannot send mail'));
+    await createTransport({ ...SMTP_PATIENCE, url: smtpUrl }).sendMail(message);
     return;
   }
   const composed = await createTransport({ streamTransport: true, buffer: true }).sendMail(message);
   const name = `${core.now().getTime()}-${randomUUID()}.eml`;
   await writeFile(path.join(await openOutbox(core), name), composed.message);
+}
+
+/** Whether the mail was taken. A failure is logged by its code, since its text holds the address. */
+export const sendMail = (core: Core, mail: Mail) =>
+  deliver(core, mail).then(
+    () => true,
+    ({ code }: { code?: string }) => {
+      core.log.error({ code }, 'cannot send mail');
+      return false;
+    },
+  );
+
+/** Waits for no SMTP server: a slow or failing one would reveal which addresses have accounts. */
+export async function postMail(core: Core, mail: Mail) {
+  const sending = sendMail(core, mail);
+  if (!core.settings.smtpUrl) await sending;
 }
 
 /** Mail holds an address, so it must not outlive an erased account. */

@@ -1,73 +1,50 @@
-import { randomInt } from 'node:crypto';
 import type { ResetConfirmInput } from '@callboard/contract';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Core } from '../core';
 import type { Db } from '../db/database';
 import { passwordResets, recruiters } from '../db/schema';
-import { digest } from '../http/digest';
-import { invalid } from '../http/errors';
-import { hashPassword } from './credentials';
-import { sendMail } from './mail';
-import { endAllSessions, startSession } from './sessions';
-import { resetThrottle, signInThrottle } from './throttle';
+import { throttle } from '../http/throttle';
+import { postMail } from './mail';
+import { mailedCodes } from './mailed-codes';
+import { hashPassword } from './passwords';
+import { endSessions, startSession } from './sessions';
+import { trustOnly, type Client } from './sign-in-guard';
 
 const CODE_MINUTES = 30;
-const MAX_TRIES = 5;
-
-const recruiterWith = (db: Db, email: string) =>
-  db.select({ id: recruiters.id }).from(recruiters).where(eq(recruiters.email, email));
+const codes = mailedCodes(passwordResets, CODE_MINUTES);
+const requests = throttle(
+  'reset',
+  3,
+  60,
+  'Three codes were requested for this address within an hour, and the latest is the one to use.',
+);
 
 export async function requestReset(core: Core, email: string) {
   const { db } = core;
-  await resetThrottle.attempt(db, email);
-  const [recruiter] = await recruiterWith(db, email);
+  await requests.attempt(db, email);
+  const [recruiter] = await db
+    .select({ id: recruiters.id })
+    .from(recruiters)
+    .where(eq(recruiters.email, email));
   if (!recruiter) return;
 
-  const code = String(randomInt(100_000_000)).padStart(8, '0');
-  const reset = {
-    codeHash: digest(email + code),
-    expiresAt: sql`app_now() + make_interval(mins => ${CODE_MINUTES})`,
-    tries: 0,
-  };
-  await db
-    .insert(passwordResets)
-    .values({ recruiterId: recruiter.id, ...reset })
-    .onConflictDoUpdate({ target: passwordResets.recruiterId, set: reset });
-  await sendMail(core, {
+  await postMail(core, {
     to: email,
     subject: 'Your Callboard reset code',
     text: [
-      `Your reset code is ${code}`,
+      `Your reset code is ${await codes.issue(db, recruiter.id, email)}`,
       `Enter it in Callboard within ${CODE_MINUTES} minutes.`,
       'If you did not ask for it, ignore this message.',
     ].join('\n\n'),
   });
 }
 
-export async function confirmReset(db: Db, { email, code, password }: ResetConfirmInput) {
-  const passwordHash = await hashPassword(password);
-  const session = await db.transaction(async (tx) => {
-    const [reset] = await tx
-      .update(passwordResets)
-      .set({ tries: sql`${passwordResets.tries} + 1` })
-      .where(
-        and(
-          eq(passwordResets.recruiterId, recruiterWith(tx, email)),
-          gt(passwordResets.expiresAt, sql`app_now()`),
-          lt(passwordResets.tries, MAX_TRIES),
-        ),
-      )
-      .returning();
-    // Returning, not throwing, commits the spent try.
-    if (reset?.codeHash !== digest(email + code)) return undefined;
-
-    const { recruiterId } = reset;
-    await tx.delete(passwordResets).where(eq(passwordResets.recruiterId, recruiterId));
+export async function confirmReset(db: Db, input: ResetConfirmInput, client: Client) {
+  const passwordHash = await hashPassword(input.password);
+  return codes.redeem(db, input, async (tx, recruiterId) => {
     await tx.update(recruiters).set({ passwordHash }).where(eq(recruiters.id, recruiterId));
-    await endAllSessions(tx, recruiterId);
-    await signInThrottle.clear(tx, email);
+    await endSessions(tx, recruiterId, 'password_changed');
+    await trustOnly(tx, recruiterId, input.email, client);
     return startSession(tx, recruiterId);
   });
-  if (!session) throw invalid({ code: 'This code is wrong or has expired.' });
-  return session;
 }

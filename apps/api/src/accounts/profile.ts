@@ -1,4 +1,4 @@
-import type { BusinessProfileInput, Me, NotifyPrefs } from '@callboard/contract';
+import type { BusinessProfileChanges, BusinessProfileInput, Me, NotifyPrefs } from '@callboard/contract';
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { businessProfiles, recruiters } from '../db/schema';
@@ -15,7 +15,7 @@ export async function readMe(db: Db, site: Site, recruiterId: string): Promise<M
     .leftJoin(businessProfiles, eq(businessProfiles.recruiterId, recruiters.id))
     .where(eq(recruiters.id, recruiterId));
   if (!row?.recruiter.email) throw unauthorized();
-  const { id, authUid, createdAt, pushTokens, notifyPrefs, status } = row.recruiter;
+  const { id, authUid, emailConfirmed, createdAt, pushTokens, notifyPrefs, status } = row.recruiter;
   const profile = row.profile && {
     ...row.profile,
     geo: { lat: row.profile.lat, lng: row.profile.lng },
@@ -26,6 +26,7 @@ export async function readMe(db: Db, site: Site, recruiterId: string): Promise<M
     id,
     authUid,
     email: row.recruiter.email,
+    emailConfirmed,
     createdAt,
     pushTokens,
     notifyPrefs,
@@ -34,18 +35,34 @@ export async function readMe(db: Db, site: Site, recruiterId: string): Promise<M
   };
 }
 
-export async function saveProfile(db: Db, recruiterId: string, input: BusinessProfileInput) {
-  const { geo, website, ...details } = input;
-  const profile = { ...details, ...geo, website: website === '' ? null : website };
-  const { logoPath } = details;
-  await db.transaction(async (tx) => {
-    if (logoPath && !(await holdUploads(tx, recruiterId, [logoPath])).has(logoPath)) {
-      throw invalid({ logoPath: 'Choose the logo again.' });
-    }
+async function holdLogo(tx: Db, recruiterId: string, logoPath?: string | null) {
+  if (logoPath && !(await holdUploads(tx, recruiterId, [logoPath])).has(logoPath)) {
+    throw invalid({ logoPath: 'Choose the logo again.' });
+  }
+}
+
+const storedLink = (link?: string | null) => (link === '' ? null : link);
+
+export function saveProfile(db: Db, recruiterId: string, { geo, ...input }: BusinessProfileInput) {
+  const profile = { ...input, ...geo, website: storedLink(input.website) };
+  return db.transaction(async (tx) => {
+    await holdLogo(tx, recruiterId, input.logoPath);
     await tx
       .insert(businessProfiles)
       .values({ recruiterId, ...profile })
       .onConflictDoUpdate({ target: businessProfiles.recruiterId, set: profile });
+  });
+}
+
+/** Writes only the given fields, so that what another device saved meanwhile stays. */
+export function changeProfile(db: Db, recruiterId: string, { geo, ...input }: BusinessProfileChanges) {
+  return db.transaction(async (tx) => {
+    await requireProfile(tx, recruiterId);
+    await holdLogo(tx, recruiterId, input.logoPath);
+    await tx
+      .update(businessProfiles)
+      .set({ recruiterId, ...input, ...geo, website: storedLink(input.website) })
+      .where(eq(businessProfiles.recruiterId, recruiterId));
   });
 }
 

@@ -1,63 +1,31 @@
 import {
   acknowledged,
   businessProfile,
+  businessProfileChanges,
   businessProfileInput,
-  loginInput,
   me,
   notifyPrefs,
   OK,
   pushTokenInput,
-  registerInput,
-  resetConfirmInput,
-  resetInput,
-  session,
 } from '@callboard/contract';
-import { bearerToken } from '../http/access';
+import type { FastifyRequest } from 'fastify';
 import type { Routes } from '../http/routes';
 import { tidyMedia } from '../media/sweep';
-import { register, signIn } from './credentials';
+import { authRoutes } from './auth-routes';
 import { deleteAccount, type WindDown } from './deletion';
-import { confirmReset, requestReset } from './password-reset';
-import { addPushToken, readMe, saveNotifyPrefs, saveProfile } from './profile';
-import { endSession, startSession } from './sessions';
+import { addPushToken, changeProfile, readMe, saveNotifyPrefs, saveProfile } from './profile';
 
 export const accountRoutes: Routes<{ windDown: WindDown }> = async (app, { context }) => {
   const { db } = context;
-  const config = { access: 'sign-in' } as const;
   const done = { 200: acknowledged };
+  const saved = { 200: businessProfile.nullable() };
 
-  app.post(
-    '/auth/register',
-    { config, schema: { body: registerInput, response: { 201: session } } },
-    async ({ body }, reply) =>
-      reply.code(201).send(await startSession(db, await register(db, body))),
-  );
+  async function savedProfile(request: FastifyRequest) {
+    await tidyMedia(context);
+    return (await readMe(db, request, request.recruiterId)).profile;
+  }
 
-  app.post(
-    '/auth/login',
-    { config, schema: { body: loginInput, response: { 200: session } } },
-    ({ body }) => signIn(db, body),
-  );
-
-  app.post('/auth/logout', { schema: { response: done } }, async (request) => {
-    await endSession(db, bearerToken(request));
-    return OK;
-  });
-
-  app.post(
-    '/auth/reset',
-    { config, schema: { body: resetInput, response: done } },
-    async ({ body }) => {
-      await requestReset(context, body.email);
-      return OK;
-    },
-  );
-
-  app.post(
-    '/auth/reset/confirm',
-    { config, schema: { body: resetConfirmInput, response: { 200: session } } },
-    ({ body }) => confirmReset(db, body),
-  );
+  await app.register(authRoutes, { context });
 
   app.delete('/account', { schema: { response: done } }, async ({ recruiterId }) => {
     await deleteAccount(db, recruiterId, context.windDown);
@@ -68,15 +36,15 @@ export const accountRoutes: Routes<{ windDown: WindDown }> = async (app, { conte
     readMe(db, request, request.recruiterId),
   );
 
-  app.put(
-    '/me/profile',
-    { schema: { body: businessProfileInput, response: { 200: businessProfile.nullable() } } },
-    async (request) => {
-      await saveProfile(db, request.recruiterId, request.body);
-      await tidyMedia(context);
-      return (await readMe(db, request, request.recruiterId)).profile;
-    },
-  );
+  app.put('/me/profile', { schema: { body: businessProfileInput, response: saved } }, async (request) => {
+    await saveProfile(db, request.recruiterId, request.body);
+    return savedProfile(request);
+  });
+
+  app.patch('/me/profile', { schema: { body: businessProfileChanges, response: saved } }, async (request) => {
+    await changeProfile(db, request.recruiterId, request.body);
+    return savedProfile(request);
+  });
 
   app.put(
     '/me/notify-prefs',

@@ -1,6 +1,7 @@
 import { acknowledged, artistProfile, geo, idParams, OK, queryNumber } from '@callboard/contract';
 import { eq } from 'drizzle-orm';
 import * as z from 'zod';
+import type { CardQuota } from '../accounts/card-quota';
 import { findProfile } from '../accounts/profile';
 import { artists } from '../db/schema';
 import { ARTIST_APP } from '../http/access';
@@ -26,7 +27,7 @@ const batchInput = z.object({
     .max(MAX_BATCH, `Send at most ${MAX_BATCH.toLocaleString('en')} artists at a time.`),
 });
 
-export const artistRoutes: Routes<{ search: { catchUp(): Promise<void> } }> = async (
+export const artistRoutes: Routes<{ search: { catchUp(): Promise<void> }; cardQuota: CardQuota }> = async (
   app,
   { context },
 ) => {
@@ -45,7 +46,9 @@ export const artistRoutes: Routes<{ search: { catchUp(): Promise<void> } }> = as
     { schema: { params: idParams, querystring: originQuery, response: { 200: artistProfile } } },
     async (request) => {
       const origin = await originOf(request.recruiterId, request.query);
-      return readProfile(context, request, request.params.id, origin);
+      const profile = await readProfile(context, request, request.params.id, origin);
+      await context.cardQuota.spend(request.recruiterId, 1);
+      return profile;
     },
   );
 

@@ -1,4 +1,3 @@
-import { timingSafeEqual } from 'node:crypto';
 import rateLimit from '@fastify/rate-limit';
 import type {
   FastifyError,
@@ -7,9 +6,11 @@ import type {
   onSendAsyncHookHandler,
 } from 'fastify';
 import type { Core } from '../core';
-import { digest } from './digest';
+import { artistKeyChecker } from './artist-key';
+import { limitBulkRoutes } from './bulk-limit';
 import { errorBody } from './error-handler';
-import { notFound, tooFast, unauthorized } from './errors';
+import { tooFast, unauthorized } from './errors';
+import { clientAddress } from './throttle';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -17,6 +18,8 @@ declare module 'fastify' {
     access?: 'public' | 'sign-in' | 'artist-app';
     /** For a route that only reads: it runs while a known session is checked, and replies after. */
     startsEarly?: boolean;
+    /** Limited by its number of artists, as every route that ends in /bulk is. */
+    isBulk?: boolean;
   }
   interface FastifyRequest {
     /** Empty on routes that need no recruiter. */
@@ -37,13 +40,6 @@ export function bearerToken(request: FastifyRequest): string {
   return token;
 }
 
-function checkArtistKey(request: FastifyRequest, key: string | undefined) {
-  if (!key) throw notFound('The artist routes are off. Set ARTIST_API_KEY to turn them on.');
-  if (!timingSafeEqual(Buffer.from(digest(bearerToken(request))), Buffer.from(digest(key)))) {
-    throw unauthorized('The artist API key is wrong.');
-  }
-}
-
 const awaitSessionCheck: onSendAsyncHookHandler = async (request, reply, payload) => {
   const refusal = await request.refusal;
   return refusal ? errorBody(refusal, request, reply) : payload;
@@ -56,15 +52,17 @@ interface SessionReader {
 
 export async function guardRoutes(
   app: FastifyInstance,
-  { settings }: Core,
+  core: Core,
   sessions: SessionReader,
 ) {
   await app.register(rateLimit, { global: false });
   const countRequest = app.createRateLimit({
-    max: settings.rateLimitPerMinute,
+    max: core.settings.rateLimitPerMinute,
     timeWindow: 60_000,
-    keyGenerator: (request) => request.recruiterId || request.ip,
+    keyGenerator: (request) => request.recruiterId || clientAddress(request),
   });
+  const checkArtistKey = artistKeyChecker(core);
+  limitBulkRoutes(app, core);
 
   async function identify(request: FastifyRequest) {
     const token = bearerToken(request);
@@ -86,7 +84,9 @@ export async function guardRoutes(
   app.addHook('onRequest', async (request, reply) => {
     const { access } = request.routeOptions.config;
     if (access === 'public') return;
-    if (access === 'artist-app') return checkArtistKey(request, settings.artistApiKey);
+    if (access === 'artist-app') {
+ return checkArtistKey(clientAddress(request), () => bearerToken(request));
+}
     if (!access) request.recruiterId = await identify(request);
     const rate = await countRequest(request);
     if (!rate.isAllowed && rate.isExceeded) {

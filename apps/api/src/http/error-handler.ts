@@ -42,10 +42,10 @@ function toRefusal(error: FastifyError): HttpError {
 
 /** Gives the reply the error's status, and returns its body. */
 export function errorBody(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const { status, code, message, fields } = toRefusal(error);
+  const { status, code, message, fields, details, headers } = toRefusal(error);
   if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'failed');
-  reply.code(status).type('application/json').header('cache-control', 'no-store');
-  return JSON.stringify({ code, message, fields });
+  reply.code(status).headers(headers).type('application/json').header('cache-control', 'no-store');
+  return JSON.stringify({ code, message, fields, ...details });
 }
 
 export const handleError = (error: FastifyError, request: FastifyRequest, reply: FastifyReply) =>

@@ -2,6 +2,10 @@ import type { ErrorBody } from '@callboard/contract';
 
 /** A refusal whose message is fit to show. */
 export class HttpError extends Error {
+  /** What a program can act on, sent beside the message. */
+  details?: Omit<ErrorBody, 'code' | 'message' | 'fields'>;
+  headers: Record<string, string | number> = {};
+
   constructor(
     readonly status: number,
     readonly code: string,

@@ -5,6 +5,7 @@ import { errorBody } from '@callboard/contract';
 import fc from 'fast-check';
 import { afterEach, describe, expect, test } from 'vitest';
 import { ARTIST_API_KEY, PASSWORD, PROFILE } from '../testing/fixtures';
+import { codeIn } from '../testing/mail';
 import { apiWithOperations } from './operations';
 import { idNameOf, ownedFields, requestFor, rowsHolding, send } from './requests';
 import { ARTIST_POINT, CONTACT_DETAILS, daysAhead, imageForm, openStudio } from './studio';
@@ -66,6 +67,7 @@ describe('access', () => {
     const otherSide = { recruiter: ARTIST_API_KEY, 'artist-app': studio.recruiter.token };
     for (const operation of operations.filter(({ access }) => access in otherSide)) {
       for (const token of [undefined, 'wrong', otherSide[operation.access]]) {
+        await api.db.execute('delete from throttles');
         const { status } = await send(api, operation, requestFor(operation, studio, 'all'), token);
         expect.soft(status, operation.name).toBe(401);
       }
@@ -204,7 +206,7 @@ describe('conventions', () => {
     const studio = await openStudio(api);
     const client = operation.access === 'artist-app' ? api.artistApp : studio.recruiter;
     const headers = { 'idempotency-key': randomUUID() };
-    const { id, body = await imageForm() } = requestFor(operation, studio, 'required');
+    const { id, body = operation.path.endsWith('/media') ? await imageForm() : undefined } = requestFor(operation, studio, 'required');
     const post = () => client.post(operation.path.replace(':id', id), body, headers);
 
     const first = await post();
@@ -238,7 +240,7 @@ describe('privacy', () => {
     await api.anonymous.post('/auth/login', { email, password: PASSWORD });
     await api.anonymous.post('/auth/reset', { email });
     const mail = (await filesHolding(email)).map(({ content }) => content).join();
-    const [code] = /(?<=\s)\d{8}(?=[\s.])/.exec(mail);
+    const code = codeIn(mail, 'reset');
     const reset = await api.anonymous.post('/auth/reset/confirm', {
       email,
       code,

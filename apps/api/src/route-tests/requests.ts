@@ -35,6 +35,7 @@ const fieldValues = (studio: Studio): Record<string, unknown> => ({
   email: `${randomUUID()}@example.com`,
   password: PASSWORD,
   code: '12345678',
+  deviceId: randomUUID(),
   category: 'actor',
   categoryId: 'actor',
   languages: ['hi'],

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import type { ApiClient } from '../testing/client';
 import { PROFILE } from '../testing/fixtures';
+import { mailedCodes } from '../testing/mail';
 import type { TestApi } from '../testing/test-api';
 
 export const ARTIST_POINT = { lat: 19.231234, lng: 72.964321 };
@@ -31,6 +32,8 @@ export async function openStudio(api: TestApi) {
   const marker = `marker${randomUUID().replace(/[\d-]/g, '')}${Date.now().toString(36)}`;
   const recruiter = await api.signUp({ email: `${marker}@example.com`, profile: false });
   const { post, patch, put, get } = recruiter;
+  const [code] = await mailedCodes(api.context.settings.dataDir, recruiter.email, 'confirmation');
+  await done(post('/auth/confirm', { code }));
   const contact = CONTACT_DETAILS.join(' or ');
   const stageName = `Meera ${randomUUID().replace(/[\d-]/g, 'z')}`;
   const [artistId, newArtistId] = await api.addArtists(

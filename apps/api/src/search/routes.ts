@@ -1,10 +1,11 @@
 import { searchRequest, searchResults, suggestions, suggestRequest } from '@callboard/contract';
+import type { CardQuota } from '../accounts/card-quota';
 import type { Routes } from '../http/routes';
 import { searchArtists } from './results';
 import { suggest } from './suggest';
 import type { SearchContext } from './service';
 
-export const searchRoutes: Routes<SearchContext> = async (app, { context }) => {
+export const searchRoutes: Routes<SearchContext & { cardQuota: CardQuota }> = async (app, { context }) => {
   app.get(
     '/artists',
     {
@@ -13,11 +14,19 @@ export const searchRoutes: Routes<SearchContext> = async (app, { context }) => {
       // The reply is built field by field, and checking it again would cost more than most searches.
       serializerCompiler: () => (reply) => JSON.stringify(reply),
     },
-    (request) => searchArtists(context, request, request.query),
+    async (request) => {
+ const results = await searchArtists(context, request, request.query);
+ await context.cardQuota.spend(request.recruiterId, results.items.length);
+ return results;
+},
   );
   app.get(
     '/artists/suggest',
     { schema: { querystring: suggestRequest, response: { 200: suggestions } } },
-    (request) => suggest(context, request, request.query),
+    async (request) => {
+ const found = await suggest(context, request, request.query);
+ await context.cardQuota.spend(request.recruiterId, found.artists.length);
+ return found;
+},
   );
 };

@@ -1,6 +1,6 @@
-import { COMPANY_TYPES, type NotifyPrefs } from '@callboard/contract';
+import { COMPANY_TYPES, SIGN_OUT_REASONS, type NotifyPrefs } from '@callboard/contract';
 import { sql } from 'drizzle-orm';
-import { check, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { generatedId, instant, instantNow, key, oneOf, point } from './columns';
 
 export const recruiters = pgTable('recruiters', {
@@ -11,6 +11,7 @@ export const recruiters = pgTable('recruiters', {
   /** Deleting the account clears these two, which frees the address. */
   email: text().unique(),
   passwordHash: text(),
+  emailConfirmed: boolean().notNull().default(false),
   createdAt: instantNow(),
   pushTokens: text().array().notNull().default([]),
   notifyPrefs: jsonb()
@@ -52,12 +53,31 @@ export const sessions = pgTable(
   (table) => [index('sessions_recruiter').on(table.recruiterId)],
 );
 
-export const passwordResets = pgTable('password_resets', {
-  recruiterId: recruiterRef().primaryKey(),
-  codeHash: text().notNull(),
-  expiresAt: instant().notNull(),
-  tries: integer().notNull().default(0),
+/** Why a token stopped working, for the device that still holds it. */
+export const endedSessions = pgTable('ended_sessions', {
+  tokenHash: key().primaryKey(),
+  reason: text({ enum: SIGN_OUT_REASONS }).notNull(),
+  endedAt: instantNow(),
 });
+
+/** Hashes of the devices and addresses from which the owner has signed in. */
+export const knownClients = pgTable(
+  'known_clients',
+  { recruiterId: recruiterRef(), mark: key().notNull(), seenAt: instantNow() },
+  (table) => [primaryKey({ columns: [table.recruiterId, table.mark] })],
+);
+
+const codeTable = (name: string) =>
+  pgTable(name, {
+    recruiterId: recruiterRef().primaryKey(),
+    codeHash: text().notNull(),
+    expiresAt: instant().notNull(),
+    tries: integer().notNull().default(0),
+  });
+export type CodeTable = ReturnType<typeof codeTable>;
+
+export const passwordResets = codeTable('password_resets');
+export const emailConfirmations = codeTable('email_confirmations');
 
 /** Attempts in a window, under a hash of what is counted. */
 export const throttles = pgTable('throttles', {
