@@ -1,5 +1,4 @@
 import { mailedCodes } from '../apps/api/src/testing/mail';
-import path from 'node:path';
 import sharp from 'sharp';
 import { expect, expectAccessible, test, WIDE } from './support/test';
 

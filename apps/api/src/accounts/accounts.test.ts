@@ -91,7 +91,11 @@ describe('other devices', () => {
 
   test.each([
     ['signed_out', (phone) => phone.delete('/me/other-sessions'), 200],
-    ['password_changed', (phone) => phone.put('/me/password', { currentPassword: PASSWORD, password: 'another one' }), 200],
+    [
+      'password_changed',
+      (phone) => phone.put('/me/password', { currentPassword: PASSWORD, password: 'another one' }),
+      200,
+    ],
     ['password_changed', async ({ email }) => confirm(email, await requestCode(email)), 401],
     ['account_deleted', (phone) => phone.delete('/account'), 401],
   ])('are told %s', async (reason, act, ownStatus) => {
@@ -109,7 +113,8 @@ describe('other devices', () => {
   test('changing the password needs the current one, and can be retried', async () => {
     const [phone, laptop] = await twoDevices();
     const code = await requestCode(phone.email);
-    const change = (currentPassword) => phone.put('/me/password', { currentPassword, password: 'another one' });
+    const change = (currentPassword) =>
+      phone.put('/me/password', { currentPassword, password: 'another one' });
     expect(Object.keys((await change('a guess')).body.fields)).toEqual(['currentPassword']);
     expect((await laptop.get('/me')).status).toBe(200);
     expect([(await change(PASSWORD)).status, (await change(PASSWORD)).status]).toEqual([200, 200]);
@@ -197,14 +202,24 @@ describe('the profile and preferences', () => {
     const recruiter = await api.signUp();
     const logoPath = (await recruiter.post('/media', await imageForm())).body.path;
     const moved = { city: 'Pune', geo: { lat: 18.52, lng: 73.86 }, logoPath };
-    await recruiter.put('/me/profile', { ...PROFILE, ...moved, website: 'marigold.example:8080/a' });
+    await recruiter.put('/me/profile', {
+      ...PROFILE,
+      ...moved,
+      website: 'marigold.example:8080/a',
+    });
     const { body } = await recruiter.patch('/me/profile', { bio: 'Film and series.' });
-    expect(body).toMatchObject({ ...moved, bio: 'Film and series.', website: 'https://marigold.example:8080/a' });
+    expect(body).toMatchObject({
+      ...moved,
+      bio: 'Film and series.',
+      website: 'https://marigold.example:8080/a',
+    });
     expect((await fetch(body.logoUrl)).status).toBe(200);
     expect((await recruiter.patch('/me/profile', {})).body).toEqual(body);
     const cleared = await recruiter.patch('/me/profile', { website: '', logoPath: null });
     expect(cleared.body).toMatchObject({ website: null, logoPath: null, city: 'Pune' });
-    expect((await (await api.signUp({ profile: false })).patch('/me/profile', {})).status).toBe(403);
+    expect((await (await api.signUp({ profile: false })).patch('/me/profile', {})).status).toBe(
+      403,
+    );
   });
 
   test('toggles change one at a time, and a push token is kept once', async () => {

@@ -33,7 +33,8 @@ export const authRoutes: Routes = async (app, { context }) => {
   app.post(
     '/auth/register',
     { config, schema: { body: registerInput.extend(fromDevice), response: { 201: session } } },
-    async (request, reply) => reply.code(201).send(await register(context, request.body, clientOf(request))),
+    async (request, reply) =>
+      reply.code(201).send(await register(context, request.body, clientOf(request))),
   );
 
   app.post(
@@ -62,10 +63,14 @@ export const authRoutes: Routes = async (app, { context }) => {
     },
   );
 
-  app.post('/auth/reset', { config, schema: { body: resetInput, response: done } }, async ({ body }) => {
-    await requestReset(context, body.email);
-    return OK;
-  });
+  app.post(
+    '/auth/reset',
+    { config, schema: { body: resetInput, response: done } },
+    async ({ body }) => {
+      await requestReset(context, body.email);
+      return OK;
+    },
+  );
 
   app.post(
     '/auth/reset/confirm',
@@ -73,10 +78,14 @@ export const authRoutes: Routes = async (app, { context }) => {
     (request) => confirmReset(db, request.body, clientOf(request)),
   );
 
-  app.post('/auth/confirm', { schema: { body: confirmInput, response: done } }, async ({ recruiterId, body }) => {
-    await confirmAddress(db, recruiterId, body.code);
-    return OK;
-  });
+  app.post(
+    '/auth/confirm',
+    { schema: { body: confirmInput, response: done } },
+    async ({ recruiterId, body }) => {
+      await confirmAddress(db, recruiterId, body.code);
+      return OK;
+    },
+  );
 
   app.post('/auth/confirm/resend', { schema: { response: done } }, async ({ recruiterId }) => {
     await resendConfirmation(context, recruiterId);

@@ -95,8 +95,14 @@ export function startCardQuota({ db, settings, now, log }: Core) {
         await Promise.allSettled([lease.renewal]);
         if (lease.left === 0 || lease.endsAt <= now().getTime()) continue;
         const returning = cardsLeased.takeBack(db, recruiterId, lease.left);
- // A database that is away must not hold up the shutdown once for each account.
- if (!(await returning.then(() => true, () => false))) return;
+        // A database that is away must not hold up the shutdown once for each account.
+        if (
+          !(await returning.then(
+            () => true,
+            () => false,
+          ))
+        )
+          return;
       }
     },
   };

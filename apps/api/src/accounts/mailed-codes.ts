@@ -44,7 +44,10 @@ export function mailedCodes(table: CodeTable, minutes: number) {
         if (issued?.codeHash !== digest(email + code)) return undefined;
 
         await tx.delete(table).where(own);
-        await tx.update(recruiters).set({ emailConfirmed: true }).where(eq(recruiters.id, owner.id));
+        await tx
+          .update(recruiters)
+          .set({ emailConfirmed: true })
+          .where(eq(recruiters.id, owner.id));
         return grant(tx, owner.id);
       });
       if (!granted) throw invalid({ code: 'This code is wrong or has expired.' });

@@ -1,4 +1,9 @@
-import type { BusinessProfileChanges, BusinessProfileInput, Me, NotifyPrefs } from '@callboard/contract';
+import type {
+  BusinessProfileChanges,
+  BusinessProfileInput,
+  Me,
+  NotifyPrefs,
+} from '@callboard/contract';
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { businessProfiles, recruiters } from '../db/schema';
@@ -55,7 +60,11 @@ export function saveProfile(db: Db, recruiterId: string, { geo, ...input }: Busi
 }
 
 /** Writes only the given fields, so that what another device saved meanwhile stays. */
-export function changeProfile(db: Db, recruiterId: string, { geo, ...input }: BusinessProfileChanges) {
+export function changeProfile(
+  db: Db,
+  recruiterId: string,
+  { geo, ...input }: BusinessProfileChanges,
+) {
   return db.transaction(async (tx) => {
     await requireProfile(tx, recruiterId);
     await holdLogo(tx, recruiterId, input.logoPath);

@@ -9,7 +9,9 @@ const EVENING = Date.parse('2031-05-05T19:00:00Z');
 const MIDNIGHT = '2031-05-06T00:00:00.000Z';
 beforeEach(() => api.setTime(EVENING));
 
-const artistIds = await api.addArtists(...Array.from({ length: 100 }, () => ({ stageName: 'Meera Rao' })));
+const artistIds = await api.addArtists(
+  ...Array.from({ length: 100 }, () => ({ stageName: 'Meera Rao' })),
+);
 const confirm = ({ id }) =>
   api.db.update(recruiters).set({ emailConfirmed: true }).where(eq(recruiters.id, id));
 
@@ -31,7 +33,9 @@ describe('cards', () => {
     expect((await (await api.signUp()).get('/artists')).status).toBe(200);
 
     await api.setTime(MIDNIGHT);
-    expect([await read('/artists'), await read('/artists'), await read('/artists')]).toEqual([200, 200, 429]);
+    expect([await read('/artists'), await read('/artists'), await read('/artists')]).toEqual([
+      200, 200, 429,
+    ]);
     await confirm(recruiter);
     expect(await read('/artists')).toBe(200);
   });
@@ -57,7 +61,9 @@ describe('cards', () => {
     await stopped.stop();
 
     const running = [process(20_000), process(20_000), process(20_000)];
-    const pages = await Promise.all([...running, ...running].map((each) => pagesUntilRefused(each, id)));
+    const pages = await Promise.all(
+      [...running, ...running].map((each) => pagesUntilRefused(each, id)),
+    );
     await Promise.all(running.map((each) => each.stop()));
     pages.push(await pagesUntilRefused(process(20_000), id));
     expect(1 + pages.reduce((sum, count) => sum + count)).toBe(2000 / 20);
@@ -77,7 +83,8 @@ describe('cards', () => {
 
 test('bulk routes are limited by their artists, so the same hundred cannot be flooded', async () => {
   const recruiter = await api.signUp();
-  const send = async () => (await recruiter.post('/messages/bulk', { artistIds, body: 'Hi' })).status;
+  const send = async () =>
+    (await recruiter.post('/messages/bulk', { artistIds, body: 'Hi' })).status;
   expect([await send(), await send(), await send()]).toEqual([200, 200, 429]);
   expect((await recruiter.get('/messages')).body.total).toBe(200);
   await api.setTime(EVENING + 60_000);

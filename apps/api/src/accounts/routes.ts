@@ -36,15 +36,23 @@ export const accountRoutes: Routes<{ windDown: WindDown }> = async (app, { conte
     readMe(db, request, request.recruiterId),
   );
 
-  app.put('/me/profile', { schema: { body: businessProfileInput, response: saved } }, async (request) => {
-    await saveProfile(db, request.recruiterId, request.body);
-    return savedProfile(request);
-  });
+  app.put(
+    '/me/profile',
+    { schema: { body: businessProfileInput, response: saved } },
+    async (request) => {
+      await saveProfile(db, request.recruiterId, request.body);
+      return savedProfile(request);
+    },
+  );
 
-  app.patch('/me/profile', { schema: { body: businessProfileChanges, response: saved } }, async (request) => {
-    await changeProfile(db, request.recruiterId, request.body);
-    return savedProfile(request);
-  });
+  app.patch(
+    '/me/profile',
+    { schema: { body: businessProfileChanges, response: saved } },
+    async (request) => {
+      await changeProfile(db, request.recruiterId, request.body);
+      return savedProfile(request);
+    },
+  );
 
   app.put(
     '/me/notify-prefs',

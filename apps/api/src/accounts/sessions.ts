@@ -18,7 +18,10 @@ const EXPLANATIONS: Record<SignOutReason, string> = {
 };
 
 async function refusalOf(db: Db, tokenHash: string) {
-  const [ended] = await db.select().from(endedSessions).where(eq(endedSessions.tokenHash, tokenHash));
+  const [ended] = await db
+    .select()
+    .from(endedSessions)
+    .where(eq(endedSessions.tokenHash, tokenHash));
   if (!ended) return unauthorized('Your session has ended. Sign in again.');
   const refusal = unauthorized(EXPLANATIONS[ended.reason]);
   refusal.details = { reason: ended.reason };
@@ -60,8 +63,16 @@ export async function endSession(db: Db, token: string) {
 }
 
 /** Ends all of an account's sessions, or all but one. Each device is told why when it next calls. */
-export async function endSessions(tx: Db, recruiterId: string, reason: SignOutReason, keptToken = '') {
-  const ending = and(eq(sessions.recruiterId, recruiterId), ne(sessions.tokenHash, digest(keptToken)));
+export async function endSessions(
+  tx: Db,
+  recruiterId: string,
+  reason: SignOutReason,
+  keptToken = '',
+) {
+  const ending = and(
+    eq(sessions.recruiterId, recruiterId),
+    ne(sessions.tokenHash, digest(keptToken)),
+  );
   await tx.execute(sql`
     with ended as (delete from ${sessions} where ${ending} returning token_hash)
     insert into ${endedSessions} (token_hash, reason) select token_hash, ${reason} from ended`);

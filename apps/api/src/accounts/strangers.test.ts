@@ -57,7 +57,8 @@ describe('registering', () => {
 });
 
 describe('confirming an address', () => {
-  const codesOf = (email, kind = 'confirmation') => mailedCodes(api.context.settings.dataDir, email, kind);
+  const codesOf = (email, kind = 'confirmation') =>
+    mailedCodes(api.context.settings.dataDir, email, kind);
   const isConfirmed = async (recruiter) => (await recruiter.get('/me')).body.emailConfirmed;
 
   test("takes the account's own code, and can be repeated after a lost reply", async () => {
@@ -78,7 +79,9 @@ describe('confirming an address', () => {
     expect(await confirmLatest()).toBe(422);
     await post('/auth/confirm/resend');
     await api.setTime(NOON + MINUTE);
-    expect(tally([await post('/auth/confirm/resend'), await post('/auth/confirm/resend')])).toEqual({ 200: 1, 429: 1 });
+    expect(tally([await post('/auth/confirm/resend'), await post('/auth/confirm/resend')])).toEqual(
+      { 200: 1, 429: 1 },
+    );
     await api.setTime(NOON + (24 * 60 + 1) * MINUTE);
     expect(await confirmLatest()).toBe(422);
     await post('/auth/confirm/resend');
@@ -89,7 +92,11 @@ describe('confirming an address', () => {
     const { email } = await api.signUp();
     await api.anonymous.post('/auth/reset', { email });
     const [code] = await codesOf(email, 'reset');
-    const { body } = await api.anonymous.post('/auth/reset/confirm', { email, code, password: PASSWORD });
+    const { body } = await api.anonymous.post('/auth/reset/confirm', {
+      email,
+      code,
+      password: PASSWORD,
+    });
     const me = await api.anonymous.get('/me', undefined, { authorization: `Bearer ${body.token}` });
     expect(me.body.emailConfirmed).toBe(true);
   });
@@ -138,7 +145,10 @@ describe('guessing a password', () => {
 
 test("wrong artist-app keys stop their sender, and not the artist app's server", async () => {
   const read = (address, key) =>
-    api.anonymous.get('/artist-app/calls', undefined, { ...from(address), authorization: `Bearer ${key}` });
+    api.anonymous.get('/artist-app/calls', undefined, {
+      ...from(address),
+      authorization: `Bearer ${key}`,
+    });
   expect(tally(await times(30, () => read('192.0.2.20', ARTIST_API_KEY)))).toEqual({ 200: 30 });
   for (const address of ['198.51.100.1', '192.0.2.20']) {
     expect(tally(await times(13, (n) => read(address, `guess${n}`)))).toEqual({ 401: 10, 429: 3 });

@@ -27,10 +27,10 @@ const batchInput = z.object({
     .max(MAX_BATCH, `Send at most ${MAX_BATCH.toLocaleString('en')} artists at a time.`),
 });
 
-export const artistRoutes: Routes<{ search: { catchUp(): Promise<void> }; cardQuota: CardQuota }> = async (
-  app,
-  { context },
-) => {
+export const artistRoutes: Routes<{
+  search: { catchUp(): Promise<void> };
+  cardQuota: CardQuota;
+}> = async (app, { context }) => {
   const { db } = context;
   const config = { access: 'artist-app' } as const;
   const settle = () => Promise.all([context.search.catchUp(), tidyMedia(context)]);

@@ -50,11 +50,7 @@ interface SessionReader {
   lastHolderOf(token: string): string | undefined;
 }
 
-export async function guardRoutes(
-  app: FastifyInstance,
-  core: Core,
-  sessions: SessionReader,
-) {
+export async function guardRoutes(app: FastifyInstance, core: Core, sessions: SessionReader) {
   await app.register(rateLimit, { global: false });
   const countRequest = app.createRateLimit({
     max: core.settings.rateLimitPerMinute,
@@ -85,8 +81,8 @@ export async function guardRoutes(
     const { access } = request.routeOptions.config;
     if (access === 'public') return;
     if (access === 'artist-app') {
- return checkArtistKey(clientAddress(request), () => bearerToken(request));
-}
+      return checkArtistKey(clientAddress(request), () => bearerToken(request));
+    }
     if (!access) request.recruiterId = await identify(request);
     const rate = await countRequest(request);
     if (!rate.isAllowed && rate.isExceeded) {

@@ -4,7 +4,10 @@ import type { Core } from '../core';
 import { throttle } from './throttle';
 
 const longestListIn = (body: unknown) =>
-  Math.max(1, ...Object.values(Object(body)).map((each) => (Array.isArray(each) ? each.length : 0)));
+  Math.max(
+    1,
+    ...Object.values(Object(body)).map((each) => (Array.isArray(each) ? each.length : 0)),
+  );
 
 /** One request can write to a hundred artists, so bulk routes are also limited by their artists. */
 export function limitBulkRoutes(app: FastifyInstance, { db, settings }: Core) {

@@ -41,5 +41,10 @@ export function quotaReached({ quota, limit, left, emailConfirmed, ...reset }: S
       ? `This would pass ${allowance}, with ${left.toLocaleString('en')} left.`
       : `You have reached ${allowance}.`;
   const cure = emailConfirmed ? '' : ' Confirm your e-mail address in Settings for ten times more.';
-  return new LimitError('quota_reached', (when) => `${fact} It resets ${when}.${cure}`, reset, quota);
+  return new LimitError(
+    'quota_reached',
+    (when) => `${fact} It resets ${when}.${cure}`,
+    reset,
+    quota,
+  );
 }

@@ -206,7 +206,8 @@ describe('conventions', () => {
     const studio = await openStudio(api);
     const client = operation.access === 'artist-app' ? api.artistApp : studio.recruiter;
     const headers = { 'idempotency-key': randomUUID() };
-    const { id, body = operation.path.endsWith('/media') ? await imageForm() : undefined } = requestFor(operation, studio, 'required');
+    const { id, body = operation.path.endsWith('/media') ? await imageForm() : undefined } =
+      requestFor(operation, studio, 'required');
     const post = () => client.post(operation.path.replace(':id', id), body, headers);
 
     const first = await post();

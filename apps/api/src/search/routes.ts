@@ -5,7 +5,10 @@ import { searchArtists } from './results';
 import { suggest } from './suggest';
 import type { SearchContext } from './service';
 
-export const searchRoutes: Routes<SearchContext & { cardQuota: CardQuota }> = async (app, { context }) => {
+export const searchRoutes: Routes<SearchContext & { cardQuota: CardQuota }> = async (
+  app,
+  { context },
+) => {
   app.get(
     '/artists',
     {
@@ -15,18 +18,18 @@ export const searchRoutes: Routes<SearchContext & { cardQuota: CardQuota }> = as
       serializerCompiler: () => (reply) => JSON.stringify(reply),
     },
     async (request) => {
- const results = await searchArtists(context, request, request.query);
- await context.cardQuota.spend(request.recruiterId, results.items.length);
- return results;
-},
+      const results = await searchArtists(context, request, request.query);
+      await context.cardQuota.spend(request.recruiterId, results.items.length);
+      return results;
+    },
   );
   app.get(
     '/artists/suggest',
     { schema: { querystring: suggestRequest, response: { 200: suggestions } } },
     async (request) => {
- const found = await suggest(context, request, request.query);
- await context.cardQuota.spend(request.recruiterId, found.artists.length);
- return found;
-},
+      const found = await suggest(context, request, request.query);
+      await context.cardQuota.spend(request.recruiterId, found.artists.length);
+      return found;
+    },
   );
 };

@@ -1,6 +1,15 @@
 import { COMPANY_TYPES, SIGN_OUT_REASONS, type NotifyPrefs } from '@callboard/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
 import { generatedId, instant, instantNow, key, oneOf, point } from './columns';
 
 export const recruiters = pgTable('recruiters', {
