@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
 
-await rm('dist', { recursive: true, force: true });
+await rm('dist/chunks', { recursive: true, force: true });
 await build({
   entryPoints: ['apps/api/src/cli.ts', 'apps/api/src/**/*.worker.ts'],
   outbase: 'apps/api/src',
