@@ -43,4 +43,9 @@ export const artistProfile = artistCard.extend({
 });
 export type ArtistProfile = z.infer<typeof artistProfile>;
 
-export const uploadedMedia = z.object({ path: z.string(), url: z.string() });
+export const uploadedMedia = z.object({
+  path: z.string(),
+  url: z.string(),
+  /** A video's measured length. */
+  durationSec: z.int().optional(),
+});

@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Core } from '../core';
 import { artists } from '../db/schema';
 import { notFound } from '../http/errors';
+import { describeVideos } from '../media/access';
 import { artistMediaUrl, type ImageSize, type Site } from '../media/urls';
 import { CARD_COLUMNS, toCard } from './cards';
 import { maskContacts } from './mask-contacts';
@@ -23,6 +24,10 @@ export async function readProfile(
 
   const url = (path: string, size: ImageSize) => artistMediaUrl(site, id, path, size);
   const photoFullUrl = row.photoPath && url(row.photoPath, 'full');
+  const withoutThumb = row.reels.flatMap((reel) => (reel.thumbPath ? [] : reel.path));
+  const videos = await describeVideos(core.db, withoutThumb);
+  const posterOf = (path: string) =>
+    videos.get(path)?.hasPoster ? url(path, 'poster') : photoFullUrl;
   return {
     ...toCard(core, site, row, origin),
     birthYear: row.birthYear,
@@ -34,7 +39,7 @@ export async function readProfile(
     })),
     reels: row.reels.map(({ path, thumbPath, durationSec }) => ({
       url: url(path, 'full'),
-      thumbUrl: thumbPath ? url(thumbPath, 'full') : photoFullUrl,
+      thumbUrl: thumbPath ? url(thumbPath, 'full') : posterOf(path),
       durationSec,
     })),
     credits: row.credits.map(({ title, role, year }) => ({

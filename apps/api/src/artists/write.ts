@@ -3,7 +3,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Db } from '../db/database';
 import { artists } from '../db/schema';
 import { holdUploads } from '../media/access';
-import { STORED_EXTENSION, type MediaKind } from '../media/formats';
+import { isKind, type MediaKind } from '../media/formats';
 import { listCategories } from '../reference/categories';
 import { nameKey } from '../reference/name-key';
 import type { ArtistInput } from './input';
@@ -58,7 +58,7 @@ async function checkMedia(tx: Db, uploader: string, batch: ArtistInput[]) {
       if (!uploaded.has(path)) {
         throw new ArtistRefusal(index, field, 'Upload this file first, and use the path you get.');
       }
-      if (!path.endsWith(STORED_EXTENSION[kind])) {
+      if (!isKind(path, kind)) {
         throw new ArtistRefusal(index, field, `Use the path of an uploaded ${kind}.`);
       }
     }

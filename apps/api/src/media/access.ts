@@ -14,6 +14,16 @@ export async function holdUploads(tx: Db, uploader: string, paths: string[]) {
   return new Set(held.map(({ path }) => path));
 }
 
+/** What was found out about each of these videos when it was stored. */
+export async function describeVideos(db: Db, paths: string[]) {
+  const { path, durationSec, hasPoster } = media;
+  const found =
+    paths.length > 0
+      ? await db.select({ path, durationSec, hasPoster }).from(media).where(isAmong(paths))
+      : [];
+  return new Map(found.map((video) => [video.path, video]));
+}
+
 export const countUnusedUploads = (db: Db, uploader: string) =>
   db.$count(media, and(eq(media.uploader, uploader), gt(media.deleteAfter, sql`app_now()`)));
 

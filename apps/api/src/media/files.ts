@@ -1,4 +1,5 @@
-import { mkdir, rm, writeFile, type FileHandle } from 'node:fs/promises';
+import { constants, copyFile, mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { flush } from '../flush';
 import { MEDIA_FOLDER } from '../paths';
@@ -11,23 +12,25 @@ export const mediaDir = ({ dataDir }: Settings) => path.join(dataDir, MEDIA_FOLD
 export const shelfPath = (mediaPath: string, size: ImageSize) =>
   `${mediaPath.slice(0, 2)}/${fileName(mediaPath, size)}`;
 
-export interface StoredFile {
-  size: ImageSize;
-  content: () => Buffer | AsyncIterable<Buffer>;
-  /** Changes the written file before it is flushed. */
-  edit?: (file: FileHandle) => Promise<void>;
+export async function inScratchFolder<Result>(work: (folder: string) => Promise<Result>) {
+  const folder = await mkdtemp(path.resolve(tmpdir(), 'callboard-media-'));
+  try {
+    return await work(folder);
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
 }
 
-/** Resolves once the files would survive a power cut. */
-export async function writeMediaFiles(settings: Settings, mediaPath: string, files: StoredFile[]) {
+/** Copies the sizes that a converter made. Resolves once they would survive a power cut. */
+export async function shelveMediaFiles(settings: Settings, mediaPath: string, madeIn: string) {
   const root = mediaDir(settings);
   const folder = path.dirname(path.join(root, shelfPath(mediaPath, 'full')));
   const isNewFolder = await mkdir(folder, { recursive: true, mode: 0o700 });
-  for (const { size, content, edit } of files) {
-    await flush(path.join(root, shelfPath(mediaPath, size)), 'wx', async (file) => {
-      await writeFile(file, content());
-      await edit?.(file);
-    });
+  const made = await readdir(madeIn);
+  for (const size of IMAGE_SIZES.filter((each) => made.includes(each))) {
+    const target = path.join(root, shelfPath(mediaPath, size));
+    await copyFile(path.join(madeIn, size), target, constants.COPYFILE_EXCL);
+    await flush(target);
   }
   // Windows cannot flush a folder.
   if (process.platform === 'win32') return;

@@ -1,37 +1,52 @@
 import { fileTypeFromFile } from 'file-type';
 
-export type MediaKind = 'image' | 'reel';
-
 const MEGABYTE = 1024 * 1024;
-export const MAX_BYTES = { image: 25 * MEGABYTE, reel: 500 * MEGABYTE };
-export const STORED_EXTENSION = { image: 'webp', reel: 'mp4' };
 
-const EXTENSIONS = {
-  image: ['jpg', 'png', 'apng', 'webp', 'gif', 'avif', 'tif'],
-  reel: ['mp4', 'm4v'],
+/** `accepts` holds the names that the file-type library gives. */
+export const KINDS = {
+  image: {
+    accepts: 'jpg png apng webp gif avif heic tif'.split(' '),
+    advice: 'a JPEG, HEIC, PNG or WebP image',
+    maxBytes: 80 * MEGABYTE,
+    storedAs: 'webp',
+  },
+  reel: {
+    accepts: 'mp4 m4v mov 3gp 3g2 f4v webm mkv avi mpg mts asf flv ogv mxf'.split(' '),
+    advice: 'an MP4, MOV or WebM video',
+    maxBytes: 500 * MEGABYTE,
+    storedAs: 'mp4',
+  },
 };
-const ADVICE = { image: 'a JPEG, PNG or WebP image', reel: 'an MP4 video' };
+export type MediaKind = keyof typeof KINDS;
 
 /** A file that cannot be stored, with the reason in words fit to show. */
 export class MediaRefusal extends Error {
   constructor(
     message: string,
-    readonly isTooLarge = false,
+    readonly reason: 'unusable' | 'tooLarge' | 'busy' = 'unusable',
   ) {
     super(message);
   }
 }
 
 export const overByteLimit = (kind: MediaKind) =>
-  new MediaRefusal(`This ${kind} is larger than ${MAX_BYTES[kind] / MEGABYTE} MB.`, true);
+  new MediaRefusal(`This ${kind} is larger than ${KINDS[kind].maxBytes / MEGABYTE} MB.`, 'tooLarge');
+
+export const damaged = (what: 'image' | 'video') =>
+  new MediaRefusal(`This ${what} is damaged or cut short, and cannot be read.`);
 
 /** Judges a file by its content, since a name or a declared type can say anything. */
 export async function identify(file: string, accepted: readonly MediaKind[]) {
   const format = await fileTypeFromFile(file);
-  const kind = accepted.find((candidate) => EXTENSIONS[candidate].includes(format?.ext ?? ''));
+  const kind = accepted.find((candidate) => KINDS[candidate].accepts.includes(format?.ext ?? ''));
   if (kind) return kind;
   const problem = format
     ? `${format.ext.toUpperCase()} files are not supported here.`
     : 'This kind of file is not supported.';
-  throw new MediaRefusal(`${problem} Use ${accepted.map((one) => ADVICE[one]).join(', or ')}.`);
+  const advice = accepted.map((one) => KINDS[one].advice).join(', or ');
+  throw new MediaRefusal(`${problem} Use ${advice}.`);
 }
+
+/** Whether a stored file is of this kind. */
+export const isKind = (mediaPath: string, kind: MediaKind) =>
+  mediaPath.endsWith(`.${KINDS[kind].storedAs}`);

@@ -1,49 +1,53 @@
 import { randomBytes } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { open, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
 import type { Core } from '../core';
 import { media } from '../db/schema';
-import { writeMediaFiles, type StoredFile } from './files';
-import { identify, MAX_BYTES, overByteLimit, STORED_EXTENSION, type MediaKind } from './formats';
-import { prepareImage } from './images';
-import { applyBlanks, findMetadata } from './mp4';
+import { convertImage } from './convert/image';
+import type { Facts, Job } from './convert/job';
+import { convertVideo } from './convert/video';
+import { inScratchFolder, shelveMediaFiles } from './files';
+import { identify, KINDS, overByteLimit, type MediaKind } from './formats';
 import { discardMedia } from './sweep';
 
 export const IMPORT = 'import';
 
+const CONVERTERS: Record<MediaKind, (job: Job) => Promise<Facts>> = {
+  image: convertImage,
+  reel: convertVideo,
+};
+
+export interface StoredMedia extends Facts {
+  path: string;
+}
+
 /** How long a stored file waits for its first use. A large import converts files for days. */
 const daysToWait = (uploader: string) => (uploader === IMPORT ? 7 : 1);
 
-async function prepareReel(source: string): Promise<StoredFile[]> {
-  const original = await open(source);
-  const blanks = await findMetadata(original).finally(() => original.close());
-  const content = () => createReadStream(source);
-  return [{ size: 'full', content, edit: (copy) => applyBlanks(copy, blanks) }];
-}
-
-async function keep(core: Core, uploader: string, kind: MediaKind, files: StoredFile[]) {
-  const path = `${randomBytes(16).toString('hex')}.${STORED_EXTENSION[kind]}`;
+async function keep(core: Core, { uploader, folder }: Job, stored: StoredMedia) {
   // The row comes first, so that the sweep knows of any file that a crash leaves behind.
   const deleteAfter = sql`app_now() + make_interval(days => ${daysToWait(uploader)})`;
-  await core.db.insert(media).values({ path, uploader, deleteAfter });
+  await core.db.insert(media).values({ ...stored, uploader, deleteAfter });
   try {
-    await writeMediaFiles(core.settings, path, files);
+    await shelveMediaFiles(core.settings, stored.path, folder);
   } catch (error) {
-    await discardMedia(core, [path]);
+    await discardMedia(core, [stored.path]);
     throw error;
   }
-  return path;
+  return stored;
 }
 
-/** Stores a clean copy of a file and returns its media path. Throws a MediaRefusal. */
+/** Stores a clean copy of the file at the absolute path `source`. Throws a MediaRefusal. */
 export async function storeMedia(
   core: Core,
-  uploader: string,
-  file: string,
+  upload: Omit<Job, 'folder'>,
   accepted: readonly MediaKind[],
-): Promise<string> {
-  const kind = await identify(file, accepted);
-  if ((await stat(file)).size > MAX_BYTES[kind]) throw overByteLimit(kind);
-  return keep(core, uploader, kind, await (kind === 'image' ? prepareImage : prepareReel)(file));
+): Promise<StoredMedia> {
+  const kind = await identify(upload.source, accepted);
+  if ((await stat(upload.source)).size > KINDS[kind].maxBytes) throw overByteLimit(kind);
+  const path = `${randomBytes(16).toString('hex')}.${KINDS[kind].storedAs}`;
+  return inScratchFolder(async (folder) => {
+    const job = { ...upload, folder };
+    return keep(core, job, { path, ...(await CONVERTERS[kind](job)) });
+  });
 }

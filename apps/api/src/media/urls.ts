@@ -3,12 +3,18 @@ import type { FastifyRequest } from 'fastify';
 /** The address by which the client reached the API. A request will do. */
 export type Site = Pick<FastifyRequest, 'protocol' | 'host'>;
 
-export const IMAGE_SIZES = ['full', 'card'] as const;
+export const IMAGE_SIZES = ['full', 'card', 'poster'] as const;
 export type ImageSize = (typeof IMAGE_SIZES)[number];
 
-/** A stored file's name. A reel has only the full size. */
+/** A stored file's name. Only an image has a card, and only a video a poster. */
 export const fileName = (path: string, size: ImageSize) =>
-  size === 'full' ? path : `${size}-${path}`;
+  ({ full: path, card: `card-${path}`, poster: `poster-${path}.webp` })[size];
+
+export function parseFileName(name: string) {
+  const path = /[\da-f]{32}\.\w+/.exec(name)?.[0];
+  const size = path && IMAGE_SIZES.find((each) => fileName(path, each) === name);
+  return size ? { path, size } : undefined;
+}
 
 /** The URL of a logo or a fresh upload. */
 export const mediaUrl = (site: Site, path: string, size: ImageSize = 'full') =>

@@ -1,5 +1,5 @@
 import { isNotNull } from 'drizzle-orm';
-import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant, key } from './columns';
 
 /** One row a stored image or reel. It is written before its files and deleted after them. */
@@ -11,6 +11,9 @@ export const media = pgTable(
     uploader: key(),
     /** When to delete the file if nothing uses it then. Null while it is known to be in use. */
     deleteAfter: instant(),
+    /** A video's measured length. */
+    durationSec: integer(),
+    hasPoster: boolean().notNull().default(false),
   },
   (table) => [
     index('media_delete_after').on(table.deleteAfter).where(isNotNull(table.deleteAfter)),
