@@ -114,7 +114,7 @@ test('registering survives an unreachable API, and a mailed code resets the pass
   expect((await api.anonymous.post('/auth/login', login)).status).toBe(200);
 });
 
-test('a HEIC logo is refused by name, and a sideways photo is saved upright and bare', async ({
+test('a cut-off HEIC logo is refused, and a sideways photo is saved upright and bare', async ({
   page,
   api,
 }) => {
@@ -122,7 +122,7 @@ test('a HEIC logo is refused by name, and a sideways photo is saved upright and 
   await openAs(page, recruiter, '/business-profile');
   await field(page, 'Short bio (optional)').fill('Features and series.');
   await chooseLogo(page, Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'));
-  await expect(page.getByText(/HEIC files are not supported/)).toBeVisible();
+  await expect(page.getByText(/damaged or cut short/)).toBeVisible();
 
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();

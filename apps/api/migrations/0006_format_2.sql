@@ -94,6 +94,10 @@ CREATE TABLE "known_clients" (
 --> statement-breakpoint
 ALTER TABLE "recruiters" ADD COLUMN "email_confirmed" boolean DEFAULT false NOT NULL;
 --> statement-breakpoint
+ALTER TABLE "media" ADD COLUMN "duration_sec" integer;
+--> statement-breakpoint
+ALTER TABLE "media" ADD COLUMN "has_poster" boolean DEFAULT false NOT NULL;
+--> statement-breakpoint
 ALTER TABLE "saved_searches" ADD COLUMN "near_names" text[] DEFAULT '{}' NOT NULL;
 --> statement-breakpoint
 ALTER TABLE "saved_searches" ADD COLUMN "call_id" text COLLATE "C";

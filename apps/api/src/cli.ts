@@ -24,7 +24,7 @@ program
 
 program
   .command('import-artists')
-  .description('add or update artists from JSON Lines: all of them, or none')
+  .description('add or update artists from CSV, XLSX or JSON Lines: all of them, or none')
   .argument('<file>')
   .action(async (file: string) => (await import('./cli/import')).importFile(settings(), file));
 

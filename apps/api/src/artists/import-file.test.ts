@@ -185,7 +185,9 @@ describe('media', () => {
 
     await run(content);
     expect(await statusOf((await recruiter.get('/artists/a')).body.photoUrl)).toBe(200);
-    expect(await storedFiles(settings)).toHaveLength(3);
+    const kept = await storedFiles(settings);
+    expect(kept.filter((name) => !name.startsWith('poster-'))).toHaveLength(3);
+    expect(kept.join()).not.toContain(/[\da-f]{32}/.exec(before.reels[0].url)?.[0]);
   });
 
   test.each([

@@ -1,19 +1,19 @@
 import { hash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { access, constants, stat } from 'node:fs/promises';
-import { setImmediate } from 'node:timers/promises';
+import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { sql } from 'drizzle-orm';
 import type { Core } from '../core';
 import type { Db } from '../db/database';
 import { IMPORT } from '../media/store';
 import { discardMedia } from '../media/sweep';
 import { OperatorError } from '../operator-error';
-import { badLine, parseLine, readLines, type Line } from './import-lines';
+import { openLines } from './import-lines';
 import { beginImport } from './import-lock';
-import { importMedia, sourceKey } from './import-media';
+import { attachMedia, importMedia, type ImportedMedia } from './import-media';
 import type { ArtistInput } from './input';
-import { ArtistRefusal, artistWriter, mediaFields } from './write';
-
-const LINES_BETWEEN_TURNS = 100;
+import { ArtistRefusal, artistWriter } from './write';
 
 async function sizeOf(file: string) {
   const found = await access(file, constants.R_OK).then(
@@ -25,21 +25,17 @@ async function sizeOf(file: string) {
   return found.size;
 }
 
-async function parseLines(lines: Line[], storedMedia: Map<string, string>) {
-  const batch: ArtistInput[] = [];
-  for (const line of lines) {
-    const artist = parseLine(line);
-    for (const field of mediaFields(artist))
-      field.replace(storedMedia.get(sourceKey(field)) ?? field.path);
-    // Lets the batch before this one send the database its next statement.
-    if (batch.push(artist) % LINES_BETWEEN_TURNS === 0) await setImmediate();
-  }
-  return batch;
+/** By its name, or else by how it begins: a spreadsheet's text export may be a `.txt`. */
+async function isJsonLines(file: string) {
+  if (/\.(jsonl?|ndjson)$/i.test(file)) return true;
+  const start = await buffer(createReadStream(file, { end: 1000 }));
+  return /^[\s\0\xef\xbb\xbf\xfe\xff]*\{/.test(start.toString('latin1'));
 }
 
-function nameTheLine(error: unknown, lines: Line[]): never {
-  if (!(error instanceof ArtistRefusal)) throw error;
-  throw badLine(lines[error.index].number, error.field, error.message);
+async function openSource(file: string) {
+  const size = await sizeOf(file);
+  if (await isJsonLines(file)) return openLines(file, size);
+  return (await import('./sheet/open-sheet')).openSheet(file, size);
 }
 
 /** Counts ids by eight bytes of their hash, a tenth of what a Set of them would take. */
@@ -59,49 +55,55 @@ function idCounter() {
 }
 
 /**
- * Adds or updates every artist in a JSON Lines file, or none. Throws an OperatorError that names the
- * bad line. `repeats` counts the lines that updated an artist from earlier in the file.
+ * Adds or updates every artist in a spreadsheet or a JSON Lines file, or none. Throws an OperatorError
+ * that names what is wrong. `repeats` counts the entries that updated an artist from earlier in the file.
  */
 export async function importArtists(core: Core, file: string, report: (progress: string) => void) {
-  const size = await sizeOf(file);
-  const storedMedia = new Map<string, string>();
+  const source = await openSource(file);
+  const imported: ImportedMedia = new Map();
   const ids = idCounter();
-  let lineCount = 0;
+  let entryCount = 0;
 
   async function writeAll(tx: Db) {
     await beginImport(tx);
     const prepare = await artistWriter(tx, IMPORT, core.now());
     let writing: Promise<unknown> | undefined;
     try {
-      for await (const { lines, bytes } of readLines(file)) {
+      for await (const { entries, share } of source.batches()) {
         // The next batch is parsed while the database writes this one.
-        const batch = await parseLines(lines, storedMedia);
-        const refuse = (error: unknown) => nameTheLine(error, lines);
+        const batch = entries.map(({ artist }) => attachMedia(artist, imported));
+        const refuse = (error: unknown) => {
+          if (!(error instanceof ArtistRefusal)) throw error;
+          throw source.refusal(entries[error.index].number, error.field, error.message);
+        };
         const write = await Promise.resolve(batch).then(prepare).catch(refuse);
         await writing;
         writing = write().catch(refuse);
         // A failure is reported by the next await, not as an unhandled rejection.
         writing.catch(() => undefined);
         ids.add(batch);
-        lineCount += lines.length;
-        const percent = Math.floor((100 * bytes) / Math.max(size, 1));
-        report(`Writing artists: ${lineCount.toLocaleString('en')} (${percent}%)`);
+        entryCount += entries.length;
+        const percent = Math.floor(100 * share);
+        report(`Writing artists: ${entryCount.toLocaleString('en')} (${percent}%)`);
       }
     } finally {
       await writing;
     }
-    if (lineCount === 0) throw new OperatorError(`${file} holds no artists.`);
+    if (entryCount === 0) throw new OperatorError(`${file} holds no artists.`);
     await tx.execute(sql`analyze artists, media, media_uses`);
     await tx.execute(sql`select log_change('artist', '{NULL}')`);
   }
 
   try {
     // Media is converted first, so that the transaction holds its locks only briefly.
-    await importMedia(core, file, storedMedia, report);
+    await importMedia(core, source, path.dirname(file), imported, report);
     await core.db.transaction(writeAll);
     const count = ids.distinct();
-    return { count, repeats: lineCount - count };
+    return { count, repeats: entryCount - count, ignoredColumns: source.ignoredColumns };
   } finally {
-    await discardMedia(core, [...storedMedia.values()]);
+    await discardMedia(
+      core,
+      Array.from(imported.values(), (stored) => stored.path),
+    );
   }
 }

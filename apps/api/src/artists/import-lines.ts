@@ -1,27 +1,29 @@
 import { createReadStream } from 'node:fs';
-import * as z from 'zod';
+import { setImmediate } from 'node:timers/promises';
 import { findUnstorableText, UNSTORABLE_TEXT } from '../http/storable-text';
 import { OperatorError } from '../operator-error';
-import { artistInput, type ArtistInput } from './input';
+import type { Entry, ImportSource } from './import-source';
+import { compiledArtistInput } from './input';
 
 const MAX_LINE_LENGTH = 1_000_000;
 // A return at the very end may be half of a CRLF that the next chunk completes.
 const LINE_END = /\r\n|\n|\r(?!$)/;
 const UTF_16_MARKS: Record<string, string | undefined> = { fffe: 'utf-16le', feff: 'utf-16be' };
 const ONE_A_LINE = 'Put each artist on a line of its own, as one JSON object.';
+const LINES_BETWEEN_TURNS = 100;
+/** Spares most lines of a file without media from being parsed twice. */
+const MAY_NAME_A_FILE = /[Pp]ath"\s*:\s*"|\\u00[4-7]/;
 
-const compiledInput = z.compile(artistInput, { strict: true });
-
-export interface Line {
+interface Line {
   number: number;
   text: string;
 }
 
-export const badLine = (number: number, field: string, message: string) =>
+const badLine = (number: number, field: string, message: string) =>
   new OperatorError(`Line ${number}${field && `, ${field}`}: ${message} Nothing was imported.`);
 
 /** Yields the lines that are not blank, some thousands at a time, with how many bytes are read. */
-export async function* readLines(file: string): AsyncGenerator<{ lines: Line[]; bytes: number }> {
+async function* readLines(file: string): AsyncGenerator<{ lines: Line[]; bytes: number }> {
   const stream = createReadStream(file, { highWaterMark: 512 * 1024 });
   let decoder: InstanceType<typeof TextDecoder> | undefined;
   let unfinished = '';
@@ -54,14 +56,14 @@ export async function* readLines(file: string): AsyncGenerator<{ lines: Line[]; 
   yield take(`${decode()}\n`);
 }
 
-export function parseLine({ number, text }: Line): ArtistInput {
+function parseLine({ number, text }: Line): Entry {
   let json: unknown;
   try {
     json = JSON.parse(text);
   } catch {
     throw badLine(number, '', `This is not complete, valid JSON. ${ONE_A_LINE}`);
   }
-  const parsed = compiledInput.safeParse(json);
+  const parsed = compiledArtistInput().safeParse(json);
   if (!parsed.success) {
     const [{ path, message }] = parsed.error.issues;
     throw badLine(number, path.join('.'), path.length > 0 ? message : ONE_A_LINE);
@@ -69,5 +71,26 @@ export function parseLine({ number, text }: Line): ArtistInput {
   // JSON can spell such characters only as escapes.
   const field = text.includes('\\u') ? findUnstorableText(parsed.data) : undefined;
   if (field !== undefined) throw badLine(number, field, UNSTORABLE_TEXT);
-  return parsed.data;
+  return { number, artist: parsed.data };
 }
+
+/** A JSON Lines file of `size` bytes, which is streamed and so may be of any length. */
+export const openLines = (file: string, size: number): ImportSource => ({
+  async *batches() {
+    for await (const { lines, bytes } of readLines(file)) {
+      const entries: Entry[] = [];
+      for (const line of lines) {
+        // Lets the batch before this one send the database its next statement.
+        if (entries.push(parseLine(line)) % LINES_BETWEEN_TURNS === 0) await setImmediate();
+      }
+      yield { entries, share: bytes / Math.max(size, 1) };
+    }
+  },
+  async *withMedia() {
+    for await (const { lines } of readLines(file)) {
+      yield* lines.filter(({ text }) => MAY_NAME_A_FILE.test(text)).map(parseLine);
+    }
+  },
+  refusal: (number, field, message, value) =>
+    badLine(number, value ? `${field} (${value})` : field, message),
+});

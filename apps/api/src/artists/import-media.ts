@@ -2,36 +2,42 @@ import { access, constants, realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
 import type { Core } from '../core';
 import { MediaRefusal } from '../media/formats';
-import { IMPORT, storeMedia } from '../media/store';
-import { badLine, parseLine, readLines } from './import-lines';
+import { IMPORT, storeMedia, type StoredMedia } from '../media/store';
+import type { ImportSource } from './import-source';
+import type { ArtistInput } from './input';
 import { mediaFields, type MediaField } from './write';
 
-/** Keeps Node's four threads converting while other files wait for the disk or the database. */
+/** Keeps the converters busy while other files wait for the disk or the database. */
 const FILES_AT_ONCE = 12;
-/** Spares most lines of a file without media from being parsed twice. */
-const MAY_NAME_A_FILE = /[Pp]ath"\s*:\s*"|\\u00[4-7]/;
 
-export const sourceKey = ({ kind, path }: Pick<MediaField, 'kind' | 'path'>) => `${kind} ${path}`;
+const keyOf = ({ kind, path }: Pick<MediaField, 'kind' | 'path'>) => `${kind} ${path}`;
 
-interface Source extends Omit<MediaField, 'replace'> {
-  line: number;
+/** What was stored for each file that an import names. */
+export type ImportedMedia = Map<string, StoredMedia>;
+
+interface NamedFile extends Omit<MediaField, 'replace'> {
+  refusal: (message: string) => Error;
 }
 
-async function listSources(file: string) {
-  const sources = new Map<string, Source>();
-  for await (const { lines } of readLines(file)) {
-    for (const line of lines.filter(({ text }) => MAY_NAME_A_FILE.test(text))) {
-      for (const { field, kind, path } of mediaFields(parseLine(line))) {
-        const key = sourceKey({ kind, path });
-        if (!sources.has(key)) sources.set(key, { field, kind, path, line: line.number });
-      }
+async function listFiles(source: ImportSource) {
+  const files = new Map<string, NamedFile>();
+  for await (const { number, artist } of source.withMedia()) {
+    for (const { field, kind, path } of mediaFields(artist)) {
+      const key = keyOf({ kind, path });
+      const refusal = (message: string) => source.refusal(number, field, message, path);
+      if (!files.has(key)) files.set(key, { field, kind, path, refusal });
     }
   }
-  return [...sources.values()];
+  return [...files.values()];
 }
 
 /** Follows links, so that none can lead out of the folder. */
 async function locate(folder: string, given: string) {
+  if (/^https?:/i.test(given)) {
+    throw new MediaRefusal(
+      'Links are not fetched. Save the file beside this one, and give its name.',
+    );
+  }
   const inside = (file: string) => {
     if (file.startsWith(path.join(folder, path.sep))) return file;
     throw new MediaRefusal("This lies outside the import file's folder.");
@@ -46,16 +52,14 @@ async function locate(folder: string, given: string) {
 }
 
 /** Stops at the first failure, and returns only once nothing is running. */
-async function forEachSource(sources: Source[], work: (source: Source) => Promise<unknown>) {
-  const queue = sources.values();
+async function forEachFile(files: NamedFile[], work: (file: NamedFile) => Promise<unknown>) {
+  const queue = files.values();
   const failures: unknown[] = [];
   async function drain() {
-    for (const source of queue) {
+    for (const file of queue) {
       if (failures.length > 0) return;
-      await work(source).catch((error: unknown) => {
-        const { line, field, path } = source;
-        const isRefusal = error instanceof MediaRefusal;
-        failures.push(isRefusal ? badLine(line, `${field} (${path})`, error.message) : error);
+      await work(file).catch((error: unknown) => {
+        failures.push(error instanceof MediaRefusal ? file.refusal(error.message) : error);
       });
     }
   }
@@ -63,21 +67,33 @@ async function forEachSource(sources: Source[], work: (source: Source) => Promis
   if (failures.length > 0) throw failures[0];
 }
 
-/** Stores each file that the import names, once, and notes its media path under its `sourceKey`. */
+/** Stores each file that the import names, once, and notes it in `imported`. */
 export async function importMedia(
   core: Core,
-  file: string,
-  stored: Map<string, string>,
+  source: ImportSource,
+  importFolder: string,
+  imported: ImportedMedia,
   report: (progress: string) => void,
 ) {
-  const folder = await realpath(path.dirname(file));
-  const sources = await listSources(file);
+  const folder = await realpath(importFolder);
+  const files = await listFiles(source);
   // A wrong path is quick to find, and converting is slow.
-  await forEachSource(sources, (source) => locate(folder, source.path));
-  const total = sources.length.toLocaleString('en');
-  await forEachSource(sources, async (source) => {
-    const located = await locate(folder, source.path);
-    stored.set(sourceKey(source), await storeMedia(core, IMPORT, located, [source.kind]));
-    report(`Storing media: ${stored.size.toLocaleString('en')} of ${total} files`);
+  await forEachFile(files, (file) => locate(folder, file.path));
+  const total = files.length.toLocaleString('en');
+  await forEachFile(files, async (file) => {
+    const upload = { source: await locate(folder, file.path), uploader: IMPORT };
+    imported.set(keyOf(file), await storeMedia(core, upload, [file.kind]));
+    report(`Storing media: ${imported.size.toLocaleString('en')} of ${total} files`);
   });
+}
+
+/** Points a profile at the stored copies of its files. A reel without a length gets its own. */
+export function attachMedia(artist: ArtistInput, imported: ImportedMedia) {
+  for (const reel of artist.reels ?? []) {
+    reel.durationSec ||= imported.get(keyOf({ kind: 'reel', path: reel.path }))?.durationSec ?? 0;
+  }
+  for (const field of mediaFields(artist)) {
+    field.replace(imported.get(keyOf(field))?.path ?? field.path);
+  }
+  return artist;
 }

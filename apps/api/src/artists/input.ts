@@ -117,3 +117,8 @@ export const artistInput = z.object(
   'Give one artist, as a JSON object.',
 );
 export type ArtistInput = z.output<typeof artistInput>;
+
+const compile = () => z.compile(artistInput, { strict: true });
+let compiled: ReturnType<typeof compile> | undefined;
+/** The same rules, made quicker for an import's many artists. */
+export const compiledArtistInput = () => (compiled ??= compile());

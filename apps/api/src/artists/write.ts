@@ -65,14 +65,15 @@ async function checkMedia(tx: Db, uploader: string, batch: ArtistInput[]) {
   });
 }
 
-/** Finds a category by its id or its name, in any case. */
+/** Finds a category by its id or its name, however it is spaced or capitalised. */
 async function categoryFinder(tx: Db) {
   const categories = await listCategories(tx);
+  const keyOf = (name: string) => nameKey(name).replaceAll(' ', '');
   const ids = new Map<string, string>();
-  for (const { id, name } of categories) ids.set(nameKey(name), id).set(nameKey(id), id);
+  for (const { id, name } of categories) ids.set(keyOf(name), id).set(keyOf(id), id);
   for (const { id } of categories) ids.set(id, id);
   return (given: string, index: number) => {
-    const id = ids.get(given) ?? ids.get(nameKey(given));
+    const id = ids.get(given) ?? ids.get(keyOf(given));
     if (id) return id;
     const known = categories.map((category) => category.id).join(', ');
     throw new ArtistRefusal(index, 'categories', `"${given}" is not one of: ${known}.`);

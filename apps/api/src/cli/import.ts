@@ -5,8 +5,14 @@ import { withProgress } from './progress';
 
 export function importFile(settings: Settings, file: string) {
   return withCore(settings, async (core) => {
-    const { count, repeats } = await withProgress((report) => importArtists(core, file, report));
+    const {
+      count,
+      repeats,
+      ignoredColumns = [],
+    } = await withProgress((report) => importArtists(core, file, report));
     console.log(`Imported ${count.toLocaleString('en')} ${count === 1 ? 'artist' : 'artists'}.`);
-    if (repeats > 0) console.log(`Lines that repeated an earlier id, and replaced it: ${repeats}.`);
+    if (repeats > 0)
+      console.log(`Entries that repeated an earlier id, and replaced it: ${repeats}.`);
+    if (ignoredColumns.length > 0) console.log(`Columns left out: ${ignoredColumns.join(', ')}.`);
   });
 }

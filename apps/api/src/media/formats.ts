@@ -30,7 +30,10 @@ export class MediaRefusal extends Error {
 }
 
 export const overByteLimit = (kind: MediaKind) =>
-  new MediaRefusal(`This ${kind} is larger than ${KINDS[kind].maxBytes / MEGABYTE} MB.`, 'tooLarge');
+  new MediaRefusal(
+    `This ${kind} is larger than ${KINDS[kind].maxBytes / MEGABYTE} MB.`,
+    'tooLarge',
+  );
 
 export const damaged = (what: 'image' | 'video') =>
   new MediaRefusal(`This ${what} is damaged or cut short, and cannot be read.`);

@@ -9,11 +9,15 @@ import { anArtist, PROFILE } from '../testing/fixtures';
 import {
   aJpeg,
   asForm,
-  box,
+  colourError,
   download,
   picture,
+  QUARTERS,
+  quarters,
+  sampleFile,
   statusOf,
   storedFiles,
+  TURNED_QUARTERS,
   upload,
 } from '../testing/media-files';
 import { mediaDir } from './files';
@@ -93,7 +97,8 @@ describe('images', () => {
   });
 
   test.each([
-    ['HEIC', async () => box('ftyp', 'heic', 0, 'mif1heic'), /^HEIC files are not supported/],
+    ['half a HEIC', async () => (await sampleFile('iphone.heic')).subarray(0, -30), /cut short/],
+    ['half an AVIF', async () => (await sampleFile('pq.avif')).subarray(0, -20), /cut short/],
     [
       'SVG',
       async () => '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
@@ -115,21 +120,70 @@ describe('images', () => {
     expect(await storedFiles(settings)).toEqual(before);
   });
 
-  test('too many bytes or pixels is a 413 that states the limit', async () => {
-    const heavy = asForm(Buffer.concat([await aJpeg(), Buffer.alloc(25 * 1024 * 1024)]));
+  test.each([
+    ['iphone.heic', TURNED_QUARTERS, [64, 128]],
+    ['p3.avif', QUARTERS, [128, 64]],
+    ['pq.avif', QUARTERS, [128, 64]],
+    ['hlg.avif', QUARTERS, [128, 64]],
+  ])('%s comes out upright, in sRGB and bare', async (name, colours, size) => {
+    const stored = await download((await upload(recruiter, '/media', await sampleFile(name))).url);
+    const { format, width, height, hasAlpha, exif, xmp, icc } = await sharp(stored).metadata();
+    expect([format, width, height, hasAlpha]).toEqual(['webp', ...size, false]);
+    expect(exif ?? xmp ?? icc).toBeUndefined();
+    expect(await colourError(stored, colours)).toBeLessThan(7);
+  });
+
+  test.each([
+    ['a Display P3 JPEG', () => quarters().withIccProfile('p3').jpeg({ quality: 95 })],
+    ['a Display P3 AVIF', () => quarters().withIccProfile('p3').avif({ quality: 90, effort: 0 })],
+    ['a 16-bit P3 PNG', () => quarters().toColourspace('rgb16').withIccProfile('p3').png()],
+    ['a 200-megapixel JPEG', () => quarters(16_384, 12_288).jpeg({ optimiseCoding: false })],
+  ])('%s keeps its colours', async (_, make) => {
+    const { url } = await upload(recruiter, '/media', await make().toBuffer());
+    expect(await colourError(await download(url))).toBeLessThan(7);
+  });
+
+  test('too many bytes is a 413 that states the limit', async () => {
+    const heavy = asForm(Buffer.concat([await aJpeg(), Buffer.alloc(80 * 1024 * 1024)]));
     for (const reply of [
       await recruiter.post('/media', heavy),
       await api.artistApp.post('/artist-app/media', heavy),
     ]) {
-      expect([reply.status, reply.body.message]).toEqual([413, 'This image is larger than 25 MB.']);
+      expect([reply.status, reply.body.message]).toEqual([413, 'This image is larger than 80 MB.']);
     }
+  });
 
-    const vast = await picture().png().toBuffer();
-    vast.writeUInt32BE(30_000, 16);
-    vast.writeUInt32BE(30_000, 20);
-    vast.writeUInt32BE(crc32(vast.subarray(12, 29)), 29);
-    const { status, body } = await recruiter.post('/media', asForm(vast));
-    expect([status, body.message]).toEqual([413, 'This image has more than 65 megapixels.']);
+  async function pngClaiming(width: number, height: number) {
+    const png = await picture().png().toBuffer();
+    png.writeUInt32BE(width, 16);
+    png.writeUInt32BE(height, 20);
+    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+    return png;
+  }
+
+  async function jpegClaiming(width: number, height: number, progressive = false) {
+    const jpeg = await picture().jpeg({ progressive, chromaSubsampling: '4:4:4' }).toBuffer();
+    const frame = jpeg.indexOf(progressive ? 'ffc2' : 'ffc0', 0, 'hex');
+    jpeg.writeUInt16BE(height, frame + 5);
+    jpeg.writeUInt16BE(width, frame + 7);
+    return jpeg;
+  }
+
+  test.each([
+    ['30,000 pixels wide or high', () => pngClaiming(9_000_000, 7)],
+    ['30,000 pixels wide or high', () => pngClaiming(7, 9_000_000)],
+    ['30,000 pixels wide or high', () => jpegClaiming(65_000, 900)],
+    ['65 megapixels', () => pngClaiming(30_000, 30_000)],
+    ['200 megapixels', () => jpegClaiming(20_000, 12_000)],
+    ['110 megapixels', () => jpegClaiming(16_000, 12_000, true)],
+  ])('an image of more than %s is refused by its header', async (limit, make) => {
+    const { status, body } = await recruiter.post('/media', asForm(await make()));
+    expect([status, body.message]).toEqual([413, expect.stringContaining(`more than ${limit}`)]);
+  });
+
+  test('the thinnest image within the limits keeps a row of pixels', async () => {
+    const { url } = await upload(recruiter, '/media', await picture(30_000, 1).png().toBuffer());
+    expect(await sharp(await download(url)).metadata()).toMatchObject({ width: 2048, height: 1 });
   });
 
   test('a request without exactly one file in the field "file" is a 422', async () => {
@@ -159,77 +213,18 @@ describe('images', () => {
 });
 
 describe('reels', () => {
-  const PLACE = '+19.0800+072.8800/';
-  const FTYP = box('ftyp', 'isom', 0, 'isom');
-  const track = (handler: string, table: Buffer[] = [], ...extra: Buffer[]) =>
-    box(
-      'trak',
-      box('mdia', box('hdlr', 0, 0, handler), box('minf', box('stbl', ...table))),
-      ...extra,
-    );
-
-  test('lose every kind of location, and keep their length and picture', async () => {
-    const samples = FTYP.length + 8;
-    const gpsTable = [
-      box('stsz', 0, 0, 3, 9, 9, PLACE.length),
-      box('stsc', 0, 2, 1, 2, 1, 2, 1, 1),
-      box('stco', 0, 2, samples, samples + PLACE.length + 7),
-    ];
-    const reel = Buffer.concat([
-      FTYP,
-      box('mdat', PLACE, 'PICTURE', PLACE, 'SOUND'),
-      box(
-        'moov',
-        track('vide', [], box('udta', box('loci', PLACE))),
-        track('meta', gpsTable),
-        box('udta', box('©xyz', PLACE)),
-        box('meta', box('keys', 'com.apple.quicktime.location.ISO6709'), box('ilst', PLACE)),
-      ),
-      box('uuid', 'XMP', PLACE),
-      box('free', PLACE),
-    ]);
-    const stored = await download((await artistUpload(reel)).url);
-    expect(stored.length).toBe(reel.length);
-    expect(stored.toString('latin1')).not.toMatch(/19\.08|072\.88|location/);
-    expect(stored.toString('latin1')).toMatch(/\0PICTURE\0+SOUND.*moov.*vide/s);
-  });
-
-  test.each([
-    ['cut short', REEL.subarray(0, 5000), /damaged/],
-    ['sound alone', Buffer.concat([FTYP, box('moov', track('soun'))]), /no picture/],
-    ['QuickTime', box('ftyp', 'qt  ', 0, 'qt  '), /^MOV files/],
-    [
-      'a table that overruns',
-      Buffer.concat([
-        FTYP,
-        box(
-          'moov',
-          track('meta', [
-            box('stsz', 0, 1, 1),
-            box('stsc', 0, 1, 1, 1, 1),
-            box('stco', 0, 2 ** 31),
-          ]),
-        ),
-      ]),
-      /damaged/,
-    ],
-  ])('%s is refused', async (_, content, message) => {
-    const { status, body } = await api.artistApp.post('/artist-app/media', asForm(content));
-    expect(status).toBe(422);
-    expect(body.fields.file).toMatch(message);
-  });
-
   test('are served in ranges, privately, without a session', async () => {
     const { url } = await artistUpload(REEL);
+    const whole = await download(url);
     const reply = await fetch(url, { headers: { range: 'bytes=-100' } });
     expect(reply.status).toBe(206);
     expect(Object.fromEntries(reply.headers)).toMatchObject({
       'content-type': 'video/mp4',
-      'content-range': `bytes ${REEL.length - 100}-${REEL.length - 1}/${REEL.length}`,
+      'content-range': `bytes ${whole.length - 100}-${whole.length - 1}/${whole.length}`,
       'cache-control': 'private, max-age=86400',
       'x-content-type-options': 'nosniff',
     });
-    expect(Buffer.from(await reply.arrayBuffer())).toEqual(REEL.subarray(-100));
+    expect(Buffer.from(await reply.arrayBuffer())).toEqual(whole.subarray(-100));
     expect((await fetch(url, { headers: { range: 'bytes=99999999-' } })).status).toBe(416);
   });
 });

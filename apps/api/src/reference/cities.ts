@@ -6,6 +6,7 @@ import { nameKey } from './name-key';
 
 /** Toronto was once called York, but whoever types "York" means the smaller city of that name. */
 const FOREIGN_NAME_WEIGHT = 1 / 50;
+const DWARFING_RATIO = 10;
 const MIN_FOREIGN_PREFIX = 5;
 const MAX_AREA_WORDS = 6;
 const LARGE_CITIES = 1500;
@@ -125,13 +126,24 @@ export function findCities(text: string, limit: number, offset = 0) {
   return { items: found.slice(offset, offset + limit).map(cityAt), total: found.length };
 }
 
+function namesakesOf(name: string, area?: string) {
+  const areas = area === undefined ? undefined : areaReadings(nameKey(area).split(' '), false);
+  return exactMatches(nameKey(name)).filter(({ index }) => !areas || liesIn(index, areas));
+}
+
 /** The likeliest city of exactly this name, in the region or country if one is given. */
 export function cityNamed(name: string, area?: string) {
-  const areas = area === undefined ? undefined : areaReadings(nameKey(area).split(' '), false);
-  const match = exactMatches(nameKey(name)).find(({ index }) => !areas || liesIn(index, areas));
+  const match = namesakesOf(name, area).at(0);
   if (!match) return undefined;
   const { index, isOwnName } = match;
   return { city: cityAt(index), population: populationAt(index), isOwnName };
+}
+
+/** The same city, and then its namesakes that are not dwarfed by it. */
+export function citiesMeantBy(name: string, area?: string): City[] {
+  const matches = namesakesOf(name, area);
+  const rivals = matches.filter(({ weight }) => weight * DWARFING_RATIO >= matches[0].weight);
+  return [...new Set(rivals.map(({ index }) => index))].map(cityAt);
 }
 
 /** Whether this is the name of a region or a country. */

@@ -1,5 +1,6 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { packageFile } from '../paths';
 import type { Settings } from '../settings';
 import type { ApiClient } from './client';
 import { mediaDir } from '../media/files';
@@ -31,12 +32,33 @@ export const statusOf = async (url: string) => (await fetch(url, { method: 'HEAD
 
 export const download = async (url: string) => Buffer.from(await (await fetch(url)).arrayBuffer());
 
-/** An MP4 box. A number is written as four bytes. */
-export function box(type: string, ...parts: (Buffer | string | number)[]): Buffer {
-  const toBytes = (part: Buffer | string | number) =>
-    typeof part === 'number'
-      ? Buffer.from(part.toString(16).padStart(8, '0'), 'hex')
-      : Buffer.from(typeof part === 'string' ? Buffer.from(part, 'latin1') : part);
-  const body = Buffer.concat([type, ...parts].map(toBytes));
-  return Buffer.concat([toBytes(body.length + 4), body]);
+export const sampleFile = (name: string) =>
+  readFile(packageFile(`apps/api/src/testing/samples/${name}`));
+
+/** The colours of the samples' quarters, in reading order, and after a quarter turn clockwise. */
+export const QUARTERS = [
+  [200, 40, 40],
+  [40, 160, 60],
+  [50, 70, 200],
+  [224, 172, 140],
+];
+export const TURNED_QUARTERS = [2, 0, 3, 1].map((place) => QUARTERS[place]);
+
+export const quarters = (width = 128, height = 64) =>
+  sharp(Buffer.from(QUARTERS.flat()), { raw: { width: 2, height: 2, channels: 3 } }).resize(
+    width,
+    height,
+    { kernel: 'nearest', fit: 'fill' },
+  );
+
+/** By how much, of 255, the middles of an image's quarters differ from these colours at most. */
+export async function colourError(image: Buffer, colours = QUARTERS) {
+  const { data, info } = await sharp(image).raw().toBuffer({ resolveWithObject: true });
+  const errors = colours.flatMap((colour, place) => {
+    const left = Math.floor(info.width * (place % 2 ? 0.75 : 0.25));
+    const top = Math.floor(info.height * (place > 1 ? 0.75 : 0.25));
+    const at = (top * info.width + left) * info.channels;
+    return colour.map((value, channel) => Math.abs(data[at + channel] - value));
+  });
+  return Math.max(...errors);
 }

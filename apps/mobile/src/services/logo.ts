@@ -15,7 +15,7 @@ export async function pickLogo() {
     allowsEditing: true,
     aspect: [1, 1],
     quality: 0.85,
-    // Has iOS hand over JPEG in place of HEIC, which the API cannot read.
+    // Has iOS hand over JPEG in place of HEIC, which is slow for the API to read.
     preferredAssetRepresentationMode:
       ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });

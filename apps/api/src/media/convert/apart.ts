@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { workerFile } from '../../paths';
+import { workerArguments } from '../../workers';
 import { MediaRefusal } from '../formats';
 import type { Job } from './job';
 import { inProcessLane } from './lanes';
@@ -19,7 +19,8 @@ export function doApart<Task extends keyof Tasks>(job: Job, task: Task) {
     const outcomeFile = path.join(job.folder, 'outcome.json');
     const { hasFailed, wasKilled, stderr } = await runProgram(job, MAX_SECONDS, process.execPath, [
       `--max-old-space-size=${MAX_HEAP_MB}`,
-      ...[workerFile('tasks'), task, job.source, outcomeFile],
+      ...workerArguments('media/convert/tasks'),
+      ...[task, job.source, outcomeFile],
     ]);
     if (wasKilled) {
       throw new MediaRefusal('This file takes too much memory. Send a smaller one.', 'tooLarge');

@@ -10,7 +10,9 @@ export const TRANSFERS = { pq: 16, hlg: 18 };
 const P3_TO_SRGB = [1.2249, -0.2249, 0, -0.0421, 1.0421, 0, -0.0196, -0.0786, 1.0982];
 /** Matrices between linear values, row by row. */
 const TO_SRGB: Record<number, number[] | undefined> = {
-  [PRIMARIES.bt2020]: [1.6605, -0.5876, -0.0729, -0.1246, 1.1329, -0.0083, -0.0182, -0.1006, 1.1188],
+  [PRIMARIES.bt2020]: [
+    1.6605, -0.5876, -0.0729, -0.1246, 1.1329, -0.0083, -0.0182, -0.1006, 1.1188,
+  ],
   [PRIMARIES.dciP3]: P3_TO_SRGB,
   [PRIMARIES.displayP3]: P3_TO_SRGB,
 };

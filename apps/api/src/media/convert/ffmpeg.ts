@@ -10,7 +10,7 @@ const MAX_MINUTES = 30;
 const SECONDS = { glance: 60, transcode: 20 * 60 };
 const MAX_PIXELS = 8192 * 4352;
 const LONGEST_SIDE = 1280;
-const CUBE = { file: 'colours.cube', steps: 33 };
+const CUBE = { file: 'colours.cube', steps: 65 };
 const CUT_SHORT = /partial file|ended prematurely|Truncating packet/;
 /** Containers that hold their own data. A playlist or a script could name any other file. */
 const CONTAINERS = 'mov,matroska,avi,mpeg,mpegvideo,mpegts,asf,flv,ogg,mxf';
@@ -98,7 +98,9 @@ function* cube(space: ColourSpace) {
   const line = (colour: number[]) => `${colour.map((value) => value.toFixed(5)).join(' ')}\n`;
   yield `LUT_3D_SIZE ${CUBE.steps}\n`;
   for (const blue of signals) {
-    yield signals.flatMap((green) => signals.map((red) => line(convert(red, green, blue)))).join('');
+    yield signals
+      .flatMap((green) => signals.map((red) => line(convert(red, green, blue))))
+      .join('');
   }
 }
 
@@ -116,7 +118,7 @@ async function pictureFilters({ folder }: Job, stream: Stream) {
   let scale = `${FIT}:in_color_matrix=${isPlainHd ? 'bt709' : 'auto'}`;
   if (differsFromSrgb(space)) {
     await writeFile(path.join(folder, CUBE.file), cube(space));
-    scale += `,format=gbrp10le,lut3d=${CUBE.file},scale=w=iw`;
+    scale += `,format=gbrp10le,lut3d=${CUBE.file},scale=w=iw:h=ih`;
   }
   return `yadif=deint=interlaced,${scale}:out_color_matrix=bt709:out_range=tv,format=yuv420p,setsar=1`;
 }

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { crc32, deflateSync } from 'node:zlib';
 import sharp, { type Metadata } from 'sharp';
+import { isCutShort, readColourSpace } from './boxes';
 import { differsFromSrgb, isHdr, srgbConverter, type ColourSpace } from './colour';
-import { readColourSpace } from './heif-boxes';
 import { openImage, pixelsOf, unreadable, writeSizes, type Pixels } from './image-sizes';
 import type { JobFiles } from './job';
 
@@ -37,6 +37,7 @@ function fromColourSpace({ data, raw }: Pixels, space: ColourSpace): Pixels {
 }
 
 async function decodeInSrgb(source: string) {
+  if (await isCutShort(source)) unreadable();
   const file = await readFile(source);
   const header = await openImage(source).metadata();
   const named = readColourSpace(file);

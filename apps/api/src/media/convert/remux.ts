@@ -16,6 +16,7 @@ import {
   type InputVideoTrack,
 } from 'mediabunny';
 import { damaged, MediaRefusal } from '../formats';
+import { isCutShort } from './boxes';
 import type { JobFiles } from './job';
 
 /** H.264's Baseline, Main and High profiles, which are 8-bit 4:2:0. */
@@ -60,14 +61,11 @@ function withoutNotes(packet: EncodedPacket, lengthBytes: number) {
 }
 
 /** Copies a track a packet at a time, and yields how far it has come. */
-async function* copy(track: InputTrack, count: number, add: (packet: EncodedPacket) => unknown) {
-  let copied = 0;
+async function* copy(track: InputTrack, add: (packet: EncodedPacket) => unknown) {
   for await (const packet of new EncodedPacketSink(track).packets()) {
     await add(packet);
-    copied++;
     yield packet.timestamp;
   }
-  if (copied < count) throw damaged('video');
 }
 
 async function copyPicture(track: InputVideoTrack, output: Output, count: number) {
@@ -77,9 +75,7 @@ async function copyPicture(track: InputVideoTrack, output: Output, count: number
   const source = new EncodedVideoPacketSource('avc');
   const [rotation, flip] = [await track.getRotation(), await track.getFlip()];
   output.addVideoTrack(source, { rotation, flip, maximumPacketCount: count });
-  return copy(track, count, (packet) =>
-    source.add(withoutNotes(packet, lengthBytes), { decoderConfig }),
-  );
+  return copy(track, (packet) => source.add(withoutNotes(packet, lengthBytes), { decoderConfig }));
 }
 
 async function copySound(track: InputAudioTrack, output: Output) {
@@ -88,7 +84,7 @@ async function copySound(track: InputAudioTrack, output: Output) {
   if (!decoderConfig || packetCount === 0) return [];
   const source = new EncodedAudioPacketSource('aac');
   output.addAudioTrack(source, { maximumPacketCount: packetCount });
-  return [copy(track, packetCount, (packet) => source.add(packet, { decoderConfig }))];
+  return [copy(track, (packet) => source.add(packet, { decoderConfig }))];
 }
 
 /** Always advances the track that is behind, so that a player finds both close together. */
@@ -102,9 +98,9 @@ async function interleave(copies: AsyncGenerator<number>[]) {
   }
 }
 
-async function rewrite(input: Input, target: string): Promise<Remuxed> {
+async function rewrite(input: Input, { source, folder }: JobFiles): Promise<Remuxed> {
   if (!(await input.canRead())) return { unplayable: 'picture' };
-  if ((await input.getTracks()).length === 0) throw damaged('video');
+  if ((await isCutShort(source)) || (await input.getTracks()).length === 0) throw damaged('video');
   const picture = await input.getPrimaryVideoTrack();
   if (!picture) throw new MediaRefusal('This video has no picture.');
   const pixels = (await picture.getCodedWidth()) * (await picture.getCodedHeight());
@@ -119,7 +115,7 @@ async function rewrite(input: Input, target: string): Promise<Remuxed> {
 
   const output = new Output({
     format: new Mp4OutputFormat({ fastStart: 'reserve' }),
-    target: new FilePathTarget(target),
+    target: new FilePathTarget(path.join(folder, 'full')),
   });
   const copies = [
     await copyPicture(picture, output, packetCount),
@@ -133,10 +129,10 @@ async function rewrite(input: Input, target: string): Promise<Remuxed> {
 }
 
 /** Writes an MP4 or MOV anew from its H.264 and AAC alone, so that no tag or other track survives. */
-export async function remux({ source, folder }: JobFiles) {
-  const input = new Input({ source: new FilePathSource(source), formats: [MP4, QTFF] });
+export async function remux(files: JobFiles) {
+  const input = new Input({ source: new FilePathSource(files.source), formats: [MP4, QTFF] });
   try {
-    return await rewrite(input, path.join(folder, 'full'));
+    return await rewrite(input, files);
   } catch (error) {
     const isOurs = error instanceof MediaRefusal || (error instanceof Error && 'syscall' in error);
     throw isOurs ? error : damaged('video');
