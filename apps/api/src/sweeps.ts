@@ -4,13 +4,13 @@ import { emptyOldMail } from './accounts/mail';
 import { forgetExpiredSessions } from './accounts/sessions';
 import { forgetOldClients } from './accounts/sign-in-guard';
 import type { Core } from './core';
-import { workOffBacklogs } from './dashboard/backlog';
+import { catchUpEveryone } from './dashboard/backlog';
 import { pruneChanges } from './db/change-log';
 import { sweepRuns } from './db/schema';
 import { forgetIdempotencyKeys } from './http/idempotency';
 import { forgetLapsedThrottles } from './http/throttle';
 import { sweepMedia } from './media/sweep';
-import { settleWorkflow } from './casting/upkeep';
+import { forgetOldEvents, sweepLapses } from './casting/upkeep';
 
 const TICK_MS = 20_000;
 
@@ -20,8 +20,9 @@ async function vacuumEmbedded({ db, settings }: Core) {
 }
 
 const SWEEPS: { name: string; minutes: number; run: (core: Core) => Promise<unknown> }[] = [
-  { name: 'workflow', minutes: 1, run: settleWorkflow },
-  { name: 'dashboard', minutes: 1, run: workOffBacklogs },
+  { name: 'lapses', minutes: 1, run: sweepLapses },
+  { name: 'events', minutes: 60, run: forgetOldEvents },
+  { name: 'dashboard', minutes: 1, run: catchUpEveryone },
   { name: 'change-log', minutes: 5, run: pruneChanges },
   { name: 'erasure', minutes: 60, run: eraseDeletedAccounts },
   { name: 'media', minutes: 10, run: sweepMedia },

@@ -267,13 +267,13 @@ describe('slots', () => {
     const { id } = await proposeSlot(me, callId, asha, { start: '2127-05-01T04:30:00Z' });
     const path = `/slots/${id}`;
     await me.patch(path, { start: '2127-05-02T04:30:00Z' });
-    await artist.answerSlot(id, 'confirmed');
+    await artist.answerSlot(id, 'confirmed', '2127-05-02T04:30:00Z');
     expect(
       (await me.patch(path, { start: '2127-05-02T10:00:00+05:30', notes: 'Private' })).body.status,
     ).toBe('confirmed');
     expect((await me.patch(path, { place: 'Studio 2' })).body.status).toBe('confirmed');
     expect((await me.patch(path, { start: '2127-05-03T09:00:00Z' })).body.status).toBe('proposed');
-    await artist.answerSlot(id, 'confirmed');
+    await artist.answerSlot(id, 'confirmed', '2127-05-03T09:00:00Z');
     await me.patch(path, { status: 'cancelled' });
     await me.patch(path, { status: 'cancelled' });
     const other = await proposeSlot(me, callId, asha, {

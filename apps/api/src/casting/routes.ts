@@ -1,4 +1,5 @@
 import type { Routes } from '../http/routes';
+import type { NeedsSortKeys } from './applications/queries';
 import { applicationRoutes } from './applications/routes';
 import { artistSideRoutes } from './artist-side/routes';
 import { callRoutes } from './calls/routes';
@@ -7,7 +8,7 @@ import { projectRoutes } from './projects/routes';
 import { shortlistRoutes } from './shortlist/routes';
 import { slotRoutes } from './slots/routes';
 
-const SUBJECTS = [
+const SUBJECTS: Routes<NeedsSortKeys>[] = [
   projectRoutes,
   callRoutes,
   applicationRoutes,
@@ -17,6 +18,6 @@ const SUBJECTS = [
   artistSideRoutes,
 ];
 
-export const castingRoutes: Routes = async (app, { context }) => {
+export const castingRoutes: Routes<NeedsSortKeys> = async (app, { context }) => {
   for (const routes of SUBJECTS) await app.register(routes, { context });
 };

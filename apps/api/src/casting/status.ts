@@ -4,32 +4,37 @@ import {
   type InviteStatus,
   type SlotStatus,
 } from '@callboard/contract';
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 
-// Time changes a status before any sweep stores it, so every read goes through these fragments.
-// They name their tables in full: use them in queries that do not alias those tables.
+// The rules of db/routines, for queries. They name their tables: use them where those have no alias.
 
-export const callHasLapsed = sql`(calls.status = 'published' and calls.closes_at <= app_now())`;
-export const callStatus = sql<CallStatus>`(case when ${callHasLapsed} then 'closed' else calls.status end)`;
-
-export const inviteHasLapsed = sql`(invites.status = 'sent' and invites.expires_at <= app_now())`;
-export const inviteStatus = sql<InviteStatus>`(case when ${inviteHasLapsed} then 'expired' else invites.status end)`;
-
-export const slotEnd = sql`(slots.start + slots.duration_min * interval '1 minute')`;
-export const slotIsOver = sql`(slots.status = 'confirmed' and ${slotEnd} <= app_now())`;
-/** A slot that nobody answered stays proposed, so that it can still be moved. */
-export const slotStatus = sql<SlotStatus>`(case
-  when ${slotIsOver} then 'done'
-  when slots.status = 'proposed'
-    and exists (select from invites where invites.slot_id = slots.id and ${inviteHasLapsed})
-    then 'cancelled'
-  else slots.status end)`;
-/** Such a slot takes up the recruiter's time. */
-export const slotIsHeld = sql`(${slotStatus} in ('proposed', 'confirmed'))`;
+export const callHasLapsed = sql`call_has_lapsed(calls)`;
+export const callStatus = sql<CallStatus>`call_status(calls)`;
+export const inviteHasLapsed = sql`invite_has_lapsed(invites)`;
+export const inviteStatus = sql<InviteStatus>`invite_status(invites)`;
+export const slotEnd = sql`slot_end(slots)`;
+export const slotIsOver = sql`slot_is_over(slots)`;
+export const slotStatus = sql<SlotStatus>`slot_status(slots)`;
+export const slotIsHeld = sql`slot_is_held(slots)`;
+export const slotIsToCome = sql`slot_is_to_come(slots)`;
 
 // The dashboard's four counts, and the lists that they open.
-export const callIsOpen = sql`(calls.status = 'published' and calls.closes_at > app_now())`;
+export const callIsOpen = sql`call_is_open(calls)`;
 export const applicationIsNew = sql`(applications.status = 'new')`;
-export const inviteIsPending = sql`(invites.status = 'sent' and invites.expires_at > app_now())`;
-export const slotIsUpcoming = sql`(slots.start > app_now()
-  and slots.start <= app_now() + interval '${sql.raw(`${UPCOMING_HOURS} hours`)}' and ${slotIsHeld})`;
+export const inviteIsPending = sql`invite_is_pending(invites)`;
+export const slotIsUpcoming = sql`(${slotIsToCome}
+  and slots.start <= app_now() + interval '${sql.raw(`${UPCOMING_HOURS} hours`)}')`;
+
+export const archivedProjects = (recruiterId: string) =>
+  sql`array(select id from projects where recruiter_id = ${recruiterId} and status = 'archived')`;
+
+export const inArchive = (recruiterId: string, callId: SQLWrapper) =>
+  sql`${callId} = any(array(select id from calls where project_id = any(${archivedProjects(recruiterId)})))`;
+
+export const outsideArchive = (recruiterId: string, callId: SQLWrapper) =>
+  sql`(${inArchive(recruiterId, callId)}) is not true`;
+
+/** A record has its call's title, and keeps the last one when the call is deleted. */
+export const callTitleOf = (table: 'applications' | 'invites' | 'slots') =>
+  sql<string>`coalesce((select title from calls as titled where titled.id = ${sql.raw(table)}.call_id),
+    ${sql.raw(table)}.call_title, '')`;

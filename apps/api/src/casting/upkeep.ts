@@ -1,37 +1,59 @@
-import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Core } from '../core';
-import type { Db } from '../db/database';
-import { calls, invites, slots } from '../db/schema';
+import { queryRows, type Db } from '../db/database';
+import { artistFeed, calls, events, invites, slots } from '../db/schema';
 import { lockOwner } from '../records';
-import { callHasLapsed, inviteHasLapsed, slotIsOver } from './status';
+import { callHasLapsed, callIsOpen, inviteHasLapsed, slotIsOver, slotIsToCome } from './status';
 
-// The first bound lets the index skip slots that are still to come.
-const slotHasLapsed = sql`slots.start < app_now() and ${slotIsOver}`;
+const slotIsMissed = sql`(slots.status = 'proposed' and not slots.missed and slots.start <= app_now())`;
 
-/** Stores what reads already show: closed calls, expired invites and finished slots. */
-export async function settleWorkflow({ db }: Core) {
-  const owners = (table: typeof calls | typeof invites | typeof slots, lapsed: SQL) =>
-    db.select({ id: table.recruiterId }).from(table).where(lapsed);
-  const due = await owners(calls, callHasLapsed)
-    .union(owners(invites, inviteHasLapsed))
-    .union(owners(slots, slotHasLapsed));
-  for (const { id } of due) {
+/** What time does to records, in the order in which to store it. */
+const LAPSES = [
+  { table: slots, isDue: slotIsOver, change: sql`status = 'done'` },
+  { table: calls, isDue: callHasLapsed, change: sql`status = 'closed'` },
+  { table: invites, isDue: inviteHasLapsed, change: sql`status = 'expired'` },
+  { table: slots, isDue: slotIsMissed, change: sql`missed = true` },
+];
+
+const recruitersBehind = (db: Db, only: SQL) =>
+  queryRows<{ id: string }>(
+    db,
+    sql.join(
+      LAPSES.map(
+        ({ table, isDue }) =>
+          sql`select recruiter_id as id from ${table} where ${isDue} and ${only}`,
+      ),
+      sql` union `,
+    ),
+  );
+
+async function storeLapses(db: Db, only: SQL) {
+  for (const { id } of await recruitersBehind(db, only)) {
     await db.transaction(async (tx) => {
       await lockOwner(tx, id);
-      await tx
-        .update(calls)
-        .set({ status: 'closed' })
-        .where(and(eq(calls.recruiterId, id), callHasLapsed));
-      await tx
-        .update(invites)
-        .set({ status: 'expired' })
-        .where(and(eq(invites.recruiterId, id), inviteHasLapsed));
-      await tx
-        .update(slots)
-        .set({ status: 'done' })
-        .where(and(eq(slots.recruiterId, id), slotHasLapsed));
+      for (const { table, isDue, change } of LAPSES) {
+        await tx.execute(
+          sql`update ${table} set ${change} where recruiter_id = ${id} and ${isDue}`,
+        );
+      }
     });
   }
+}
+
+/** Stores what time has done to a recruiter's records. Call it before reading or deciding a stage. */
+export const catchUpWithTime = (db: Db, recruiterId: string) =>
+  storeLapses(db, sql`recruiter_id = ${recruiterId}`);
+
+/** The same for everyone, so that artists and running apps hear of it. */
+export const sweepLapses = ({ db }: Core) => storeLapses(db, sql`true`);
+
+const FEED_START = sql`app_now() - interval '30 days'`;
+
+/** A candidate's history lasts as long as the call. */
+export async function forgetOldEvents({ db }: Core) {
+  await db.delete(artistFeed).where(sql`${artistFeed.addedAt} < ${FEED_START}`);
+  await db.delete(events).where(sql`${events.callId} is null and ${events.at} < ${FEED_START}
+    and not exists (select from artist_feed where event_id = events.id)`);
 }
 
 /** Closes a departing recruiter's calls and cancels their future slots. */
@@ -39,15 +61,9 @@ export async function windDownRecruiter(tx: Db, recruiterId: string) {
   await tx
     .update(calls)
     .set({ status: 'closed' })
-    .where(and(eq(calls.recruiterId, recruiterId), eq(calls.status, 'published')));
+    .where(and(eq(calls.recruiterId, recruiterId), callIsOpen));
   await tx
     .update(slots)
     .set({ status: 'cancelled' })
-    .where(
-      and(
-        eq(slots.recruiterId, recruiterId),
-        inArray(slots.status, ['proposed', 'confirmed']),
-        gt(slots.start, sql`app_now()`),
-      ),
-    );
+    .where(and(eq(slots.recruiterId, recruiterId), slotIsToCome));
 }

@@ -5,6 +5,7 @@ import type { Core } from '../core';
 import type { Db } from '../db/database';
 import { messages, threads } from '../db/schema';
 import { found, matching, onePage, owned, pageWith, type Viewer } from '../records';
+import { withBody } from './notices';
 
 const selectThreads = (db: Db, where: SQL | undefined) =>
   db.select().from(threads).where(where).$dynamic();
@@ -26,7 +27,8 @@ async function withDetails(core: Core, viewer: Viewer, rows: (typeof threads.$in
     core.db
       .select()
       .from(messages)
-      .where(sql`${messages.id} = any(array${latestIds})`),
+      .where(sql`${messages.id} = any(array${latestIds})`)
+      .then((found) => found.map(withBody)),
   ]);
   return shown.map((thread) => ({
     ...thread,
@@ -54,13 +56,11 @@ export async function listThreads(core: Core, viewer: Viewer, query: ThreadQuery
 }
 
 export async function readMessage(db: Db, recruiterId: string, id: string) {
-  return found(
-    'message',
-    await db
-      .select()
-      .from(messages)
-      .where(owned(messages, recruiterId, id)),
-  );
+  const rows = await db
+    .select()
+    .from(messages)
+    .where(owned(messages, recruiterId, id));
+  return withBody(found('message', rows));
 }
 
 export function listMessages(db: Db, recruiterId: string, query: MessageQuery) {
@@ -74,5 +74,6 @@ export function listMessages(db: Db, recruiterId: string, query: MessageQuery) {
       ? eq(messages.threadId, chosenThread)
       : eq(messages.recruiterId, recruiterId);
   const sorted = db.select().from(messages).where(where).orderBy(desc(messages.sequence));
-  return pageWith(query, onePage(sorted.$dynamic(), query), db.$count(messages, where));
+  const items = onePage(sorted.$dynamic(), query).then((rows) => rows.map(withBody));
+  return pageWith(query, items, db.$count(messages, where));
 }

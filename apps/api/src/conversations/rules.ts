@@ -34,16 +34,28 @@ export async function openThread(tx: Db, recruiterId: string, artistId: string) 
   return id;
 }
 
-async function writeMessages(tx: Db, recruiterId: string, bodies: Map<string, string>) {
-  if (bodies.size === 0) return [];
-  const conversations = await threadsWith(tx, recruiterId, [...bodies.keys()]);
-  const rows = conversations.map(({ id: threadId, artistId }) => ({
-    id: randomUUID(),
-    artistId,
-    threadId,
-    senderRole: 'recruiter' as const,
-    body: bodies.get(artistId) ?? '',
-  }));
+/** The caller has locked the recruiter, and checked their profile and that the artists are visible. */
+export async function writeMessages(
+  tx: Db,
+  recruiterId: string,
+  letters: { artistId: string; body: string }[],
+) {
+  if (letters.length === 0) return [];
+  const conversations = await threadsWith(
+    tx,
+    recruiterId,
+    letters.map(({ artistId }) => artistId),
+  );
+  const rows = conversations.flatMap(({ id: threadId, artistId }) =>
+    letters
+      .filter((letter) => letter.artistId === artistId)
+      .map((letter) => ({
+        ...letter,
+        id: randomUUID(),
+        threadId,
+        senderRole: 'recruiter' as const,
+      })),
+  );
   await tx.insert(messages).values(rows);
   return rows;
 }
@@ -57,10 +69,10 @@ async function send(
   await lockRecruiter(tx, recruiterId);
   await requireProfile(tx, recruiterId);
   const names = await visibleNames(tx, artistIds);
-  const bodies = [...names]
-    .map(([artistId, name]) => [artistId, bodyFor(name)] as const)
-    .filter(([, body]) => messageBody.safeParse(body).success);
-  const sent = await writeMessages(tx, recruiterId, new Map(bodies));
+  const letters = [...names]
+    .map(([artistId, name]) => ({ artistId, body: bodyFor(name) }))
+    .filter(({ body }) => messageBody.safeParse(body).success);
+  const sent = await writeMessages(tx, recruiterId, letters);
   return outcomesFor(artistIds, sent, (artistId) =>
     names.has(artistId) ? 'too_long' : 'not_found',
   );

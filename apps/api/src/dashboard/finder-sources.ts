@@ -1,5 +1,6 @@
 import type { FinderKind } from '@callboard/contract';
 import { and, eq, ne, sql } from 'drizzle-orm';
+import { withBody } from '../conversations/notices';
 import type { Db } from '../db/database';
 import { calls, messages, projects, shortlistEntries, threads } from '../db/schema';
 import { among } from '../records';
@@ -53,17 +54,23 @@ export const SOURCES: Record<TextKind, (db: Db, ids: string[]) => Promise<Source
       })
       .from(shortlistEntries)
       .where(and(among(shortlistEntries.id, ids), ne(shortlistEntries.note, ''))),
-  thread: (db, ids) =>
-    db
-      .select({
-        id: threads.id,
-        at: threads.lastMessageAt,
-        refId: threads.id,
-        artistId: threads.artistId,
-        passages: sql<string[]>`array_agg(${messages.body} order by ${messages.sequence} desc)`,
-      })
-      .from(threads)
-      .innerJoin(messages, and(eq(messages.threadId, threads.id), among(messages.threadId, ids)))
-      .where(among(threads.id, ids))
-      .groupBy(threads.id),
+  thread: async (db, ids) =>
+    (
+      await db
+        .select({
+          id: threads.id,
+          at: threads.lastMessageAt,
+          refId: threads.id,
+          artistId: threads.artistId,
+          written: sql<Parameters<typeof withBody>[0][]>`json_agg(json_build_object(
+          'body', ${messages.body}, 'notice', ${messages.notice}) order by ${messages.sequence} desc)`,
+        })
+        .from(threads)
+        .innerJoin(messages, and(eq(messages.threadId, threads.id), among(messages.threadId, ids)))
+        .where(among(threads.id, ids))
+        .groupBy(threads.id)
+    ).map(({ written, ...thread }) => ({
+      ...thread,
+      passages: written.map((each) => withBody(each).body),
+    })),
 };

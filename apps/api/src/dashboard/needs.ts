@@ -1,32 +1,30 @@
 import { NEED_KINDS, type Need, type NeedsQuery } from '@callboard/contract';
 import { sql } from 'drizzle-orm';
-import { withArtists } from '../artists/cards';
+import { readCards, withArtists } from '../artists/cards';
 import type { Core } from '../core';
 import { queryRows } from '../db/database';
 import { offsetOf } from '../http/routes';
 import { inUtc, matching, type Viewer } from '../records';
-import { applicationIsNew, callIsOpen } from '../casting/status';
-import { WARNING_MS } from './derive-pipeline';
+import { outsideArchive } from '../casting/status';
+import { NEED_SOURCES } from './need-sources';
+import { isInReserve } from './pipeline';
 import { sumOf, tally } from './tally';
 
 const EXCERPT_CHARACTERS = 160;
-const soon = sql`app_now() + make_interval(secs => ${WARNING_MS / 1000})`;
+const MAX_BACKUPS = 10;
 
-const queueOf = (recruiterId: string) => sql`
-  select 'unread_reply' as kind, id as ref_id, last_message_at as at, artist_id,
-    null as call_id, unread_for_recruiter::int as count
-  from threads where recruiter_id = ${recruiterId} and unread_for_recruiter > 0
-  union all
-  select need, need_ref_id, need_at, artist_id, call_id, 1 from pipeline
-  where recruiter_id = ${recruiterId} and need is not null
-    and (need <> 'expiring_invite' or need_at <= ${soon})
-  union all
-  select 'new_applications', call_id, min(created_at), null, call_id, count(*)::int from applications
-  where recruiter_id = ${recruiterId} and ${applicationIsNew} and call_id is not null group by call_id
-  union all
-  select 'closing_call', id, closes_at, null, id, (openings - shortlisted)::int
-  from calls, lateral (select count(*) as shortlisted from shortlist_calls where call_id = calls.id) as list
-  where recruiter_id = ${recruiterId} and ${callIsOpen} and closes_at <= ${soon} and shortlisted < openings`;
+/** Nothing can be done about a hidden artist, except to read their reply or fill their place. */
+const isActionable = sql`(artist_id is null or kind in ('unread_reply', 'dropout')
+  or (select visible from artists where artists.id = artist_id))`;
+
+function queueOf(recruiterId: string) {
+  const sources = NEED_KINDS.map(
+    (kind) => sql`select ${kind}::text as kind, * from (${NEED_SOURCES[kind](recruiterId)})
+      as source (ref_id, at, artist_id, call_id, count)`,
+  );
+  return sql`select * from (${sql.join(sources, sql` union all `)}) as needs
+    where ${outsideArchive(recruiterId, sql`call_id`)} and ${isActionable}`;
+}
 
 const urgency = sql`case
   when kind in ('expiring_invite', 'closing_call') and at <= app_now() + interval '24 hours' then 0
@@ -34,10 +32,10 @@ const urgency = sql`case
 
 interface Found {
   counts: { key: string; count: number }[];
-  rows: Omit<Need, 'artist'>[];
+  rows: (Omit<Need, 'artist' | 'backups'> & { backupIds: string[] })[];
 }
 
-/** The caller has caught the pipeline up. */
+/** The caller has caught up with time. */
 export async function listNeeds(core: Core, viewer: Viewer, query: NeedsQuery) {
   const [found] = await queryRows<Found>(
     core.db,
@@ -51,6 +49,10 @@ export async function listNeeds(core: Core, viewer: Viewer, query: NeedsQuery) {
         (select coalesce(json_agg(json_build_object(
           'id', kind || ':' || ref_id, 'kind', kind, 'refId', ref_id, 'at', at, 'count', count,
           'artistId', artist_id, 'callId', call_id,
+          'candidateId', candidate_id(call_id, artist_id),
+          'stage', (select stage from candidates where id = candidate_id(page.call_id, page.artist_id)),
+          'backupIds', array(select artist_id from candidates where kind = 'dropout' and call_id = page.call_id
+            and ${isInReserve} order by stage_rank(stage) desc, since limit ${MAX_BACKUPS}),
           'callTitle', (select title from calls where id = call_id),
           'excerpt', (select left(body, ${EXCERPT_CHARACTERS}) from messages
             where kind = 'unread_reply' and thread_id = ref_id and sender_role = 'artist'
@@ -58,7 +60,14 @@ export async function listNeeds(core: Core, viewer: Viewer, query: NeedsQuery) {
         ) order by urgency, at, ref_id), '[]') from page) as rows`,
   );
   const counts = tally(NEED_KINDS, found.counts);
-  const rows = found.rows.map((row) => ({ ...row, at: inUtc(row.at) }));
+  const reserves = await readCards(core, viewer, [
+    ...new Set(found.rows.flatMap((row) => row.backupIds)),
+  ]);
+  const rows = found.rows.map((row) => ({
+    ...row,
+    at: inUtc(row.at),
+    backups: row.backupIds.flatMap((id) => reserves.find((card) => card.id === id) ?? []),
+  }));
   const { kind, page, pageSize } = query;
   const total = kind ? counts[kind] : sumOf(counts);
   return { items: await withArtists(core, viewer, rows), total, page, pageSize, counts };

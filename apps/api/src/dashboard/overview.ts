@@ -6,25 +6,25 @@ import { queryRows, type Db } from '../db/database';
 import {
   applications,
   calls,
+  candidates,
   invites,
   notifications,
-  pipeline,
   projects,
   slots,
 } from '../db/schema';
 import { invalid } from '../http/errors';
 import { readNotifications } from '../notifications/queries';
-import { onePage, pageWith, type Viewer } from '../records';
+import { among, onePage, pageWith, type Viewer } from '../records';
 import { listSlots } from '../casting/slots/queries';
 import {
   applicationIsNew,
   callIsOpen,
   inviteIsPending,
   inviteStatus,
+  outsideArchive,
   slotIsUpcoming,
 } from '../casting/status';
-import { catchUpPipeline } from './backlog';
-import { among } from '../records';
+import { catchUpWithTime } from '../casting/upkeep';
 import { listNeeds } from './needs';
 import { countStages } from './pipeline';
 import { tally } from './tally';
@@ -39,9 +39,9 @@ export async function readCounts(db: Db, recruiterId: string) {
   const [counts] = await queryRows<DashboardCounts>(
     db,
     sql`select ${countOf(calls, callIsOpen)} as "openCalls",
-      ${countOf(applications, applicationIsNew)} as "newApplications",
+      ${countOf(applications, sql`${applicationIsNew} and ${outsideArchive(recruiterId, applications.callId)}`)} as "newApplications",
       ${countOf(invites, inviteIsPending)} as "pendingInvites",
-      ${countOf(slots, slotIsUpcoming)} as "upcomingSlots"`,
+      ${countOf(slots, sql`${slotIsUpcoming} and ${outsideArchive(recruiterId, slots.callId)}`)} as "upcomingSlots"`,
   );
   return counts;
 }
@@ -58,15 +58,15 @@ async function readOpenCalls(db: Db, recruiterId: string, query: PageQuery) {
     .orderBy(closesAt, id);
   const rows = await onePage(sorted.$dynamic(), query);
   const stages = await db
-    .select({ callId: pipeline.callId, key: pipeline.stage, count: count() })
-    .from(pipeline)
+    .select({ callId: candidates.callId, key: candidates.stage, count: count() })
+    .from(candidates)
     .where(
       among(
-        pipeline.callId,
+        candidates.callId,
         rows.map((call) => call.id),
       ),
     )
-    .groupBy(pipeline.callId, pipeline.stage);
+    .groupBy(candidates.callId, candidates.stage);
   return rows.map((call) => {
     const own = stages.filter(({ callId }) => callId === call.id);
     return { ...call, funnel: tally(STAGES, own) };
@@ -75,7 +75,7 @@ async function readOpenCalls(db: Db, recruiterId: string, query: PageQuery) {
 
 export async function listOpenCalls(core: Core, recruiterId: string, query: PageQuery) {
   const { db } = core;
-  await catchUpPipeline(core, recruiterId);
+  await catchUpWithTime(db, recruiterId);
   const total = db.$count(calls, openCallsOf(recruiterId));
   return pageWith(query, readOpenCalls(db, recruiterId, query), total);
 }
@@ -117,7 +117,7 @@ export async function readDashboard(core: Core, viewer: Viewer, zone: string): P
   }
   const { db } = core;
   const { recruiterId } = viewer;
-  await catchUpPipeline(core, recruiterId);
+  await catchUpWithTime(db, recruiterId);
   const [projectCount, counts, needs, stages, open, applicationDays, replies, agenda, latest] =
     await Promise.all([
       db.$count(projects, eq(projects.recruiterId, recruiterId)),

@@ -1,90 +1,131 @@
-import { STAGES, type PipelineQuery, type PipelineSort } from '@callboard/contract';
-import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
-import { withArtists } from '../artists/cards';
+import { STAGES, type CastBoard, type PipelineQuery, type PipelineSort } from '@callboard/contract';
+import { and, count, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { requireProject } from '../casting/projects/queries';
+import { archivedProjects } from '../casting/status';
+import { catchUpWithTime } from '../casting/upkeep';
 import type { Core } from '../core';
 import type { Db } from '../db/database';
-import { pipeline } from '../db/schema';
+import { calls, candidates, hasEnded, sortKeys } from '../db/schema';
 import { offsetOf } from '../http/routes';
-import { matching, type Viewer } from '../records';
-import { catchUpPipeline } from './backlog';
-import { readRecords } from './dealings';
-import { describeRoles } from './roles';
-import { standingsOf } from './stage';
-import { sumOf, tally } from './tally';
+import { among, matching, type Viewer } from '../records';
+import { catchUpSortKeys } from './backlog';
+import { readRows } from './pipeline-rows';
+import { tally } from './tally';
 
-type Filters = Pick<PipelineQuery, 'projectId' | 'callId'>;
+type PipelineFilters = Pick<PipelineQuery, 'projectId' | 'callId' | 'artistId' | 'rating'>;
 
 // Hidden artists have no name or distance, and so come last.
 const ORDERS: Record<PipelineSort, SQL> = {
-  activity: sql`${desc(pipeline.activityAt)}, ${desc(pipeline.id)}`,
-  waiting: sql`${pipeline.isOut}, ${pipeline.since}, ${pipeline.id}`,
-  distance: sql`${pipeline.distanceKm}, ${pipeline.id}`,
-  name: sql`${pipeline.sortName}, ${pipeline.id}`,
+  activity: sql`candidates.activity_at desc, candidates.id desc`,
+  waiting: sql`${hasEnded}, candidates.since, candidates.id`,
+  distance: sql`sort_keys.distance_km, sort_keys.candidate_id`,
+  name: sql`sort_keys.name, sort_keys.candidate_id`,
 };
+const usesSortKeys = (sort: PipelineSort) => sort === 'name' || sort === 'distance';
 
-const within = (recruiterId: string, { projectId, callId }: Filters) =>
-  and(
-    eq(pipeline.recruiterId, recruiterId),
-    matching(pipeline.projectId, projectId),
-    matching(pipeline.callId, callId),
+/** A call is checked once, not on each row, so that counting its stages reads only an index. */
+function within(recruiterId: string, { projectId, callId, artistId, rating }: PipelineFilters) {
+  const inPlay = (table: typeof calls | typeof candidates) =>
+    and(
+      eq(table.recruiterId, recruiterId),
+      sql`${table.projectId} <> all(${archivedProjects(recruiterId)})`,
+      matching(table.projectId, projectId),
+    );
+  return and(
+    callId
+      ? and(
+          eq(candidates.callId, callId),
+          sql`exists (select from ${calls} where ${and(eq(calls.id, callId), inPlay(calls))})`,
+        )
+      : inPlay(candidates),
+    isNotNull(candidates.stage),
+    matching(candidates.artistId, artistId),
+    rating ? among(sql`coalesce(${candidates.rating}, 'none')`, rating.split(',')) : undefined,
   );
+}
 
-export async function countStages(db: Db, recruiterId: string, filters: Filters = {}) {
+export async function countStages(db: Db, recruiterId: string, filters: PipelineFilters = {}) {
   const rows = await db
-    .select({ key: pipeline.stage, count: count() })
-    .from(pipeline)
+    .select({ key: candidates.stage, count: count() })
+    .from(candidates)
     .where(within(recruiterId, filters))
-    .groupBy(pipeline.stage);
+    .groupBy(candidates.stage);
   return tally(STAGES, rows);
 }
 
-const selectPage = (db: Db, recruiterId: string, query: PipelineQuery) =>
-  db
-    .select()
-    .from(pipeline)
-    .where(and(within(recruiterId, query), matching(pipeline.stage, query.stage)))
-    .orderBy(ORDERS[query.sort])
-    .limit(query.pageSize)
-    .offset(offsetOf(query));
+/** The ids on one page, as an SQL array. */
+function pageIds(recruiterId: string, query: PipelineQuery) {
+  const keys = query.callId
+    ? eq(sortKeys.callId, query.callId)
+    : eq(sortKeys.recruiterId, recruiterId);
+  const source = usesSortKeys(query.sort)
+    ? sql`candidates join sort_keys on sort_keys.candidate_id = candidates.id and ${keys}`
+    : sql`candidates`;
+  const stages = query.stage ? among(candidates.stage, query.stage.split(',')) : undefined;
+  return sql`array(select candidates.id from ${source} where ${and(within(recruiterId, query), stages)}
+    order by ${ORDERS[query.sort]} limit ${query.pageSize} offset ${offsetOf(query)})`;
+}
 
-async function present(core: Core, viewer: Viewer, rows: (typeof pipeline.$inferSelect)[]) {
-  const describe = await describeRoles(core.db, viewer.recruiterId, rows);
-  const described = rows.map((row) => ({ ...row, ...describe(row) }));
-  return withArtists(core, viewer, described, ({ origin }) => origin);
+async function catchUp(core: Core, recruiterId: string, sort: PipelineSort) {
+  await catchUpWithTime(core.db, recruiterId);
+  if (usesSortKeys(sort)) await catchUpSortKeys(core, recruiterId);
 }
 
 export async function listPipeline(core: Core, viewer: Viewer, query: PipelineQuery) {
-  await catchUpPipeline(core, viewer.recruiterId);
+  await catchUp(core, viewer.recruiterId, query.sort);
   const [items, counts] = await Promise.all([
-    selectPage(core.db, viewer.recruiterId, query).then((rows) => present(core, viewer, rows)),
+    readRows(core, viewer, pageIds(viewer.recruiterId, query)),
     countStages(core.db, viewer.recruiterId, query),
   ]);
-  const { stage, page, pageSize } = query;
-  return { items, total: stage ? counts[stage] : sumOf(counts), page, pageSize, counts };
+  const shown = STAGES.filter((stage) => query.stage?.split(',').includes(stage) ?? true);
+  const total = shown.reduce((sum, stage) => sum + counts[stage], 0);
+  return { items, total, page: query.page, pageSize: query.pageSize, counts };
 }
 
 export async function readBoard(core: Core, viewer: Viewer, query: Omit<PipelineQuery, 'page'>) {
-  await catchUpPipeline(core, viewer.recruiterId);
-  const columns = STAGES.map((stage) =>
-    selectPage(core.db, viewer.recruiterId, { ...query, stage, page: 1 }),
+  await catchUp(core, viewer.recruiterId, query.sort);
+  const counts = await countStages(core.db, viewer.recruiterId, query);
+  const columns = STAGES.filter((stage) => counts[stage] > 0).map((stage) =>
+    pageIds(viewer.recruiterId, { ...query, stage, page: 1 }),
   );
-  const [items, counts] = await Promise.all([
-    Promise.all(columns).then((rows) => present(core, viewer, rows.flat())),
-    countStages(core.db, viewer.recruiterId, query),
-  ]);
+  const items =
+    columns.length > 0 ? await readRows(core, viewer, sql.join(columns, sql` || `)) : [];
   return { items, counts };
 }
 
-/** Read from the records themselves, since a history includes archived projects. */
-export async function readHistories(db: Db, recruiterId: string, artistIds: string[]) {
-  const all = standingsOf(await readRecords(db, recruiterId, artistIds));
-  const describe = await describeRoles(db, recruiterId, all);
-  const latestFirst = all
-    .sort((a, b) => b.activityAt.localeCompare(a.activityAt) || a.id.localeCompare(b.id))
-    .map((row) => ({ ...row, ...describe(row), slotStart: row.slotStart ?? null }));
-  const items = [...new Set(all.map(({ artistId }) => artistId))].map((artistId) => ({
-    artistId,
-    standings: latestFirst.filter((row) => row.artistId === artistId),
-  }));
-  return { items };
+/** Marked, still live, and not booked already. */
+export const isInReserve = sql`(candidates.backup and stage_rank(candidates.stage) > 0 and candidates.stage <> 'booked')`;
+
+export async function readCast(core: Core, viewer: Viewer, projectId: string): Promise<CastBoard> {
+  const { db } = core;
+  await requireProject(db, viewer.recruiterId, projectId);
+  await catchUpWithTime(db, viewer.recruiterId);
+  const roles = await db
+    .select({ callId: calls.id, title: calls.title, openings: calls.openings })
+    .from(calls)
+    .where(eq(calls.projectId, projectId))
+    .orderBy(calls.createdAt, calls.id);
+  const decided = inArray(candidates.stage, ['booked', 'offered', 'hold']);
+  const callIds = roles.map(({ callId }) => callId);
+  const rows = await readRows(
+    core,
+    viewer,
+    sql`array(select id from ${candidates}
+      where ${among(candidates.callId, callIds)} and (${decided} or ${isInReserve}) order by since, id)`,
+  );
+  return {
+    roles: roles.map((role) => {
+      const own = rows.filter(({ callId }) => callId === role.callId);
+      const [booked, offered, hold] = ['booked', 'offered', 'hold'].map((wanted) =>
+        own.filter(({ stage }) => stage === wanted),
+      );
+      return {
+        ...role,
+        booked,
+        offered,
+        hold,
+        backups: own.filter(({ backup, stage }) => backup && stage !== 'booked'),
+      };
+    }),
+  };
 }

@@ -1,10 +1,5 @@
 import {
-  applicationBulkChange,
   artistHistories,
-  auditionDayInput,
-  auditionDayPlan,
-  boardQuery,
-  bulkOutcome,
   dashboard,
   dashboardCounts,
   dashboardQuery,
@@ -15,23 +10,17 @@ import {
   needsQuery,
   openCallPage,
   pageQuery,
-  pipelineBoard,
-  pipelinePage,
-  pipelineQuery,
 } from '@callboard/contract';
-import { createOnce } from '../http/idempotency';
 import type { Routes } from '../http/routes';
-import { bookAuditionDay, planAuditionDay } from '../casting/slots/audition-day';
-import { catchUpPipeline, expireOtherDistances } from './backlog';
+import { catchUpWithTime } from '../casting/upkeep';
 import { find } from './finder';
 import { listNeeds } from './needs';
 import { listOpenCalls, readCounts, readDashboard } from './overview';
-import { listPipeline, readBoard, readHistories } from './pipeline';
-import { rejectMany } from './reject';
+import { readStandings } from './pipeline-rows';
+import { pipelineRoutes } from './pipeline-routes';
 
 export const dashboardRoutes: Routes = async (app, { context }) => {
   const { db } = context;
-  await expireOtherDistances(context);
 
   app.get(
     '/dashboard',
@@ -55,7 +44,7 @@ export const dashboardRoutes: Routes = async (app, { context }) => {
     '/dashboard/needs',
     { schema: { querystring: needsQuery, response: { 200: needsPage } } },
     async (request) => {
-      await catchUpPipeline(context, request.recruiterId);
+      await catchUpWithTime(db, request.recruiterId);
       return listNeeds(context, request, request.query);
     },
   );
@@ -69,43 +58,8 @@ export const dashboardRoutes: Routes = async (app, { context }) => {
   app.post(
     '/dashboard/history',
     { schema: { body: historyInput, response: { 200: artistHistories } } },
-    ({ recruiterId, body }) => readHistories(db, recruiterId, body.artistIds),
+    ({ recruiterId, body }) => readStandings(db, recruiterId, body.artistIds),
   );
 
-  app.get(
-    '/pipeline',
-    { schema: { querystring: pipelineQuery, response: { 200: pipelinePage } } },
-    (request) => listPipeline(context, request, request.query),
-  );
-
-  app.get(
-    '/pipeline/board',
-    { schema: { querystring: boardQuery, response: { 200: pipelineBoard } } },
-    (request) => readBoard(context, request, request.query),
-  );
-
-  app.post(
-    '/applications/bulk',
-    { schema: { body: applicationBulkChange, response: { 200: bulkOutcome } } },
-    (request) =>
-      createOnce(db, request, (tx) =>
-        rejectMany(tx, request.recruiterId, request.body.applicationIds),
-      ),
-  );
-
-  app.post(
-    '/audition-days/preview',
-    { schema: { body: auditionDayInput, response: { 200: auditionDayPlan } } },
-    ({ recruiterId, body }) => planAuditionDay(db, recruiterId, body, context.now()),
-  );
-
-  app.post(
-    '/audition-days',
-    { schema: { body: auditionDayInput, response: { 201: auditionDayPlan } } },
-    async (request, reply) => {
-      const { recruiterId, body } = request;
-      const plan = await createOnce(db, request, (tx) => bookAuditionDay(tx, recruiterId, body));
-      return reply.code(201).send(plan);
-    },
-  );
+  await app.register(pipelineRoutes, { context });
 };

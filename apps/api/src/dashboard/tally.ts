@@ -1,7 +1,7 @@
 /** A count for every key, zero where no row has it. */
 export function tally<Key extends string>(
   keys: readonly Key[],
-  rows: { key: string; count: number }[],
+  rows: { key: string | null; count: number }[],
 ) {
   const counts = keys.map((key) => [key, rows.find((row) => row.key === key)?.count ?? 0]);
   return Object.fromEntries(counts) as Record<Key, number>;

@@ -1,8 +1,9 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { databaseFault, type DatabaseFault } from '../db/database';
 import { HttpError, invalid, tooLarge } from './errors';
+import { sentenceFor } from './refusals';
 
-/** Triggers refuse with this SQLSTATE, the message to show, and the error code as the hint. */
+/** Triggers refuse with this SQLSTATE, the reason as the message, and the error code as the hint. */
 const REFUSED_BY_TRIGGER = 'CB409';
 /** Lost connections, shutdowns, exhausted resources and deadlocks: all worth a retry. */
 const PASSING_FAULT = /^(08|53|57P|40001|40P01|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH)/;
@@ -31,7 +32,7 @@ function toRefusal(error: FastifyError): HttpError {
   }
   const fault: DatabaseFault = databaseFault(error) ?? error;
   if (fault.code === REFUSED_BY_TRIGGER) {
-    return new HttpError(409, fault.hint ?? 'wrong_state', fault.message);
+    return new HttpError(409, fault.hint ?? 'wrong_state', sentenceFor(fault.message));
   }
   if (DATE_OUT_OF_RANGE.test(fault.code ?? '')) return invalid({ body: 'A date is out of range.' });
   if (isPassing(fault)) {

@@ -3,6 +3,7 @@ import {
   notification,
   type Notification,
   type NotifyPrefs,
+  type Refresh,
 } from '@callboard/contract';
 import { and, eq, gt, inArray, lte, not, sql } from 'drizzle-orm';
 import type { Core } from '../core';
@@ -10,6 +11,7 @@ import { followChanges } from '../db/change-log';
 import { queryRows, type Db } from '../db/database';
 import { notifications } from '../db/schema';
 import { readNotifications } from './queries';
+import { EVERYTHING, toRefreshes } from './refresh';
 
 /** A device that missed more gets the newest; the list has them all. */
 const MAX_MISSED = { page: 1, pageSize: 100 };
@@ -28,8 +30,7 @@ export interface Device {
   /** The last that it was told of. With none, it starts from the present. */
   position?: number;
   onReceive(notification: Notification, position: number): void;
-  /** The recruiter's lists or counts may have changed. */
-  onRefresh(position: number): void;
+  onRefresh(refresh: Refresh, position: number): void;
   onEnd(): void;
 }
 
@@ -61,7 +62,12 @@ async function readStandings(db: Db, devices: Device[]) {
   return new Map(rows.map((row) => [row.sessionHash, row]));
 }
 
-async function bringUpToDate(db: Db, device: Device, { latest, toggles }: Standing) {
+async function bringUpToDate(
+  db: Db,
+  device: Device,
+  { latest, toggles }: Standing,
+  refresh: Refresh,
+) {
   const from = (device.position ??= latest);
   if (from < latest) {
     const kinds = NOTIFICATION_KINDS.filter((kind) => toggles[TOGGLES[kind]]);
@@ -77,7 +83,7 @@ async function bringUpToDate(db: Db, device: Device, { latest, toggles }: Standi
     }
   }
   device.position = latest;
-  device.onRefresh(latest);
+  if (refresh.subjects.length > 0) device.onRefresh(refresh, latest);
 }
 
 /** Follows the change log, so it pushes what any process or program wrote. */
@@ -87,14 +93,15 @@ export async function startPushService(core: Core): Promise<PushService> {
   const turns = new WeakMap<Device, Promise<unknown>>();
 
   /** A device's updates run one after another, so that nothing reaches it twice or out of order. */
-  function update(devices: Device[]): Promise<void> {
+  function update(devices: Device[], refreshes?: Map<string, Refresh>): Promise<void> {
     const earlier = Promise.allSettled(devices.map((device) => turns.get(device)));
     const turn = earlier.then(async () => {
       if (devices.length === 0) return;
       const standings = await readStandings(core.db, devices);
       const updates = devices.map((device) => {
         const standing = standings.get(device.sessionHash);
-        return standing ? bringUpToDate(core.db, device, standing) : device.onEnd();
+        const refresh = refreshes?.get(device.recruiterId) ?? EVERYTHING;
+        return standing ? bringUpToDate(core.db, device, standing, refresh) : device.onEnd();
       });
       // A failure is reported only once the rest are done, since it makes the follower try again.
       await Promise.allSettled(updates);
@@ -108,7 +115,10 @@ export async function startPushService(core: Core): Promise<PushService> {
     [...recruiterIds].flatMap((id) => [...(byRecruiter.get(id) ?? [])]);
   const follower = await followChanges(core, {
     topic: 'recruiter',
-    apply: (recruiterIds) => update(devicesOf(recruiterIds)),
+    apply(entries) {
+      const refreshes = toRefreshes(entries);
+      return update(devicesOf(refreshes.keys()), refreshes);
+    },
     reload: () => update(devicesOf(byRecruiter.keys())),
   });
 

@@ -4,6 +4,7 @@ import type { Db } from '../db/database';
 import { notifications } from '../db/schema';
 import { visibleNames } from '../records/outcomes';
 import { found, onePage, owned } from '../records';
+import { notificationText } from './wording';
 
 const FIRST = { page: 1, pageSize: 1 };
 
@@ -15,10 +16,7 @@ export async function readNotifications(db: Db, where: SQL | undefined, query: P
     db,
     rows.map(({ artistId }) => artistId),
   );
-  return rows.map(({ artistId, deed, ...row }) => ({
-    ...row,
-    text: `${names.get(artistId) ?? 'An artist'} ${deed}`,
-  }));
+  return rows.map((row) => ({ ...row, text: notificationText(row, names.get(row.artistId)) }));
 }
 
 export async function readNotification(db: Db, recruiterId: string, id: string) {

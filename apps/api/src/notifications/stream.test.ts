@@ -148,7 +148,7 @@ describe.runIf(TEST_SERVER)('with another program on the server', () => {
       1,
     );
     expect((await me.get('/notifications')).body.items).toMatchObject([{ kind: 'application' }]);
-    await expect(apply(ben)).rejects.toThrow('This call is closed.');
+    await expect(apply(ben)).rejects.toThrow('call_closed');
   });
 
   test('an open transaction delays nothing, and its late commit is not lost', async () => {

@@ -14,7 +14,7 @@ const MAX_UNSENT_BYTES = 256 * 1024;
 
 const schema = {
   description:
-    'Server-sent events. `push` carries a Notification; `refresh` says that lists or counts changed. ' +
+    'Server-sent events. `push` carries a Notification; `refresh` names the `subjects` that changed, with their `ids` when they are few. ' +
     'Send the last id seen as `Last-Event-ID` to get the pushes missed since.',
   response: { 200: { content: { 'text/event-stream': { schema: z.string() } } } },
 };
@@ -41,7 +41,7 @@ export const streamRoutes: Routes = async (app, { context }) => {
         sessionHash: digest(bearerToken(request)),
         position: /^\d{1,15}$/.test(sse.lastEventId ?? '') ? Number(sse.lastEventId) : undefined,
         onReceive: (notification, position) => send(STREAM_EVENTS.push, position, notification),
-        onRefresh: (position) => send(STREAM_EVENTS.refresh, position, {}),
+        onRefresh: (refresh, position) => send(STREAM_EVENTS.refresh, position, refresh),
         onEnd() {
           if (sse.isConnected) sse.sendHeaders();
           sse.close();

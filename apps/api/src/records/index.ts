@@ -81,3 +81,7 @@ export const inUtc = (instant: string) => new Date(instant).toISOString();
 /** One parameter however many ids there are. */
 export const among = (column: SQLWrapper, ids: readonly string[]) =>
   sql`${column} = any(${sql.param(ids)})`;
+
+/** Such a list is about one project, call or artist, and so is no dashboard count. */
+export const isNarrowed = (filters: { projectId?: string; callId?: string; artistId?: string }) =>
+  Boolean(filters.projectId ?? filters.callId ?? filters.artistId);

@@ -8,7 +8,7 @@ import { conflict, HttpError, notFound } from '../http/errors';
 /** What an action did for one artist: the record that it made, or why it made none. */
 export type Outcome = { artistId: string; id: string } | { artistId: string; code: SkipCode };
 
-const REFUSALS: Record<SkipCode, () => HttpError> = {
+export const REFUSALS: Record<SkipCode, () => HttpError> = {
   not_found: () => notFound('Profile no longer available'),
   already_invited: () =>
     conflict('already_invited', 'This artist already has an open invite to this call.'),

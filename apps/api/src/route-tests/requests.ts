@@ -13,6 +13,7 @@ export interface Request {
 
 const RECORD_BEHIND: Record<string, string> = {
   shortlist: 'shortlistId',
+  pipeline: 'candidateId',
   'saved-searches': 'savedSearchId',
 };
 
@@ -28,6 +29,7 @@ const fieldValues = (studio: Studio): Record<string, unknown> => ({
   notContactedFor: studio.ids.callId,
   exceptId: studio.ids.slotId,
   callIds: [studio.ids.callId],
+  ids: [studio.ids.candidateId],
   applicationIds: [studio.ids.applicationId],
   artistId: studio.newArtistId,
   artistIds: [studio.newArtistId],
@@ -64,7 +66,7 @@ function sample(
   if (typeof schema === 'boolean') return 'text';
   const [choice] = schema.anyOf ?? schema.oneOf ?? [];
   if (choice) return sample(choice, values, fill);
-  const fixed = schema.const ?? schema.enum?.at(-1) ?? schema.default;
+  const fixed = schema.const ?? schema.examples?.[0] ?? schema.enum?.at(-1) ?? schema.default;
   if (fixed !== undefined && fixed !== '') return fixed;
   if (schema.type === 'object') {
     return Object.fromEntries(

@@ -76,6 +76,7 @@ export async function openStudio(api: TestApi) {
     logoPath,
     messageId,
     threadId,
+    candidateId: `${callId}:${artistId}`,
     applicationId: await idOf(
       api.artistApp.post('/artist-app/applications', { ...about, coverNote: `Ring ${contact}` }),
     ),
@@ -85,6 +86,7 @@ export async function openStudio(api: TestApi) {
     savedSearchId: await idOf(post('/saved-searches', { name: marker, params: { q: marker } })),
   };
   await done(api.artistApp.post('/artist-app/messages', { threadId, body: `Re: ${marker}` }));
+  await done(patch(`/pipeline/${ids.candidateId}`, { note: marker, rating: 'yes', backup: true }));
   ids.notificationId = (await done(get('/notifications'))).items[0].id;
   return { recruiter, marker, ids, artistId, newArtistId, stageName };
 }

@@ -86,8 +86,8 @@ export const artistActions = (artistApp: ApiClient) => ({
     bodyOf<Application>(artistApp.patch(`/artist-app/applications/${id}`, { status: 'withdrawn' })),
   answerInvite: (id: string, status: 'accepted' | 'declined') =>
     bodyOf<Invite>(artistApp.patch(`/artist-app/invites/${id}`, { status })),
-  answerSlot: (id: string, status: 'confirmed' | 'declined') =>
-    bodyOf<SlotWithOverlaps>(artistApp.patch(`/artist-app/slots/${id}`, { status })),
+  answerSlot: (id: string, status: 'confirmed' | 'declined', start?: string) =>
+    bodyOf<SlotWithOverlaps>(artistApp.patch(`/artist-app/slots/${id}`, { status, start })),
   reply: (threadId: string, body = 'Thank you') =>
     bodyOf<Message>(artistApp.post('/artist-app/messages', { threadId, body })),
 });

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id, instant, pageOf, pageQuery } from '../common';
+import { withCandidate } from './candidate';
 import { plausibleInstant, withArtist, withCall } from './shared';
 
 export const APPLICATION_STATUSES = [
@@ -29,6 +30,7 @@ export const application = z.object({
   id: z.string(),
   ...withCall,
   ...withArtist,
+  ...withCandidate,
   recruiterId: z.string(),
   coverNote: z.string(),
   createdAt: instant,

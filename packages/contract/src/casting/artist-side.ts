@@ -1,9 +1,10 @@
 import * as z from 'zod';
-import { id, text } from '../common';
+import { id, instant, pageQuery, queryNumber, text, wholeNumber } from '../common';
 import { application } from './application';
 import { castingCall } from './call';
 import { invite } from './invite';
 import { message, messageBody } from './message';
+import { plausibleInstant } from './shared';
 import { slot } from './slot';
 
 // What the artist app sends and sees. It never gets a recruiter's private notes.
@@ -15,9 +16,11 @@ export const applicationInput = z.object({
 });
 export type ApplicationInput = z.infer<typeof applicationInput>;
 export const withdrawal = z.object({ status: z.literal('withdrawn') });
-export const inviteAnswer = z.object({ status: z.enum(['accepted', 'declined']) });
+/** The slot's start as the artist saw it. */
+const start = plausibleInstant.optional();
+export const inviteAnswer = z.object({ status: z.enum(['accepted', 'declined']), start });
 export type InviteAnswer = z.infer<typeof inviteAnswer>['status'];
-export const slotAnswer = z.object({ status: z.enum(['confirmed', 'declined']) });
+export const slotAnswer = z.object({ status: z.enum(['confirmed', 'declined']), start });
 export type SlotAnswer = z.infer<typeof slotAnswer>['status'];
 export const replyInput = z.object({ threadId: id, body: messageBody });
 export type ReplyInput = z.infer<typeof replyInput>;
@@ -25,15 +28,49 @@ export type ReplyInput = z.infer<typeof replyInput>;
 const sender = { companyName: z.string().nullable() };
 
 export const callForArtist = castingCall.extend(sender);
-export const applicationForArtist = application.omit({ artist: true, distanceKm: true });
-export const inviteForArtist = invite.omit({ artist: true, slot: true }).extend(sender);
+export const applicationForArtist = application.omit({
+  artist: true,
+  candidate: true,
+  distanceKm: true,
+});
+export const inviteForArtist = invite
+  .omit({ artist: true, candidate: true, slot: true })
+  .extend(sender);
 export const slotForArtist = slot.omit({ artist: true, notes: true }).extend(sender);
 export const messageForArtist = message.extend({ recruiterId: z.string(), ...sender });
 
-/** Each list holds the latest records, oldest first. */
+export const MAX_INBOX_ITEMS = 1000;
+export const inboxQuery = z.object({
+  page: pageQuery.shape.page,
+  pageSize: queryNumber(wholeNumber(1, MAX_INBOX_ITEMS).default(MAX_INBOX_ITEMS)),
+});
+
+/** The first page holds the latest records of each list, oldest first. */
 export const artistInbox = z.object({
   applications: z.array(applicationForArtist),
   invites: z.array(inviteForArtist),
   slots: z.array(slotForArtist),
   messages: z.array(messageForArtist),
+  /** Some list has older records on the next page. */
+  hasMore: z.boolean(),
+});
+
+export const feedQuery = z.object({
+  /** The `next` of the previous reply. */
+  after: z
+    .string()
+    .regex(/^\d{0,15}$/, 'Use the `next` of the previous reply.')
+    .optional(),
+});
+export const artistFeedPage = z.object({
+  items: z.array(
+    z.object({
+      id: z.string(),
+      kind: z.string(),
+      artistId: z.string(),
+      refId: z.string().nullable(),
+      at: instant,
+    }),
+  ),
+  next: z.string(),
 });

@@ -30,6 +30,9 @@ export const callInput = z.object({
   openings: wholeNumber(1, 500),
 });
 export type CallInput = z.infer<typeof callInput>;
+/** With `publish`, a call that cannot be published is not kept either. */
+export const newCall = callInput.extend({ publish: z.boolean().optional() });
+export type NewCall = z.infer<typeof newCall>;
 export const callChange = callInput.omit({ projectId: true }).extend({ status }).partial();
 export type CallChange = z.infer<typeof callChange>;
 export const callQuery = pageQuery.extend({ projectId: id.optional(), status: status.optional() });

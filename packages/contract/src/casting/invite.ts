@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id, instant, pageQuery, text } from '../common';
+import { withCandidate } from './candidate';
 import { artistIds, withArtist, withCall } from './shared';
 import { slot, slotDetails } from './slot';
 
@@ -36,6 +37,7 @@ export const invite = z.object({
   id: z.string(),
   ...withCall,
   ...withArtist,
+  ...withCandidate,
   recruiterId: z.string(),
   message: z.string(),
   slotId: z.string().nullable(),

@@ -29,6 +29,27 @@ export const notificationChange = z.object({ read: z.literal(true) });
 
 /**
  * Event names on `GET /me/events`. A push carries a Notification and obeys the toggles; a refresh
- * carries nothing, and says that the recruiter's lists or counts changed.
+ * says which of the recruiter's records changed.
  */
 export const STREAM_EVENTS = { push: 'push', refresh: 'refresh' } as const;
+
+export const REFRESH_SUBJECTS = [
+  'projects',
+  'calls',
+  'candidates',
+  'applications',
+  'shortlist',
+  'invites',
+  'slots',
+  'threads',
+  'notifications',
+  'artists',
+] as const;
+export type RefreshSubject = (typeof REFRESH_SUBJECTS)[number];
+
+/** A stream's first refresh names every subject. */
+export interface Refresh {
+  subjects: RefreshSubject[];
+  /** Given for a subject only when the list is complete. */
+  ids: Partial<Record<RefreshSubject, string[]>>;
+}

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id, instant, pageQuery, text } from '../common';
+import { stage } from './candidate';
 import { artistIds, withArtist } from './shared';
 
 export const MAX_NOTE_LENGTH = 500;
@@ -29,6 +30,10 @@ export const shortlistEntry = z.object({
   projectId: z.string(),
   ...withArtist,
   callIds: z.array(z.string()),
+  /** Where the artist stands for each of the project's calls, linked or not. */
+  candidates: z.array(
+    z.object({ id: z.string(), callId: z.string(), callTitle: z.string(), stage }),
+  ),
   note: z.string(),
   addedAt: instant,
 });

@@ -1,34 +1,47 @@
 import * as z from 'zod';
 import { id, instant, MAX_BULK_ARTISTS, pageOf, pageQuery } from '../common';
-import { APPLICATION_STATUSES, artistIds, withArtist } from '../casting';
+import {
+  APPLICATION_STATUSES,
+  artistIds,
+  commitments,
+  historyEvent,
+  rating,
+  RATINGS,
+  stage,
+  STAGES,
+  withArtist,
+} from '../casting';
 
-export const STAGES = [
-  'applied',
-  'shortlisted',
-  'invited',
-  'accepted',
-  'scheduled',
-  'declined',
-  'rejected',
-] as const;
-const stage = z.enum(STAGES);
-export type Stage = z.infer<typeof stage>;
 export const stageCounts = z.record(stage, z.int());
 export type StageCounts = z.infer<typeof stageCounts>;
 
 export const PIPELINE_SORTS = ['activity', 'waiting', 'distance', 'name'] as const;
 export type PipelineSort = (typeof PIPELINE_SORTS)[number];
 
+/** One of the values, or several joined by commas. */
+const anyOf = (values: readonly string[]) =>
+  z
+    .string()
+    .refine(
+      (list) => list.split(',').every((value) => values.includes(value)),
+      `Use one or more of: ${values.join(', ')}.`,
+    )
+    .meta({ examples: [values[0]] });
+
 export const pipelineQuery = pageQuery.extend({
   projectId: id.optional(),
   callId: id.optional(),
-  stage: stage.optional(),
+  artistId: id.optional(),
+  stage: anyOf(STAGES).optional(),
+  /** `none` finds the unrated. */
+  rating: anyOf([...RATINGS, 'none']).optional(),
   sort: z.enum(PIPELINE_SORTS).default('activity'),
 });
 export type PipelineQuery = z.output<typeof pipelineQuery>;
 
 /** Where an artist stands for one role. One shortlisted for a project alone has no call. */
 const standing = z.object({
+  id: z.string(),
   projectId: z.string(),
   projectTitle: z.string(),
   callId: z.string().nullable(),
@@ -36,14 +49,18 @@ const standing = z.object({
   stage,
   /** When the stage began. */
   since: instant,
-  /** The start of the slot that makes the stage `scheduled`. */
+  /** The start of their next held slot, or else of the last that took place. */
   slotStart: instant.nullable(),
 });
 export type Standing = z.infer<typeof standing>;
 
 export const pipelineRow = standing.extend({
-  id: z.string(),
   ...withArtist,
+  ...commitments.shape,
+  rating: rating.nullable(),
+  note: z.string(),
+  backup: z.boolean(),
+  votes: z.array(z.object({ reviewer: z.string(), vote: rating, comment: z.string() })),
   activityAt: instant,
   /** How many calls the artist is still up for. */
   roleCount: z.int(),
@@ -51,6 +68,27 @@ export const pipelineRow = standing.extend({
   applicationStatus: z.enum(APPLICATION_STATUSES).nullable(),
 });
 export type PipelineRow = z.infer<typeof pipelineRow>;
+
+/** `history` is oldest first. */
+export const candidateDetail = pipelineRow.extend({ history: z.array(historyEvent) });
+export type CandidateDetail = z.infer<typeof candidateDetail>;
+
+const rows = z.array(pipelineRow);
+/** `backups` are the live candidates with that mark who are not booked. */
+export const castBoard = z.object({
+  roles: z.array(
+    z.object({
+      callId: z.string(),
+      title: z.string(),
+      openings: z.int(),
+      booked: rows,
+      offered: rows,
+      hold: rows,
+      backups: rows,
+    }),
+  ),
+});
+export type CastBoard = z.infer<typeof castBoard>;
 
 /** `counts` ignores the stage filter. */
 export const pipelinePage = pageOf(pipelineRow).extend({ counts: stageCounts });

@@ -1,11 +1,9 @@
 import { EARTH_RADIUS_KM, type ApplicationQuery } from '@callboard/contract';
-import { and, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Core } from '../../core';
-import { catchUpPipeline } from '../../dashboard/backlog';
 import { queryRows } from '../../db/database';
-import { applications, artists, businessProfiles, calls, pipeline } from '../../db/schema';
+import { applications, artists, businessProfiles, calls, sortKeys } from '../../db/schema';
 import { offsetOf } from '../../http/routes';
-import { matching } from '../../records';
 
 export const ofCall = eq(calls.id, applications.callId);
 export const ofBusiness = eq(businessProfiles.recruiterId, applications.recruiterId);
@@ -35,42 +33,24 @@ const measure = ({ settings }: Core, where: SQL | undefined) =>
       where ${where}`;
 
 /**
- * Measuring all of a recruiter's applications is slow, and the pipeline has most of them in order
- * already. It lacks only those of archived projects and deleted calls.
+ * One page of the applications that meet `where`, nearest first and hidden artists last. The caller
+ * has caught the sort keys up. Only applications whose call was deleted have none, and are measured.
  */
-async function nearestOfAll(
+export function nearestApplications(
   core: Core,
   recruiterId: string,
   where: SQL | undefined,
   query: ApplicationQuery,
 ) {
-  await catchUpPipeline(core, recruiterId);
-  const inPipeline = and(
-    eq(pipeline.recruiterId, recruiterId),
-    isNotNull(pipeline.applicationId),
-    matching(pipeline.applicationStatus, query.status),
-  );
-  const outOfPlay = sql`(${applications.callId} is null or ${applications.callId} = any(array(
-    select calls.id from calls join projects on projects.id = project_id
-    where projects.recruiter_id = ${recruiterId} and projects.status = 'archived')))`;
   const upToPage = sql`order by km, id limit ${offsetOf(query) + query.pageSize}`;
-  return sql`(select application_id as id, distance_km as km from ${pipeline} where ${inPipeline} ${upToPage})
-    union (${measure(core, and(where, outOfPlay))} ${upToPage})`;
-}
-
-/** One page of the applications that meet `where`, nearest first and hidden artists last. */
-export async function nearestApplications(
-  core: Core,
-  recruiterId: string,
-  where: SQL | undefined,
-  query: ApplicationQuery,
-) {
-  const isNarrowed = query.callId ?? query.projectId ?? query.artistId ?? query.from ?? query.to;
-  const measured = isNarrowed
-    ? measure(core, where)
-    : await nearestOfAll(core, recruiterId, where, query);
+  const keys = query.callId
+    ? eq(sortKeys.callId, query.callId)
+    : eq(sortKeys.recruiterId, recruiterId);
   return queryRows<{ id: string }>(
     core.db,
-    sql`select id from (${measured}) as measured order by km, id limit ${query.pageSize} offset ${offsetOf(query)}`,
+    sql`(select ${applications.id} as id, distance_km as km from ${sortKeys} join ${applications} using (call_id, artist_id)
+        where ${and(keys, where)} ${upToPage})
+      union all (${measure(core, and(where, isNull(applications.callId)))} ${upToPage})
+      order by km, id limit ${query.pageSize} offset ${offsetOf(query)}`,
   );
 }

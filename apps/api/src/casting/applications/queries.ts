@@ -13,16 +13,35 @@ import {
   aboutCallAndArtist,
   found,
   inUtc,
+  isNarrowed,
   matching,
   onePage,
   owned,
   type Viewer,
 } from '../../records';
+import { candidateOf } from '../candidates/summary';
+import { applicationIsNew, callTitleOf, inArchive, outsideArchive } from '../status';
+import { catchUpWithTime } from '../upkeep';
 import { nearestApplications, ofBusiness, ofCall, originAxis } from './nearest';
+
+export const APPLICATION_COLUMNS = {
+  ...getTableColumns(applications),
+  callTitle: callTitleOf('applications'),
+};
+
+/** Afterwards the recruiter's sort keys reflect every committed change. */
+export interface NeedsSortKeys {
+  catchUpSortKeys(recruiterId: string): Promise<void>;
+}
 
 async function readApplications(core: Core, viewer: Viewer, where: SQL | undefined) {
   const rows = await core.db
-    .select({ ...getTableColumns(applications), lat: originAxis('lat'), lng: originAxis('lng') })
+    .select({
+      ...APPLICATION_COLUMNS,
+      candidate: candidateOf('applications'),
+      lat: originAxis('lat'),
+      lng: originAxis('lng'),
+    })
     .from(applications)
     .leftJoin(calls, ofCall)
     .leftJoin(businessProfiles, ofBusiness)
@@ -39,6 +58,7 @@ async function readApplications(core: Core, viewer: Viewer, where: SQL | undefin
 }
 
 export async function readApplication(core: Core, viewer: Viewer, id: string) {
+  await catchUpWithTime(core.db, viewer.recruiterId);
   const mine = owned(applications, viewer.recruiterId, id);
   return found('application', await readApplications(core, viewer, mine));
 }
@@ -69,7 +89,7 @@ async function countByStatus(db: Db, where: SQL | undefined) {
 }
 
 export async function listApplications(
-  core: Core,
+  core: Core & NeedsSortKeys,
   viewer: Viewer,
   query: ApplicationQuery,
 ): Promise<ApplicationPage> {
@@ -79,8 +99,18 @@ export async function listApplications(
     from ? gte(applications.createdAt, inUtc(from)) : undefined,
     to ? lt(applications.createdAt, inUtc(to)) : undefined,
   );
+  // All the new ones are the dashboard's count, which leaves out archived projects.
+  const counted = isNarrowed(query)
+    ? undefined
+    : outsideArchive(viewer.recruiterId, applications.callId);
   async function readPage() {
-    const shown = and(where, matching(applications.status, status));
+    await catchUpWithTime(core.db, viewer.recruiterId);
+    if (query.sort === 'distance') await core.catchUpSortKeys(viewer.recruiterId);
+    const shown = and(
+      where,
+      matching(applications.status, status),
+      status === 'new' ? counted : undefined,
+    );
     const sorted =
       query.sort === 'newest'
         ? await newestApplications(core.db, shown, query)
@@ -89,7 +119,17 @@ export async function listApplications(
     const items = await readApplications(core, viewer, inArray(applications.id, ids));
     return items.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
   }
-  const [items, counts] = await Promise.all([readPage(), countByStatus(core.db, where)]);
-  const total = status ? counts[status] : Object.values(counts).reduce((sum, each) => sum + each);
+  const [items, all, archived] = await Promise.all([
+    readPage(),
+    countByStatus(core.db, where),
+    counted
+      ? core.db.$count(
+          applications,
+          and(where, applicationIsNew, inArchive(viewer.recruiterId, applications.callId)),
+        )
+      : 0,
+  ]);
+  const counts = { ...all, new: all.new - archived };
+  const total = status ? counts[status] : Object.values(all).reduce((sum, each) => sum + each);
   return { items, total, page, pageSize, counts };
 }

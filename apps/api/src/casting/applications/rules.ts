@@ -6,7 +6,7 @@ import { conflict } from '../../http/errors';
 import { lockRecruiter } from '../../records';
 
 /**
- * Returns those of the applications that are the recruiter's. Triggers keep the shortlist in step,
+ * Returns those of the applications that are the recruiter's. Triggers move their candidates,
  * and refuse a return to new and any change to a withdrawn application.
  */
 export async function setApplicationStatus(

@@ -5,6 +5,7 @@ import { applications, calls, invites, messages, slots, threads } from '../../db
 import { conflict } from '../../http/errors';
 import { requireVisible } from '../../records/outcomes';
 import { found, lockOwner } from '../../records';
+import { selectSlots } from '../slots/queries';
 
 // Each action only writes its row. Triggers refuse what is too late, and do the rest.
 
@@ -32,13 +33,29 @@ export async function withdraw(tx: Db, id: string) {
   await tx.update(applications).set({ status: 'withdrawn' }).where(eq(applications.id, id));
 }
 
-export async function answerInvite(tx: Db, id: string, status: InviteAnswer) {
+const slotMoved = () =>
+  conflict('slot_moved', 'This slot has been moved. Answer for its new time.');
+
+const isSameTime = (seen: string, start: string) => Date.parse(seen) === Date.parse(start);
+
+/** `seen` is the start of the invite's slot, as the artist saw it. */
+export async function answerInvite(tx: Db, id: string, status: InviteAnswer, seen?: string) {
   await lockOwnerOf(tx, 'invite', invites, id);
+  if (seen && status === 'accepted') {
+    const itsSlot = tx.select({ id: invites.slotId }).from(invites).where(eq(invites.id, id));
+    const [slot] = await selectSlots(tx, eq(slots.id, itsSlot)).for('no key update');
+    if (slot?.status === 'proposed' && !isSameTime(seen, slot.start)) throw slotMoved();
+  }
   await tx.update(invites).set({ status }).where(eq(invites.id, id));
 }
 
-export async function answerSlot(tx: Db, id: string, status: SlotAnswer) {
+/** `seen` is the start that the artist saw. Confirming a slot that has been moved needs it. */
+export async function answerSlot(tx: Db, id: string, status: SlotAnswer, seen?: string) {
   await lockOwnerOf(tx, 'slot', slots, id);
+  const slot = found('slot', await selectSlots(tx, eq(slots.id, id)).for('no key update'));
+  const isUnsure = status === 'confirmed' && slot.status === 'proposed' && slot.wasMoved;
+  const isOpen = slot.status === 'proposed' || slot.status === 'confirmed';
+  if (isOpen && (seen ? !isSameTime(seen, slot.start) : isUnsure)) throw slotMoved();
   await tx.update(slots).set({ status }).where(eq(slots.id, id));
 }
 

@@ -1,5 +1,7 @@
-import type { PageQuery } from '@callboard/contract';
+import { coarsePoint, type PageQuery } from '@callboard/contract';
 import { desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import type { PgSelect } from 'drizzle-orm/pg-core';
+import { withBody } from '../../conversations/notices';
 import type { Db } from '../../db/database';
 import {
   applications,
@@ -11,13 +13,16 @@ import {
   slots,
   threads,
 } from '../../db/schema';
+import { offsetOf } from '../../http/routes';
+import { APPLICATION_COLUMNS } from '../applications/queries';
 import { CALL_COLUMNS } from '../calls/queries';
 import { INVITE_COLUMNS } from '../invites/queries';
 import { found, onePage, pageWith } from '../../records';
 import { SLOT_COLUMNS } from '../slots/queries';
 import { callIsOpen } from '../status';
 
-const MAX_INBOX_ITEMS = 1000;
+/** About 1 km. A call's place may be a freelancer's home. */
+const CALL_POINT_DECIMALS = 2;
 
 const companyOf = (table: 'calls' | 'invites' | 'slots' | 'messages') => ({
   companyName: sql<string | null>`(select company_name from business_profiles
@@ -31,32 +36,35 @@ export function listOpenCalls(db: Db, query: PageQuery) {
     .innerJoin(projects, eq(projects.id, calls.projectId))
     .where(callIsOpen)
     .orderBy(desc(calls.createdAt), calls.id);
-  return pageWith(query, onePage(sorted.$dynamic(), query), db.$count(calls, callIsOpen));
+  const items = onePage(sorted.$dynamic(), query).then((rows) =>
+    rows.map((call) => ({ ...call, geo: coarsePoint(call.geo, CALL_POINT_DECIMALS) })),
+  );
+  return pageWith(query, items, db.$count(calls, callIsOpen));
 }
 
 export const applicationsWhere = (db: Db, where: SQL) =>
   db
-    .select()
+    .select(APPLICATION_COLUMNS)
     .from(applications)
     .where(where)
-    .orderBy(desc(applications.createdAt))
-    .limit(MAX_INBOX_ITEMS);
+    .orderBy(desc(applications.createdAt), applications.id)
+    .$dynamic();
 
 export const invitesWhere = (db: Db, where: SQL) =>
   db
     .select({ ...INVITE_COLUMNS, ...companyOf('invites') })
     .from(invites)
     .where(where)
-    .orderBy(desc(invites.sentAt))
-    .limit(MAX_INBOX_ITEMS);
+    .orderBy(desc(invites.sentAt), invites.id)
+    .$dynamic();
 
 export const slotsWhere = (db: Db, where: SQL) =>
   db
     .select({ ...SLOT_COLUMNS, ...companyOf('slots') })
     .from(slots)
     .where(where)
-    .orderBy(desc(slots.start))
-    .limit(MAX_INBOX_ITEMS);
+    .orderBy(desc(slots.start), slots.id)
+    .$dynamic();
 
 export const messagesWhere = (db: Db, where: SQL) =>
   db
@@ -64,9 +72,9 @@ export const messagesWhere = (db: Db, where: SQL) =>
     .from(messages)
     .where(where)
     .orderBy(desc(messages.sequence))
-    .limit(MAX_INBOX_ITEMS);
+    .$dynamic();
 
-export async function readInbox(db: Db, artistId: string) {
+export async function readInbox(db: Db, artistId: string, query: PageQuery) {
   found(
     'profile',
     await db.select({ id: artists.id }).from(artists).where(eq(artists.id, artistId)),
@@ -75,16 +83,22 @@ export async function readInbox(db: Db, artistId: string) {
     .select({ id: threads.id })
     .from(threads)
     .where(eq(threads.artistId, artistId));
-  const [applied, invited, scheduled, written] = await Promise.all([
-    applicationsWhere(db, eq(applications.artistId, artistId)),
-    invitesWhere(db, eq(invites.artistId, artistId)),
-    slotsWhere(db, eq(slots.artistId, artistId)),
-    messagesWhere(db, inArray(messages.threadId, theirThreads)),
+  // One record more than the page holds shows whether another follows.
+  const page = <Query extends PgSelect>(list: Query) =>
+    list.limit(query.pageSize + 1).offset(offsetOf(query));
+  const lists = await Promise.all([
+    page(applicationsWhere(db, eq(applications.artistId, artistId))),
+    page(invitesWhere(db, eq(invites.artistId, artistId))),
+    page(slotsWhere(db, eq(slots.artistId, artistId))),
+    page(messagesWhere(db, inArray(messages.threadId, theirThreads))),
   ]);
+  const oldestFirst = <Row>(rows: Row[]) => rows.slice(0, query.pageSize).reverse();
+  const [applied, invited, scheduled, written] = lists;
   return {
-    applications: applied.reverse(),
-    invites: invited.reverse(),
-    slots: scheduled.reverse(),
-    messages: written.reverse(),
+    applications: oldestFirst(applied),
+    invites: oldestFirst(invited),
+    slots: oldestFirst(scheduled),
+    messages: oldestFirst(written).map(withBody),
+    hasMore: lists.some((rows) => rows.length > query.pageSize),
   };
 }

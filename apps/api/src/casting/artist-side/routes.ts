@@ -1,9 +1,12 @@
 import {
   applicationForArtist,
   applicationInput,
+  artistFeedPage,
   artistInbox,
   callForArtist,
+  feedQuery,
   idParams,
+  inboxQuery,
   inviteAnswer,
   inviteForArtist,
   messageForArtist,
@@ -15,11 +18,13 @@ import {
   withdrawal,
 } from '@callboard/contract';
 import { eq } from 'drizzle-orm';
+import { withBody } from '../../conversations/notices';
 import { applications, invites, messages, slots } from '../../db/schema';
 import { createOnce } from '../../http/idempotency';
 import type { Routes } from '../../http/routes';
 import { found } from '../../records';
 import { answerInvite, answerSlot, apply, replyToRecruiter, withdraw } from './actions';
+import { readFeed } from './feed';
 import {
   applicationsWhere,
   invitesWhere,
@@ -43,8 +48,14 @@ export const artistSideRoutes: Routes = async (app, { context: { db } }) => {
 
   app.get(
     '/artist-app/artists/:id/inbox',
-    { config, schema: { params, response: { 200: artistInbox } } },
-    (request) => readInbox(db, request.params.id),
+    { config, schema: { params, querystring: inboxQuery, response: { 200: artistInbox } } },
+    (request) => readInbox(db, request.params.id, request.query),
+  );
+
+  app.get(
+    '/artist-app/events',
+    { config, schema: { querystring: feedQuery, response: { 200: artistFeedPage } } },
+    ({ query }) => readFeed(db, query.after),
   );
 
   app.post(
@@ -69,7 +80,7 @@ export const artistSideRoutes: Routes = async (app, { context: { db } }) => {
     '/artist-app/invites/:id',
     { config, schema: { params, body: inviteAnswer, response: { 200: inviteForArtist } } },
     async ({ params: { id }, body }) => {
-      await db.transaction((tx) => answerInvite(tx, id, body.status));
+      await db.transaction((tx) => answerInvite(tx, id, body.status, body.start));
       return found('invite', await invitesWhere(db, eq(invites.id, id)));
     },
   );
@@ -78,7 +89,7 @@ export const artistSideRoutes: Routes = async (app, { context: { db } }) => {
     '/artist-app/slots/:id',
     { config, schema: { params, body: slotAnswer, response: { 200: slotForArtist } } },
     async ({ params: { id }, body }) => {
-      await db.transaction((tx) => answerSlot(tx, id, body.status));
+      await db.transaction((tx) => answerSlot(tx, id, body.status, body.start));
       return found('slot', await slotsWhere(db, eq(slots.id, id)));
     },
   );
@@ -88,7 +99,8 @@ export const artistSideRoutes: Routes = async (app, { context: { db } }) => {
     { config, schema: { body: replyInput, response: { 201: messageForArtist } } },
     async (request, reply) => {
       const id = await createOnce(db, request, (tx) => replyToRecruiter(tx, request.body));
-      return reply.code(201).send(found('message', await messagesWhere(db, eq(messages.id, id))));
+      const message = found('message', await messagesWhere(db, eq(messages.id, id)));
+      return reply.code(201).send(withBody(message));
     },
   );
 };

@@ -1,4 +1,4 @@
-import { callChange, callInput, callQuery, castingCall, pageOf } from '@callboard/contract';
+import { callChange, callQuery, castingCall, newCall, pageOf } from '@callboard/contract';
 import type { Routes } from '../../http/routes';
 import { collection } from '../../records/collection';
 import { listCalls, readCall } from './queries';
@@ -11,7 +11,7 @@ export const callRoutes: Routes = async (app, { context: { db } }) => {
   calls.list(callQuery, pageOf(castingCall), ({ recruiterId }, query) =>
     listCalls(db, recruiterId, query),
   );
-  calls.create(callInput, createCall);
+  calls.create(newCall, createCall);
   calls.change(callChange, changeCall);
   calls.remove(deleteCall);
 };

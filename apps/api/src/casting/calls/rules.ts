@@ -1,4 +1,9 @@
-import { ageRangeProblems, type CallChange, type CallInput } from '@callboard/contract';
+import {
+  ageRangeProblems,
+  type CallChange,
+  type CallInput,
+  type NewCall,
+} from '@callboard/contract';
 import { eq } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { requireProfile } from '../../accounts/profile';
@@ -52,13 +57,18 @@ function checkPublishable(call: { ageMin: number; ageMax: number; closesAt: stri
   if (Object.keys(problems).length > 0) throw invalid(problems);
 }
 
-export async function createCall(tx: Db, recruiterId: string, { projectId, ...input }: CallInput) {
+export async function createCall(
+  tx: Db,
+  recruiterId: string,
+  { projectId, publish, ...input }: NewCall,
+) {
   await lockRecruiter(tx, recruiterId);
   await requireProject(tx, recruiterId, projectId);
   const [{ id }] = await tx
     .insert(calls)
     .values({ ...(await toColumns(tx, input)), projectId, recruiterId })
     .returning({ id: calls.id });
+  if (publish) await changeCall(tx, recruiterId, id, { status: 'published' });
   return id;
 }
 

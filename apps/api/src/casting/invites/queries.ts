@@ -14,12 +14,22 @@ import {
   type Viewer,
 } from '../../records';
 import { selectSlots } from '../slots/queries';
-import { inviteStatus } from '../status';
+import { candidateOf } from '../candidates/summary';
+import { callTitleOf, inviteStatus } from '../status';
+import { catchUpWithTime } from '../upkeep';
 
-export const INVITE_COLUMNS = { ...getTableColumns(invites), status: inviteStatus };
+export const INVITE_COLUMNS = {
+  ...getTableColumns(invites),
+  status: inviteStatus,
+  callTitle: callTitleOf('invites'),
+};
 
 const selectInvites = (db: Db, where: SQL | undefined) =>
-  db.select(INVITE_COLUMNS).from(invites).where(where).$dynamic();
+  db
+    .select({ ...INVITE_COLUMNS, candidate: candidateOf('invites') })
+    .from(invites)
+    .where(where)
+    .$dynamic();
 
 async function withDetails(
   core: Core,
@@ -38,11 +48,13 @@ async function withDetails(
 }
 
 export async function readInvite(core: Core, viewer: Viewer, id: string) {
+  await catchUpWithTime(core.db, viewer.recruiterId);
   const rows = await selectInvites(core.db, owned(invites, viewer.recruiterId, id));
   return found('invite', await withDetails(core, viewer, rows));
 }
 
-export function listInvites(core: Core, viewer: Viewer, query: InviteQuery) {
+export async function listInvites(core: Core, viewer: Viewer, query: InviteQuery) {
+  await catchUpWithTime(core.db, viewer.recruiterId);
   const where = and(
     aboutCallAndArtist(core.db, invites, viewer.recruiterId, query),
     matching(inviteStatus, query.status),

@@ -1,9 +1,16 @@
-import { shortlistInput, type ShortlistBulkInput, type ShortlistChange } from '@callboard/contract';
+import {
+  candidateIdOf,
+  isLive,
+  shortlistInput,
+  type ShortlistBulkInput,
+  type ShortlistChange,
+} from '@callboard/contract';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { applications, calls, shortlistCalls, shortlistEntries } from '../../db/schema';
+import { calls, shortlistCalls, shortlistEntries } from '../../db/schema';
 import { invalid, notFound } from '../../http/errors';
 import { outcomesFor, visibleNames } from '../../records/outcomes';
+import { decide } from '../candidates/rules';
 import { requireProject } from '../projects/queries';
 import { found, lockRecruiter, owned } from '../../records';
 import { selectEntries } from './queries';
@@ -39,8 +46,13 @@ export async function shortlistArtists(tx: Db, recruiterId: string, input: Short
     and(eq(shortlistEntries.projectId, projectId), inArray(shortlistEntries.artistId, artistIds)),
   );
   const entries = new Map(listed.map((entry) => [entry.artistId, entry]));
-  const isListed = (artistId: string) =>
-    entries.has(artistId) && (!callId || entries.get(artistId)?.callIds.includes(callId));
+  // A link outlasts the artist's no, and shortlisting them again restarts them.
+  const isInPlay = ({ callIds, candidates }: (typeof listed)[number], role: string) =>
+    callIds.includes(role) && candidates.some((each) => each.callId === role && isLive(each.stage));
+  const isListed = (artistId: string) => {
+    const entry = entries.get(artistId);
+    return entry !== undefined && (!callId || isInPlay(entry, callId));
+  };
 
   const rows = [...names.keys()]
     .filter((artistId) => !isListed(artistId))
@@ -61,24 +73,20 @@ export async function shortlistArtists(tx: Db, recruiterId: string, input: Short
           })
           .returning({ id: shortlistEntries.id, artistId: shortlistEntries.artistId });
   await link(tx, callId ? saved.map(({ id }) => ({ entryId: id, callId })) : []);
+  const restarted = saved.filter(
+    ({ artistId }) => callId && entries.get(artistId)?.callIds.includes(callId),
+  );
+  if (callId && restarted.length > 0) {
+    await decide(
+      tx,
+      restarted.map(({ artistId }) => candidateIdOf(callId, artistId)),
+      'shortlisted',
+    );
+  }
   return outcomesFor(artistIds, saved, (artistId) => {
     if (!names.has(artistId)) return 'not_found';
     return isListed(artistId) ? 'already_shortlisted' : 'too_long';
   });
-}
-
-/** An applicant who leaves a call's shortlist must not still read as shortlisted. */
-async function undoShortlistings(tx: Db, artistId: string, callIds: string[]) {
-  await tx
-    .update(applications)
-    .set({ status: 'viewed' })
-    .where(
-      and(
-        inArray(applications.callId, callIds),
-        eq(applications.artistId, artistId),
-        eq(applications.status, 'shortlisted'),
-      ),
-    );
 }
 
 async function lockEntry(tx: Db, recruiterId: string, id: string) {
@@ -103,7 +111,6 @@ export async function changeEntry(
   if (!callIds) return;
   await requireCallsOf(tx, recruiterId, entry.projectId, callIds);
   const dropped = entry.callIds.filter((callId) => !callIds.includes(callId));
-  await undoShortlistings(tx, entry.artistId, dropped);
   await tx
     .delete(shortlistCalls)
     .where(and(eq(shortlistCalls.entryId, id), inArray(shortlistCalls.callId, dropped)));
@@ -114,7 +121,6 @@ export async function changeEntry(
 }
 
 export async function removeEntry(tx: Db, recruiterId: string, id: string) {
-  const entry = await lockEntry(tx, recruiterId, id);
-  await undoShortlistings(tx, entry.artistId, entry.callIds);
+  await lockEntry(tx, recruiterId, id);
   await tx.delete(shortlistEntries).where(eq(shortlistEntries.id, id));
 }

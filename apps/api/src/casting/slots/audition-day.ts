@@ -4,7 +4,7 @@ import {
   type AuditionDayInput,
   type AuditionDayPlan,
 } from '@callboard/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { slots } from '../../db/schema';
 import { conflict } from '../../http/errors';
@@ -13,7 +13,7 @@ import { visibleNames } from '../../records/outcomes';
 import { among, inUtc, lockRecruiter } from '../../records';
 import { heldSlotsBetween, selectSlots } from './queries';
 import { checkStart, proposeSlots } from './rules';
-import { slotIsHeld } from '../status';
+import { slotIsToCome } from '../status';
 
 const MINUTE_MS = 60_000;
 
@@ -48,8 +48,7 @@ export async function planAuditionDay(
       eq(slots.callId, callId),
       among(slots.artistId, artistIds),
       eq(slots.type, type),
-      sql`slots.start > app_now()`,
-      slotIsHeld,
+      slotIsToCome,
     ),
   );
   const free = [...visible.keys()].filter((id) => !holding.some(({ artistId }) => artistId === id));

@@ -14,15 +14,27 @@ import {
   aboutCallAndArtist,
   found,
   inUtc,
+  isNarrowed,
   matching,
   onePage,
   owned,
   pageWith,
   type Viewer,
 } from '../../records';
-import { slotEnd, slotIsHeld, slotIsUpcoming, slotStatus } from '../status';
+import {
+  callTitleOf,
+  outsideArchive,
+  slotEnd,
+  slotIsHeld,
+  slotIsUpcoming,
+  slotStatus,
+} from '../status';
 
-export const SLOT_COLUMNS = { ...getTableColumns(slots), status: slotStatus };
+export const SLOT_COLUMNS = {
+  ...getTableColumns(slots),
+  status: slotStatus,
+  callTitle: callTitleOf('slots'),
+};
 
 export const selectSlots = (db: Db, where: SQL | undefined) =>
   db.select(SLOT_COLUMNS).from(slots).where(where).$dynamic();
@@ -68,6 +80,9 @@ export function listSlots(core: Core, viewer: Viewer, query: SlotQuery) {
     aboutCallAndArtist(core.db, slots, viewer.recruiterId, query),
     matching(slotStatus, query.status),
     query.when && WHEN[query.when],
+    query.when === 'upcoming' && !isNarrowed(query)
+      ? outsideArchive(viewer.recruiterId, slots.callId)
+      : undefined,
   );
   return pageOfSlots(core, viewer, where, query, query.when === 'past');
 }

@@ -1,4 +1,6 @@
 import {
+  auditionDayInput,
+  auditionDayPlan,
   overlapQuery,
   pageOf,
   slot,
@@ -7,9 +9,11 @@ import {
   slotQuery,
   slotWithOverlaps,
 } from '@callboard/contract';
+import { createOnce } from '../../http/idempotency';
 import type { Routes } from '../../http/routes';
 import { collection } from '../../records/collection';
 import { soleId } from '../../records/outcomes';
+import { bookAuditionDay, planAuditionDay } from './audition-day';
 import { listOverlaps, listSlots, readSlot } from './queries';
 import { changeSlot, deleteSlot, proposeSlots } from './rules';
 
@@ -28,5 +32,23 @@ export const slotRoutes: Routes = async (app, { context }) => {
     '/slots/overlaps',
     { schema: { querystring: overlapQuery, response: { 200: pageOf(slot) } } },
     (request) => listOverlaps(context, request, request.query),
+  );
+
+  app.post(
+    '/audition-days/preview',
+    { schema: { body: auditionDayInput, response: { 200: auditionDayPlan } } },
+    ({ recruiterId, body }) => planAuditionDay(context.db, recruiterId, body, context.now()),
+  );
+
+  app.post(
+    '/audition-days',
+    { schema: { body: auditionDayInput, response: { 201: auditionDayPlan } } },
+    async (request, reply) => {
+      const { recruiterId, body } = request;
+      const plan = await createOnce(context.db, request, (tx) =>
+        bookAuditionDay(tx, recruiterId, body),
+      );
+      return reply.code(201).send(plan);
+    },
   );
 };

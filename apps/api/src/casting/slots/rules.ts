@@ -47,12 +47,13 @@ export async function proposeSlots(
   return outcomesFor(artistIds, made, () => 'not_found');
 }
 
-/** Triggers return a moved slot to proposed, and tell an artist who had confirmed it. */
+/** Triggers return a moved slot to proposed, and tell an artist who had ever confirmed it. */
 export async function changeSlot(tx: Db, recruiterId: string, id: string, change: SlotChange) {
   const now = await lockRecruiter(tx, recruiterId);
   const slot = found('slot', await selectSlots(tx, owned(slots, recruiterId, id)));
   const columns = toColumns({ ...slot, ...change });
-  if (columns.start !== slot.start || columns.durationMin !== slot.durationMin) {
+  const isOfferedAgain = slot.status === 'declined' && change.start !== undefined && !change.status;
+  if (isOfferedAgain || columns.start !== slot.start || columns.durationMin !== slot.durationMin) {
     checkStart(columns.start, now);
     await requireVisible(tx, slot.artistId);
     // An invite that has lapsed must not go on to release the new proposal.
@@ -63,7 +64,7 @@ export async function changeSlot(tx: Db, recruiterId: string, id: string, change
   }
   await tx
     .update(slots)
-    .set({ ...columns, status: change.status })
+    .set({ ...columns, status: isOfferedAgain ? 'proposed' : change.status })
     .where(eq(slots.id, id));
 }
 

@@ -10,6 +10,7 @@ import {
 } from '@callboard/contract';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   date,
   index,
@@ -32,6 +33,8 @@ export const projects = pgTable(
     title: text().notNull(),
     description: text().notNull().default(''),
     status: text({ enum: PROJECT_STATUSES }).notNull().default('draft'),
+    /** The status that restoring it brings back. */
+    archivedFrom: text({ enum: PROJECT_STATUSES }),
     createdAt: instantNow(),
     updatedAt: instantNow(),
   },
@@ -41,7 +44,7 @@ export const projects = pgTable(
   ],
 );
 
-const projectRef = () =>
+export const projectRef = () =>
   key()
     .notNull()
     .references(() => projects.id, { onDelete: 'cascade' });
@@ -93,7 +96,8 @@ const aboutArtistAndCall = () => ({
   recruiterId: recruiterRef().$default(byTrigger),
   artistId: key().notNull(),
   callId: key().references(() => calls.id, { onDelete: 'set null' }),
-  callTitle: text().notNull().$default(byTrigger),
+  /** Set when the call is deleted. Read `callTitleOf`, so that renaming a call writes one row. */
+  keptTitle: text('call_title'),
 });
 
 export const applications = pgTable(
@@ -148,11 +152,13 @@ export const shortlistCalls = pgTable(
     callId: key()
       .notNull()
       .references(() => calls.id, { onDelete: 'cascade' }),
+    recruiterId: key().notNull().$default(byTrigger),
+    artistId: key().notNull().$default(byTrigger),
     linkedAt: instantNow(),
   },
   (table) => [
     primaryKey({ columns: [table.entryId, table.callId] }),
-    index('shortlist_calls_call').on(table.callId),
+    index('shortlist_calls_candidate').on(table.callId, table.artistId),
   ],
 );
 
@@ -167,6 +173,16 @@ export const slots = pgTable(
     videoLink: text(),
     notes: text(),
     status: text({ enum: SLOT_STATUSES }).notNull().default('proposed'),
+    /** From the first confirmation on, the artist is told of each change. */
+    wasConfirmed: boolean().notNull().default(false),
+    /** From the first move on, a confirmation must name the time. */
+    wasMoved: boolean().notNull().default(false),
+    /** Its start passed with no answer. */
+    missed: boolean().notNull().default(false),
+    /** Declined, and not yet moved, replaced or cancelled. */
+    awaitsNewTime: boolean().notNull().default(false),
+    /** Cancelled because the artist withdrew or declined, which needs no message to them. */
+    releasedByArtist: boolean().notNull().default(false),
     createdAt: instantNow(),
     updatedAt: instantNow(),
   },
@@ -177,6 +193,12 @@ export const slots = pgTable(
     index('slots_confirmed')
       .on(table.start)
       .where(sql`status = 'confirmed'`),
+    index('slots_unanswered')
+      .on(table.start)
+      .where(sql`status = 'proposed' and not missed`),
+    index('slots_awaiting')
+      .on(table.recruiterId)
+      .where(sql`awaits_new_time`),
     check('slots_duration', sql`duration_min between 15 and 240`),
     check('slots_status', oneOf('status', SLOT_STATUSES)),
   ],

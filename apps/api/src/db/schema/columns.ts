@@ -32,3 +32,10 @@ export const oneOf = (column: string, values: readonly string[]) =>
 
 /** Lets an insert leave out a required column that a trigger fills. */
 export const byTrigger = () => sql`null`;
+
+export const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' });
+
+export const writingTransaction = () =>
+  transactionId()
+    .notNull()
+    .default(sql`pg_current_xact_id()`);

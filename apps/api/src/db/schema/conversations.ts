@@ -1,4 +1,10 @@
-import { NOTIFICATION_KINDS, NOTIFICATION_REF_TYPES, SENDER_ROLES } from '@callboard/contract';
+import {
+  NOTIFICATION_KINDS,
+  NOTIFICATION_REF_TYPES,
+  SENDER_ROLES,
+  type EventDetail,
+  type EventKind,
+} from '@callboard/contract';
 import { sql } from 'drizzle-orm';
 import {
   bigserial,
@@ -6,6 +12,7 @@ import {
   check,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   unique,
@@ -28,6 +35,20 @@ export const threads = pgTable(
   ],
 );
 
+/** The facts of an automatic message about a slot. The call's are null once it is deleted. */
+export interface Notice {
+  kind: 'slot_cancelled' | 'slot_moved' | 'slot_relocated';
+  type: string;
+  role: string;
+  city: string | null;
+  timeZone: string | null;
+  was: string;
+  start: string;
+  durationMin: number;
+  place: string | null;
+  videoLink: string | null;
+}
+
 export const messages = pgTable(
   'messages',
   {
@@ -39,7 +60,9 @@ export const messages = pgTable(
       .references(() => threads.id, { onDelete: 'cascade' }),
     recruiterId: key().notNull().$default(byTrigger),
     senderRole: text({ enum: SENDER_ROLES }).notNull(),
-    body: text().notNull(),
+    /** A message has a body or a notice. `withBody` reads either. */
+    body: text(),
+    notice: jsonb().$type<Notice>(),
     sentAt: instantNow(),
     readAt: instant(),
   },
@@ -51,6 +74,7 @@ export const messages = pgTable(
       .on(table.threadId)
       .where(sql`sender_role = 'artist' and read_at is null`),
     check('messages_sender_role', oneOf('sender_role', SENDER_ROLES)),
+    check('messages_content', sql`(body is null) <> (notice is null)`),
     check('messages_body', sql`char_length(body) between 1 and 2000`),
   ],
 );
@@ -66,8 +90,9 @@ export const notifications = pgTable(
     refType: text({ enum: NOTIFICATION_REF_TYPES }).notNull(),
     refId: key().notNull(),
     artistId: key().notNull(),
-    /** The text without its subject. The name is read with it, so that hiding an artist hides it. */
-    deed: text().notNull(),
+    /** The text is worded from these when it is read, so that hiding an artist hides their name. */
+    eventKind: text().$type<EventKind>().notNull(),
+    detail: jsonb().$type<EventDetail & { role?: string | null }>().notNull(),
     createdAt: instantNow(),
     read: boolean().notNull().default(false),
   },

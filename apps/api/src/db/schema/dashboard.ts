@@ -1,14 +1,5 @@
-import { APPLICATION_STATUSES, FINDER_KINDS, NEED_KINDS, STAGES } from '@callboard/contract';
-import { sql } from 'drizzle-orm';
-import {
-  boolean,
-  doublePrecision,
-  index,
-  integer,
-  pgTable,
-  primaryKey,
-  text,
-} from 'drizzle-orm/pg-core';
+import { FINDER_KINDS } from '@callboard/contract';
+import { doublePrecision, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { recruiterRef } from './accounts';
 import { instant, key } from './columns';
 
@@ -28,55 +19,25 @@ export const dashboardBacklog = pgTable(
 /** Artists whose name, point or visibility changed, until that reaches each recruiter's backlog. */
 export const artistBacklog = pgTable('artist_backlog', { artistId: key().notNull() });
 
-export const pipeline = pgTable(
-  'pipeline',
+/** What sorts candidates by name and by distance. Both are null for a hidden artist. */
+export const sortKeys = pgTable(
+  'sort_keys',
   {
-    id: key().notNull(),
+    candidateId: key().primaryKey(),
     recruiterId: recruiterRef(),
-    artistId: key().notNull(),
-    projectId: key().notNull(),
     callId: key(),
-    stage: text({ enum: STAGES }).notNull(),
-    since: instant().notNull(),
-    slotStart: instant(),
-    roleCount: integer().notNull(),
-    applicationId: key(),
-    applicationStatus: text({ enum: APPLICATION_STATUSES }),
-    activityAt: instant().notNull(),
-    /** Declined or rejected, and so not waiting. */
-    isOut: boolean().notNull(),
-    sortName: key(),
+    artistId: key().notNull(),
+    name: key(),
     distanceKm: doublePrecision(),
     /** The ARTIST_POINT_DECIMALS that the distance was measured with. */
     pointDecimals: integer().notNull(),
-    need: text({ enum: NEED_KINDS }),
-    needRefId: key(),
-    needAt: instant(),
-    /** When time alone will change the row. */
-    staleAt: instant(),
   },
   (table) => [
-    index('pipeline_artist').on(table.artistId, table.recruiterId),
-    index('pipeline_stage').on(table.recruiterId, table.stage),
-    index('pipeline_project').on(table.projectId, table.stage),
-    index('pipeline_call').on(table.callId, table.stage),
-    // Ending in the stage lets a sort skip other stages without reading their rows.
-    index('pipeline_activity').on(table.recruiterId, table.activityAt, table.id, table.stage),
-    index('pipeline_waiting').on(
-      table.recruiterId,
-      table.isOut,
-      table.since,
-      table.id,
-      table.stage,
-    ),
-    index('pipeline_distance').on(table.recruiterId, table.distanceKm, table.id, table.stage),
-    index('pipeline_name').on(table.recruiterId, table.sortName, table.id, table.stage),
-    index('pipeline_need')
-      .on(table.recruiterId)
-      .where(sql`need is not null`),
-    index('pipeline_stale')
-      .on(table.recruiterId, table.staleAt)
-      .where(sql`stale_at is not null`),
+    index('sort_keys_artist').on(table.artistId, table.recruiterId),
+    index('sort_keys_name').on(table.recruiterId, table.name, table.candidateId),
+    index('sort_keys_distance').on(table.recruiterId, table.distanceKm, table.candidateId),
+    index('sort_keys_call_name').on(table.callId, table.name, table.candidateId),
+    index('sort_keys_call_distance').on(table.callId, table.distanceKm, table.candidateId),
   ],
 );
 

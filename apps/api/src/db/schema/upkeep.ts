@@ -1,8 +1,5 @@
-import { sql } from 'drizzle-orm';
-import { customType, index, pgTable, text } from 'drizzle-orm/pg-core';
-import { instant, key } from './columns';
-
-const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' });
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { instant, key, transactionId, writingTransaction } from './columns';
 
 /** Written by triggers through `log_change`. A null `refId` tells followers to reload. */
 export const changes = pgTable(
@@ -10,9 +7,7 @@ export const changes = pgTable(
   {
     topic: text().notNull(),
     refId: key(),
-    txid: transactionId()
-      .notNull()
-      .default(sql`pg_current_xact_id()`),
+    txid: writingTransaction(),
   },
   (table) => [index('changes_topic_txid').on(table.topic, table.txid)],
 );

@@ -35,6 +35,31 @@ interface Look {
 }
 
 export const NEEDS: Record<NeedKind, Look> = {
+  dropout: {
+    group: 'Dropouts',
+    icon: CalendarX,
+    tone: 'danger',
+    action: 'Open',
+    record: () => ({ pathname: '/pipeline', params: { stage: 'declined' } }),
+    says: ({ backups }) =>
+      dotted('Dropped out', backups.length > 0 && `Backups: ${backups.map(nameOf).join(', ')}`),
+  },
+  undecided: {
+    group: 'To decide',
+    icon: Inbox,
+    tone: 'accent',
+    action: 'Decide',
+    record: (callId) => ({ pathname: '/pipeline', params: { callId, stage: 'auditioned' } }),
+    says: ({ count }) => `${count} auditioned, no decision yet`,
+  },
+  standing_decision: {
+    group: 'Holds and offers',
+    icon: Hourglass,
+    tone: 'waiting',
+    action: 'Chase',
+    record: () => ({ pathname: '/pipeline', params: { stage: 'hold,offered' } }),
+    says: ({ stage, at }) => dotted(stage === 'hold' ? 'On hold' : 'Offered', formatAgo(at)),
+  },
   unread_reply: {
     group: 'Replies',
     icon: MessageCircle,
@@ -101,7 +126,7 @@ export function NeedRow({ need }: { need: Need }) {
 
   function act() {
     if (kind === 'closing_call') return router.navigate(talentLinkForCall(refId));
-    if (!artist || kind === 'unread_reply') return open();
+    if (!artist || kind === 'unread_reply' || kind === 'dropout') return open();
     if (kind !== 'declined_slot') {
       const action = kind === 'accepted_invite' ? 'schedule' : 'message';
       return contact({ action, artists: [artist], callId });

@@ -4,7 +4,7 @@ import { statusTone } from '@/components/ui/StatusBadge';
 import type { PipelineFilters } from '@/services/dashboard';
 import { tones } from '@/theme';
 
-export const stageName = (stage: Stage) => stage[0].toUpperCase() + stage.slice(1);
+export const stageName = (stage: string) => stage[0].toUpperCase() + stage.slice(1);
 
 /** Stages that share a status colour must still differ side by side. */
 const FILLS: Partial<Record<Stage, string>> = {

@@ -1,8 +1,20 @@
+-- Every record between a recruiter and an artist, and when it began.
+CREATE VIEW encounters (recruiter_id, artist_id, at) AS
+SELECT recruiter_id, artist_id, since FROM candidates WHERE stage IS NOT NULL
+UNION ALL SELECT recruiter_id, artist_id, created_at FROM applications
+UNION ALL SELECT recruiter_id, artist_id, added_at FROM shortlist_entries
+UNION ALL SELECT recruiter_id, artist_id, sent_at FROM invites
+UNION ALL SELECT recruiter_id, artist_id, created_at FROM slots
+UNION ALL SELECT recruiter_id, artist_id, last_message_at FROM threads;
+
 -- These triggers only note what changed. They take no lock that another writer could wait for, and
--- the API derives the pipeline and the finder's words from the notes before it reads either.
+-- the API derives the sort keys and the finder's words from the notes before it reads either.
 -- The arguments are a kind, the query that gives (recruiter_id, id) from the changed rows, and so on.
 CREATE FUNCTION add_to_backlog() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
+  IF NOT EXISTS (SELECT FROM changed) THEN
+    RETURN NULL;
+  END IF;
   FOR pair IN 0..TG_NARGS - 1 BY 2 LOOP
     -- The join leaves out a recruiter who is being erased.
     EXECUTE format(
@@ -17,18 +29,18 @@ DO $$
 DECLARE
   person CONSTANT text[] := ARRAY['person', 'SELECT recruiter_id, artist_id FROM changed'];
   itself CONSTANT text := 'SELECT recruiter_id, id FROM changed';
+  every CONSTANT text[] := ARRAY['insert', 'update', 'delete'];
   source record;
   event text;
 BEGIN
   FOR source IN SELECT * FROM (VALUES
-    ('applications', person), ('invites', person), ('slots', person), ('threads', person),
-    ('shortlist_entries', person || ARRAY['note', itself]),
-    ('shortlist_calls', ARRAY['person',
-      'SELECT recruiter_id, artist_id FROM changed JOIN shortlist_entries ON id = entry_id']),
-    ('messages', ARRAY['thread', 'SELECT recruiter_id, thread_id FROM changed']),
-    ('projects', ARRAY['project', itself])
-  ) AS sources (name, arguments) LOOP
-    FOREACH event IN ARRAY ARRAY['insert', 'update', 'delete'] LOOP
+    ('candidates', person, '{insert, delete}'::text[]), ('applications', person, '{delete}'),
+    ('invites', person, '{insert, delete}'), ('slots', person, '{insert, delete}'), ('threads', person, every),
+    ('shortlist_entries', person || ARRAY['note', itself], every),
+    ('messages', ARRAY['thread', 'SELECT recruiter_id, thread_id FROM changed'], every),
+    ('projects', ARRAY['project', itself], every)
+  ) AS sources (name, arguments, events) LOOP
+    FOREACH event IN ARRAY source.events LOOP
       EXECUTE format(
         'CREATE TRIGGER %I AFTER %s ON %I REFERENCING %s TABLE AS changed
          FOR EACH STATEMENT EXECUTE FUNCTION add_to_backlog(%s)',
@@ -50,12 +62,9 @@ END $$;
 CREATE TRIGGER calls_backlog AFTER INSERT OR UPDATE OF title, description, city OR DELETE ON calls
 FOR EACH ROW EXECUTE FUNCTION add_row_to_backlog('call');
 
--- A 'cast' is everyone in a call or a project.
+-- A 'cast' is everyone who is up for a call.
 CREATE TRIGGER calls_backlog_moved AFTER UPDATE OF lat, lng, mode ON calls FOR EACH ROW
 WHEN ((OLD.lat, OLD.lng, OLD.mode) <> (NEW.lat, NEW.lng, NEW.mode)) EXECUTE FUNCTION add_row_to_backlog('cast');
-
-CREATE TRIGGER projects_backlog_archived AFTER UPDATE OF status ON projects FOR EACH ROW
-WHEN ((OLD.status = 'archived') <> (NEW.status = 'archived')) EXECUTE FUNCTION add_row_to_backlog('cast');
 
 -- The business is where distances are measured from when there is no call, or it is remote.
 CREATE FUNCTION add_business_to_backlog() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -1,11 +1,10 @@
 import type { BulkOutcome } from '@callboard/contract';
 import { and, eq } from 'drizzle-orm';
-import type { Db } from '../db/database';
-import { applications } from '../db/schema';
-import { notFound } from '../http/errors';
-import { setApplicationStatus } from '../casting/applications/rules';
-import { lockRecruiter } from '../records';
-import { among } from '../records';
+import type { Db } from '../../db/database';
+import { applications } from '../../db/schema';
+import { notFound } from '../../http/errors';
+import { setApplicationStatus } from './rules';
+import { among, lockRecruiter } from '../../records';
 
 const SKIPPED: Record<string, string | undefined> = {
   rejected: 'already_rejected',

@@ -1,0 +1,122 @@
+import {
+  HISTORY_KINDS,
+  type ApplicationStatus,
+  type CandidateDetail,
+  type Geo,
+  type Stage,
+} from '@callboard/contract';
+import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { withArtists } from '../artists/cards';
+import { COMMITMENTS, isoText, ofCandidate } from '../casting/candidates/summary';
+import { archivedProjects } from '../casting/status';
+import { catchUpWithTime } from '../casting/upkeep';
+import type { Core } from '../core';
+import type { Db } from '../db/database';
+import { applications, businessProfiles, calls, candidates, events, projects } from '../db/schema';
+import { among, found, inUtc, owned, type Viewer } from '../records';
+
+/** Where an in-person call's distances are measured from. Any other's are from the business. */
+export const CALL_PLACE = sql<Geo | null>`case when calls.mode = 'in_person'
+  then json_build_object('lat', calls.lat, 'lng', calls.lng) end`;
+
+const STANDING = {
+  id: candidates.id,
+  artistId: candidates.artistId,
+  projectId: candidates.projectId,
+  projectTitle: projects.title,
+  callId: candidates.callId,
+  callTitle: calls.title,
+  stage: sql<Stage>`${candidates.stage}`,
+  since: candidates.since,
+  slotStart: sql<string | null>`(
+    select ${isoText(sql`coalesce(min(start) filter (where start > app_now()), max(start))`)} from slots
+    where ${ofCandidate('slots')} and stage_rank(candidates.stage) >= stage_rank('scheduled')
+      and slots.status in ('proposed', 'confirmed', 'done') and not missed)`,
+};
+
+const ofProject = eq(projects.id, candidates.projectId);
+const ofCall = eq(calls.id, candidates.callId);
+
+/** The rows of the candidates whose ids the SQL array holds, in its order. */
+export async function readRows(core: Core, viewer: Viewer, ids: SQL) {
+  const { recruiterId } = viewer;
+  const rows = await core.db
+    .select({
+      ...STANDING,
+      ...COMMITMENTS,
+      activityAt: candidates.activityAt,
+      rating: candidates.rating,
+      note: candidates.note,
+      backup: candidates.backup,
+      applicationId: applications.id,
+      applicationStatus: sql<ApplicationStatus | null>`${applications.status}`,
+      roleCount: sql<number>`(select count(*)::int from candidates as other
+        where other.artist_id = candidates.artist_id and other.recruiter_id = candidates.recruiter_id
+          and other.call_id is not null and stage_rank(other.stage) > 0
+          and other.project_id <> all(${archivedProjects(recruiterId)}))`,
+      place: CALL_PLACE,
+      business: { lat: businessProfiles.lat, lng: businessProfiles.lng },
+    })
+    .from(sql`unnest(${ids}) with ordinality as chosen (id, turn)`)
+    .innerJoin(candidates, sql`candidates.id = chosen.id`)
+    .innerJoin(projects, ofProject)
+    .leftJoin(calls, ofCall)
+    .leftJoin(applications, ofCandidate('applications'))
+    .leftJoin(businessProfiles, eq(businessProfiles.recruiterId, candidates.recruiterId))
+    .orderBy(sql`chosen.turn`);
+  const shown = await withArtists(core, viewer, rows, ({ place, business }) => place ?? business);
+  return shown.map((row) => ({ ...row, votes: [] }));
+}
+
+async function readHistory(
+  db: Db,
+  { callId, artistId }: { callId: string | null; artistId: string },
+) {
+  const rows = await db
+    .select()
+    .from(events)
+    .where(and(sql`${events.callId} = ${callId}`, eq(events.artistId, artistId)))
+    .orderBy(events.at, events.id);
+  return rows.flatMap(({ id, at, refId, detail, ...event }) => {
+    const kind = HISTORY_KINDS.find((each) => each === event.kind);
+    const start = detail.start && inUtc(detail.start);
+    return kind ? { id: String(id), kind, at, refId, detail: { ...detail, start } } : [];
+  });
+}
+
+export async function readCandidate(
+  core: Core,
+  viewer: Viewer,
+  id: string,
+): Promise<CandidateDetail> {
+  await catchUpWithTime(core.db, viewer.recruiterId);
+  const mine = and(owned(candidates, viewer.recruiterId, id), isNotNull(candidates.stage));
+  const row = found(
+    'candidate',
+    await readRows(core, viewer, sql`array(select id from ${candidates} where ${mine})`),
+  );
+  return { ...row, history: await readHistory(core.db, row) };
+}
+
+/** Where each artist stands for each role, archived projects included. */
+export async function readStandings(db: Db, recruiterId: string, artistIds: string[]) {
+  await catchUpWithTime(db, recruiterId);
+  const rows = await db
+    .select(STANDING)
+    .from(candidates)
+    .innerJoin(projects, ofProject)
+    .leftJoin(calls, ofCall)
+    .where(
+      and(
+        among(candidates.artistId, artistIds),
+        eq(candidates.recruiterId, recruiterId),
+        isNotNull(candidates.stage),
+      ),
+    )
+    .orderBy(desc(candidates.activityAt), desc(candidates.since), candidates.id);
+  const items = [...new Set(rows.map(({ artistId }) => artistId))].map((artistId) => ({
+    artistId,
+    standings: rows.filter((row) => row.artistId === artistId),
+  }));
+  return { items };
+}
