@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { maskContacts } from './mask-contacts';
 
@@ -22,6 +23,48 @@ test.each([
   ['asha [at] example [dot] com', '•••'],
   ['asha @ example.com', '•••'],
   ['søren@teater.dk', '•••'],
+  ['call 9OOOO12345 now', 'call ••• now'],
+  ['nine 8 two 0 0 one 2 3 0 0', '•••'],
+  ['whatsapp 98200 one two three double zero', 'whatsapp •••'],
+  ['9,0,0,0,0,1,2,3,4,5', '•••'],
+  ['ph 90000,12345', 'ph •••'],
+  ['asha123 at gmail', '•••'],
+  ['asha.rao at example.com', '•••'],
+  ['email me at asha at example.com', 'email me at •••'],
+  ['a s h a @ e x a m p l e . c o m', '•••'],
+  ['asha(at)example(dot)com', '•••'],
+  ['asha . rao @ example . com', '•••'],
+  ['asha_rao@gmail,com', '•••'],
+  ['asha.rao92 on gmail', '••• on gmail'],
+  ['mailto:asha@example.com', 'mailto:•••'],
+  ['tel:+14045550142', 'tel:•••'],
+  ['api.whatsapp.com/send?phone=919000012345', 'api.whatsapp.com/send?phone=•••'],
+  ['Age 26 9000012345', 'Age 26 •••'],
+  ['90000 12345 / 90000 12346', '•••'],
+  ['ninety eight twenty zero one twenty three zero zero', '•••'],
+  ['٠٥٠ ١٢٣ ٤٥٦٧', '•••'],
+  ['⑨⓪⓪⓪⓪①②③④⑤', '•••'],
+  ['𝟗𝟎𝟎𝟎𝟎𝟏𝟐𝟑𝟒𝟓', '•••'],
+  ['asha at the rate example dot co dot in', '•••'],
+  ['404/555/0142', '•••'],
+  ['1-800-555-0142', '•••'],
+  ['91 90000 12345', '•••'],
+  ['0412 345 678', '•••'],
+  ['oh seven seven double oh nine double oh four five six', '•••'],
+  ['90000 then 12345 is my whatsapp', '••• is my whatsapp'],
+  ['9000012345 24/7', '••• 24/7'],
+  ['asha_at_example_dot_com', '•••'],
+  ['asha@example dot com', '•••'],
+  ['asha at example dot in', '•••'],
+  ['900*001*2345', '•••'],
+  ['90 00 01 23 45', '•••'],
+  ['090-1234-5678', '•••'],
+  ['0044 7700 900456', '•••'],
+  ['(11) 91234-5678', '•••'],
+  ['mail me asha rao at gmail dot com', 'mail me •••'],
+  ['llámame al seis cero cero cuatro cinco seis tres cuatro uno', 'llámame al •••'],
+  ['ring o77oo 9oo 456', 'ring •••'],
+  ['asha arobase example point fr', '•••'],
 ])('masks %s', (text, masked) => expect(maskContacts(text)).toBe(masked));
 
 test.each([
@@ -43,4 +86,58 @@ test.each([
   'Follow @asha.rao',
   'Live @ Wembley',
   'R&B, C++, 4K 120fps',
+  'five, six, seven, eight, one two three four five six seven eight',
+  'Insta @asha.studio',
+  'IG: @mira.official',
+  'Shot on 24-70 70-200 100-400',
+  'f/1.4 2.0 2.8 4.0 5.6',
+  '23.976 24 25 29.97 50 59.94',
+  'Equity number M00123456',
+  'ISBN 978-3-16-148410-0',
+  'Mumbai 400053, 2019',
+  'Available 12 14 18 21 25 March',
+  '05/01/2027 - 09/01/2027',
+  '09.30-17.30',
+  '0900-1730',
+  'Call time 0630, wrap 1830',
+  'One Two Three (2008)',
+  'Ek Do Teen (2018)',
+  '38400000 views',
+  'Rs. 1500000',
+  "Trained at St. Xavier's",
+  'Performed at Dot. Org hall',
+  'Worked at Yahoo',
+  'Content at Amazon.in',
+  'Find me at asha dot com',
+  '5\'7" 34-26-36 8',
+  'tt1234567',
+  '170 60 34 26 36',
+  'GSTIN 27AAPFU0939F1ZV',
+  '300 (2006) 1917 (2019)',
+  'Live @ 8.30pm',
+  '2.39:1 4096 2160',
+  '19.0760, 72.8777',
+  'Score 9.5 9.8 9.2 9.9 9.6',
+  'Call me 2019-2023 alumni',
+  '01.02.2027',
+  '1 250 000 abonnés',
+  '1.250.000 views',
+  '5000/10000/15000',
+  'Call Me Bae (2024) episodes 1-8',
+  'Reach last month 2847193',
+  'Hosted the gala at a dot com startup',
 ])('leaves %s alone', (text) => expect(maskContacts(text)).toBe(text));
+
+const modelLabelled = readFileSync(new URL('masking/cases.jsonl', import.meta.url), 'utf8')
+  .trim()
+  .split('\n')
+  .map((line) => JSON.parse(line));
+
+test.each(modelLabelled)('$kind: $text', ({ text, hide, keep }) => {
+  const masked = maskContacts(text);
+  expect(
+    hide.filter((part) => masked.includes(part.slice(0, 5)) || masked.includes(part.slice(-5))),
+  ).toEqual([]);
+  expect(keep.filter((part) => !masked.includes(part))).toEqual([]);
+  expect(masked === text).toBe(hide.length === 0);
+});
