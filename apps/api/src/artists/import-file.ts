@@ -5,7 +5,7 @@ import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { sql } from 'drizzle-orm';
 import type { Core } from '../core';
-import type { Db } from '../db/database';
+import { patient, type Db } from '../db/database';
 import { IMPORT } from '../media/store';
 import { discardMedia } from '../media/sweep';
 import { OperatorError } from '../operator-error';
@@ -61,10 +61,10 @@ function idCounter() {
 export async function importArtists(core: Core, file: string, report: (progress: string) => void) {
   const source = await openSource(file);
   const imported: ImportedMedia = new Map();
-  const ids = idCounter();
-  let entryCount = 0;
 
   async function writeAll(tx: Db) {
+    const ids = idCounter();
+    let entryCount = 0;
     await beginImport(tx);
     const prepare = await artistWriter(tx, IMPORT, core.now());
     let writing: Promise<unknown> | undefined;
@@ -92,14 +92,14 @@ export async function importArtists(core: Core, file: string, report: (progress:
     if (entryCount === 0) throw new OperatorError(`${file} holds no artists.`);
     await tx.execute(sql`analyze artists, media, media_uses`);
     await tx.execute(sql`select log_change('artist', '{NULL}')`);
+    const count = ids.distinct();
+    return { count, repeats: entryCount - count, ignoredColumns: source.ignoredColumns };
   }
 
   try {
     // Media is converted first, so that the transaction holds its locks only briefly.
     await importMedia(core, source, path.dirname(file), imported, report);
-    await core.db.transaction(writeAll);
-    const count = ids.distinct();
-    return { count, repeats: entryCount - count, ignoredColumns: source.ignoredColumns };
+    return await patient(core.db).transaction(writeAll);
   } finally {
     await discardMedia(
       core,

@@ -8,7 +8,6 @@ import { ARTIST_APP } from '../http/access';
 import { invalid, notFound } from '../http/errors';
 import type { Routes } from '../http/routes';
 import { tidyMedia } from '../media/sweep';
-import { besideImports } from './import-lock';
 import { artistInput } from './input';
 import { readProfile } from './profile';
 import { ArtistRefusal, writeArtists } from './write';
@@ -60,12 +59,12 @@ export const artistRoutes: Routes<{
       schema: { body: batchInput, response: { 200: z.object({ count: z.int() }) } },
     },
     async ({ body }) => {
-      const count = await besideImports(db, (tx) =>
-        writeArtists(tx, ARTIST_APP, body.artists, context.now()),
-      ).catch((error: unknown) => {
-        if (!(error instanceof ArtistRefusal)) throw error;
-        throw invalid({ [`artists.${error.index}.${error.field}`]: error.message });
-      });
+      const count = await db
+        .transaction((tx) => writeArtists(tx, ARTIST_APP, body.artists, context.now()))
+        .catch((error: unknown) => {
+          if (!(error instanceof ArtistRefusal)) throw error;
+          throw invalid({ [`artists.${error.index}.${error.field}`]: error.message });
+        });
       await settle();
       return { count };
     },
@@ -75,7 +74,7 @@ export const artistRoutes: Routes<{
     '/artist-app/artists/:id',
     { config, schema: { params: idParams, response: { 200: acknowledged } } },
     async ({ params }) => {
-      const deleted = await besideImports(db, (tx) =>
+      const deleted = await db.transaction((tx) =>
         tx.delete(artists).where(eq(artists.id, params.id)).returning({ id: artists.id }),
       );
       if (deleted.length === 0) throw notFound('There is no such artist.');

@@ -1,12 +1,14 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { databaseFault, type DatabaseFault } from '../db/database';
+import { databaseFault, DISK_FULL, metLock, type DatabaseFault } from '../db/database';
 import { HttpError, invalid, tooLarge } from './errors';
 import { sentenceFor } from './refusals';
 
 /** Triggers refuse with this SQLSTATE, the reason as the message, and the error code as the hint. */
 const REFUSED_BY_TRIGGER = 'CB409';
-/** Lost connections, shutdowns, exhausted resources and deadlocks: all worth a retry. */
-const PASSING_FAULT = /^(08|53|57P|40001|40P01|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH)/;
+/** Lost connections, shutdowns, time limits and exhausted resources: all worth a retry. */
+const PASSING_FAULT =
+  /^(08|53|57|25P03|40001|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/;
+const NO_ROOM = [DISK_FULL, 'ENOSPC', 'EDQUOT'];
 /** node-postgres gives these no code. */
 const LOST_CONNECTION = /^(Connection terminated|Client has encountered|timeout exceeded when)/;
 const DATE_OUT_OF_RANGE = /^2200[789]$/;
@@ -35,6 +37,16 @@ function toRefusal(error: FastifyError): HttpError {
     return new HttpError(409, fault.hint ?? 'wrong_state', sentenceFor(fault.message));
   }
   if (DATE_OUT_OF_RANGE.test(fault.code ?? '')) return invalid({ body: 'A date is out of range.' });
+  if (NO_ROOM.includes(fault.code ?? '')) {
+    return new HttpError(
+      503,
+      'disk_full',
+      "The server's disk is full. Try again once there is room.",
+    );
+  }
+  if (metLock(error)) {
+    return new HttpError(503, 'unavailable', 'Someone else is changing this. Try again soon.');
+  }
   if (isPassing(fault)) {
     return new HttpError(503, 'unavailable', 'Callboard is briefly unavailable. Try again.');
   }

@@ -3,11 +3,14 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
+import { drizzle } from 'drizzle-orm/pglite';
+import { migrate } from 'drizzle-orm/pglite/migrator';
 import pg from 'pg';
 import type { Database } from '../db/database';
-import { adoptEmbedded } from '../db/embedded';
+import { openInMemory } from '../db/embedded';
 import { openServer } from '../db/server';
 import { createLog, type Log } from '../log';
+import { MIGRATIONS_DIR } from '../paths';
 
 export const TEST_SERVER = process.env.TEST_DATABASE_URL;
 
@@ -35,9 +38,9 @@ export default async function prepareTemplate() {
   }
   const file = path.join(tmpdir(), `callboard-template-${randomUUID()}.tar`);
   const client = await PGlite.create();
-  const database = await adoptEmbedded(client);
+  await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
   await writeFile(file, Buffer.from(await (await client.dumpDataDir('none')).arrayBuffer()));
-  await database.close();
+  await client.close();
   process.env.TEST_TEMPLATE = file;
   return () => rm(file);
 }
@@ -46,8 +49,7 @@ export default async function prepareTemplate() {
 export async function openTestDatabase(log: Log): Promise<Database & { url?: string }> {
   const template = process.env.TEST_TEMPLATE;
   if (!TEST_SERVER) {
-    const loadDataDir = template ? new Blob([await readFile(template)]) : undefined;
-    return adoptEmbedded(await PGlite.create({ loadDataDir }));
+    return openInMemory(template ? new Blob([await readFile(template)]) : undefined, log);
   }
   const { url, drop } = await createServerDatabase(TEST_SERVER, template);
   const database = await openServer(url, log);

@@ -10,7 +10,7 @@ import { apiClient } from '../../testing/client';
 import { TEST_SERVER } from '../../testing/databases';
 import { scratchFolder } from '../../testing/scratch';
 import { startTestApi } from '../../testing/test-api';
-import { adoptEmbedded } from '../embedded';
+import { openInMemory } from '../embedded';
 
 const formats = (await readdir(import.meta.dirname)).filter((name) => name.endsWith('.json'));
 
@@ -48,7 +48,9 @@ test.skipIf(TEST_SERVER).each(formats)('data stored as %s opens whole', async (n
   );
   expect(rows).toEqual([{ major: stored.embeddedPostgres }]);
 
-  const api = await startTestApi({}, () => adoptEmbedded(client));
+  const dump = await client.dumpDataDir('none');
+  await client.close();
+  const api = await startTestApi({}, (log) => openInMemory(dump, log));
   onTestFinished(api.close);
   await api.setTime(stored.storedAt);
   const recruiter = apiClient(

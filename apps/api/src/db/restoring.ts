@@ -1,0 +1,15 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { OperatorError } from '../operator-error';
+import { DATABASE_FOLDER } from '../paths';
+
+/** Where a restore unpacks. It is there from the restore's start until the database is in place. */
+export const restoringFolder = (dataDir: string) => path.join(dataDir, 'restoring');
+
+export function refuseUnfinishedRestore(dataDir: string) {
+  const folder = restoringFolder(dataDir);
+  if (!existsSync(folder) || existsSync(path.join(dataDir, DATABASE_FOLDER))) return;
+  throw new OperatorError(
+    `A restore into ${dataDir} did not finish. Run it again, or delete ${folder} to start empty.`,
+  );
+}
