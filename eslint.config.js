@@ -2,11 +2,19 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 import { apiLayers } from './scripts/lint/api-layers.js';
+import { appLayers } from './scripts/lint/app-layers.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**'];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '.callboard*', 'test-results', 'playwright-report']),
+  globalIgnores([
+    '**/dist',
+    '**/api-types.ts',
+    '**/.expo',
+    '.callboard*',
+    'test-results',
+    'playwright-report',
+  ]),
   { files: ['apps/mobile/**'], extends: [expo] },
   {
     files: ['apps/mobile/**'],
@@ -36,4 +44,5 @@ export default defineConfig(
     },
   },
   apiLayers(TESTS),
+  appLayers(TESTS),
 );

@@ -8,6 +8,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 
 const APP = 'apps/mobile';
 const OUTPUT = path.join(APP, 'dist');
+const SCRIPTS = '_expo/static/js/web';
 const STAMP = path.join(OUTPUT, '.sources');
 const GENERATED = /(^|[\\/])(node_modules|dist|ios|android|\.expo|expo-env\.d\.ts)([\\/]|$)/;
 const COMPRESSIBLE = /\.(js|css|html|json|ttf|svg)$/;
@@ -28,6 +29,16 @@ async function hashSources() {
   return hash.digest('hex');
 }
 
+/** Names the scripts that load later in the page, where the service worker finds and stores them. */
+async function nameLaterScripts() {
+  const page = path.join(OUTPUT, 'index.html');
+  const html = await readFile(page, 'utf8');
+  const later = (await readdir(path.join(OUTPUT, SCRIPTS)))
+    .filter((name) => !html.includes(name))
+    .map((name) => `<meta name="later-script" content="/${SCRIPTS}/${name}" />`);
+  await writeFile(page, html.replace('</head>', `${later.join('')}</head>`));
+}
+
 async function precompress(file: string) {
   const content = await readFile(file);
   const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
@@ -38,6 +49,7 @@ async function precompress(file: string) {
 if (!existsSync(STAMP) || (await readFile(STAMP, 'utf8')) !== (await hashSources())) {
   console.log('Building the web app (a minute or two, once)…');
   execSync(`npm run --silent export:web --workspace ${APP}`, { stdio: 'inherit' });
+  await nameLaterScripts();
   await Promise.all(
     (await filesIn(OUTPUT)).filter((file) => COMPRESSIBLE.test(file)).map(precompress),
   );

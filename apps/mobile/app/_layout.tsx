@@ -6,12 +6,9 @@ import { useFonts } from 'expo-font';
 import { DarkTheme, Slot, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { Platform } from 'react-native';
-import { watchConnectivity } from '@/services/connectivity';
 import { colors } from '@/theme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
-
-watchConnectivity();
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
 

@@ -2,7 +2,7 @@
 const CACHE = 'callboard-app';
 const APP_FILE = /^\/(_expo|assets)\//;
 
-/** Stores the page with the files that it names, dropping those of an earlier build. */
+/** Stores the page with every script of its build, dropping those of an earlier one. */
 async function keepPage(response) {
   const html = await response.clone().text();
   const known = await caches.match('/');

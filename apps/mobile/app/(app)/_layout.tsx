@@ -1,7 +1,7 @@
 import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { ContactSheets } from '@/components/contact/ContactSheets';
 import { LiveUpdates } from '@/components/notifications/LiveUpdates';
+import { ContactSheets } from '@/components/shell/ContactSheets';
 import { Frame } from '@/components/shell/Frame';
 import { AccountQueries } from '@/components/shell/Queries';
 import { TopBar } from '@/components/shell/TopBar';

@@ -1,1 +1,3 @@
-export { BusinessProfileScreen as default } from '@/components/account/BusinessProfileScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.BusinessProfileScreen);

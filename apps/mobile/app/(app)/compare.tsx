@@ -1,1 +1,3 @@
-export { CompareScreen as default } from '@/components/compare/CompareScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.CompareScreen);

@@ -1,1 +1,3 @@
-export { FinderScreen as default } from '@/components/finder/FinderScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.FinderScreen);

@@ -1,1 +1,3 @@
-export { NeedsScreen as default } from '@/components/dashboard/NeedsScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.NeedsScreen);

@@ -1,1 +1,3 @@
-export { NotificationsScreen as default } from '@/components/notifications/NotificationsScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.NotificationsScreen);

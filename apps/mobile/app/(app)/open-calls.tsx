@@ -1,1 +1,3 @@
-export { OpenCallsScreen as default } from '@/components/dashboard/OpenCallsScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.OpenCallsScreen);

@@ -1,1 +1,3 @@
-export { PipelineScreen as default } from '@/components/pipeline/PipelineScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.PipelineScreen);

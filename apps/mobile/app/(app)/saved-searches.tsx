@@ -1,1 +1,3 @@
-export { SavedSearchesScreen as default } from '@/components/saved-searches/SavedSearchesScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.SavedSearchesScreen);

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/account/SettingsScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.SettingsScreen);

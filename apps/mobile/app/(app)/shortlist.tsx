@@ -1,1 +1,3 @@
-export { ShortlistScreen as default } from '@/components/shortlist/ShortlistScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.ShortlistScreen);

@@ -1,1 +1,3 @@
-export { ResetPasswordScreen as default } from '@/components/account/ResetPasswordScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.ResetPasswordScreen);

@@ -1,11 +1,17 @@
 import type { ArtistCard } from '@callboard/contract';
-import { queryOptions, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { atCity, hasOrigin, originOf, tidy, type Origin, type Search } from '@/lib/talent/search';
 import { fetchArtist, toApiParams } from '@/services/talent';
+import { useCall } from './useCalls';
 import { useMe } from './useMe';
 import { ALL_SEARCHES, findCard } from './useTalentSearch';
-import { useCall } from './useWorkflow';
 
 /** Distances are from the search's origin, else the role's place, else the business's. */
 export function useDistanceOrigin(from: Search) {
@@ -18,7 +24,7 @@ export function useDistanceOrigin(from: Search) {
   return { origin, known: given || !(me.isLoading || call.isLoading) };
 }
 
-export const artistQuery = (client: QueryClient, id: string, origin: Origin) =>
+const artistQuery = (client: QueryClient, id: string, origin: Origin) =>
   queryOptions({
     queryKey: ['talent', 'artist', id, origin],
     queryFn: async ({ signal }) => {
@@ -47,3 +53,18 @@ export function useArtist(id: string, from: Search, card?: ArtistCard | null) {
   return { query, artist, origin };
 }
 export type ArtistLookup = ReturnType<typeof useArtist>;
+
+/** Several artists, each as `useArtist` gives them. */
+export function useArtists(ids: string[], from: Search) {
+  const client = useQueryClient();
+  const { origin, known } = useDistanceOrigin(from);
+  const queries = useQueries({
+    queries: ids.map((id) => ({ ...artistQuery(client, id, origin), enabled: known })),
+  });
+  const artists = queries.map((query, index) => ({
+    id: ids[index],
+    query,
+    artist: query.data === undefined ? findCard(client, ids[index], origin) : query.data,
+  }));
+  return { artists, origin };
+}

@@ -1,6 +1,8 @@
 import { MAX_BULK_ARTISTS, type ArtistHistories, type Standing } from '@callboard/contract';
 import { useQueries, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { fetchHistories } from '@/services/dashboard';
+import { pipeline } from '@/services/pipeline';
+import { candidateKeys } from './usePipeline';
+import { useUncovered } from './useRead';
 
 const byArtist = (results: UseQueryResult<ArtistHistories>[]) =>
   new Map(
@@ -15,15 +17,16 @@ export function useArtistHistory(artistIds: string[]): Map<string, Standing[]> {
   );
   return useQueries({
     queries: batches.map((ids) => ({
-      queryKey: ['history', ids[0], ids],
-      queryFn: () => fetchHistories(ids),
+      queryKey: candidateKeys.other('history', ids[0], ids),
+      queryFn: () => pipeline.historiesOf(ids),
       // A batch grows as its list is scrolled, and its badges stay meanwhile.
       placeholderData: () =>
         client
-          .getQueriesData<ArtistHistories>({ queryKey: ['history', ids[0]] })
+          .getQueriesData<ArtistHistories>({ queryKey: candidateKeys.other('history', ids[0]) })
           .findLast(([, data]) => data)?.[1],
       meta: { offline: 'searches' as const },
     })),
+    subscribed: useUncovered(),
     combine: byArtist,
   });
 }

@@ -1,28 +1,35 @@
+import { useRef } from 'react';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
 import { useWrite } from './useWrite';
+import type { Write } from './write';
 
-export interface ConfirmedWrite {
+export interface ConfirmedWrite<Input, Result> {
   /** Names the action, on its button and in its question. */
   label: string;
   question: { title: string; message: string; cancel?: string };
-  send: () => Promise<unknown>;
+  write: Write<Input, Result>;
+  input: NoInfer<Input>;
   confirmation: string;
   onDone?: () => void;
 }
 
 /** A change that cannot be undone: `ask` puts the question, and sends it on a yes. */
-export function useConfirmedWrite({ label, question, send, confirmation, onDone }: ConfirmedWrite) {
-  // The row may be showing another record by the time of a retry, so the input is the request.
-  const write = useWrite({
-    send: (request: ConfirmedWrite['send']) => request(),
+export function useConfirmedWrite<Input, Result>(options: ConfirmedWrite<Input, Result>) {
+  const { label, question, write, input, confirmation, onDone } = options;
+  const asking = useRef(false);
+  const { run, pending } = useWrite(write, {
     onSuccess: () => {
       toast(confirmation, { tone: 'success' });
       onDone?.();
     },
   });
-  const ask = async () => {
-    if (await confirm({ ...question, action: label, destructive: true })) await write.run(send);
-  };
-  return { ask, pending: write.pending };
+  async function ask() {
+    if (asking.current) return;
+    asking.current = true;
+    const agreed = await confirm({ ...question, action: label, destructive: true });
+    asking.current = false;
+    if (agreed) await run(input);
+  }
+  return { ask, pending };
 }

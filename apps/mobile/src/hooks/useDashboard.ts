@@ -1,57 +1,45 @@
-import type { AuditionDayInput, FinderQuery, NeedKind } from '@callboard/contract';
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import * as service from '@/services/dashboard';
-import { usePagedQuery } from './usePagedQuery';
+import type { FinderQuery, NeedKind } from '@callboard/contract';
+import { keepPreviousData, skipToken } from '@tanstack/react-query';
+import { dashboard } from '@/services/dashboard';
+import { useList } from './useList';
+import { useRead } from './useRead';
+import { CANDIDACY } from './write';
 
 /** Deadlines pass and invites lapse with no event to say so. */
 const CLOCK_MS = 60_000;
 
+const follows = ['projects', 'calls', 'notifications', ...CANDIDACY] as const;
+
+const keys = {
+  overview: ['dashboard'],
+  openCalls: ['dashboard', 'calls'],
+  needs: (kind?: NeedKind) => ['dashboard', 'needs', { kind }],
+  finds: (query: FinderQuery) => ['dashboard', 'finds', query],
+};
+
 export const useDashboard = () =>
-  useQuery({
-    queryKey: ['dashboard'],
-    queryFn: ({ signal }) => service.fetchDashboard(signal),
+  useRead({
+    queryKey: keys.overview,
+    queryFn: ({ signal }) => dashboard.get(signal),
     refetchInterval: CLOCK_MS,
-    meta: { offline: 'account' },
+    meta: { offline: 'account', follows },
   });
 
 export const useOpenCalls = () =>
-  usePagedQuery({ queryKey: ['dashboard', 'calls'], fetchPage: service.fetchOpenCalls });
+  useList({ queryKey: keys.openCalls, fetch: dashboard.openCalls, follows });
 
 export const useNeeds = (kind: NeedKind | undefined) =>
-  usePagedQuery({
-    queryKey: ['dashboard', 'needs', { kind }],
-    fetchPage: (page, signal) => service.fetchNeeds({ kind, page }, signal),
+  useList({
+    queryKey: keys.needs(kind),
+    fetch: (paging, signal) => dashboard.needs({ kind, ...paging }, signal),
     keepPrevious: true,
+    follows,
   });
 
 export const useFinder = (query: FinderQuery) =>
-  useQuery({
-    queryKey: ['finder', query],
-    queryFn: query.q ? ({ signal }) => service.fetchFinds(query, signal) : skipToken,
+  useRead({
+    queryKey: keys.finds(query),
+    queryFn: query.q ? ({ signal }) => dashboard.find(query, signal) : skipToken,
     placeholderData: keepPreviousData,
-  });
-
-export const usePipeline = (filters: service.PipelineFilters, enabled: boolean) =>
-  usePagedQuery({
-    queryKey: ['pipeline', 'list', filters],
-    fetchPage: (page, signal) => service.fetchPipeline({ ...filters, page }, signal),
-    keepPrevious: true,
-    enabled,
-  });
-
-export const useBoard = (filters: service.PipelineFilters, enabled: boolean) =>
-  useQuery({
-    queryKey: ['pipeline', 'board', filters],
-    queryFn: ({ signal }) => service.fetchBoard(filters, signal),
-    placeholderData: keepPreviousData,
-    meta: { offline: 'lists' },
-    enabled,
-  });
-
-export const useAuditionDayPlan = (input: AuditionDayInput | undefined) =>
-  useQuery({
-    queryKey: ['audition-day', input],
-    queryFn: input ? () => service.previewAuditionDay(input) : skipToken,
-    placeholderData: keepPreviousData,
-    staleTime: 0,
+    meta: { follows },
   });

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { confirmDiscard } from '@/lib/confirm-discard';
+import { confirmDiscard } from '@/stores/confirm-discard';
 import { useSession } from '@/stores/session';
 
 /** Asks before a screen with unsaved edits is left. Call the result before leaving after a save. */

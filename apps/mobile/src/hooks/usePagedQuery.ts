@@ -7,10 +7,11 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { OfflineShelf } from '@/services/query-client';
+import type { Subject } from '@/services/refresh';
 
-type AnyPage = Page<{ id: string }>;
+export type AnyPage = Page<{ id: string }>;
 
-interface Options<P> {
+export interface PagedOptions<P> {
   queryKey: QueryKey;
   fetchPage: (page: number, signal: AbortSignal) => Promise<P>;
   enabled?: boolean;
@@ -19,26 +20,29 @@ interface Options<P> {
   keepPrevious?: boolean;
   /** `false` keeps the list off the device. */
   offline?: OfflineShelf | false;
+  follows?: readonly Subject[];
+  subscribed?: boolean;
 }
 
 export function pagedQuery<P extends AnyPage>({
   fetchPage,
   keepPrevious,
   offline = 'lists',
+  follows,
   ...options
-}: Options<P>) {
+}: PagedOptions<P>) {
   return infiniteQueryOptions({
     ...options,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: 1,
     getNextPageParam: ({ page, pageSize, total }) => (page * pageSize < total ? page + 1 : null),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    meta: { offline: offline || undefined },
+    meta: { offline: offline || undefined, follows },
   });
 }
 
 /** An endless list. `first` is page 1, for the total and whatever else the reply carries. */
-export function usePagedQuery<P extends AnyPage>(options: Options<P>) {
+export function usePagedQuery<P extends AnyPage>(options: PagedOptions<P>) {
   const query = useInfiniteQuery(pagedQuery(options));
   const pages = query.data?.pages;
   // Rows shift between pages when records are added meanwhile, so one can arrive twice.

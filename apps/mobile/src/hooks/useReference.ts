@@ -1,6 +1,14 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { fetchCategories, fetchHealth, fetchLanguages, findCities } from '@/services/reference';
+import {
+  fetchCategories,
+  fetchHealth,
+  fetchLanguages,
+  findCities,
+  findDevicePlace,
+} from '@/services/reference';
+
+export type { Place } from '@/services/reference';
 
 const RARELY_CHANGES = { staleTime: 60 * 60_000, meta: { offline: 'account' } } as const;
 
@@ -21,6 +29,9 @@ export const useCities = (text: string) =>
     staleTime: Infinity,
     placeholderData: keepPreviousData,
   });
+
+/** Asks the device where it is, when `mutate` is called. */
+export const useDevicePlace = () => useMutation({ mutationFn: findDevicePlace });
 
 /** Turns a category id into its name. */
 export function useCategoryName() {

@@ -2,8 +2,12 @@ import { keepPreviousData, queryOptions, useQuery, useQueryClient } from '@tanst
 import type { Search } from '@/lib/talent/search';
 import { fetchSuggestions, readBrief } from '@/services/talent';
 
-export const briefQuery = (text: string) =>
+export type { Brief } from '@/services/talent';
+
+const briefQuery = (text: string) =>
   queryOptions({ queryKey: ['talent', 'brief', text], queryFn: () => readBrief(text) });
+
+export const useBrief = (text: string) => useQuery({ ...briefQuery(text), enabled: text !== '' });
 
 /** What the text typed so far means as a brief, and what it might be the start of. */
 export function useSuggestions(text: string, within: Search) {

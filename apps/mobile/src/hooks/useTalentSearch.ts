@@ -1,29 +1,37 @@
-import type { SearchHit } from '@callboard/contract';
+import type { Geo, SearchHit } from '@callboard/contract';
 import {
+  skipToken,
+  useQuery,
   useQueryClient,
   type InfiniteData,
   type QueryClient,
   type QueryFilters,
 } from '@tanstack/react-query';
 import { originOf, searchKey, tidy, type Search } from '@/lib/talent/search';
-import { searchArtists, type ResultsPage } from '@/services/talent';
+import {
+  DEVICE_POINT_KEY,
+  searchArtists,
+  searchForCall,
+  type ResultsPage,
+} from '@/services/talent';
+import { callKeys } from './useCalls';
 import { pagedQuery, usePagedQuery } from './usePagedQuery';
+import { CANDIDACY } from './write';
 
-const SEARCH = 'artist-search';
-export const ALL_SEARCHES: QueryFilters = { predicate: ({ queryKey }) => queryKey[1] === SEARCH };
+export type { ResultsPage } from '@/services/talent';
 
-// Hiding the contacted depends on the recruiter's work, so that key is refreshed along with it.
-const keyOf = ({ callId, view, ...filters }: Search) => [
-  filters.notContactedFor ? 'uncontacted' : 'talent',
-  SEARCH,
-  tidy(filters),
-];
+const SEARCHES = ['talent', 'artist-search'];
+export const ALL_SEARCHES: QueryFilters = { queryKey: SEARCHES };
+
+const keyOf = ({ callId, view, ...filters }: Search) => [...SEARCHES, tidy(filters)];
 
 const pagesOf = (client: QueryClient, search: Search) => ({
   queryKey: keyOf(search),
   fetchPage: (page: number, signal: AbortSignal) =>
     searchArtists(client, tidy(search), page, signal),
   offline: 'searches' as const,
+  // Who has been contacted depends on the recruiter's work.
+  follows: search.notContactedFor ? CANDIDACY : undefined,
 });
 
 /** Resolves once the search has results to show, or has failed, which `useTalentSearch` reports. */
@@ -31,6 +39,33 @@ export const loadSearch = (client: QueryClient, search: Search) =>
   client
     .infiniteQuery({ ...pagedQuery(pagesOf(client, search)), staleTime: 'static' })
     .catch(() => undefined);
+
+/** Returns the function that starts loading a search that may be asked for next. */
+export function useSearchPreload() {
+  const client = useQueryClient();
+  return (search: Search) => {
+    // A guess is no reason to ask for the device's location.
+    if (!search.near || client.getQueryData(DEVICE_POINT_KEY)) void loadSearch(client, search);
+  };
+}
+
+/** Returns the function that moves searches "near me" to where the device now is. */
+export function useMoveDevicePoint() {
+  const client = useQueryClient();
+  return (geo: Geo) => {
+    client.setQueryData(DEVICE_POINT_KEY, geo);
+    void client.invalidateQueries(ALL_SEARCHES);
+  };
+}
+
+/** The search that a call's requirements stand for. */
+export const useSearchForCall = (callId: string | undefined) =>
+  useQuery({
+    queryKey: callKeys.other('search', callId),
+    queryFn: callId ? () => searchForCall(callId) : skipToken,
+    staleTime: 0,
+    meta: { offline: 'lists' },
+  });
 
 /**
  * A search's results, facets and looser searches. The last ones stay until the next arrive.

@@ -1,8 +1,6 @@
 import type {
-  BusinessProfile,
   BusinessProfileInput,
   Credentials,
-  Me,
   NotifyPrefs,
   ResetConfirmInput,
   Session,
@@ -10,21 +8,21 @@ import type {
 import { endSession, startSession } from '@/stores/session';
 import { api } from './api';
 
-export const fetchMe = () => api.get<Me>('/me');
+export const fetchMe = () => api.get('/me');
 
 async function enter({ token }: Session) {
   // The account exists by now, so failing to read it must not fail the sign-in.
-  const me = await api.getAs<Me>(token, '/me').catch(() => undefined);
+  const me = await api.get('/me', { as: token }).catch(() => undefined);
   await startSession(token, me?.profile === null);
 }
 
 export const signIn = async (route: 'login' | 'register', credentials: Credentials) =>
-  enter(await api.post<Session>(`/auth/${route}`, credentials));
+  enter(await api.post(`/auth/${route}`, { body: credentials }));
 
-export const requestResetCode = (email: string) => api.post('/auth/reset', { email });
+export const requestResetCode = (email: string) => api.post('/auth/reset', { body: { email } });
 
 export const resetPassword = async (input: ResetConfirmInput) =>
-  enter(await api.post<Session>('/auth/reset/confirm', input));
+  enter(await api.post('/auth/reset/confirm', { body: input }));
 
 /** The device forgets the session at once, whether or not the API can be told. */
 export async function signOut() {
@@ -37,8 +35,9 @@ export async function deleteAccount() {
   await endSession('left');
 }
 
-export const saveProfile = (input: BusinessProfileInput) =>
-  api.put<BusinessProfile>('/me/profile', input);
+export const saveProfile = (input: BusinessProfileInput) => api.put('/me/profile', { body: input });
 
 export const saveNotifyPrefs = (change: Partial<NotifyPrefs>) =>
-  api.put<NotifyPrefs>('/me/notify-prefs', change);
+  api.put('/me/notify-prefs', { body: change });
+
+export const savePushToken = (token: string) => api.put('/me/push-token', { body: { token } });

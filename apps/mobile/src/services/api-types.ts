@@ -603,11 +603,21 @@ export interface paths {
           lat?: number;
           lng?: number;
           radiusKm?: number;
+          near?: string;
+          prefer?: string;
+          preferLang?: string;
+          credit?: string;
+          like?: string;
+          tag?: string;
           sort?: "relevance" | "distance" | "recent";
           notContactedFor?: string;
           page?: number;
           pageSize?: number;
+          after?: string;
           facets?: string;
+          nearMisses?: string;
+          newSince?: string;
+          newOnly?: string;
         };
       };
       responses: {
@@ -639,11 +649,25 @@ export interface paths {
                 matched: {
                   skills: string[];
                   languages: string[];
+                  wishes?: {
+                    skills: string[];
+                    languages: string[];
+                    met: number;
+                    of: number;
+                  };
+                  credits?: {
+                    title: string;
+                    role: string;
+                    year: number;
+                  }[];
                 };
+                tags?: string[];
+                isNew?: boolean;
               }[];
               total: number;
               page: number;
               pageSize: number;
+              next: string | null;
               corrections: {
                 from: string;
                 to: string;
@@ -669,6 +693,22 @@ export interface paths {
                   value: string;
                   count: number;
                 }[];
+                tag?: {
+                  value: string;
+                  count: number;
+                }[];
+                near?: {
+                  value: string;
+                  count: number;
+                }[];
+                prefer?: {
+                  value: string;
+                  count: number;
+                }[];
+                preferLang?: {
+                  value: string;
+                  count: number;
+                }[];
               };
               relax?: {
                 label: string;
@@ -688,12 +728,64 @@ export interface paths {
                   lat?: number;
                   lng?: number;
                   radiusKm?: number;
+                  near?: string;
+                  prefer?: string;
+                  preferLang?: string;
+                  credit?: string;
+                  like?: string;
+                  tag?: string;
                   /** @enum {string} */
                   sort?: "relevance" | "distance" | "recent";
                   notContactedFor?: string;
                 };
                 total: number;
               }[];
+              nearMisses?: {
+                id: string;
+                stageName: string;
+                categories: string[];
+                /** @enum {string} */
+                gender: "female" | "male" | "non_binary" | "undisclosed";
+                age: number;
+                heightCm: number | null;
+                languages: string[];
+                skills: string[];
+                /** @enum {string} */
+                experience: "new" | "mid" | "pro";
+                city: string;
+                photoUrl: string | null;
+                hasReel: boolean;
+                /** Format: date-time */
+                lastActiveAt: string;
+                distanceKm: number | null;
+                matched: {
+                  skills: string[];
+                  languages: string[];
+                  wishes?: {
+                    skills: string[];
+                    languages: string[];
+                    met: number;
+                    of: number;
+                  };
+                  credits?: {
+                    title: string;
+                    role: string;
+                    year: number;
+                  }[];
+                };
+                tags?: string[];
+                isNew?: boolean;
+                lacks: {
+                  /** @enum {string} */
+                  filter: "radiusKm" | "height" | "age" | "exp" | "lang" | "credit" | "skills";
+                  label: string;
+                };
+              }[];
+              like?: {
+                id: string;
+                stageName: string;
+              };
+              newTotal?: number;
             };
           };
         };
@@ -720,6 +812,12 @@ export interface paths {
           lat?: number;
           lng?: number;
           radiusKm?: number;
+          near?: string;
+          prefer?: string;
+          preferLang?: string;
+          credit?: string;
+          like?: string;
+          tag?: string;
           sort?: "relevance" | "distance" | "recent";
           notContactedFor?: string;
           text?: string;
@@ -813,10 +911,32 @@ export interface paths {
                 lat?: number;
                 lng?: number;
                 radiusKm?: number;
+                near?: string;
+                prefer?: string;
+                preferLang?: string;
+                credit?: string;
+                like?: string;
+                tag?: string;
                 /** @enum {string} */
                 sort?: "relevance" | "distance" | "recent";
                 notContactedFor?: string;
               };
+              places: {
+                name: string;
+                region: string;
+                country: string;
+                geo: {
+                  lat: number;
+                  lng: number;
+                };
+                timeZone: string;
+              }[];
+              evidence: {
+                /** @enum {string} */
+                field: "category" | "gender" | "age" | "height" | "exp" | "lang" | "place" | "skills" | "q" | "credit" | "prefer" | "preferLang" | "sort";
+                value: string;
+                words: string;
+              }[];
               place: {
                 name: string;
                 region: string;
@@ -832,6 +952,195 @@ export interface paths {
               corrections: {
                 from: string;
                 to: string;
+              }[];
+              roleCount: number;
+            };
+          };
+        };
+      };
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            /** @default  */
+            text?: string;
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              params: {
+                q?: string;
+                category?: string;
+                gender?: string;
+                exp?: string;
+                lang?: string;
+                /** @enum {string} */
+                langMode?: "any" | "all";
+                skills?: string;
+                ageMin?: number;
+                ageMax?: number;
+                heightMin?: number;
+                heightMax?: number;
+                lat?: number;
+                lng?: number;
+                radiusKm?: number;
+                near?: string;
+                prefer?: string;
+                preferLang?: string;
+                credit?: string;
+                like?: string;
+                tag?: string;
+                /** @enum {string} */
+                sort?: "relevance" | "distance" | "recent";
+                notContactedFor?: string;
+              };
+              places: {
+                name: string;
+                region: string;
+                country: string;
+                geo: {
+                  lat: number;
+                  lng: number;
+                };
+                timeZone: string;
+              }[];
+              evidence: {
+                /** @enum {string} */
+                field: "category" | "gender" | "age" | "height" | "exp" | "lang" | "place" | "skills" | "q" | "credit" | "prefer" | "preferLang" | "sort";
+                value: string;
+                words: string;
+              }[];
+              place: {
+                name: string;
+                region: string;
+                country: string;
+                geo: {
+                  lat: number;
+                  lng: number;
+                };
+                timeZone: string;
+              } | null;
+              nearMeKm: number | null;
+              ignored: string[];
+              corrections: {
+                from: string;
+                to: string;
+              }[];
+              roleCount: number;
+            };
+          };
+        };
+      };
+    };
+  };
+  "/breakdowns/read": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            text: string;
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              title: string | null;
+              roles: {
+                params: {
+                  q?: string;
+                  category?: string;
+                  gender?: string;
+                  exp?: string;
+                  lang?: string;
+                  /** @enum {string} */
+                  langMode?: "any" | "all";
+                  skills?: string;
+                  ageMin?: number;
+                  ageMax?: number;
+                  heightMin?: number;
+                  heightMax?: number;
+                  lat?: number;
+                  lng?: number;
+                  radiusKm?: number;
+                  near?: string;
+                  prefer?: string;
+                  preferLang?: string;
+                  credit?: string;
+                  like?: string;
+                  tag?: string;
+                  /** @enum {string} */
+                  sort?: "relevance" | "distance" | "recent";
+                  notContactedFor?: string;
+                };
+                places: {
+                  name: string;
+                  region: string;
+                  country: string;
+                  geo: {
+                    lat: number;
+                    lng: number;
+                  };
+                  timeZone: string;
+                }[];
+                evidence: {
+                  /** @enum {string} */
+                  field: "category" | "gender" | "age" | "height" | "exp" | "lang" | "place" | "skills" | "q" | "credit" | "prefer" | "preferLang" | "sort";
+                  value: string;
+                  words: string;
+                }[];
+                title: string;
+                openings: number;
+                call: {
+                  title: string;
+                  categoryId?: string;
+                  description: string;
+                  /** @enum {string} */
+                  gender: "any" | "female" | "male" | "non_binary" | "undisclosed";
+                  ageMin: number;
+                  ageMax: number;
+                  heightMin?: number;
+                  heightMax?: number;
+                  languages: string[];
+                  /** @enum {string} */
+                  langMode: "any" | "all";
+                  skills: string[];
+                  niceSkills: string[];
+                  city?: string;
+                  geo?: {
+                    lat: number;
+                    lng: number;
+                  };
+                  /** @enum {string} */
+                  mode: "in_person" | "remote";
+                  payNote?: string;
+                  /** Format: date */
+                  deadline?: string;
+                  /** Format: date */
+                  workStart?: string;
+                  /** Format: date */
+                  workEnd?: string;
+                  openings: number;
+                };
               }[];
             };
           };
@@ -876,11 +1185,19 @@ export interface paths {
                   lat?: number;
                   lng?: number;
                   radiusKm?: number;
+                  near?: string;
+                  prefer?: string;
+                  preferLang?: string;
+                  credit?: string;
+                  like?: string;
+                  tag?: string;
                   /** @enum {string} */
                   sort?: "relevance" | "distance" | "recent";
                   notContactedFor?: string;
                 };
                 placeName: string | null;
+                nearNames: string[];
+                callId: string | null;
                 nearMe: boolean;
                 /** Format: date-time */
                 createdAt: string;
@@ -919,11 +1236,19 @@ export interface paths {
               lat?: number;
               lng?: number;
               radiusKm?: number;
+              near?: string;
+              prefer?: string;
+              preferLang?: string;
+              credit?: string;
+              like?: string;
+              tag?: string;
               /** @enum {string} */
               sort?: "relevance" | "distance" | "recent";
               notContactedFor?: string;
             };
             placeName?: string | null;
+            nearNames?: string[];
+            callId?: string | null;
             nearMe?: boolean;
           };
         };
@@ -954,11 +1279,19 @@ export interface paths {
                 lat?: number;
                 lng?: number;
                 radiusKm?: number;
+                near?: string;
+                prefer?: string;
+                preferLang?: string;
+                credit?: string;
+                like?: string;
+                tag?: string;
                 /** @enum {string} */
                 sort?: "relevance" | "distance" | "recent";
                 notContactedFor?: string;
               };
               placeName: string | null;
+              nearNames: string[];
+              callId: string | null;
               nearMe: boolean;
               /** Format: date-time */
               createdAt: string;
@@ -1006,11 +1339,19 @@ export interface paths {
                 lat?: number;
                 lng?: number;
                 radiusKm?: number;
+                near?: string;
+                prefer?: string;
+                preferLang?: string;
+                credit?: string;
+                like?: string;
+                tag?: string;
                 /** @enum {string} */
                 sort?: "relevance" | "distance" | "recent";
                 notContactedFor?: string;
               };
               placeName: string | null;
+              nearNames: string[];
+              callId: string | null;
               nearMe: boolean;
               /** Format: date-time */
               createdAt: string;
@@ -1084,17 +1425,564 @@ export interface paths {
                 lat?: number;
                 lng?: number;
                 radiusKm?: number;
+                near?: string;
+                prefer?: string;
+                preferLang?: string;
+                credit?: string;
+                like?: string;
+                tag?: string;
                 /** @enum {string} */
                 sort?: "relevance" | "distance" | "recent";
                 notContactedFor?: string;
               };
               placeName: string | null;
+              nearNames: string[];
+              callId: string | null;
               nearMe: boolean;
               /** Format: date-time */
               createdAt: string;
               /** Format: date-time */
               lastOpenedAt: string;
               newMatches: number;
+            };
+          };
+        };
+      };
+    };
+  };
+  "/notifications/{id}": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        path: {
+          id: string;
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              id: string;
+              recruiterId: string;
+              /** @enum {string} */
+              kind: "application" | "invite_response" | "slot_response" | "message";
+              /** @enum {string} */
+              refType: "application" | "invite" | "slot" | "thread";
+              refId: string;
+              text: string;
+              /** Format: date-time */
+              createdAt: string;
+              read: boolean;
+            };
+          };
+        };
+      };
+    };
+    patch: {
+      parameters: {
+        path: {
+          id: string;
+        };
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            /** @enum {boolean} */
+            read: true;
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              id: string;
+              recruiterId: string;
+              /** @enum {string} */
+              kind: "application" | "invite_response" | "slot_response" | "message";
+              /** @enum {string} */
+              refType: "application" | "invite" | "slot" | "thread";
+              refId: string;
+              text: string;
+              /** Format: date-time */
+              createdAt: string;
+              read: boolean;
+            };
+          };
+        };
+      };
+    };
+  };
+  "/notifications": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        query?: {
+          page?: number;
+          pageSize?: number;
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              items: {
+                id: string;
+                recruiterId: string;
+                /** @enum {string} */
+                kind: "application" | "invite_response" | "slot_response" | "message";
+                /** @enum {string} */
+                refType: "application" | "invite" | "slot" | "thread";
+                refId: string;
+                text: string;
+                /** Format: date-time */
+                createdAt: string;
+                read: boolean;
+              }[];
+              total: number;
+              page: number;
+              pageSize: number;
+              unread: number;
+            };
+          };
+        };
+      };
+    };
+    patch: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            /** @enum {boolean} */
+            read: true;
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              /** @enum {boolean} */
+              ok: true;
+            };
+          };
+        };
+      };
+    };
+  };
+  "/me/events": {
+    parameters: {
+    };
+    /** @description Server-sent events. `push` carries a Notification; `refresh` says that lists or counts changed. Send the last id seen as `Last-Event-ID` to get the pushes missed since. */
+    get: {
+      parameters: {
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "text/event-stream": string;
+          };
+        };
+      };
+    };
+  };
+  "/threads/{id}": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        path: {
+          id: string;
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              id: string;
+              recruiterId: string;
+              artistId: string;
+              artist: {
+                id: string;
+                stageName: string;
+                categories: string[];
+                /** @enum {string} */
+                gender: "female" | "male" | "non_binary" | "undisclosed";
+                age: number;
+                heightCm: number | null;
+                languages: string[];
+                skills: string[];
+                /** @enum {string} */
+                experience: "new" | "mid" | "pro";
+                city: string;
+                photoUrl: string | null;
+                hasReel: boolean;
+                /** Format: date-time */
+                lastActiveAt: string;
+                distanceKm: number | null;
+              } | null;
+              /** Format: date-time */
+              lastMessageAt: string;
+              lastMessage: {
+                id: string;
+                threadId: string;
+                /** @enum {string} */
+                senderRole: "recruiter" | "artist";
+                body: string;
+                /** Format: date-time */
+                sentAt: string;
+                readAt: string | null;
+              } | null;
+              unreadForRecruiter: number;
+            };
+          };
+        };
+      };
+    };
+    patch: {
+      parameters: {
+        path: {
+          id: string;
+        };
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            /** @enum {number} */
+            unreadForRecruiter: 0;
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              id: string;
+              recruiterId: string;
+              artistId: string;
+              artist: {
+                id: string;
+                stageName: string;
+                categories: string[];
+                /** @enum {string} */
+                gender: "female" | "male" | "non_binary" | "undisclosed";
+                age: number;
+                heightCm: number | null;
+                languages: string[];
+                skills: string[];
+                /** @enum {string} */
+                experience: "new" | "mid" | "pro";
+                city: string;
+                photoUrl: string | null;
+                hasReel: boolean;
+                /** Format: date-time */
+                lastActiveAt: string;
+                distanceKm: number | null;
+              } | null;
+              /** Format: date-time */
+              lastMessageAt: string;
+              lastMessage: {
+                id: string;
+                threadId: string;
+                /** @enum {string} */
+                senderRole: "recruiter" | "artist";
+                body: string;
+                /** Format: date-time */
+                sentAt: string;
+                readAt: string | null;
+              } | null;
+              unreadForRecruiter: number;
+            };
+          };
+        };
+      };
+    };
+  };
+  "/threads": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        query?: {
+          page?: number;
+          pageSize?: number;
+          artistId?: string;
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              items: {
+                id: string;
+                recruiterId: string;
+                artistId: string;
+                artist: {
+                  id: string;
+                  stageName: string;
+                  categories: string[];
+                  /** @enum {string} */
+                  gender: "female" | "male" | "non_binary" | "undisclosed";
+                  age: number;
+                  heightCm: number | null;
+                  languages: string[];
+                  skills: string[];
+                  /** @enum {string} */
+                  experience: "new" | "mid" | "pro";
+                  city: string;
+                  photoUrl: string | null;
+                  hasReel: boolean;
+                  /** Format: date-time */
+                  lastActiveAt: string;
+                  distanceKm: number | null;
+                } | null;
+                /** Format: date-time */
+                lastMessageAt: string;
+                lastMessage: {
+                  id: string;
+                  threadId: string;
+                  /** @enum {string} */
+                  senderRole: "recruiter" | "artist";
+                  body: string;
+                  /** Format: date-time */
+                  sentAt: string;
+                  readAt: string | null;
+                } | null;
+                unreadForRecruiter: number;
+              }[];
+              total: number;
+              page: number;
+              pageSize: number;
+              unread: number;
+            };
+          };
+        };
+      };
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            artistId: string;
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        201: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              id: string;
+              recruiterId: string;
+              artistId: string;
+              artist: {
+                id: string;
+                stageName: string;
+                categories: string[];
+                /** @enum {string} */
+                gender: "female" | "male" | "non_binary" | "undisclosed";
+                age: number;
+                heightCm: number | null;
+                languages: string[];
+                skills: string[];
+                /** @enum {string} */
+                experience: "new" | "mid" | "pro";
+                city: string;
+                photoUrl: string | null;
+                hasReel: boolean;
+                /** Format: date-time */
+                lastActiveAt: string;
+                distanceKm: number | null;
+              } | null;
+              /** Format: date-time */
+              lastMessageAt: string;
+              lastMessage: {
+                id: string;
+                threadId: string;
+                /** @enum {string} */
+                senderRole: "recruiter" | "artist";
+                body: string;
+                /** Format: date-time */
+                sentAt: string;
+                readAt: string | null;
+              } | null;
+              unreadForRecruiter: number;
+            };
+          };
+        };
+      };
+    };
+  };
+  "/messages/{id}": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        path: {
+          id: string;
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              id: string;
+              threadId: string;
+              /** @enum {string} */
+              senderRole: "recruiter" | "artist";
+              body: string;
+              /** Format: date-time */
+              sentAt: string;
+              readAt: string | null;
+            };
+          };
+        };
+      };
+    };
+  };
+  "/messages": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        query?: {
+          page?: number;
+          pageSize?: number;
+          threadId?: string;
+          artistId?: string;
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              items: {
+                id: string;
+                threadId: string;
+                /** @enum {string} */
+                senderRole: "recruiter" | "artist";
+                body: string;
+                /** Format: date-time */
+                sentAt: string;
+                readAt: string | null;
+              }[];
+              total: number;
+              page: number;
+              pageSize: number;
+            };
+          };
+        };
+      };
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            artistId: string;
+            body: string;
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        201: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              id: string;
+              threadId: string;
+              /** @enum {string} */
+              senderRole: "recruiter" | "artist";
+              body: string;
+              /** Format: date-time */
+              sentAt: string;
+              readAt: string | null;
+            };
+          };
+        };
+      };
+    };
+  };
+  "/messages/bulk": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            artistIds: string[];
+            body: string;
+            callId?: string | null;
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              results: {
+                artistId: string;
+                ok: boolean;
+                code?: string;
+              }[];
             };
           };
         };
@@ -2853,545 +3741,6 @@ export interface paths {
               page: number;
               pageSize: number;
             };
-          };
-        };
-      };
-    };
-  };
-  "/threads/{id}": {
-    parameters: {
-    };
-    get: {
-      parameters: {
-        path: {
-          id: string;
-        };
-      };
-      responses: {
-        /** @description Default Response */
-        200: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              /** Format: date-time */
-              lastMessageAt: string;
-              lastMessage: {
-                id: string;
-                threadId: string;
-                /** @enum {string} */
-                senderRole: "recruiter" | "artist";
-                body: string;
-                /** Format: date-time */
-                sentAt: string;
-                readAt: string | null;
-              } | null;
-              unreadForRecruiter: number;
-            };
-          };
-        };
-      };
-    };
-    patch: {
-      parameters: {
-        path: {
-          id: string;
-        };
-      };
-      requestBody: {
-        content: {
-          "application/json": {
-            /** @enum {number} */
-            unreadForRecruiter: 0;
-          };
-        };
-      };
-      responses: {
-        /** @description Default Response */
-        200: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              /** Format: date-time */
-              lastMessageAt: string;
-              lastMessage: {
-                id: string;
-                threadId: string;
-                /** @enum {string} */
-                senderRole: "recruiter" | "artist";
-                body: string;
-                /** Format: date-time */
-                sentAt: string;
-                readAt: string | null;
-              } | null;
-              unreadForRecruiter: number;
-            };
-          };
-        };
-      };
-    };
-  };
-  "/threads": {
-    parameters: {
-    };
-    get: {
-      parameters: {
-        query?: {
-          page?: number;
-          pageSize?: number;
-          artistId?: string;
-        };
-      };
-      responses: {
-        /** @description Default Response */
-        200: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "application/json": {
-              items: {
-                id: string;
-                recruiterId: string;
-                artistId: string;
-                artist: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                } | null;
-                /** Format: date-time */
-                lastMessageAt: string;
-                lastMessage: {
-                  id: string;
-                  threadId: string;
-                  /** @enum {string} */
-                  senderRole: "recruiter" | "artist";
-                  body: string;
-                  /** Format: date-time */
-                  sentAt: string;
-                  readAt: string | null;
-                } | null;
-                unreadForRecruiter: number;
-              }[];
-              total: number;
-              page: number;
-              pageSize: number;
-              unread: number;
-            };
-          };
-        };
-      };
-    };
-    post: {
-      parameters: {
-      };
-      requestBody: {
-        content: {
-          "application/json": {
-            artistId: string;
-          };
-        };
-      };
-      responses: {
-        /** @description Default Response */
-        201: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              /** Format: date-time */
-              lastMessageAt: string;
-              lastMessage: {
-                id: string;
-                threadId: string;
-                /** @enum {string} */
-                senderRole: "recruiter" | "artist";
-                body: string;
-                /** Format: date-time */
-                sentAt: string;
-                readAt: string | null;
-              } | null;
-              unreadForRecruiter: number;
-            };
-          };
-        };
-      };
-    };
-  };
-  "/messages/{id}": {
-    parameters: {
-    };
-    get: {
-      parameters: {
-        path: {
-          id: string;
-        };
-      };
-      responses: {
-        /** @description Default Response */
-        200: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "application/json": {
-              id: string;
-              threadId: string;
-              /** @enum {string} */
-              senderRole: "recruiter" | "artist";
-              body: string;
-              /** Format: date-time */
-              sentAt: string;
-              readAt: string | null;
-            };
-          };
-        };
-      };
-    };
-  };
-  "/messages": {
-    parameters: {
-    };
-    get: {
-      parameters: {
-        query?: {
-          page?: number;
-          pageSize?: number;
-          threadId?: string;
-          artistId?: string;
-        };
-      };
-      responses: {
-        /** @description Default Response */
-        200: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "application/json": {
-              items: {
-                id: string;
-                threadId: string;
-                /** @enum {string} */
-                senderRole: "recruiter" | "artist";
-                body: string;
-                /** Format: date-time */
-                sentAt: string;
-                readAt: string | null;
-              }[];
-              total: number;
-              page: number;
-              pageSize: number;
-            };
-          };
-        };
-      };
-    };
-    post: {
-      parameters: {
-      };
-      requestBody: {
-        content: {
-          "application/json": {
-            artistId: string;
-            body: string;
-          };
-        };
-      };
-      responses: {
-        /** @description Default Response */
-        201: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "application/json": {
-              id: string;
-              threadId: string;
-              /** @enum {string} */
-              senderRole: "recruiter" | "artist";
-              body: string;
-              /** Format: date-time */
-              sentAt: string;
-              readAt: string | null;
-            };
-          };
-        };
-      };
-    };
-  };
-  "/messages/bulk": {
-    parameters: {
-    };
-    post: {
-      parameters: {
-      };
-      requestBody: {
-        content: {
-          "application/json": {
-            artistIds: string[];
-            body: string;
-            callId?: string | null;
-          };
-        };
-      };
-      responses: {
-        /** @description Default Response */
-        200: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "application/json": {
-              results: {
-                artistId: string;
-                ok: boolean;
-                code?: string;
-              }[];
-            };
-          };
-        };
-      };
-    };
-  };
-  "/notifications/{id}": {
-    parameters: {
-    };
-    get: {
-      parameters: {
-        path: {
-          id: string;
-        };
-      };
-      responses: {
-        /** @description Default Response */
-        200: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              /** @enum {string} */
-              kind: "application" | "invite_response" | "slot_response" | "message";
-              /** @enum {string} */
-              refType: "application" | "invite" | "slot" | "thread";
-              refId: string;
-              text: string;
-              /** Format: date-time */
-              createdAt: string;
-              read: boolean;
-            };
-          };
-        };
-      };
-    };
-    patch: {
-      parameters: {
-        path: {
-          id: string;
-        };
-      };
-      requestBody: {
-        content: {
-          "application/json": {
-            /** @enum {boolean} */
-            read: true;
-          };
-        };
-      };
-      responses: {
-        /** @description Default Response */
-        200: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              /** @enum {string} */
-              kind: "application" | "invite_response" | "slot_response" | "message";
-              /** @enum {string} */
-              refType: "application" | "invite" | "slot" | "thread";
-              refId: string;
-              text: string;
-              /** Format: date-time */
-              createdAt: string;
-              read: boolean;
-            };
-          };
-        };
-      };
-    };
-  };
-  "/notifications": {
-    parameters: {
-    };
-    get: {
-      parameters: {
-        query?: {
-          page?: number;
-          pageSize?: number;
-        };
-      };
-      responses: {
-        /** @description Default Response */
-        200: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "application/json": {
-              items: {
-                id: string;
-                recruiterId: string;
-                /** @enum {string} */
-                kind: "application" | "invite_response" | "slot_response" | "message";
-                /** @enum {string} */
-                refType: "application" | "invite" | "slot" | "thread";
-                refId: string;
-                text: string;
-                /** Format: date-time */
-                createdAt: string;
-                read: boolean;
-              }[];
-              total: number;
-              page: number;
-              pageSize: number;
-              unread: number;
-            };
-          };
-        };
-      };
-    };
-    patch: {
-      parameters: {
-      };
-      requestBody: {
-        content: {
-          "application/json": {
-            /** @enum {boolean} */
-            read: true;
-          };
-        };
-      };
-      responses: {
-        /** @description Default Response */
-        200: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
-          };
-        };
-      };
-    };
-  };
-  "/me/events": {
-    parameters: {
-    };
-    /** @description Server-sent events. `push` carries a Notification; `refresh` says that lists or counts changed. Send the last id seen as `Last-Event-ID` to get the pushes missed since. */
-    get: {
-      parameters: {
-      };
-      responses: {
-        /** @description Default Response */
-        200: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "text/event-stream": string;
           };
         };
       };

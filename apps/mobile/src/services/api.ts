@@ -1,7 +1,9 @@
 import type { ErrorBody } from '@callboard/contract';
-import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, isCancel } from 'axios';
 import Constants from 'expo-constants';
+import { ApiError } from '@/lib/api-error';
 import { endSession, useSession } from '@/stores/session';
+import type { BareRoute, Body, Method, Only, Parts, Query, Reply, Route } from './api-shapes';
 
 /** In development the API runs beside the bundler. A built web app is served by the API itself. */
 function defaultApiUrl() {
@@ -11,26 +13,6 @@ function defaultApiUrl() {
 }
 
 export const API_URL: string = Constants.expoConfig?.extra?.apiUrl ?? defaultApiUrl();
-
-export class ApiError extends Error {
-  readonly code: string;
-  readonly fields: Record<string, string>;
-
-  /** `status` is 0 when no reply came. */
-  constructor(
-    readonly status: number,
-    body: ErrorBody,
-  ) {
-    super(body.message);
-    this.code = body.code;
-    this.fields = body.fields ?? {};
-  }
-
-  /** Whether the same request might succeed later, as opposed to having been refused. */
-  get retryable() {
-    return this.status === 0 || this.status >= 500;
-  }
-}
 
 function toApiError(error: unknown) {
   if (!isAxiosError<Partial<ErrorBody> | undefined>(error) || isCancel(error)) return error;
@@ -46,15 +28,40 @@ function toApiError(error: unknown) {
 // No cookie is used, and looking for an XSRF one would hold up every request.
 const client = create({ baseURL: API_URL, timeout: 15_000, withXSRFToken: false });
 
-async function request<T>(config: AxiosRequestConfig, idempotencyKey?: string) {
+interface Sending {
+  /** The `Idempotency-Key` of a request that creates something. */
+  key?: string;
+  signal?: AbortSignal;
+  /** For a session that the app has not started yet. */
+  as?: string;
+  /** Files, for a multipart route. */
+  form?: FormData;
+}
+
+type AnyParts = Sending & { path?: Record<string, string>; query?: unknown; body?: unknown };
+
+// A file over a slow link needs longer than a request for data.
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+async function request(method: Method, route: string, parts: AnyParts = {}) {
+  const { path = {}, query, body, key, signal, as, form } = parts;
   const { token } = useSession.getState();
-  const headers = {
-    Authorization: token ? `Bearer ${token}` : undefined,
-    'Idempotency-Key': idempotencyKey,
-    ...config.headers,
-  };
+  const bearer = as ?? token;
   try {
-    return (await client.request<T>({ ...config, headers })).data;
+    const reply = await client.request({
+      method,
+      url: route.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(path[name])),
+      params: query,
+      data: form ?? body,
+      signal,
+      timeout: form && UPLOAD_TIMEOUT_MS,
+      headers: {
+        Authorization: bearer ? `Bearer ${bearer}` : undefined,
+        'Idempotency-Key': key,
+        ...(form && { 'Content-Type': 'multipart/form-data' }),
+      },
+    });
+    return reply.data;
   } catch (cause) {
     const error = toApiError(cause);
     // A late 401 for an earlier session must not end the current one.
@@ -64,25 +71,25 @@ async function request<T>(config: AxiosRequestConfig, idempotencyKey?: string) {
   }
 }
 
+interface Caller<M extends Method> {
+  <R extends BareRoute<M> & Route<M>>(route: R): Promise<Reply<M, R>>;
+  <R extends Route<M>, GivenQuery, GivenBody>(
+    route: R,
+    parts: NoInfer<Parts<M, R>> &
+      Sending & {
+        query?: GivenQuery & NoInfer<Only<GivenQuery, Query<M, R>>>;
+        body?: GivenBody & NoInfer<Only<GivenBody, Body<M, R>>>;
+      },
+  ): Promise<Reply<M, R>>;
+}
+
+const caller = (method: Method) => (route: string, parts?: object) => request(method, route, parts);
+
 /** Each call resolves to the reply's body, or rejects with an ApiError. */
-export const api = {
-  get: <T>(url: string, params?: object, signal?: AbortSignal) =>
-    request<T>({ url, params, signal }),
-  post: <T>(url: string, data?: object, idempotencyKey?: string) =>
-    request<T>({ method: 'POST', url, data }, idempotencyKey),
-  /** For a session that the app has not started yet. */
-  getAs: <T>(token: string, url: string) =>
-    request<T>({ url, headers: { Authorization: `Bearer ${token}` } }),
-  // A photo over a slow link needs longer than a request for data.
-  upload: <T>(url: string, data: FormData) =>
-    request<T>({
-      method: 'POST',
-      url,
-      data,
-      timeout: 60_000,
-      headers: { 'Content-Type': 'multipart/form-data' },
-    }),
-  put: <T>(url: string, data: object) => request<T>({ method: 'PUT', url, data }),
-  patch: <T>(url: string, data: object) => request<T>({ method: 'PATCH', url, data }),
-  delete: <T = void>(url: string) => request<T>({ method: 'DELETE', url }),
+export const api: { [M in Method]: Caller<M> } = {
+  get: caller('get'),
+  post: caller('post'),
+  put: caller('put'),
+  patch: caller('patch'),
+  delete: caller('delete'),
 };

@@ -28,5 +28,5 @@ export function uploadLogo({ file, uri, fileName, mimeType }: ImagePicker.ImageP
     'file',
     file ?? { uri, name: fileName ?? 'logo.jpg', type: mimeType ?? 'image/jpeg' },
   );
-  return api.upload<{ path: string; url: string }>('/media', form);
+  return api.post('/media', { form });
 }

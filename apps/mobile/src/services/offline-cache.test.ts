@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { ApiError } from '@/lib/api-error';
 import { endSession, startSession } from '@/stores/session';
-import { ApiError } from './api';
 import { restoreQueries, storeQueries } from './offline-cache';
 import { createQueryClient } from './query-client';
 

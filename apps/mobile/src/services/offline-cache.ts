@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import Constants from 'expo-constants';
+import { isNotFound } from '@/lib/api-error';
 import { onSessionEnd, useSession } from '@/stores/session';
-import { ApiError } from './api';
 import { clearPhotoCache } from './photo-cache';
 import type { OfflineShelf } from './query-client';
 
@@ -55,8 +55,7 @@ function encode({ queryKey, state }: Query) {
 }
 
 /** A record that the API now hides must leave the device too. */
-const isWorthKeeping = ({ state }: Query) =>
-  state.data !== undefined && !(state.error instanceof ApiError && state.error.status === 404);
+const isWorthKeeping = ({ state }: Query) => state.data !== undefined && !isNotFound(state.error);
 
 /** The shelf's newest queries that fit, as JSON. The rest also leave memory, unless on screen. */
 function packShelf(client: QueryClient, shelf: OfflineShelf) {

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
-import { ApiError } from './api';
+import { ApiError } from '@/lib/api-error';
+import type { Subject } from './refresh';
 
 /** Each shelf of the offline cache has its own budget, so that one can't crowd out another. */
 export type OfflineShelf = 'account' | 'lists' | 'searches' | 'profiles';
@@ -7,8 +8,12 @@ export type OfflineShelf = 'account' | 'lists' | 'searches' | 'profiles';
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: Error;
-    /** Only queries that name a shelf are stored on the device. */
-    queryMeta: { offline?: OfflineShelf };
+    queryMeta: {
+      /** Only queries that name a shelf are stored on the device. */
+      offline?: OfflineShelf;
+      /** The subjects whose changes outdate this query, besides the one that begins its key. */
+      follows?: readonly Subject[];
+    };
   }
 }
 
@@ -26,9 +31,3 @@ export const createQueryClient = () =>
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-
-const NOT_WORK: unknown[] = ['reference', 'talent'];
-
-/** Refetches the recruiter's own records: every query but those keyed `reference` or `talent`. */
-export const refreshWork = (client: QueryClient) =>
-  client.invalidateQueries({ predicate: ({ queryKey }) => !NOT_WORK.includes(queryKey[0]) });

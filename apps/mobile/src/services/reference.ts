@@ -1,4 +1,4 @@
-import type { Category, City, Geo, Health, Language, Page } from '@callboard/contract';
+import type { Geo } from '@callboard/contract';
 import { api } from './api';
 import { locateDevice } from './location';
 
@@ -9,17 +9,15 @@ export interface Place {
   fromDevice: boolean;
 }
 
-const itemsOf = async <T>(url: string, params?: object, signal?: AbortSignal) =>
-  (await api.get<Page<T>>(url, params, signal)).items;
-
-export const fetchHealth = () => api.get<Health>('/health');
-export const fetchCategories = () => itemsOf<Category>('/categories');
-export const fetchLanguages = () => itemsOf<Language>('/languages');
-export const findCities = (q: string, signal: AbortSignal) =>
-  itemsOf<City>('/cities', { q }, signal);
+export const fetchHealth = () => api.get('/health');
+export const fetchCategories = async () => (await api.get('/categories')).items;
+export const fetchLanguages = async () => (await api.get('/languages')).items;
+export const findCities = async (q: string, signal: AbortSignal) =>
+  (await api.get('/cities', { query: { q }, signal })).items;
+export const findNearestCity = (geo: Geo) => api.get('/cities/nearest', { query: geo });
 
 export async function findDevicePlace(): Promise<Place> {
   const geo = await locateDevice();
-  const { name } = await api.get<City>('/cities/nearest', geo);
+  const { name } = await findNearestCity(geo);
   return { city: name, geo, fromDevice: true };
 }

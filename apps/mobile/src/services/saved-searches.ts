@@ -1,9 +1,4 @@
-import {
-  MAX_PAGE_SIZE,
-  type Page,
-  type SavedSearch,
-  type SavedSearchInput,
-} from '@callboard/contract';
+import { MAX_PAGE_SIZE, type SavedSearch } from '@callboard/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { filtersOf, fromApiParams, type Search } from '@/lib/talent/search';
 import { api } from './api';
@@ -20,19 +15,19 @@ export type NamedSearch = ReturnType<typeof withSearch>;
 
 export async function fetchSavedSearches(signal: AbortSignal) {
   const query = { pageSize: MAX_PAGE_SIZE };
-  return (await api.get<Page<SavedSearch>>('/saved-searches', query, signal)).items.map(withSearch);
+  return (await api.get('/saved-searches', { query, signal })).items.map(withSearch);
 }
 
 export const markSearchOpened = (id: string) =>
-  api.patch(`/saved-searches/${id}`, { opened: true });
+  api.patch('/saved-searches/{id}', { path: { id }, body: { opened: true } });
 
 export async function saveSearch(client: QueryClient, name: string, search: Search, key: string) {
   const params = await toApiParams(client, filtersOf(search));
-  const input: SavedSearchInput = { name, params, placeName: search.city, nearMe: !!search.near };
-  return api.post('/saved-searches', input, key);
+  const body = { name, params, placeName: search.city, nearMe: !!search.near };
+  return api.post('/saved-searches', { body, key });
 }
 
 export const renameSearch = (id: string, name: string) =>
-  api.patch(`/saved-searches/${id}`, { name });
+  api.patch('/saved-searches/{id}', { path: { id }, body: { name } });
 
-export const deleteSearch = (id: string) => api.delete(`/saved-searches/${id}`);
+export const deleteSearch = (id: string) => api.delete('/saved-searches/{id}', { path: { id } });

@@ -1,21 +1,12 @@
-import {
-  RADIUS_KM,
-  type ArtistProfile,
-  type BriefReading,
-  type City,
-  type Geo,
-  type SearchParams,
-  type SearchResults,
-  type Suggestions,
-} from '@callboard/contract';
+import { RADIUS_KM, type Geo, type SearchParams } from '@callboard/contract';
 import type { QueryClient } from '@tanstack/react-query';
+import { isNotFound } from '@/lib/api-error';
+import { NoLocation } from '@/lib/talent/no-location';
 import { atCity, fromApiParams, NEAR_ME, tidy, type Search } from '@/lib/talent/search';
-import { api, ApiError } from './api';
+import { api } from './api';
+import { calls } from './calls';
 import { locateDevice } from './location';
-import { calls } from './workflow';
-
-/** Location is refused or unknown, which no retry mends: a city must be chosen. */
-export class NoLocation extends Error {}
+import { findNearestCity } from './reference';
 
 const locate = () =>
   locateDevice().catch((error: Error) => Promise.reject(new NoLocation(error.message)));
@@ -39,8 +30,9 @@ export async function searchArtists(
   page: number,
   signal: AbortSignal,
 ) {
-  const query = { ...(await toApiParams(client, search)), page, facets: page === 1 || undefined };
-  const { relax = [], ...results } = await api.get<SearchResults>('/artists', query, signal);
+  const facets = page === 1 ? 'true' : undefined;
+  const query = { ...(await toApiParams(client, search)), page, facets };
+  const { relax = [], ...results } = await api.get('/artists', { query, signal });
   const origin = { city: search.city, near: search.near };
   const looser = relax.map(({ params, ...offer }) => ({
     ...offer,
@@ -53,12 +45,15 @@ export type ResultsPage = Awaited<ReturnType<typeof searchArtists>>;
 /** Null once the artist is hidden or deleted, which also overwrites the copy on the device. */
 export async function fetchArtist(id: string, from: Partial<Geo>, signal: AbortSignal) {
   try {
-    return await api.get<ArtistProfile>(`/artists/${encodeURIComponent(id)}`, from, signal);
+    return await api.get('/artists/{id}', { path: { id }, query: from, signal });
   } catch (error) {
-    if (error instanceof ApiError && error.status === 404) return null;
+    if (isNotFound(error)) return null;
     throw error;
   }
 }
+
+export const findArtistsNamed = async (q: string, signal: AbortSignal) =>
+  (await api.get('/artists', { query: { q }, signal })).items;
 
 export async function fetchSuggestions(
   client: QueryClient,
@@ -67,11 +62,11 @@ export async function fetchSuggestions(
   signal: AbortSignal,
 ) {
   const query = { ...(await toApiParams(client, within)), text };
-  return api.get<Suggestions>('/artists/suggest', query, signal);
+  return api.get('/artists/suggest', { query, signal });
 }
 
 export async function readBrief(text: string) {
-  const reading = await api.get<BriefReading>('/artists/interpret', { text });
+  const reading = await api.post('/artists/interpret', { body: { text } });
   const { params, place, nearMeKm, ignored, corrections } = reading;
   const origin = nearMeKm === null ? place && atCity(place) : { ...NEAR_ME, radiusKm: nearMeKm };
   return { search: tidy({ ...params, near: undefined, ...origin }), ignored, corrections };
@@ -81,7 +76,7 @@ export type Brief = Awaited<ReturnType<typeof readBrief>>;
 /** A call's point may be where the device once stood, so the search takes its city's instead. */
 export async function searchForCall(callId: string): Promise<Search> {
   const call = await calls.get(callId);
-  const city = call.mode === 'remote' ? null : await api.get<City>('/cities/nearest', call.geo);
+  const city = call.mode === 'remote' ? null : await findNearestCity(call.geo);
   return tidy({
     callId,
     category: call.categoryId,

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { readToken, watchToken, writeToken } from '@/services/token-storage';
+import { readToken, watchToken, writeToken } from './token-storage';
 
 interface Session {
   token: string | null;

@@ -1,5 +1,5 @@
 import type { Notification } from '@callboard/contract';
-import { alertFor } from '@/services/push/record-link';
+import { alertFor } from '@/services/push/alert-for';
 import type { OpenHandler, PushService, ReceiveHandler } from '@/services/push/types';
 
 /** A PushService whose events a test emits, with no stream and no device. */

@@ -1,1 +1,3 @@
-export { MessagesScreen as default } from '@/components/messages/MessagesScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.MessagesScreen);

@@ -1,1 +1,3 @@
-export { ProjectsScreen as default } from '@/components/projects/ProjectsScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.ProjectsScreen);

@@ -1,1 +1,3 @@
-export { ScheduleScreen as default } from '@/components/schedule/ScheduleScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.ScheduleScreen);

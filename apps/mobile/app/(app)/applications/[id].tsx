@@ -1,4 +1,4 @@
-import { ApplicationDetail } from '@/components/applications/ApplicationDetail';
-import { recordRoute } from '@/components/workflow/record-route';
+import { deferred } from '@/components/deferred/deferred';
+import { recordRoute } from '@/components/ui/record-route';
 
-export default recordRoute(ApplicationDetail);
+export default recordRoute(deferred((all) => all.ApplicationDetail));

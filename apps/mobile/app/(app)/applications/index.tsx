@@ -1,1 +1,3 @@
-export { ApplicationsScreen as default } from '@/components/applications/ApplicationsScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.ApplicationsScreen);

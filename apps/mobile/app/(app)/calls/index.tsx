@@ -1,1 +1,3 @@
-export { CallsScreen as default } from '@/components/calls/CallsScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.CallsScreen);

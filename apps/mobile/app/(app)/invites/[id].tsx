@@ -1,4 +1,4 @@
-import { InviteDetail } from '@/components/invites/InviteDetail';
-import { recordRoute } from '@/components/workflow/record-route';
+import { deferred } from '@/components/deferred/deferred';
+import { recordRoute } from '@/components/ui/record-route';
 
-export default recordRoute(InviteDetail);
+export default recordRoute(deferred((all) => all.InviteDetail));

@@ -1,1 +1,3 @@
-export { InvitesScreen as default } from '@/components/invites/InvitesScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.InvitesScreen);

@@ -1,4 +1,4 @@
-import { Conversation } from '@/components/messages/Conversation';
-import { recordRoute } from '@/components/workflow/record-route';
+import { deferred } from '@/components/deferred/deferred';
+import { recordRoute } from '@/components/ui/record-route';
 
-export default recordRoute(Conversation);
+export default recordRoute(deferred((all) => all.Conversation));

@@ -1,4 +1,4 @@
-import { SlotDetail } from '@/components/schedule/SlotDetail';
-import { recordRoute } from '@/components/workflow/record-route';
+import { deferred } from '@/components/deferred/deferred';
+import { recordRoute } from '@/components/ui/record-route';
 
-export default recordRoute(SlotDetail);
+export default recordRoute(deferred((all) => all.SlotDetail));

@@ -1,4 +1,6 @@
-import { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
+import { deferred } from '@/components/deferred/deferred';
+
+const ScheduleScreen = deferred((all) => all.ScheduleScreen);
 
 export default function CallSlotsRoute() {
   return <ScheduleScreen back="/schedule" />;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Wordmark } from '@/components/shell/Wordmark';
 import { Text } from '@/components/ui/Text';
 import { Wash } from '@/components/ui/Wash';
+import { Wordmark } from '@/components/ui/Wordmark';
 
 interface Props {
   eyebrow: string;

@@ -5,7 +5,6 @@ import {
   type CompanyType,
 } from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useQueryClient } from '@tanstack/react-query';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Building from 'lucide-react-native/icons/building';
 import Globe from 'lucide-react-native/icons/globe';
@@ -18,11 +17,11 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { WriteButton } from '@/components/ui/WriteButton';
+import { saveProfile } from '@/hooks/useAccount';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { meQuery, useMe } from '@/hooks/useMe';
-import { useWrite } from '@/hooks/useWrite';
+import { useFormWrite } from '@/hooks/useFormWrite';
+import { useMe } from '@/hooks/useMe';
 import { goBack } from '@/lib/navigation';
-import { saveProfile } from '@/services/account';
 import { finishSetup, useSession } from '@/stores/session';
 import { toast } from '@/stores/toast';
 import { LogoField, useLogo } from './LogoField';
@@ -39,7 +38,6 @@ const TYPE_OPTIONS = COMPANY_TYPES.map((value) => ({ value, label: TYPE_LABELS[v
 const CHANGED = { shouldDirty: true, shouldValidate: true };
 
 function ProfileForm({ profile }: { profile: BusinessProfile | null }) {
-  const client = useQueryClient();
   const [welcoming] = useState(() => useSession.getState().needsSetup && !profile);
   const form = useForm({
     resolver: zodResolver(businessProfileInput),
@@ -61,11 +59,10 @@ function ProfileForm({ profile }: { profile: BusinessProfile | null }) {
   );
   const release = useDiscardGuard(formState.isDirty);
   const leave = () => goBack(finishSetup());
-  const save = useWrite({
+  const save = useFormWrite(saveProfile, {
     form,
-    send: saveProfile,
-    onSuccess: (saved) => {
-      client.setQueryData(meQuery.queryKey, (me) => me && { ...me, profile: saved });
+    toInput: (values) => values,
+    onSuccess: () => {
       toast('Profile saved.', { tone: 'success' });
       release();
       leave();
@@ -96,7 +93,7 @@ function ProfileForm({ profile }: { profile: BusinessProfile | null }) {
             label="Save profile"
             loading={save.pending}
             disabled={logo.uploading}
-            onPress={form.handleSubmit((input) => save.run(input))}
+            onPress={save.submit}
           />
         </>
       }

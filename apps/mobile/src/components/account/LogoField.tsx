@@ -6,9 +6,9 @@ import { Field } from '@/components/ui/Field';
 import { Headshot } from '@/components/ui/Headshot';
 import { Notice } from '@/components/ui/Notice';
 import { WriteButton } from '@/components/ui/WriteButton';
+import { pickLogo, uploadLogo } from '@/hooks/useAccount';
 import { useWrite } from '@/hooks/useWrite';
-import { ApiError } from '@/services/api';
-import { pickLogo, uploadLogo } from '@/services/logo';
+import { isRefusal } from '@/lib/api-error';
 import { colors } from '@/theme';
 
 /** The logo's upload, kept apart from its field so that the form can wait for it. */
@@ -16,15 +16,13 @@ export function useLogo(savedUrl: string | null, onChange: (path: string | null)
   const [url, setUrl] = useState(savedUrl);
   const [denied, setDenied] = useState(false);
   const [refusal, setRefusal] = useState<string>();
-  const upload = useWrite({
-    send: uploadLogo,
-    invalidates: [],
+  const upload = useWrite(uploadLogo, {
     onSuccess: (stored) => {
       setUrl(stored.url);
       onChange(stored.path);
     },
     onError: (error) => {
-      const refused = error instanceof ApiError && !error.retryable;
+      const refused = isRefusal(error);
       if (refused) setRefusal(error.message);
       return refused;
     },

@@ -5,26 +5,26 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FormError, FormText } from '@/components/ui/form';
+import { requestResetCode, resetPassword } from '@/hooks/useAccount';
+import { useFormWrite } from '@/hooks/useFormWrite';
 import { useWrite } from '@/hooks/useWrite';
 import { goBack } from '@/lib/navigation';
-import { requestResetCode, resetPassword } from '@/services/account';
 import { toast } from '@/stores/toast';
 import { AuthLayout } from './AuthLayout';
 import { EmailField, PasswordField } from './credential-fields';
 
 function RequestCode({ onSent }: { onSent: (email: string) => void }) {
   const form = useForm({ resolver: zodResolver(resetInput), defaultValues: { email: '' } });
-  const request = useWrite({
+  const { submit, pending } = useFormWrite(requestResetCode, {
     form,
-    send: requestResetCode,
+    toInput: ({ email }) => email,
     onSuccess: (_, email) => onSent(email),
   });
-  const submit = form.handleSubmit(({ email }) => request.run(email));
   return (
     <>
       <EmailField control={form.control} name="email" onSubmitEditing={submit} />
       <FormError control={form.control} />
-      <Button label="Send code" loading={request.pending} onPress={submit} />
+      <Button label="Send code" loading={pending} onPress={submit} />
     </>
   );
 }
@@ -35,17 +35,15 @@ function ChoosePassword({ email }: { email: string }) {
     defaultValues: { email, code: '', password: '' },
   });
   const { control } = form;
-  const reset = useWrite({
+  const { submit, pending } = useFormWrite(resetPassword, {
     form,
-    send: resetPassword,
+    toInput: (values) => values,
     onSuccess: () =>
       toast('Password changed. Your other devices are signed out.', { tone: 'success' }),
   });
-  const resend = useWrite({
-    send: requestResetCode,
+  const resend = useWrite(requestResetCode, {
     onSuccess: () => toast('Check your e-mail. Up to three codes are sent in an hour.'),
   });
-  const submit = form.handleSubmit((input) => reset.run(input));
   return (
     <>
       <FormText
@@ -65,7 +63,7 @@ function ChoosePassword({ email }: { email: string }) {
         onSubmitEditing={submit}
       />
       <FormError control={control} />
-      <Button label="Change password" loading={reset.pending} onPress={submit} />
+      <Button label="Change password" loading={pending} onPress={submit} />
       <Button
         label="Send a new code"
         variant="secondary"

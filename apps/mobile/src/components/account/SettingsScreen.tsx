@@ -1,5 +1,4 @@
 import type { Me, NotifyPrefs } from '@callboard/contract';
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -13,9 +12,10 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { meQuery, useMe } from '@/hooks/useMe';
-import { useWrite, useWriteBlock } from '@/hooks/useWrite';
-import { deleteAccount, saveNotifyPrefs, signOut } from '@/services/account';
+import { deleteAccount, saveNotifyPrefs, signOut } from '@/hooks/useAccount';
+import { useMe } from '@/hooks/useMe';
+import { useWrite } from '@/hooks/useWrite';
+import { useWriteBlock } from '@/hooks/useWriteBlock';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
 import { colors } from '@/theme';
@@ -37,19 +37,9 @@ function Group({ title, note, children }: { title: string; note?: string; childr
 }
 
 function Toggle({ pref, saved, ...row }: (typeof TOGGLES)[number] & { saved: boolean }) {
-  const client = useQueryClient();
-  const save = useWrite({
-    send: (on: boolean) => saveNotifyPrefs({ [pref]: on }),
-    invalidates: [],
-    onSuccess: (_, on) =>
-      client.setQueryData(
-        meQuery.queryKey,
-        (me) => me && { ...me, notifyPrefs: { ...me.notifyPrefs, [pref]: on } },
-      ),
-  });
-  return (
-    <SwitchRow {...row} value={save.pending ? save.input === true : saved} onChange={save.run} />
-  );
+  const save = useWrite(saveNotifyPrefs);
+  const value = save.pending ? save.input?.[pref] === true : saved;
+  return <SwitchRow {...row} value={value} onChange={(on) => save.run({ [pref]: on })} />;
 }
 
 function Preferences({ me: { profile, email, notifyPrefs } }: { me: Me }) {
@@ -85,9 +75,7 @@ function Preferences({ me: { profile, email, notifyPrefs } }: { me: Me }) {
 export function SettingsScreen() {
   const me = useMe();
   const blocked = useWriteBlock();
-  const erase = useWrite({
-    send: deleteAccount,
-    invalidates: [],
+  const erase = useWrite(deleteAccount, {
     onSuccess: () => toast('Your account is deleted.', { tone: 'success' }),
   });
   async function askToDelete() {

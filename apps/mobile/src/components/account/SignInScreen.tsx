@@ -1,4 +1,4 @@
-import { loginInput, registerInput, type Credentials } from '@callboard/contract';
+import { loginInput, registerInput } from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -8,9 +8,10 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/form';
 import { Text } from '@/components/ui/Text';
+import { signIn } from '@/hooks/useAccount';
+import { useFormWrite } from '@/hooks/useFormWrite';
 import { useHealth } from '@/hooks/useReference';
 import { useWrite } from '@/hooks/useWrite';
-import { signIn } from '@/services/account';
 import { AuthLayout } from './AuthLayout';
 import { EmailField, PasswordField } from './credential-fields';
 
@@ -33,7 +34,7 @@ const MODES = {
 
 function DemoSignIn() {
   const demo = useHealth().data?.demo;
-  const enter = useWrite({ send: (input: Credentials) => signIn('login', input) });
+  const enter = useWrite(signIn);
   if (!demo) return null;
   return (
     <Button
@@ -41,7 +42,7 @@ function DemoSignIn() {
       variant="secondary"
       icon={Sparkles}
       loading={enter.pending}
-      onPress={() => enter.run(demo)}
+      onPress={() => enter.run({ ...demo, route: 'login' })}
     />
   );
 }
@@ -54,8 +55,10 @@ export function SignInScreen() {
     defaultValues: { email: '', password: '' },
   });
   const { control } = form;
-  const enter = useWrite({ form, send: (input: Credentials) => signIn(route, input) });
-  const submit = form.handleSubmit((input) => enter.run(input));
+  const { submit, pending } = useFormWrite(signIn, {
+    form,
+    toInput: (credentials) => ({ ...credentials, route }),
+  });
   const switchMode = () => {
     form.clearErrors();
     setRoute(route === 'login' ? 'register' : 'login');
@@ -87,7 +90,7 @@ export function SignInScreen() {
         />
       )}
       <FormError control={control} />
-      <Button label={mode.action} loading={enter.pending} onPress={submit} />
+      <Button label={mode.action} loading={pending} onPress={submit} />
       <DemoSignIn />
       <View className="flex-row flex-wrap items-center justify-center">
         <Text className="text-muted">{mode.question}</Text>

@@ -1,9 +1,9 @@
 import type { Application } from '@callboard/contract';
 import { View } from 'react-native';
+import { ArtistRow } from '@/components/ui/ArtistRow';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
-import { ArtistRow } from '@/components/workflow/ArtistRow';
-import { useArtistSummary } from '@/components/workflow/useArtistSummary';
+import { useArtistSummary } from '@/hooks/useArtistSummary';
 import { formatAgo } from '@/lib/format';
 import { dotted, formatKm } from '@/lib/talent/labels';
 import { DecisionButtons } from './DecisionButtons';

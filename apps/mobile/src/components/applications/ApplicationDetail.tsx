@@ -1,15 +1,15 @@
 import type { Application } from '@callboard/contract';
 import { useEffect } from 'react';
+import { RecordProfile } from '@/components/artist/RecordProfile';
+import { Passage } from '@/components/ui/Facts';
+import { Loaded } from '@/components/ui/Loaded';
 import { StatusBadge } from '@/components/ui/StatusBadge';
-import { Passage } from '@/components/workflow/Facts';
-import { Loaded } from '@/components/workflow/Loaded';
-import { RecordProfile } from '@/components/workflow/RecordProfile';
+import { markViewed, useApplication } from '@/hooks/useApplications';
 import { useInSight } from '@/hooks/useInSight';
-import { useQuietWrite } from '@/hooks/useQuietWrite';
-import { useApplication } from '@/hooks/useWorkflow';
+import { useQuietWrite } from '@/hooks/useWrite';
 import { formatAgo } from '@/lib/format';
 import { DecisionButtons } from './DecisionButtons';
-import { markViewed, useDecision } from './useDecision';
+import { useDecision } from './useDecision';
 
 function ApplicationView({ application }: { application: Application }) {
   const { artistId, artist, callId, callTitle, status, coverNote, createdAt } = application;

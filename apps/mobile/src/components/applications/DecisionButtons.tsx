@@ -3,7 +3,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { WriteButton } from '@/components/ui/WriteButton';
-import { useWriteBlock } from '@/hooks/useWrite';
+import { useWriteBlock } from '@/hooks/useWriteBlock';
 import { cn } from '@/lib/cn';
 import { canDecide, DECISIONS } from './decisions';
 import type { useDecision } from './useDecision';
@@ -32,6 +32,7 @@ export function DecisionButtons({ application, decide, compact }: Props) {
         return compact ? (
           <IconButton
             key={verdict}
+            once
             {...{ blocked, onPress }}
             label={spoken}
             icon={chosen ? Undo : icon}
@@ -41,6 +42,7 @@ export function DecisionButtons({ application, decide, compact }: Props) {
         ) : (
           <WriteButton
             key={verdict}
+            once
             {...{ spoken, onPress }}
             label={chosen ? 'Back in review' : label}
             icon={chosen ? Undo : icon}

@@ -5,7 +5,7 @@ const MAX_CLICK_TRAVEL = 10;
 
 const Still = ({ children }: SwipeRowProps) => children;
 
-/** A browser fetches the gesture libraries only here. Offline it cannot, and rows stay still. */
+/** A browser fetches the gesture libraries only here. Without them, rows stay still. */
 const Row = lazy<ComponentType<SwipeRowProps>>(() =>
   import('./SwipeRow').then(
     ({ SwipeRow }) => ({ default: SwipeRow }),

@@ -1,11 +1,11 @@
 import type { Standing } from '@callboard/contract';
 import { router } from 'expo-router';
-import { HistoryRows } from '@/components/pipeline/History';
+import { HistoryRows } from '@/components/stage/History';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { useArtistHistory } from '@/hooks/useArtistHistory';
-import { useInvites } from '@/hooks/useWorkflow';
+import { useInvites } from '@/hooks/useInvites';
 import { formatAgo } from '@/lib/format';
 import { Section } from './Section';
 

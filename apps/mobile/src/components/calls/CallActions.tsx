@@ -1,14 +1,13 @@
 import type { CastingCall } from '@callboard/contract';
+import { DangerButton } from '@/components/ui/DangerButton';
+import { useLeave } from '@/components/ui/ListDetail';
 import { WriteButton } from '@/components/ui/WriteButton';
-import { DangerButton } from '@/components/workflow/DangerButton';
-import { useLeave } from '@/components/workflow/ListDetail';
+import { closeCall, deleteCall, publishCall } from '@/hooks/useCalls';
 import { useWrite } from '@/hooks/useWrite';
-import { calls } from '@/services/workflow';
 import { toast } from '@/stores/toast';
 
 export function PublishButton({ call }: { call: CastingCall }) {
-  const publish = useWrite({
-    send: () => calls.change(call.id, { status: 'published' }),
+  const publish = useWrite(publishCall, {
     onSuccess: () => toast('Call published', { tone: 'success' }),
   });
   return (
@@ -16,7 +15,7 @@ export function PublishButton({ call }: { call: CastingCall }) {
       needsProfile
       label="Publish"
       loading={publish.pending}
-      onPress={() => publish.run()}
+      onPress={() => publish.run(call.id)}
     />
   );
 }
@@ -39,7 +38,8 @@ export function CloseCallButton({
           'It takes no more applications and can’t be reopened. Unanswered invites expire; accepted ones keep their slots.',
         cancel: 'Keep open',
       }}
-      send={() => calls.change(call.id, { status: 'closed' })}
+      write={closeCall}
+      input={call.id}
       confirmation="Call closed"
     />
   );
@@ -57,7 +57,8 @@ export function DeleteCallButton({ call }: { call: CastingCall }) {
             ? 'No artist has seen this draft.'
             : 'Its applications are marked withdrawn, its open invites are deleted and its future slots are cancelled.',
       }}
-      send={() => calls.remove(call.id)}
+      write={deleteCall}
+      input={call.id}
       confirmation="Call deleted"
       onDone={leave}
     />

@@ -1,5 +1,5 @@
 import type { CastingCall } from '@callboard/contract';
-import { TitleCard } from '@/components/workflow/TitleCard';
+import { TitleCard } from '@/components/ui/TitleCard';
 import { useCategoryName } from '@/hooks/useReference';
 import { formatDate, plural } from '@/lib/format';
 import { dotted } from '@/lib/talent/labels';

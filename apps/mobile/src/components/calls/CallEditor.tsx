@@ -1,12 +1,13 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
-import { ProfileGate } from '@/components/account/ProfileGate';
+import { FormProblems } from '@/components/ui/FormProblems';
+import { Loaded } from '@/components/ui/Loaded';
+import { ProfileGate } from '@/components/ui/ProfileGate';
 import { Screen } from '@/components/ui/Screen';
 import { WriteButton } from '@/components/ui/WriteButton';
-import { FormProblems } from '@/components/workflow/FormProblems';
-import { Loaded } from '@/components/workflow/Loaded';
+import { useCall } from '@/hooks/useCalls';
 import { useMe } from '@/hooks/useMe';
-import { useCall, useProject } from '@/hooks/useWorkflow';
+import { useProject } from '@/hooks/useProjects';
 import { CloseCallButton } from './CallActions';
 import { CallFields } from './CallFields';
 import { useCallForm, type CallSource } from './useCallForm';

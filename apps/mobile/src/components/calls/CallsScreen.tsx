@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FilterChips, statusFilters } from '@/components/ui/FilterChips';
+import { ListDetail, usePane } from '@/components/ui/ListDetail';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { FilterChips, statusFilters } from '@/components/workflow/FilterChips';
-import { ListDetail, usePane } from '@/components/workflow/ListDetail';
-import { useScopeTitle } from '@/components/workflow/useScopeTitle';
+import { useCalls } from '@/hooks/useCalls';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
-import { useCalls } from '@/hooks/useWorkflow';
+import { useScopeTitle } from '@/hooks/useScopeTitle';
 import { CallCard } from './CallCard';
 import { CallDetail } from './CallDetail';
 

@@ -6,18 +6,15 @@ import {
   type CastingCall,
 } from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useQueryClient } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { useForm, type DefaultValues } from 'react-hook-form';
 import { toDateValue } from '@/components/ui/date-value';
+import { saveCall } from '@/hooks/useCalls';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { cacheRecord } from '@/hooks/useWorkflow';
-import { useWrite } from '@/hooks/useWrite';
+import { useFormWrite } from '@/hooks/useFormWrite';
 import { goBack } from '@/lib/navigation';
-import { refreshWork } from '@/services/query-client';
-import { calls } from '@/services/workflow';
 import { toast } from '@/stores/toast';
 
 export type CallSource =
@@ -43,14 +40,8 @@ const blankCall = (
   openings: 1,
 });
 
-interface Save {
-  input: CallInput;
-  publish: boolean;
-}
-
 export function useCallForm(source: CallSource) {
   const { call } = source;
-  const client = useQueryClient();
   const form = useForm<CallInput>({
     resolver: zodResolver(callInput),
     defaultValues: source.call ? undefined : blankCall(source.projectId, source.profile),
@@ -58,34 +49,12 @@ export function useCallForm(source: CallSource) {
     resetOptions: { keepDirtyValues: true },
   });
   const release = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
-  // A new call is saved as a draft first. If publishing it is refused, the next try edits that draft.
-  const savedId = useRef(call?.id);
 
-  function leave() {
+  function leave(savedId = call?.id) {
     release();
     if (call) goBack(`/calls/${call.id}`);
-    else router.replace(`/calls/${savedId.current}`);
+    else router.replace(`/calls/${savedId}`);
   }
-
-  const write = useWrite({
-    form,
-    send: async ({ input, publish }: Save, key) => {
-      if (savedId.current === undefined) {
-        const draft = await calls.create(input, key);
-        savedId.current = draft.id;
-        if (!publish) return draft;
-        void refreshWork(client);
-      }
-      const { projectId, ...fields } = input;
-      return calls.change(savedId.current, publish ? { ...fields, status: 'published' } : fields);
-    },
-    onSuccess: (saved, { publish }) => {
-      cacheRecord(client, calls, saved);
-      const kept = saved.status === 'draft' ? 'Draft saved' : 'Changes saved';
-      toast(publish ? 'Call published' : kept, { tone: 'success' });
-      leave();
-    },
-  });
 
   function hasValidAges(input: CallInput) {
     const problems = ageRangeProblems(input);
@@ -94,15 +63,29 @@ export function useCallForm(source: CallSource) {
     return !problems.ageMin && !problems.ageMax;
   }
 
-  const submit = (publish: boolean) =>
-    form.handleSubmit(async (input) => {
+  const publishing = useRef(false);
+  const write = useFormWrite(saveCall, {
+    form,
+    toInput(input) {
+      const publish = publishing.current;
       const isPublic = publish || call?.status === 'published';
-      if (!write.pending && (!isPublic || hasValidAges(input))) await write.run({ input, publish });
-    })();
+      return !isPublic || hasValidAges(input) ? { ...input, id: call?.id, publish } : undefined;
+    },
+    onSuccess(saved, { publish }) {
+      const kept = saved.status === 'draft' ? 'Draft saved' : 'Changes saved';
+      toast(publish ? 'Call published' : kept, { tone: 'success' });
+      leave(saved.id);
+    },
+  });
+
+  function submit(publish: boolean) {
+    publishing.current = publish;
+    write.submit();
+  }
 
   return {
     form,
-    leave,
+    leave: () => leave(),
     save: () => submit(false),
     publish: () => submit(true),
     saving: write.pending && !write.input?.publish,

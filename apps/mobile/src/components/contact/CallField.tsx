@@ -2,7 +2,7 @@ import type { CastingCall } from '@callboard/contract';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useState } from 'react';
 import { SelectField } from '@/components/ui/ChoiceField';
-import { useAllCalls, useCall } from '@/hooks/useWorkflow';
+import { useAllCalls, useCall } from '@/hooks/useCalls';
 
 const isPublished = (call: CastingCall) => call.status === 'published';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ProfileGate } from '@/components/account/ProfileGate';
 import { Avatar } from '@/components/ui/Headshot';
+import { ProfileGate } from '@/components/ui/ProfileGate';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { WriteButton } from '@/components/ui/WriteButton';

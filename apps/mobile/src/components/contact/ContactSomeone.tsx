@@ -1,56 +1,22 @@
-import type { ArtistCard, Page } from '@callboard/contract';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
+import { ArtistLine } from '@/components/ui/ArtistRow';
 import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { ArtistLine } from '@/components/workflow/ArtistRow';
-import { useArtistSummary } from '@/components/workflow/useArtistSummary';
+import { useArtistSummary } from '@/hooks/useArtistSummary';
 import { useDebounced } from '@/hooks/useDebounced';
-import { api } from '@/services/api';
-import { invites, shortlist } from '@/services/workflow';
+import { usePeople, type Person } from '@/hooks/usePeople';
 import { useContact, type ContactAction } from '@/stores/contact';
 
-interface Candidate {
-  artist: ArtistCard;
-  callId?: string | null;
-  caption?: string;
-}
-
-/** Those who accepted an invite, and then those on a shortlist. */
-async function peopleInPlay(signal: AbortSignal) {
-  const [accepted, saved] = await Promise.all([
-    invites.list({ status: 'accepted' }, signal),
-    shortlist.list({}, signal),
-  ]);
-  const people = new Map<string, Candidate>();
-  const add = (artist: ArtistCard | null, rest: Omit<Candidate, 'artist'>) =>
-    artist && !people.has(artist.id) && people.set(artist.id, { artist, ...rest });
-  for (const { artist, callId, callTitle } of accepted.items)
-    add(artist, { callId, caption: `Accepted: ${callTitle}` });
-  for (const { artist, callIds } of saved.items)
-    add(artist, { callId: callIds.at(0), caption: 'Shortlisted' });
-  return [...people.values()];
-}
-
-async function peopleNamed(q: string, signal: AbortSignal): Promise<Candidate[]> {
-  const { items } = await api.get<Page<ArtistCard>>('/artists', { q }, signal);
-  return items.map((artist) => ({ artist }));
-}
-
-function Candidates({ onPick }: { onPick: (candidate: Candidate) => void }) {
+function People({ onPick }: { onPick: (person: Person) => void }) {
   const [typed, setTyped] = useState('');
   const text = useDebounced(typed.trim());
   const summaryOf = useArtistSummary();
-  const query = useQuery({
-    queryKey: ['candidates', text],
-    queryFn: ({ signal }) => (text ? peopleNamed(text, signal) : peopleInPlay(signal)),
-    placeholderData: keepPreviousData,
-  });
+  const query = usePeople(text);
   return (
     <>
       <TextField
@@ -100,7 +66,7 @@ export function ContactSomeone({ label, action, callId }: Props) {
     <>
       <Button label={label} icon={Plus} size="sm" onPress={() => setPicking(true)} />
       <Sheet tall open={picking} title="Choose an artist" onClose={() => setPicking(false)}>
-        <Candidates
+        <People
           onPick={(person) => {
             setPicking(false);
             contact({ action, artists: [person.artist], callId: callId ?? person.callId });

@@ -1,25 +1,20 @@
-import {
-  fillTemplate,
-  inviteInput,
-  MAX_INVITE_LENGTH,
-  type InviteBulkInput,
-} from '@callboard/contract';
+import { fillTemplate, inviteInput, MAX_INVITE_LENGTH } from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { OverlapWarning, SlotFields } from '@/components/schedule/SlotFields';
-import { useSlotForm } from '@/components/schedule/useSlotForm';
 import { Button } from '@/components/ui/Button';
 import { FormText } from '@/components/ui/form';
-import { FormProblems } from '@/components/workflow/FormProblems';
-import { invites } from '@/services/workflow';
+import { FormProblems } from '@/components/ui/FormProblems';
+import { inviteArtists } from '@/hooks/useInvites';
 import type { ContactRequest } from '@/stores/contact';
 import { CallField, useCallChoice } from './CallField';
 import { ContactSheet } from './ContactSheet';
+import { OverlapWarning, SlotFields } from './SlotFields';
 import { TEMPLATE_HINT, TemplatePreview } from './TemplatePreview';
 import { useContactWrite } from './useContactWrite';
+import { useSlotForm } from './useSlotForm';
 
 const GREETING = 'Hi {name}, we’d like to invite you to audition for {role}. Are you interested?';
 const schema = inviteInput.pick({ message: true });
@@ -43,19 +38,17 @@ export function InviteSheet({ request }: { request: ContactRequest }) {
   const [withSlot, setWithSlot] = useState(false);
   const slot = useSlotForm({ warnOfOverlaps: withSlot });
   const slotIsWrong = Object.keys(slot.form.formState.errors).length > 0;
-  const write = useContactWrite<Omit<InviteBulkInput, 'artistIds'>, { message?: string }>(request, {
+  const write = useContactWrite(inviteArtists, {
+    request,
     form,
-    toOne: invites.create,
-    toMany: invites.createMany,
+    async toFields({ message = '' }) {
+      const callId = choice.require();
+      if (!callId) return undefined;
+      const details = withSlot ? await slot.read() : null;
+      return details === undefined ? undefined : { callId, message, slot: details };
+    },
     confirmation: 'Invite sent',
     done: 'invited',
-  });
-
-  const send = form.handleSubmit(async ({ message = '' }) => {
-    const callId = choice.require();
-    if (!callId) return;
-    const details = withSlot ? await slot.read() : null;
-    if (details !== undefined) await write.run({ callId, message, slot: details });
   });
 
   return (
@@ -76,7 +69,7 @@ export function InviteSheet({ request }: { request: ContactRequest }) {
       submit={{
         label: many ? `Send ${artists.length} invites` : 'Send invite',
         loading: form.formState.isSubmitting || write.pending,
-        onPress: send,
+        onPress: write.submit,
       }}
     >
       <CallField choice={choice} />

@@ -2,7 +2,7 @@ import { fillTemplate, MAX_MESSAGE_LENGTH, messageInput } from '@callboard/contr
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { FormError, FormText } from '@/components/ui/form';
-import { messages } from '@/services/workflow';
+import { messageArtists } from '@/hooks/useMessages';
 import type { ContactRequest } from '@/stores/contact';
 import { CallField, useCallChoice } from './CallField';
 import { ContactSheet } from './ContactSheet';
@@ -20,21 +20,16 @@ export function MessageSheet({ request }: { request: ContactRequest }) {
   const { control } = form;
   const template = useWatch({ control, name: 'body' });
   const namesRole = template.includes('{role}');
-  const write = useContactWrite<{ body: string; callId?: string }, { body: string }>(request, {
+  const write = useContactWrite(messageArtists, {
+    request,
     form,
-    toOne: ({ artistId, body }, key) =>
-      messages.create(
-        { artistId, body: fillTemplate(body, { name: artists[0].stageName, role }) },
-        key,
-      ),
-    toMany: messages.createMany,
+    toFields({ body }) {
+      const callId = namesRole ? choice.require() : undefined;
+      if (namesRole && !callId) return undefined;
+      return { body, callId, filled: fillTemplate(body, { name: artists[0].stageName, role }) };
+    },
     confirmation: 'Message sent',
     done: 'messaged',
-  });
-
-  const send = form.handleSubmit(async ({ body }) => {
-    const callId = namesRole ? choice.require() : undefined;
-    if (callId || !namesRole) await write.run({ body, callId });
   });
 
   return (
@@ -44,7 +39,7 @@ export function MessageSheet({ request }: { request: ContactRequest }) {
       gate="send messages"
       dirty={template.trim() !== ''}
       notices={<FormError control={control} />}
-      submit={{ label: 'Send message', loading: write.pending, onPress: send }}
+      submit={{ label: 'Send message', loading: write.pending, onPress: write.submit }}
     >
       <FormText
         control={control}

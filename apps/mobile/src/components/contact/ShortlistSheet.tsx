@@ -4,14 +4,15 @@ import { router } from 'expo-router';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useForm, useWatch } from 'react-hook-form';
-import { NoteField } from '@/components/shortlist/NoteField';
 import { Button } from '@/components/ui/Button';
 import { FormError, FormSelect } from '@/components/ui/form';
 import { Notice } from '@/components/ui/Notice';
-import { useAllCalls, useAllProjects, useCall } from '@/hooks/useWorkflow';
-import { shortlist } from '@/services/workflow';
+import { useAllCalls, useCall } from '@/hooks/useCalls';
+import { useAllProjects } from '@/hooks/useProjects';
+import { shortlistArtists } from '@/hooks/useShortlist';
 import { useContactSheet, type ContactRequest } from '@/stores/contact';
 import { ContactSheet } from './ContactSheet';
+import { NoteField } from './NoteField';
 import { useContactWrite } from './useContactWrite';
 
 const schema = shortlistInput.omit({ artistId: true });
@@ -38,18 +39,15 @@ export function ShortlistSheet({ request }: { request: ContactRequest }) {
   const projectId = useWatch({ control, name: 'projectId' });
   const allCalls = useAllCalls().data ?? (givenCall ? [givenCall] : []);
   const roles = allCalls.filter((call) => call.projectId === projectId);
-  const write = useContactWrite<Values, Values>(request, {
+  const write = useContactWrite(shortlistArtists, {
+    request,
     form,
-    toOne: shortlist.create,
-    toMany: shortlist.createMany,
+    // A role that was chosen under another project no longer applies.
+    toFields: (values) => ({ ...values, callId: roles.find(({ id }) => id === values.callId)?.id }),
     confirmation: `${artists[0].stageName} shortlisted`,
     done: 'shortlisted',
   });
 
-  // A role that was chosen under another project no longer applies.
-  const save = form.handleSubmit((values) =>
-    write.run({ ...values, callId: roles.find(({ id }) => id === values.callId)?.id }),
-  );
   const createProject = () => {
     useContactSheet.getState().close(request);
     router.push('/projects/new');
@@ -61,7 +59,7 @@ export function ShortlistSheet({ request }: { request: ContactRequest }) {
       title="Shortlist"
       dirty={form.formState.dirtyFields.note === true}
       notices={<FormError control={control} />}
-      submit={{ label: 'Add to shortlist', loading: write.pending, onPress: save }}
+      submit={{ label: 'Add to shortlist', loading: write.pending, onPress: write.submit }}
     >
       {allProjects.isSuccess && projects.length === 0 ? (
         <Notice

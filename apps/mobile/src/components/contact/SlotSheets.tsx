@@ -1,15 +1,15 @@
-import { slotDetails, type Slot, type SlotDetails, type SlotInput } from '@callboard/contract';
-import { OverlapWarning, SlotFields } from '@/components/schedule/SlotFields';
-import { useSlotForm, type SlotForm } from '@/components/schedule/useSlotForm';
+import { slotDetails, type Slot } from '@callboard/contract';
+import { FormProblems } from '@/components/ui/FormProblems';
 import { Text } from '@/components/ui/Text';
-import { FormProblems } from '@/components/workflow/FormProblems';
-import { useWrite } from '@/hooks/useWrite';
+import { useFormWrite } from '@/hooks/useFormWrite';
+import { moveSlot, proposeSlot } from '@/hooks/useSlots';
 import { formatDateTime } from '@/lib/format';
-import { slots } from '@/services/workflow';
 import { useContactSheet, type ContactRequest, type OpenSheet } from '@/stores/contact';
 import { toast } from '@/stores/toast';
 import { CallField, useCallChoice } from './CallField';
 import { ContactSheet } from './ContactSheet';
+import { OverlapWarning, SlotFields } from './SlotFields';
+import { useSlotForm, type SlotForm } from './useSlotForm';
 
 function SlotNotices({ slot, invalid }: { slot: SlotForm; invalid?: boolean }) {
   return (
@@ -29,19 +29,18 @@ export function ScheduleSheet({ request }: { request: ContactRequest }) {
   const [artist] = request.artists;
   const choice = useCallChoice(request.callId, ({ status }) => status !== 'draft');
   const slot = useSlotForm();
-  const write = useWrite({
+  const write = useFormWrite(proposeSlot, {
     form: slot.form,
-    send: (input: SlotInput, key) => slots.create(input, key),
+    async toInput(details) {
+      const callId = choice.require();
+      if (!callId || !(await slot.acceptsOverlaps())) return undefined;
+      return { ...details, callId, artistId: artist.id };
+    },
     onSuccess: (saved) => {
       finish(request, 'proposed', saved);
       request.onDone?.();
     },
   });
-  const propose = async () => {
-    const callId = choice.require();
-    const details = callId && (await slot.read());
-    if (details) await write.run({ ...details, callId, artistId: artist.id });
-  };
   return (
     <ContactSheet
       request={request}
@@ -50,7 +49,7 @@ export function ScheduleSheet({ request }: { request: ContactRequest }) {
       gate="schedule artists"
       dirty={slot.form.formState.isDirty}
       notices={<SlotNotices slot={slot} invalid={Boolean(choice.error)} />}
-      submit={{ label: 'Propose slot', loading: write.pending, onPress: propose }}
+      submit={{ label: 'Propose slot', loading: write.pending, onPress: write.submit }}
     >
       <CallField choice={choice} />
       <SlotFields slot={slot} />
@@ -61,15 +60,11 @@ export function ScheduleSheet({ request }: { request: ContactRequest }) {
 export function RescheduleSheet({ request }: { request: { action: 'reschedule'; slot: Slot } }) {
   const { id, artist, callTitle, status } = request.slot;
   const slot = useSlotForm({ defaults: slotDetails.parse(request.slot), exceptId: id });
-  const write = useWrite({
+  const write = useFormWrite(moveSlot, {
     form: slot.form,
-    send: (details: SlotDetails) => slots.change(id, details),
+    toInput: async (details) => ((await slot.acceptsOverlaps()) ? { ...details, id } : undefined),
     onSuccess: (saved) => finish(request, 'saved', saved),
   });
-  const save = async () => {
-    const details = await slot.read();
-    if (details) await write.run(details);
-  };
   return (
     <ContactSheet
       request={request}
@@ -78,7 +73,7 @@ export function RescheduleSheet({ request }: { request: { action: 'reschedule'; 
       gate="schedule artists"
       dirty={slot.form.formState.isDirty}
       notices={<SlotNotices slot={slot} />}
-      submit={{ label: 'Save new time', loading: write.pending, onPress: save }}
+      submit={{ label: 'Save new time', loading: write.pending, onPress: write.submit }}
     >
       <Text variant="caption">
         For {callTitle}.{status === 'confirmed' && ' A new time has to be confirmed again.'}

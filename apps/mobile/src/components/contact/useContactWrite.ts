@@ -1,32 +1,31 @@
-import type { BulkOutcome } from '@callboard/contract';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useWrite } from '@/hooks/useWrite';
+import { useFormWrite } from '@/hooks/useFormWrite';
+import type { ContactWrite } from '@/hooks/write';
 import { useContactSheet, type ContactRequest } from '@/stores/contact';
 import { toast } from '@/stores/toast';
 import { reportOutcome } from './outcome';
 
-interface Options<Input, Values extends FieldValues> {
-  form: Pick<UseFormReturn<Values>, 'setError' | 'getValues'>;
-  toOne: (input: Input & { artistId: string }, key: string) => Promise<unknown>;
-  toMany: (input: Input & { artistIds: string[] }, key: string) => Promise<BulkOutcome>;
+interface Options<Values extends FieldValues, Checked, Fields> {
+  request: ContactRequest;
+  form: UseFormReturn<Values, unknown, Checked>;
+  /** What each artist gets, from the form's checked values. Return undefined to send nothing. */
+  toFields: (values: Checked) => Fields | undefined | Promise<Fields | undefined>;
   /** The toast for one artist, and the word for a count of them. */
   confirmation: string;
   done: string;
 }
 
 /** Sends to one artist or to many, then closes the sheet and says how it went. */
-export function useContactWrite<Input, Values extends FieldValues>(
-  request: ContactRequest,
-  { form, toOne, toMany, confirmation, done }: Options<Input, Values>,
+export function useContactWrite<Values extends FieldValues, Checked, Fields>(
+  write: ContactWrite<Fields>,
+  { request, form, toFields, confirmation, done }: Options<Values, Checked, NoInfer<Fields>>,
 ) {
   const { artists, onDone } = request;
-  return useWrite({
+  return useFormWrite(write, {
     form,
-    send: async (input: Input, key) => {
-      const artistIds = artists.map(({ id }) => id);
-      if (artistIds.length > 1) return toMany({ ...input, artistIds }, key);
-      await toOne({ ...input, artistId: artistIds[0] }, key);
-      return null;
+    async toInput(values) {
+      const fields = await toFields(values);
+      return fields === undefined ? undefined : { fields, artistIds: artists.map(({ id }) => id) };
     },
     onSuccess: (outcome) => {
       useContactSheet.getState().close(request);

@@ -4,11 +4,11 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
+import { nameOf } from '@/components/ui/ArtistRow';
 import { Avatar } from '@/components/ui/Headshot';
 import { statusTone } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { nameOf } from '@/components/workflow/ArtistRow';
 import { formatDateTime, formatDay, formatTime } from '@/lib/format';
 import { tones } from '@/theme';
 

@@ -3,17 +3,17 @@ import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { View, type ViewProps } from 'react-native';
-import { pipelineLink } from '@/components/pipeline/stages';
-import { categoryIcon } from '@/components/talent/category-icons';
+import { pipelineLink } from '@/components/stage/stages';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { categoryIcon } from '@/components/ui/category-icons';
+import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { cn } from '@/lib/cn';
 import { plural } from '@/lib/format';
 import { talentLinkForCall } from '@/lib/talent/links';
 import { Funnel } from './Funnel';
-import { IconTile } from './IconTile';
 import { timeLeft } from './time-left';
 
 export function CallCard({ call, className, ...props }: ViewProps & { call: OpenCall }) {

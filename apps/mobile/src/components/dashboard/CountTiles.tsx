@@ -6,10 +6,10 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Send from 'lucide-react-native/icons/send';
 import { useWindowDimensions, View } from 'react-native';
 import { CardButton } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
 import { formatCount } from '@/lib/format';
-import { IconTile } from './IconTile';
 
 export const UPCOMING_SLOTS = '/schedule?when=upcoming';
 

@@ -2,8 +2,7 @@ import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
-import { ProfileGate } from '@/components/account/ProfileGate';
-import { FINDER_PROMPT } from '@/components/finder/prompt';
+import { ProfileGate } from '@/components/ui/ProfileGate';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +11,7 @@ import { useDashboard } from '@/hooks/useDashboard';
 import { useMe } from '@/hooks/useMe';
 import { dotted } from '@/lib/talent/labels';
 import { colors } from '@/theme';
+import { FINDER_PROMPT } from './finder-prompt';
 import { Overview } from './Overview';
 
 const partOfDay = (hour: number) => (hour < 12 ? 'morning' : hour < 17 ? 'afternoon' : 'evening');

@@ -1,7 +1,7 @@
 import { STAGES, type StageCounts } from '@callboard/contract';
 import { router, type Href } from 'expo-router';
 import { View } from 'react-native';
-import { pipelineLink, stageFill, stageName } from '@/components/pipeline/stages';
+import { pipelineLink, stageFill, stageName } from '@/components/stage/stages';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { cn } from '@/lib/cn';

@@ -1,5 +1,4 @@
 import type { Need, NeedKind } from '@callboard/contract';
-import { useQueryClient } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -8,21 +7,20 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { View } from 'react-native';
+import { nameOf } from '@/components/ui/ArtistRow';
 import { Button } from '@/components/ui/Button';
 import { Headshot } from '@/components/ui/Headshot';
+import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { nameOf } from '@/components/workflow/ArtistRow';
-import { workflowKeys } from '@/hooks/useWorkflow';
+import { useSlotReader } from '@/hooks/useSlots';
 import { cn } from '@/lib/cn';
 import { formatAgo, plural } from '@/lib/format';
 import { dotted } from '@/lib/talent/labels';
 import { talentLinkForCall } from '@/lib/talent/links';
-import { slots } from '@/services/workflow';
 import { useContact } from '@/stores/contact';
 import { toast } from '@/stores/toast';
 import { colors, tones, type Tone } from '@/theme';
-import { IconTile } from './IconTile';
 import { timeLeft } from './time-left';
 
 interface Look {
@@ -120,7 +118,7 @@ export function NeedRow({ need }: { need: Need }) {
   const { kind, refId, artist, artistId, callId } = need;
   const { icon: Icon, tone, action, record, says } = NEEDS[kind];
   const contact = useContact();
-  const client = useQueryClient();
+  const readSlot = useSlotReader();
   const title = artistId ? nameOf(artist) : (need.callTitle ?? '');
   const open = () => router.push(record(refId));
 
@@ -131,16 +129,10 @@ export function NeedRow({ need }: { need: Need }) {
       const action = kind === 'accepted_invite' ? 'schedule' : 'message';
       return contact({ action, artists: [artist], callId });
     }
-    client
-      .fetchQuery({
-        queryKey: workflowKeys.record(slots.name, refId),
-        queryFn: ({ signal }) => slots.get(refId, signal),
-        networkMode: 'always',
-      })
-      .then(
-        (slot) => contact({ action: 'reschedule', slot }),
-        (error: Error) => toast(error.message, { tone: 'danger' }),
-      );
+    readSlot(refId).then(
+      (slot) => contact({ action: 'reschedule', slot }),
+      (error: Error) => toast(error.message, { tone: 'danger' }),
+    );
   }
 
   return (

@@ -1,11 +1,11 @@
 import { NEED_KINDS, needsQuery } from '@callboard/contract';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { View } from 'react-native';
-import { totalOf } from '@/components/pipeline/stages';
+import { totalOf } from '@/components/stage/stages';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FilterChips } from '@/components/ui/FilterChips';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { FilterChips } from '@/components/workflow/FilterChips';
 import { useNeeds } from '@/hooks/useDashboard';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
 import { NeedRow, NEEDS } from './NeedRow';

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
-import { pipelineLink, totalOf } from '@/components/pipeline/stages';
+import { pipelineLink, totalOf } from '@/components/stage/stages';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';

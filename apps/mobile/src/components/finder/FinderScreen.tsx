@@ -6,12 +6,13 @@ import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { IconTile } from '@/components/dashboard/IconTile';
+import { FINDER_PROMPT } from '@/components/dashboard/finder-prompt';
 import { SavedSearches } from '@/components/dashboard/SavedSearches';
 import { Rows, Section } from '@/components/dashboard/Section';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -23,7 +24,6 @@ import { goBack } from '@/lib/navigation';
 import { talentLinkForBrief } from '@/lib/talent/links';
 import { colors } from '@/theme';
 import { GROUPS, HitRow } from './HitRow';
-import { FINDER_PROMPT } from './prompt';
 
 interface GroupsProps extends FinderResults {
   only: FinderKind | undefined;

@@ -3,11 +3,11 @@ import { router, type Href } from 'expo-router';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { View } from 'react-native';
-import { IconTile } from '@/components/dashboard/IconTile';
-import { ContactButtons } from '@/components/pipeline/ContactButtons';
+import { ContactButtons } from '@/components/contact/ContactButtons';
+import { nameOf } from '@/components/ui/ArtistRow';
 import { Avatar } from '@/components/ui/Headshot';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { nameOf } from '@/components/workflow/ArtistRow';
 import { artistLink } from '@/lib/talent/links';
 
 export const GROUPS: Record<FinderKind, { title: string; link: (refId: string) => Href }> = {

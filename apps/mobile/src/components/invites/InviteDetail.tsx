@@ -2,19 +2,18 @@ import type { Invite } from '@callboard/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { View } from 'react-native';
 import { ContactButton } from '@/components/contact/ContactButton';
-import { SLOT_TYPE_NAMES } from '@/components/schedule/slot-text';
+import { SLOT_TYPE_NAMES } from '@/components/contact/slot-text';
+import { CallLink } from '@/components/ui/CallLink';
 import { Card } from '@/components/ui/Card';
+import { DangerButton } from '@/components/ui/DangerButton';
+import { Passage } from '@/components/ui/Facts';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { DetailScreen } from '@/components/ui/ListDetail';
+import { Loaded } from '@/components/ui/Loaded';
+import { RecordArtist } from '@/components/ui/RecordArtist';
 import { StatusBadge } from '@/components/ui/StatusBadge';
-import { CallLink } from '@/components/workflow/CallLink';
-import { DangerButton } from '@/components/workflow/DangerButton';
-import { Passage } from '@/components/workflow/Facts';
-import { LinkRow } from '@/components/workflow/LinkRow';
-import { DetailScreen } from '@/components/workflow/ListDetail';
-import { Loaded } from '@/components/workflow/Loaded';
-import { RecordArtist } from '@/components/workflow/RecordArtist';
-import { useInvite } from '@/hooks/useWorkflow';
+import { cancelInvite, useInvite } from '@/hooks/useInvites';
 import { formatDateTime } from '@/lib/format';
-import { invites } from '@/services/workflow';
 import { describeInvite } from './invite-text';
 
 function InviteView({ invite }: { invite: Invite }) {
@@ -61,7 +60,8 @@ function InviteView({ invite }: { invite: Invite }) {
                 : 'The artist has accepted. A confirmed slot stays until you cancel that too.',
             cancel: 'Keep invite',
           }}
-          send={() => invites.change(id, { status: 'cancelled' })}
+          write={cancelInvite}
+          input={id}
           confirmation="Invite cancelled"
         />
       )}

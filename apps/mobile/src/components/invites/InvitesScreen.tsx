@@ -1,16 +1,16 @@
 import { INVITE_STATUSES, inviteQuery } from '@callboard/contract';
 import Send from 'lucide-react-native/icons/send';
+import { ArtistRow } from '@/components/ui/ArtistRow';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FilterChips, statusFilters } from '@/components/ui/FilterChips';
+import { FindTalentButton } from '@/components/ui/FindTalentButton';
+import { ListDetail, usePane } from '@/components/ui/ListDetail';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { StatusBadge } from '@/components/ui/StatusBadge';
-import { ArtistRow } from '@/components/workflow/ArtistRow';
-import { FilterChips, statusFilters } from '@/components/workflow/FilterChips';
-import { FindTalentButton } from '@/components/workflow/FindTalentButton';
-import { ListDetail, usePane } from '@/components/workflow/ListDetail';
-import { useScopeTitle } from '@/components/workflow/useScopeTitle';
+import { useInvites } from '@/hooks/useInvites';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
-import { useInvites } from '@/hooks/useWorkflow';
+import { useScopeTitle } from '@/hooks/useScopeTitle';
 import { describeInvite } from './invite-text';
 import { InviteDetail } from './InviteDetail';
 

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { WriteButton } from '@/components/ui/WriteButton';
 import { cn } from '@/lib/cn';
 import { formatTime } from '@/lib/format';
-import { dropOutgoing, type Outgoing } from '@/stores/chat';
+import type { Outgoing } from '@/stores/chat';
 
 interface Props {
   body: string;
@@ -54,8 +54,13 @@ export function MessageBubble({
   );
 }
 
-export function UnsentBubble({ message, onRetry }: { message: Outgoing; onRetry: () => void }) {
-  const { id, body, failed } = message;
+interface UnsentProps {
+  message: Outgoing;
+  onRetry: () => void;
+  onDiscard: () => void;
+}
+
+export function UnsentBubble({ message: { body, failed }, onRetry, onDiscard }: UnsentProps) {
   return (
     <Bubble mine pending body={body} note={failed ? 'Not sent' : 'Sending…'}>
       {failed && (
@@ -65,7 +70,7 @@ export function UnsentBubble({ message, onRetry }: { message: Outgoing; onRetry:
             spoken="Discard this message"
             variant="ghost"
             size="sm"
-            onPress={() => dropOutgoing(id)}
+            onPress={onDiscard}
           />
           <WriteButton
             label="Retry"

@@ -2,11 +2,11 @@ import { messageBody } from '@callboard/contract';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState } from 'react';
 import { Platform, View, type TextInputKeyPressEvent } from 'react-native';
-import { ProfileGate } from '@/components/account/ProfileGate';
 import { IconButton } from '@/components/ui/IconButton';
+import { ProfileGate } from '@/components/ui/ProfileGate';
 import { TextField } from '@/components/ui/TextField';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { useWriteBlock } from '@/hooks/useWrite';
+import { useWriteBlock } from '@/hooks/useWriteBlock';
 import { setDraft, useChat } from '@/stores/chat';
 
 const HEIGHT = { min: 46, max: 140 };

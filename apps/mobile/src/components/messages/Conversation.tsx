@@ -2,18 +2,18 @@ import type { Thread } from '@callboard/contract';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { FlatList, View } from 'react-native';
+import { nameOf } from '@/components/ui/ArtistRow';
+import { DayHeading } from '@/components/ui/DayHeading';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Avatar } from '@/components/ui/Headshot';
+import { DetailScreen } from '@/components/ui/ListDetail';
+import { Loaded } from '@/components/ui/Loaded';
 import { QueryState } from '@/components/ui/QueryState';
 import { Spinner } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { nameOf } from '@/components/workflow/ArtistRow';
-import { DayHeading } from '@/components/workflow/DayHeading';
-import { DetailScreen } from '@/components/workflow/ListDetail';
-import { Loaded } from '@/components/workflow/Loaded';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { useThread } from '@/hooks/useWorkflow';
+import { useThread } from '@/hooks/useMessages';
 import { artistLink } from '@/lib/talent/links';
 import { MessageBubble, UnsentBubble } from './Bubble';
 import { Composer } from './Composer';
@@ -22,7 +22,7 @@ import { useConversation } from './useConversation';
 function ConversationView({ thread }: { thread: Thread }) {
   const { id, artist } = thread;
   const { gutter } = useBreakpoint();
-  const { list, unsent, send, retry } = useConversation(thread);
+  const { list, unsent, send, retry, discard } = useConversation(thread);
   const { query, items } = list;
   return (
     <DetailScreen
@@ -70,7 +70,12 @@ function ConversationView({ thread }: { thread: Thread }) {
           ListHeaderComponent={
             <View>
               {unsent.map((message) => (
-                <UnsentBubble key={message.id} message={message} onRetry={() => retry(message)} />
+                <UnsentBubble
+                  key={message.id}
+                  message={message}
+                  onRetry={() => retry(message)}
+                  onDiscard={() => discard(message)}
+                />
               ))}
             </View>
           }

@@ -1,13 +1,13 @@
 import type { Thread } from '@callboard/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { ContactSomeone } from '@/components/contact/ContactSomeone';
+import { ArtistRow } from '@/components/ui/ArtistRow';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListDetail, usePane } from '@/components/ui/ListDetail';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { ArtistRow } from '@/components/workflow/ArtistRow';
-import { ListDetail, usePane } from '@/components/workflow/ListDetail';
-import { useThreads } from '@/hooks/useWorkflow';
+import { useThreads } from '@/hooks/useMessages';
 import { formatAgo } from '@/lib/format';
 import { useChat } from '@/stores/chat';
 import { Conversation } from './Conversation';

@@ -8,11 +8,12 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { markNotificationRead } from '@/hooks/useNotifications';
+import { useQuietWrite } from '@/hooks/useWrite';
 import { cn } from '@/lib/cn';
 import { formatAgo } from '@/lib/format';
-import { recordPath } from '@/services/push/record-link';
+import { recordPath } from '@/lib/record-link';
 import { tones, type Tone } from '@/theme';
-import { useMarkRead } from './useMarkRead';
 
 // No green or red: a response may be a yes or a no.
 const KINDS: Record<Notification['kind'], { icon: LucideIcon; tone: Tone }> = {
@@ -25,7 +26,7 @@ const KINDS: Record<Notification['kind'], { icon: LucideIcon; tone: Tone }> = {
 export function NotificationRow({ notification }: { notification: Notification }) {
   const { kind, text, read, createdAt } = notification;
   const { icon: Icon, tone } = KINDS[kind];
-  const markRead = useMarkRead();
+  const markRead = useQuietWrite(markNotificationRead);
   const when = formatAgo(createdAt);
   return (
     <Touchable

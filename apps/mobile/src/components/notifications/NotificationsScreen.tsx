@@ -1,17 +1,16 @@
 import Bell from 'lucide-react-native/icons/bell';
+import { DayHeading } from '@/components/ui/DayHeading';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { WriteButton } from '@/components/ui/WriteButton';
-import { DayHeading } from '@/components/workflow/DayHeading';
-import { useNotifications } from '@/hooks/useWorkflow';
+import { markAllNotificationsRead, useNotifications } from '@/hooks/useNotifications';
 import { useWrite } from '@/hooks/useWrite';
-import { notifications } from '@/services/workflow';
 import { NotificationRow } from './NotificationRow';
 
 export function NotificationsScreen() {
-  const list = useNotifications({});
-  const readAll = useWrite({ send: notifications.readAll });
+  const list = useNotifications();
+  const readAll = useWrite(markAllNotificationsRead);
   return (
     <Screen
       width="form"
@@ -26,7 +25,7 @@ export function NotificationsScreen() {
             size="sm"
             className="-mr-3"
             loading={readAll.pending}
-            onPress={() => readAll.run(undefined)}
+            onPress={() => readAll.run()}
           />
         )
       }

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { cn } from '@/lib/cn';
-import { hideBanner, useBanner } from '@/services/push/alerts.web';
+import { hideBanner, useBanner } from '@/stores/banner';
 import { useToast } from '@/stores/toast';
 import { colors } from '@/theme';
 
@@ -14,7 +14,7 @@ const SHOWN_MS = 6_000;
 
 /** A push in the browser. It is no toast, so that it never takes the place of Undo or Retry. */
 export function PushBanner() {
-  const { alert, onTap } = useBanner();
+  const { alert } = useBanner();
   const underToast = useToast(({ current }) => current !== null);
   useEffect(() => {
     const timer = alert && setTimeout(hideBanner, SHOWN_MS);
@@ -35,7 +35,7 @@ export function PushBanner() {
         className="flex-1 flex-row items-center gap-3 p-3"
         onPress={() => {
           hideBanner();
-          onTap?.(alert);
+          alert.open();
         }}
       >
         <View className="h-9 w-9 items-center justify-center rounded-xl bg-accent">

@@ -2,20 +2,19 @@ import { auditionDayInput } from '@callboard/contract';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ProfileGate } from '@/components/account/ProfileGate';
 import { CallField, useCallChoice } from '@/components/contact/CallField';
 import { reportOutcome } from '@/components/contact/outcome';
-import { SlotFields } from '@/components/schedule/SlotFields';
-import { useSlotForm } from '@/components/schedule/useSlotForm';
+import { SlotFields } from '@/components/contact/SlotFields';
+import { useSlotForm } from '@/components/contact/useSlotForm';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { FormError } from '@/components/ui/form';
 import { Notice } from '@/components/ui/Notice';
+import { ProfileGate } from '@/components/ui/ProfileGate';
 import { Sheet } from '@/components/ui/Sheet';
 import { WriteButton } from '@/components/ui/WriteButton';
-import { useAuditionDayPlan } from '@/hooks/useDashboard';
-import { useWrite } from '@/hooks/useWrite';
+import { useFormWrite } from '@/hooks/useFormWrite';
+import { bookAuditionDay, useAuditionDayPlan } from '@/hooks/useSlots';
 import { formatDateTime, plural } from '@/lib/format';
-import { bookAuditionDay } from '@/services/dashboard';
 import type { Recipient } from '@/stores/contact';
 import { RunningOrder } from './RunningOrder';
 
@@ -48,9 +47,13 @@ export function AuditionDaySheet({ artists, callId, onClose, onBooked }: Props) 
   const starts = plan?.results.flatMap((result) => result.start ?? []);
   const overrun = starts?.findLast((each) => !dayjs(each).isSame(start, 'day'));
 
-  const booking = useWrite({
+  const booking = useFormWrite(bookAuditionDay, {
     form: slot.form,
-    send: bookAuditionDay,
+    toInput(details) {
+      const chosenId = choice.require();
+      if (!chosenId) return undefined;
+      return { ...details, callId: chosenId, artistIds, gapMin, expectedStarts: starts };
+    },
     onError: () => void preview.refetch(),
     onSuccess: (outcome) => {
       reportOutcome(outcome, artists, 'booked');
@@ -58,13 +61,6 @@ export function AuditionDaySheet({ artists, callId, onClose, onBooked }: Props) 
       onBooked();
     },
   });
-
-  async function send() {
-    const chosenId = choice.require();
-    const details = await slot.read();
-    if (!chosenId || !details) return;
-    await booking.run({ ...details, callId: chosenId, artistIds, gapMin, expectedStarts: starts });
-  }
 
   return (
     <Sheet
@@ -84,7 +80,7 @@ export function AuditionDaySheet({ artists, callId, onClose, onBooked }: Props) 
             label={`Propose ${plural(starts?.length ?? artists.length, 'slot')}`}
             disabled={starts?.length === 0}
             loading={booking.pending || (day !== undefined && preview.isPlaceholderData)}
-            onPress={send}
+            onPress={booking.submit}
           />
         </>
       }

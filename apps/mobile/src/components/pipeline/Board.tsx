@@ -1,6 +1,7 @@
 import { STAGES, type PipelineBoard, type PipelineRow, type Stage } from '@callboard/contract';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { ScrollView, View } from 'react-native';
+import { stageFill, stageName } from '@/components/stage/stages';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,7 +11,6 @@ import { cn } from '@/lib/cn';
 import { formatCount } from '@/lib/format';
 import { colors } from '@/theme';
 import { PipelineCard } from './PipelineCard';
-import { stageFill, stageName } from './stages';
 
 interface Props extends PipelineBoard {
   selection: Selection<PipelineRow>;

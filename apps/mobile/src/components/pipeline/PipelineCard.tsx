@@ -3,18 +3,18 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { ContactButtons } from '@/components/contact/ContactButtons';
+import { standingTime } from '@/components/stage/History';
+import { nameOf } from '@/components/ui/ArtistRow';
 import { Card } from '@/components/ui/Card';
 import { Headshot } from '@/components/ui/Headshot';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { nameOf } from '@/components/workflow/ArtistRow';
 import { cn } from '@/lib/cn';
 import { dotted, formatKm } from '@/lib/talent/labels';
 import { artistLink } from '@/lib/talent/links';
 import { colors } from '@/theme';
-import { ContactButtons } from './ContactButtons';
-import { standingTime } from './History';
 
 interface Props {
   row: PipelineRow;

@@ -1,15 +1,16 @@
 import { PIPELINE_SORTS, STAGES, type PipelineSort, type StageCounts } from '@callboard/contract';
+import type { LucideIcon } from 'lucide-react-native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { OptionSheet, type Option } from '@/components/ui/ChoiceField';
-import { FilterChips, statusFilters } from '@/components/workflow/FilterChips';
-import { useAllCalls, useAllProjects } from '@/hooks/useWorkflow';
-import type { PipelineFilters } from '@/services/dashboard';
+import { FilterChips, statusFilters } from '@/components/ui/FilterChips';
+import { useAllCalls } from '@/hooks/useCalls';
+import type { PipelineFilters } from '@/hooks/usePipeline';
+import { useAllProjects } from '@/hooks/useProjects';
 
 const SORT_NAMES: Record<PipelineSort, string> = {
   activity: 'Latest activity',

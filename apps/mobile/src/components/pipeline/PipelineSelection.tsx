@@ -4,10 +4,11 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState } from 'react';
 import { reportOutcome } from '@/components/contact/outcome';
 import { SelectionAction, SelectionBar } from '@/components/selection/SelectionBar';
+import { rejectApplications } from '@/hooks/useApplications';
 import type { Selection } from '@/hooks/useSelection';
-import { useWrite, useWriteBlock } from '@/hooks/useWrite';
+import { useWrite } from '@/hooks/useWrite';
+import { useWriteBlock } from '@/hooks/useWriteBlock';
 import { plural } from '@/lib/format';
-import { rejectApplications } from '@/services/dashboard';
 import { confirm } from '@/stores/confirm';
 import { AuditionDaySheet } from './AuditionDaySheet';
 
@@ -22,8 +23,7 @@ export function PipelineSelection({ selection }: { selection: Selection<Pipeline
   const callId = new Set(rows.map((row) => row.callId)).size === 1 ? rows[0].callId : undefined;
   const applicationIds = rows.flatMap((row) => row.applicationId ?? []);
 
-  const rejection = useWrite({
-    send: rejectApplications,
+  const rejection = useWrite(rejectApplications, {
     onSuccess: (outcome) => {
       reportOutcome(outcome, artists, 'rejected');
       clear();

@@ -9,13 +9,14 @@ import { CallCard } from '@/components/calls/CallCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { DetailScreen } from '@/components/ui/ListDetail';
+import { Loaded } from '@/components/ui/Loaded';
 import { PagedList } from '@/components/ui/PagedList';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
-import { LinkRow } from '@/components/workflow/LinkRow';
-import { DetailScreen } from '@/components/workflow/ListDetail';
-import { Loaded } from '@/components/workflow/Loaded';
-import { useCalls, useProject } from '@/hooks/useWorkflow';
+import { useCalls } from '@/hooks/useCalls';
+import { useProject } from '@/hooks/useProjects';
 import { plural } from '@/lib/format';
 import { ProjectMenu } from './ProjectMenu';
 

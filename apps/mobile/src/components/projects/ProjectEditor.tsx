@@ -1,21 +1,18 @@
 import { projectInput, type Project, type ProjectInput } from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { useForm } from 'react-hook-form';
 import { FormError, FormText } from '@/components/ui/form';
+import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { WriteButton } from '@/components/ui/WriteButton';
-import { Loaded } from '@/components/workflow/Loaded';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { cacheRecord, useProject } from '@/hooks/useWorkflow';
-import { useWrite } from '@/hooks/useWrite';
+import { useFormWrite } from '@/hooks/useFormWrite';
+import { saveProject, useProject } from '@/hooks/useProjects';
 import { goBack } from '@/lib/navigation';
-import { projects } from '@/services/workflow';
 
 export function ProjectEditor({ project }: { project?: Project }) {
-  const client = useQueryClient();
   const form = useForm<ProjectInput>({
     resolver: zodResolver(projectInput),
     values: { title: project?.title ?? '', description: project?.description ?? '' },
@@ -23,12 +20,10 @@ export function ProjectEditor({ project }: { project?: Project }) {
   });
   const { control, formState } = form;
   const release = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
-  const save = useWrite({
+  const save = useFormWrite(saveProject, {
     form,
-    send: (input: ProjectInput, key) =>
-      project ? projects.change(project.id, input) : projects.create(input, key),
+    toInput: (fields) => ({ ...fields, id: project?.id }),
     onSuccess: (saved) => {
-      cacheRecord(client, projects, saved);
       release();
       if (project) goBack(`/projects/${saved.id}`);
       else router.replace(`/projects/${saved.id}`);
@@ -45,7 +40,7 @@ export function ProjectEditor({ project }: { project?: Project }) {
           <WriteButton
             label={project ? 'Save changes' : 'Create project'}
             loading={save.pending}
-            onPress={form.handleSubmit((input) => save.run(input))}
+            onPress={save.submit}
           />
         </>
       }

@@ -8,12 +8,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
+import { useLeave } from '@/components/ui/ListDetail';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useLeave } from '@/components/workflow/ListDetail';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
-import { useWrite, useWriteBlock } from '@/hooks/useWrite';
-import { projects } from '@/services/workflow';
+import { deleteProject, setProjectStatus } from '@/hooks/useProjects';
+import { useWrite } from '@/hooks/useWrite';
+import { useWriteBlock } from '@/hooks/useWriteBlock';
 import { toast } from '@/stores/toast';
 
 export function ProjectMenu({ project: { id, title, status, callCount } }: { project: Project }) {
@@ -22,8 +23,7 @@ export function ProjectMenu({ project: { id, title, status, callCount } }: { pro
   const leave = useLeave('/projects');
   const archived = status === 'archived';
   const restored = callCount > 0 ? 'active' : 'draft';
-  const archive = useWrite({
-    send: () => projects.change(id, { status: archived ? restored : 'archived' }),
+  const archive = useWrite(setProjectStatus, {
     onSuccess: (saved) =>
       toast(saved.status === 'archived' ? 'Project archived' : 'Project restored', {
         tone: 'success',
@@ -36,7 +36,8 @@ export function ProjectMenu({ project: { id, title, status, callCount } }: { pro
       message:
         'Its calls, shortlist and open invites are deleted, and its future slots are cancelled. Your messages stay.',
     },
-    send: () => projects.remove(id),
+    write: deleteProject,
+    input: id,
     confirmation: 'Project deleted',
     onDone: leave,
   });
@@ -64,7 +65,7 @@ export function ProjectMenu({ project: { id, title, status, callCount } }: { pro
             icon={archived ? ArchiveRestore : Archive}
             label={archived ? 'Restore project' : 'Archive project'}
             blocked={blocked}
-            onPress={choose(archive.run)}
+            onPress={choose(() => archive.run({ id, status: archived ? restored : 'archived' }))}
           />
           <ListRow
             danger

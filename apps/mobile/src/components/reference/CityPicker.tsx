@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
@@ -13,15 +12,14 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useDebounced } from '@/hooks/useDebounced';
-import { useCities } from '@/hooks/useReference';
-import { findDevicePlace, type Place } from '@/services/reference';
+import { useCities, useDevicePlace, type Place } from '@/hooks/useReference';
 
 /** A city search with "Use my location", for the body of a sheet. */
 export function CitySearch({ onPick }: { onPick: (place: Place) => void }) {
   const [typed, setTyped] = useState('');
   const text = useDebounced(typed.trim());
   const cities = useCities(text);
-  const locate = useMutation({ mutationFn: findDevicePlace });
+  const locate = useDevicePlace();
   return (
     <>
       <TextField

@@ -1,40 +1,39 @@
 import { savedSearchInput } from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useQueryClient } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { FormError, FormText } from '@/components/ui/form';
 import { Sheet } from '@/components/ui/Sheet';
 import { WriteButton } from '@/components/ui/WriteButton';
-import { SAVED_SEARCHES } from '@/hooks/useSavedSearches';
+import { useFormWrite } from '@/hooks/useFormWrite';
+import { renameSearch, saveSearch, type NamedSearch } from '@/hooks/useSavedSearches';
 import { useSearchSummary } from '@/hooks/useSearchChips';
-import { useWrite } from '@/hooks/useWrite';
+import type { Write } from '@/hooks/write';
 import type { Search } from '@/lib/talent/search';
-import { renameSearch, saveSearch, type NamedSearch } from '@/services/saved-searches';
 import { toast } from '@/stores/toast';
 
 const nameInput = savedSearchInput.pick({ name: true });
 
-interface Props {
+interface Props<Input, Result> {
   title: string;
   name: string;
   hint?: string;
   done: string;
-  send: (name: string, idempotencyKey: string) => Promise<unknown>;
+  write: Write<Input, Result>;
+  toInput: (values: { name: string }) => NoInfer<Input>;
   onClose: () => void;
 }
 
-function NameSheet({ title, name, hint, done, send, onClose }: Props) {
+function NameSheet<Input, Result>(props: Props<Input, Result>) {
+  const { title, name, hint, done, write, toInput, onClose } = props;
   const form = useForm({ resolver: zodResolver(nameInput), defaultValues: { name } });
-  const write = useWrite({
-    send,
+  const { submit, pending } = useFormWrite(write, {
     form,
-    invalidates: [SAVED_SEARCHES],
+    toInput,
     onSuccess: () => {
       onClose();
       toast(done, { tone: 'success' });
     },
   });
-  const submit = form.handleSubmit((values) => write.run(values.name));
   return (
     <Sheet
       title={title}
@@ -43,7 +42,7 @@ function NameSheet({ title, name, hint, done, send, onClose }: Props) {
       footer={
         <>
           <FormError control={form.control} />
-          <WriteButton label="Save" loading={write.pending} onPress={() => submit()} />
+          <WriteButton label="Save" loading={pending} onPress={submit} />
         </>
       }
     >
@@ -53,14 +52,13 @@ function NameSheet({ title, name, hint, done, send, onClose }: Props) {
         label="Name"
         hint={hint}
         selectTextOnFocus
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
       />
     </Sheet>
   );
 }
 
 export function SaveSearchSheet({ search, onClose }: { search: Search; onClose: () => void }) {
-  const client = useQueryClient();
   const summary = useSearchSummary()(search);
   // As many whole filters as a name has room for.
   const name = summary.length <= 80 ? summary : summary.slice(0, 80).replace(/ ·[^·]*$/, '');
@@ -70,7 +68,8 @@ export function SaveSearchSheet({ search, onClose }: { search: Search; onClose: 
       name={name}
       hint="Callboard counts the new artists who match it."
       done="Search saved"
-      send={(typed, key) => saveSearch(client, typed, search, key)}
+      write={saveSearch}
+      toInput={(values) => ({ ...values, search })}
       onClose={onClose}
     />
   );
@@ -82,7 +81,8 @@ export function RenameSearchSheet({ saved, onClose }: { saved: NamedSearch; onCl
       title="Rename search"
       name={saved.name}
       done="Search renamed"
-      send={(name) => renameSearch(saved.id, name)}
+      write={renameSearch}
+      toInput={(values) => ({ ...values, id: saved.id })}
       onClose={onClose}
     />
   );

@@ -4,20 +4,25 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { createElement, useState } from 'react';
 import { View } from 'react-native';
-import { categoryIcon } from '@/components/talent/category-icons';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { categoryIcon } from '@/components/ui/category-icons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SAVED_SEARCHES, useOpenSavedSearch, useSavedSearches } from '@/hooks/useSavedSearches';
+import {
+  deleteSearch,
+  useOpenSavedSearch,
+  useSavedSearches,
+  type NamedSearch,
+} from '@/hooks/useSavedSearches';
 import { useSearchSummary } from '@/hooks/useSearchChips';
-import { useWrite, useWriteBlock } from '@/hooks/useWrite';
+import { useWrite } from '@/hooks/useWrite';
+import { useWriteBlock } from '@/hooks/useWriteBlock';
 import { plural } from '@/lib/format';
-import { deleteSearch, type NamedSearch } from '@/services/saved-searches';
 import { confirm } from '@/stores/confirm';
 import { colors } from '@/theme';
 import { RenameSearchSheet } from './NameSheets';
@@ -29,7 +34,7 @@ function SavedSearchCard({ saved }: { saved: NamedSearch }) {
   const open = useOpenSavedSearch();
   const summary = useSearchSummary()(search);
   const blocked = useWriteBlock();
-  const remove = useWrite({ send: deleteSearch, invalidates: [SAVED_SEARCHES] });
+  const remove = useWrite(deleteSearch);
   const askToDelete = async () => {
     const question = { title: 'Delete this saved search?', message: name, action: 'Delete search' };
     if (await confirm({ ...question, destructive: true })) await remove.run(id);

@@ -2,18 +2,18 @@ import { slotQuery } from '@callboard/contract';
 import type { Href } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { ContactSomeone } from '@/components/contact/ContactSomeone';
+import { formatSpan, SLOT_TYPE_NAMES } from '@/components/contact/slot-text';
+import { ArtistRow } from '@/components/ui/ArtistRow';
+import { DayHeading } from '@/components/ui/DayHeading';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FilterChips } from '@/components/ui/FilterChips';
+import { ListDetail, usePane } from '@/components/ui/ListDetail';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { StatusBadge } from '@/components/ui/StatusBadge';
-import { ArtistRow } from '@/components/workflow/ArtistRow';
-import { DayHeading } from '@/components/workflow/DayHeading';
-import { FilterChips } from '@/components/workflow/FilterChips';
-import { ListDetail, usePane } from '@/components/workflow/ListDetail';
-import { useScopeTitle } from '@/components/workflow/useScopeTitle';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
-import { useSlots } from '@/hooks/useWorkflow';
-import { formatSpan, SLOT_TYPE_NAMES } from './slot-text';
+import { useScopeTitle } from '@/hooks/useScopeTitle';
+import { useSlots } from '@/hooks/useSlots';
 import { SlotDetail } from './SlotDetail';
 
 const PERIODS = {

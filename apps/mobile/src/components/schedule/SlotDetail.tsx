@@ -4,20 +4,19 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Video from 'lucide-react-native/icons/video';
 import { Linking, View } from 'react-native';
 import { ContactButton } from '@/components/contact/ContactButton';
+import { describeOverlaps, formatSpan, SLOT_TYPE_NAMES } from '@/components/contact/slot-text';
 import { Button } from '@/components/ui/Button';
+import { CallLink } from '@/components/ui/CallLink';
 import { Card } from '@/components/ui/Card';
+import { DangerButton } from '@/components/ui/DangerButton';
+import { Facts } from '@/components/ui/Facts';
+import { DetailScreen } from '@/components/ui/ListDetail';
 import { ListRow } from '@/components/ui/ListRow';
+import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
-import { CallLink } from '@/components/workflow/CallLink';
-import { DangerButton } from '@/components/workflow/DangerButton';
-import { Facts } from '@/components/workflow/Facts';
-import { DetailScreen } from '@/components/workflow/ListDetail';
-import { Loaded } from '@/components/workflow/Loaded';
-import { RecordArtist } from '@/components/workflow/RecordArtist';
-import { useSlot } from '@/hooks/useWorkflow';
-import { slots } from '@/services/workflow';
+import { RecordArtist } from '@/components/ui/RecordArtist';
+import { cancelSlot, useSlot } from '@/hooks/useSlots';
 import { useContact } from '@/stores/contact';
-import { describeOverlaps, formatSpan, SLOT_TYPE_NAMES } from './slot-text';
 
 const RESPONSES: Record<SlotStatus, string> = {
   proposed: 'Waiting for an answer',
@@ -27,7 +26,6 @@ const RESPONSES: Record<SlotStatus, string> = {
   done: 'The time has passed',
 };
 
-/** A list's copy of a slot has no `overlaps`. */
 function SlotView({ slot }: { slot: Slot & { overlaps?: Slot[] } }) {
   const { id, artist, callId, status, videoLink, overlaps = [] } = slot;
   const contact = useContact();
@@ -81,7 +79,8 @@ function SlotView({ slot }: { slot: Slot & { overlaps?: Slot[] } }) {
                 : 'The time is released.',
             cancel: 'Keep slot',
           }}
-          send={() => slots.change(id, { status: 'cancelled' })}
+          write={cancelSlot}
+          input={id}
           confirmation="Slot cancelled"
         />
       )}

@@ -8,8 +8,8 @@ import { Avatar } from '@/components/ui/Headshot';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
+import { signOut } from '@/hooks/useAccount';
 import { useMe } from '@/hooks/useMe';
-import { signOut } from '@/services/account';
 
 export function AccountMenu() {
   const [open, setOpen] = useState(false);

@@ -6,12 +6,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { Wordmark } from '@/components/ui/Wordmark';
+import { useUnreadNotifications } from '@/hooks/useNotifications';
 import { useHealth } from '@/hooks/useReference';
-import { useUnread } from '@/hooks/useUnread';
 import { cn } from '@/lib/cn';
 import { AccountMenu } from './AccountMenu';
 import { tabControl, useTabs } from './tabs';
-import { Wordmark } from './Wordmark';
 
 function TopLinks() {
   return (
@@ -40,7 +40,7 @@ function TopLinks() {
 }
 
 export function TopBar({ links }: { links?: boolean }) {
-  const unread = useUnread('notifications');
+  const unread = useUnreadNotifications();
   const demo = useHealth().data?.demo;
   return (
     <View

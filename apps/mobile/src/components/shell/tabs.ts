@@ -5,8 +5,8 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { useEffect, useRef } from 'react';
+import { useUnreadMessages } from '@/hooks/useMessages';
 import { useStableHandler } from '@/hooks/useStableHandler';
-import { useUnread } from '@/hooks/useUnread';
 
 const TABS = [
   { name: 'dashboard', label: 'Dashboard', icon: LayoutDashboard },
@@ -20,7 +20,7 @@ const TABS = [
 export function useTabs() {
   const pathname = usePathname();
   const params = useGlobalSearchParams();
-  const unreadMessages = useUnread('threads');
+  const unreadMessages = useUnreadMessages();
   const lastParams = useRef<Record<string, UnknownOutputParams>>({});
   useEffect(() => {
     if (TABS.some(({ name }) => pathname === `/${name}`)) lastParams.current[pathname] = params;

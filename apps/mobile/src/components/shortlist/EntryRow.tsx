@@ -3,13 +3,13 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import { ContactButton } from '@/components/contact/ContactButton';
+import { ArtistRow } from '@/components/ui/ArtistRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { ArtistRow } from '@/components/workflow/ArtistRow';
-import { useArtistSummary } from '@/components/workflow/useArtistSummary';
+import { useArtistSummary } from '@/hooks/useArtistSummary';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
-import { useWriteBlock } from '@/hooks/useWrite';
-import { shortlist } from '@/services/workflow';
+import { removeEntry } from '@/hooks/useShortlist';
+import { useWriteBlock } from '@/hooks/useWriteBlock';
 import { colors } from '@/theme';
 
 interface Props {
@@ -32,7 +32,8 @@ export function EntryRow({ entry, roles, callId, selected, onOpen, onEdit }: Pro
       title: `Remove ${name}?`,
       message: `They leave this project’s shortlist${note ? ', and your note is deleted' : ''}.`,
     },
-    send: () => shortlist.remove(id),
+    write: removeEntry,
+    input: id,
     confirmation: 'Removed from the shortlist',
   });
   const contact = { artist, callId, size: 'sm', className: 'px-3' } as const;

@@ -6,15 +6,15 @@ import {
 } from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
+import { NoteField } from '@/components/contact/NoteField';
+import { nameOf } from '@/components/ui/ArtistRow';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { FormError } from '@/components/ui/form';
 import { Sheet } from '@/components/ui/Sheet';
 import { WriteButton } from '@/components/ui/WriteButton';
-import { nameOf } from '@/components/workflow/ArtistRow';
-import { useWrite } from '@/hooks/useWrite';
-import { shortlist } from '@/services/workflow';
-import { NoteField } from './NoteField';
+import { useFormWrite } from '@/hooks/useFormWrite';
+import { changeEntry } from '@/hooks/useShortlist';
 
 interface Props {
   entry: ShortlistEntry;
@@ -34,9 +34,9 @@ export function EntrySheet({ entry: { id, artist, note, callIds }, roles, onClos
     field.onChange(
       linked.includes(callId) ? linked.filter((other) => other !== callId) : [...linked, callId],
     );
-  const save = useWrite({
+  const save = useFormWrite(changeEntry, {
     form,
-    send: (change: ShortlistChange) => shortlist.change(id, change),
+    toInput: (change) => ({ ...change, id }),
     onSuccess: onClose,
   });
   return (
@@ -47,11 +47,7 @@ export function EntrySheet({ entry: { id, artist, note, callIds }, roles, onClos
       footer={
         <>
           <FormError control={control} />
-          <WriteButton
-            label="Save"
-            loading={save.pending}
-            onPress={form.handleSubmit((change) => save.run(change))}
-          />
+          <WriteButton label="Save" loading={save.pending} onPress={save.submit} />
         </>
       }
     >

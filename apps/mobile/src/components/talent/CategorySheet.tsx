@@ -2,6 +2,7 @@ import type { FacetCounts } from '@callboard/contract';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { categoryIcon } from '@/components/ui/category-icons';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,7 +11,6 @@ import { cn } from '@/lib/cn';
 import { formatCount } from '@/lib/format';
 import { countIn } from '@/lib/talent/search';
 import { colors } from '@/theme';
-import { categoryIcon } from './category-icons';
 
 interface Props {
   value: string | undefined;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useCall } from '@/hooks/useWorkflow';
+import { useCall } from '@/hooks/useCalls';
 import { setting } from '@/lib/talent/search';
 import { colors } from '@/theme';
 import { CheckMark } from './results/CheckMark';

@@ -1,15 +1,14 @@
 import { MAX_BRIEF_LENGTH } from '@callboard/contract';
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import { useRecentSearches } from '@/hooks/useRecentSearches';
+import { useSearchState } from '@/hooks/useSearchState';
 import { useStableHandler } from '@/hooks/useStableHandler';
-import { briefQuery } from '@/hooks/useSuggestions';
+import { useBrief, type Brief } from '@/hooks/useSuggestions';
+import { useSearchForCall } from '@/hooks/useTalentSearch';
 import { changed, contextOf, searchKey, type Search, type SearchChange } from '@/lib/talent/search';
-import { searchForCall, type Brief } from '@/services/talent';
 import { onSessionEnd } from '@/stores/session';
-import { useSearchState } from './useSearchState';
 
 type Route = { brief?: string; forCall?: string };
 
@@ -31,13 +30,8 @@ export function useSearchRoute() {
   const text = String(route.brief ?? '')
     .trim()
     .slice(0, MAX_BRIEF_LENGTH);
-  const brief = useQuery({ ...briefQuery(text), enabled: text !== '' });
-  const role = useQuery({
-    queryKey: ['calls', 'search', forCall],
-    queryFn: forCall ? () => searchForCall(forCall) : skipToken,
-    staleTime: 0,
-    meta: { offline: 'lists' },
-  });
+  const brief = useBrief(text);
+  const role = useSearchForCall(forCall);
   const pending = text ? brief : forCall ? role : undefined;
   const meant = text ? brief.data?.search : role.isFetching ? undefined : role.data;
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { Pressable, View, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { isSecondTap } from '@/lib/double-tap';
 
 type Supported =
   | 'className'
@@ -16,14 +17,21 @@ export interface BaseButtonProps extends Pick<PressableProps, Supported> {
   disabled?: boolean;
   /** Disables the control, and runs on a tap to say why. */
   blocked?: () => void;
+  /** Ignores the second half of a double tap; for a control whose neighbour takes its place. */
+  once?: boolean;
   onPressIn?: () => void;
   onPress?: () => void;
   children?: ReactNode;
 }
 
-export function BaseButton({ blocked, children, ...props }: BaseButtonProps) {
+export function BaseButton({ blocked, once, onPress, children, ...props }: BaseButtonProps) {
+  // A screen reader's press has no place.
+  const press = (event?: GestureResponderEvent) => {
+    const touch = event?.nativeEvent;
+    if (!(once && touch && isSecondTap(touch.pageX, touch.pageY))) onPress?.();
+  };
   return (
-    <Pressable {...props}>
+    <Pressable {...props} onPress={press}>
       {children}
       {blocked && (
         <View

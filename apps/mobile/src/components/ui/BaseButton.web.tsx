@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { isSecondTap } from '@/lib/double-tap';
 import type { BaseButtonProps } from './BaseButton';
 
 /** The browser's own button. Pressable would redraw on each hover, focus, press and release. */
@@ -6,6 +7,7 @@ export function BaseButton({
   className,
   disabled,
   blocked,
+  once,
   onPressIn,
   onPress,
   testID,
@@ -22,7 +24,10 @@ export function BaseButton({
       data-testid={testID}
       className={clsx('base-button', className)}
       onPointerDown={disabled ? undefined : onPressIn}
-      onClick={() => (blocked ?? onPress)?.()}
+      onClick={({ detail, clientX, clientY }) => {
+        const byPointer = detail > 0;
+        if (!(once && byPointer && isSecondTap(clientX, clientY))) (blocked ?? onPress)?.();
+      }}
       {...props}
     />
   );

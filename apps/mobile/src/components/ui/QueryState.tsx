@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { ApiError } from '@/services/api';
+import { isNotFound } from '@/lib/api-error';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { SkeletonRows, Spinner } from './Skeleton';
@@ -24,7 +24,7 @@ interface Props<T> {
 /** Shows a query's data, cached data included, or else why there is none. */
 export function QueryState<T>({ query, skeleton = <SkeletonRows />, missing, children }: Props<T>) {
   const { data, error } = query;
-  if (error instanceof ApiError && error.status === 404) {
+  if (error && isNotFound(error)) {
     return (
       missing ?? (
         <EmptyState icon={SearchX} tone="neutral" title="Not found" message={error.message} />

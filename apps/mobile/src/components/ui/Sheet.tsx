@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { confirmDiscard } from '@/lib/confirm-discard';
+import { confirmDiscard } from '@/stores/confirm-discard';
 import { colors } from '@/theme';
 import { BottomPanel } from './BottomPanel';
 import { Dialog } from './Dialog';

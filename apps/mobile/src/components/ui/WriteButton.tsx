@@ -1,4 +1,4 @@
-import { useWriteBlock } from '@/hooks/useWrite';
+import { useWriteBlock } from '@/hooks/useWriteBlock';
 import { Button, type ButtonProps } from './Button';
 
 /** A button that changes data: disabled offline, or without a profile where it needs one. */

@@ -25,8 +25,8 @@ const searchSchema = searchParams.extend({
 export type Search = z.infer<typeof searchSchema>;
 export type Origin = Pick<Search, 'lat' | 'lng' | 'city' | 'near'>;
 
-const SEARCH_KEYS = searchSchema.keyof().options;
-const NUMBER_KEYS = ['ageMin', 'ageMax', 'heightMin', 'heightMax', 'lat', 'lng', 'radiusKm'];
+const SEARCH_FIELDS = searchSchema.keyof().options;
+const NUMERIC_FIELDS = ['ageMin', 'ageMax', 'heightMin', 'heightMax', 'lat', 'lng', 'radiusKm'];
 
 export const ANYWHERE: Origin = {
   lat: undefined,
@@ -78,7 +78,7 @@ export function tidy(loose: Search): Search {
   [search.ageMin, search.ageMax] = inOrder(search.ageMin, search.ageMax);
   [search.heightMin, search.heightMax] = inOrder(search.heightMin, search.heightMax);
   return Object.fromEntries(
-    SEARCH_KEYS.map((key) => [key, search[key]]).filter(([, value]) => (value ?? '') !== ''),
+    SEARCH_FIELDS.map((key) => [key, search[key]]).filter(([, value]) => (value ?? '') !== ''),
   );
 }
 
@@ -95,10 +95,10 @@ export const searchKey = (search: Search) => JSON.stringify(tidy(search));
 
 /** Reads a route's parameters. One that a link has mangled is left out, and the rest still work. */
 export function readSearch(route: Record<string, string | string[] | undefined>): Search {
-  const entries = SEARCH_KEYS.flatMap((key) => {
+  const entries = SEARCH_FIELDS.flatMap((key) => {
     const written = String(route[key] ?? '').trim();
     if (written === '') return [];
-    const value = NUMBER_KEYS.includes(key) ? Number(written) : written;
+    const value = NUMERIC_FIELDS.includes(key) ? Number(written) : written;
     return searchSchema.shape[key].safeParse(value).success ? [[key, value]] : [];
   });
   return tidy(Object.fromEntries(entries));

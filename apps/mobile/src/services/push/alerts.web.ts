@@ -1,20 +1,16 @@
-import { create } from 'zustand';
-import { onSessionEnd } from '@/stores/session';
-import type { Alerts, OpenHandler, PushAlert } from './types';
+import { useBanner } from '@/stores/banner';
+import type { Alerts, OpenHandler } from './types';
 
-export const useBanner = create<{ alert: PushAlert | null; onTap?: OpenHandler }>(() => ({
-  alert: null,
-}));
-export const hideBanner = () => useBanner.setState({ alert: null });
-onSessionEnd(hideBanner);
+let onTap: OpenHandler | undefined;
 
 /** A browser gets a banner inside the page, which needs no permission. */
 export const alerts: Alerts = {
   showInBackground: false,
   requestPermission: async () => {},
-  show: async (alert) => useBanner.setState({ alert }),
-  onTap(onTap) {
-    useBanner.setState({ onTap });
-    return () => useBanner.setState({ onTap: undefined });
+  show: async (alert) =>
+    useBanner.setState({ alert: { text: alert.text, open: () => onTap?.(alert) } }),
+  onTap(handler) {
+    onTap = handler;
+    return () => (onTap = undefined);
   },
 };

@@ -2,9 +2,9 @@ import { notification as notificationSchema, STREAM_EVENTS } from '@callboard/co
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { randomId } from '@/lib/random-id';
+import { alertFor } from './alert-for';
 import { alerts } from './alerts';
 import { createEventStream } from './event-stream';
-import { alertFor } from './record-link';
 import type { PushService } from './types';
 
 const TOKEN_KEY = 'callboard.installation';

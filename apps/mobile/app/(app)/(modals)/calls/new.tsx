@@ -1,1 +1,3 @@
-export { NewCall as default } from '@/components/calls/CallEditor';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.NewCall);

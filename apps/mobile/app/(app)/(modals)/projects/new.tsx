@@ -1,1 +1,3 @@
-export { ProjectEditor as default } from '@/components/projects/ProjectEditor';
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.ProjectEditor);

@@ -1,4 +1,4 @@
-import { EditCall } from '@/components/calls/CallEditor';
-import { recordRoute } from '@/components/workflow/record-route';
+import { deferred } from '@/components/deferred/deferred';
+import { recordRoute } from '@/components/ui/record-route';
 
-export default recordRoute(EditCall);
+export default recordRoute(deferred((all) => all.EditCall));

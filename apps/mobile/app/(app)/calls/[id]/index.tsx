@@ -1,4 +1,4 @@
-import { CallDetail } from '@/components/calls/CallDetail';
-import { recordRoute } from '@/components/workflow/record-route';
+import { deferred } from '@/components/deferred/deferred';
+import { recordRoute } from '@/components/ui/record-route';
 
-export default recordRoute(CallDetail);
+export default recordRoute(deferred((all) => all.CallDetail));

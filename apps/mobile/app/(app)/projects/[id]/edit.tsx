@@ -1,4 +1,4 @@
-import { EditProject } from '@/components/projects/ProjectEditor';
-import { recordRoute } from '@/components/workflow/record-route';
+import { deferred } from '@/components/deferred/deferred';
+import { recordRoute } from '@/components/ui/record-route';
 
-export default recordRoute(EditProject);
+export default recordRoute(deferred((all) => all.EditProject));

@@ -1,4 +1,4 @@
-import { ProjectDetail } from '@/components/projects/ProjectDetail';
-import { recordRoute } from '@/components/workflow/record-route';
+import { deferred } from '@/components/deferred/deferred';
+import { recordRoute } from '@/components/ui/record-route';
 
-export default recordRoute(ProjectDetail);
+export default recordRoute(deferred((all) => all.ProjectDetail));

@@ -7,6 +7,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { View } from 'react-native';
 import { Tags } from '@/components/artist/Tags';
 import { CardButton } from '@/components/ui/Card';
+import { categoryIcon } from '@/components/ui/category-icons';
 import { Avatar } from '@/components/ui/Headshot';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
@@ -19,7 +20,6 @@ import { dotted } from '@/lib/talent/labels';
 import { artistLink } from '@/lib/talent/links';
 import { atCity, refine, tidy, withSkill } from '@/lib/talent/search';
 import { colors } from '@/theme';
-import { categoryIcon } from '../category-icons';
 import { ReadingNotes } from '../ReadingNotes';
 import { Group, type PanelControl } from './panel';
 

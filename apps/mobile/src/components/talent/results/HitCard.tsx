@@ -2,7 +2,7 @@ import { mayBeUnder18 } from '@callboard/contract';
 import dayjs from 'dayjs';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { HistoryBadge } from '@/components/pipeline/History';
+import { HistoryBadge } from '@/components/stage/History';
 import { Headshot } from '@/components/ui/Headshot';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

@@ -1,8 +1,8 @@
 import { mayBeUnder18 } from '@callboard/contract';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { HistoryBadge } from '@/components/stage/History';
 import { CardButton } from '@/components/ui/Card';
-import { HistoryBadge } from '@/components/pipeline/History';
 import { Headshot } from '@/components/ui/Headshot';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';

@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { CardButton } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
+import type { ResultsPage } from '@/hooks/useTalentSearch';
 import { plural } from '@/lib/format';
 import { contextOf, filtersOf } from '@/lib/talent/search';
-import type { ResultsPage } from '@/services/talent';
 import { colors } from '@/theme';
 import type { SearchControl } from '../useSearchRoute';
 

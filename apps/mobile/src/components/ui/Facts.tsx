@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { cn } from '@/lib/cn';
+import { Card } from './Card';
+import { Text } from './Text';
+
+/** A record's fields as a table. Blank ones are left out. */
+export function Facts({ facts }: { facts: Record<string, string | null | undefined | false> }) {
+  const shown = Object.entries(facts).filter(([, value]) => value);
+  return (
+    <Card className="py-1">
+      {shown.map(([name, value], index) => (
+        <View key={name} className={cn('flex-row gap-4 py-3', index > 0 && 'border-t border-line')}>
+          <Text className="w-24 text-muted">{name}</Text>
+          <Text selectable className="flex-1">
+            {value}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+/** Someone's own words under a small label. */
+export function Passage({ label, text }: { label: string; text: string }) {
+  if (!text) return null;
+  return (
+    <Card className="gap-1.5">
+      <Text variant="eyebrow">{label}</Text>
+      <Text selectable>{text}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { isRefusal, type ApiError } from '@/lib/api-error';
+import { useStableHandler } from './useStableHandler';
+import { useWrite, type WriteOptions } from './useWrite';
+import type { Write } from './write';
+
+function showInForm<Values extends FieldValues>(
+  form: Pick<UseFormReturn<Values>, 'setError' | 'getValues'>,
+  error: ApiError,
+) {
+  const values = form.getValues();
+  const isField = (name: string): name is Path<Values> => name in values;
+  const named = Object.keys(error.fields).filter(isField);
+  for (const name of named) form.setError(name, { message: error.fields[name] });
+  if (named.length === 0) form.setError('root', { message: error.message });
+}
+
+interface Options<Values extends FieldValues, Checked, Input, Result> extends Omit<
+  WriteOptions<Input, Result>,
+  'retryWith'
+> {
+  /** It receives a refusal: on its fields where the API names them, else as the root error. */
+  form: UseFormReturn<Values, unknown, Checked>;
+  /** What to send, from the form's checked values. Return undefined to send nothing. */
+  toInput: (values: Checked) => NoInfer<Input> | undefined | Promise<NoInfer<Input> | undefined>;
+}
+
+/** Sends a form. Retry submits the form as it then stands, and leaves when the form does. */
+export function useFormWrite<Values extends FieldValues, Checked, Input, Result>(
+  definition: Write<Input, Result>,
+  { form, toInput, onSuccess, onError }: Options<Values, Checked, Input, Result>,
+) {
+  const submitting = useRef(false);
+  const onScreen = useRef(true);
+
+  const write = useWrite(definition, {
+    onSuccess,
+    onError(error, input) {
+      if (onError?.(error, input)) return true;
+      if (!onScreen.current || !isRefusal(error)) return false;
+      showInForm(form, error);
+      return true;
+    },
+    retryWith: () => (onScreen.current ? submit : undefined),
+  });
+
+  const submit: () => void = useStableHandler<void>(async () => {
+    if (submitting.current) return;
+    submitting.current = true;
+    try {
+      await form.handleSubmit(async (values) => {
+        const input = await toInput(values);
+        if (input !== undefined) await write.run(input);
+      })();
+    } finally {
+      submitting.current = false;
+    }
+  });
+
+  const withdrawRetry = useEffectEvent(write.withdrawRetry);
+  useEffect(() => {
+    onScreen.current = true;
+    return () => {
+      onScreen.current = false;
+      withdrawRetry();
+    };
+  }, []);
+
+  return { submit, pending: write.pending, input: write.input };
+}

@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+import { restoreQueries, storeQueries } from '@/services/offline-cache';
+import { createQueryClient } from '@/services/query-client';
+
+export const useNewQueryClient = () => useState(createQueryClient)[0];
+
+/** One query client per session. It is given out once it has been filled from the device. */
+export function useAccountQueryClient(token: string) {
+  const client = useNewQueryClient();
+  const [restored, setRestored] = useState(false);
+  useEffect(() => {
+    // A damaged cache is no reason not to start: the next save replaces it.
+    const start = () => setRestored(true);
+    restoreQueries(client, token).then(start, start);
+    return storeQueries(client, token);
+  }, [client, token]);
+  return restored ? client : null;
+}
