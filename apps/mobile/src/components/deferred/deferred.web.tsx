@@ -18,7 +18,7 @@ function load() {
   );
 }
 
-addEventListener('load', () => setTimeout(load, HEAD_START_MS));
+setTimeout(load, HEAD_START_MS);
 
 function Arriving() {
   const { error } = useScript();
