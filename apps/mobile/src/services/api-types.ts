@@ -37,6 +37,7 @@ export interface paths {
           "application/json": {
             email: string;
             password: string;
+            deviceId?: string;
           };
         };
       };
@@ -66,6 +67,7 @@ export interface paths {
           "application/json": {
             email: string;
             password: string;
+            deviceId?: string;
           };
         };
       };
@@ -89,6 +91,59 @@ export interface paths {
     };
     post: {
       parameters: {
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              /** @enum {boolean} */
+              ok: true;
+            };
+          };
+        };
+      };
+    };
+  };
+  "/me/other-sessions": {
+    parameters: {
+    };
+    delete: {
+      parameters: {
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              /** @enum {boolean} */
+              ok: true;
+            };
+          };
+        };
+      };
+    };
+  };
+  "/me/password": {
+    parameters: {
+    };
+    put: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            currentPassword: string;
+            password: string;
+            deviceId?: string;
+          };
+        };
       };
       responses: {
         /** @description Default Response */
@@ -147,6 +202,7 @@ export interface paths {
             email: string;
             code: string;
             password: string;
+            deviceId?: string;
           };
         };
       };
@@ -159,6 +215,57 @@ export interface paths {
           content: {
             "application/json": {
               token: string;
+            };
+          };
+        };
+      };
+    };
+  };
+  "/auth/confirm": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            code: string;
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              /** @enum {boolean} */
+              ok: true;
+            };
+          };
+        };
+      };
+    };
+  };
+  "/auth/confirm/resend": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              /** @enum {boolean} */
+              ok: true;
             };
           };
         };
@@ -204,6 +311,7 @@ export interface paths {
               id: string;
               authUid: string;
               email: string;
+              emailConfirmed: boolean;
               /** Format: date-time */
               createdAt: string;
               pushTokens: string[];
@@ -252,6 +360,55 @@ export interface paths {
             companyType: "production" | "agency" | "brand" | "independent" | "other";
             city: string;
             geo: {
+              lat: number;
+              lng: number;
+            };
+            logoPath?: string | null;
+            website?: string | null;
+            bio?: string;
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              recruiterId: string;
+              companyName: string;
+              roleTitle: string;
+              /** @enum {string} */
+              companyType: "production" | "agency" | "brand" | "independent" | "other";
+              city: string;
+              geo: {
+                lat: number;
+                lng: number;
+              };
+              logoPath: string | null;
+              logoUrl: string | null;
+              website: string | null;
+              bio: string;
+              complete: boolean;
+            } | null;
+          };
+        };
+      };
+    };
+    patch: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            companyName?: string;
+            roleTitle?: string;
+            /** @enum {string} */
+            companyType?: "production" | "agency" | "brand" | "independent" | "other";
+            city?: string;
+            geo?: {
               lat: number;
               lng: number;
             };
@@ -493,6 +650,7 @@ export interface paths {
             "application/json": {
               path: string;
               url: string;
+              durationSec?: number;
             };
           };
         };
@@ -1592,7 +1750,7 @@ export interface paths {
   "/me/events": {
     parameters: {
     };
-    /** @description Server-sent events. `push` carries a Notification; `refresh` says that lists or counts changed. Send the last id seen as `Last-Event-ID` to get the pushes missed since. */
+    /** @description Server-sent events. `push` carries a Notification; `refresh` names the `subjects` that changed, with their `ids` when they are few. Send the last id seen as `Last-Event-ID` to get the pushes missed since. */
     get: {
       parameters: {
       };
@@ -2407,6 +2565,7 @@ export interface paths {
             /** Format: date */
             deadline: string;
             openings: number;
+            publish?: boolean;
           };
         };
       };
@@ -2495,6 +2654,25 @@ export interface paths {
                 lastActiveAt: string;
                 distanceKm: number | null;
               } | null;
+              candidate: {
+                openInvite: {
+                  id: string;
+                  /** @enum {string} */
+                  status: "sent" | "accepted";
+                } | null;
+                futureSlots: {
+                  id: string;
+                  /** @enum {string} */
+                  type: "audition" | "interview";
+                  /** Format: date-time */
+                  start: string;
+                  durationMin: number;
+                  /** @enum {string} */
+                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+                }[];
+                id: string;
+                stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
+              } | null;
               recruiterId: string;
               coverNote: string;
               /** Format: date-time */
@@ -2551,6 +2729,25 @@ export interface paths {
                 /** Format: date-time */
                 lastActiveAt: string;
                 distanceKm: number | null;
+              } | null;
+              candidate: {
+                openInvite: {
+                  id: string;
+                  /** @enum {string} */
+                  status: "sent" | "accepted";
+                } | null;
+                futureSlots: {
+                  id: string;
+                  /** @enum {string} */
+                  type: "audition" | "interview";
+                  /** Format: date-time */
+                  start: string;
+                  durationMin: number;
+                  /** @enum {string} */
+                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+                }[];
+                id: string;
+                stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
               } | null;
               recruiterId: string;
               coverNote: string;
@@ -2614,6 +2811,25 @@ export interface paths {
                   lastActiveAt: string;
                   distanceKm: number | null;
                 } | null;
+                candidate: {
+                  openInvite: {
+                    id: string;
+                    /** @enum {string} */
+                    status: "sent" | "accepted";
+                  } | null;
+                  futureSlots: {
+                    id: string;
+                    /** @enum {string} */
+                    type: "audition" | "interview";
+                    /** Format: date-time */
+                    start: string;
+                    durationMin: number;
+                    /** @enum {string} */
+                    status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+                  }[];
+                  id: string;
+                  stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
+                } | null;
                 recruiterId: string;
                 coverNote: string;
                 /** Format: date-time */
@@ -2632,6 +2848,40 @@ export interface paths {
                 rejected: number;
                 withdrawn: number;
               };
+            };
+          };
+        };
+      };
+    };
+  };
+  "/applications/bulk": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            applicationIds: string[];
+            /** @enum {string} */
+            status: "rejected";
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              results: {
+                artistId: string;
+                ok: boolean;
+                code?: string;
+              }[];
             };
           };
         };
@@ -2678,6 +2928,13 @@ export interface paths {
                 distanceKm: number | null;
               } | null;
               callIds: string[];
+              candidates: {
+                id: string;
+                callId: string;
+                callTitle: string;
+                /** @enum {string} */
+                stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+              }[];
               note: string;
               /** Format: date-time */
               addedAt: string;
@@ -2752,6 +3009,13 @@ export interface paths {
                 distanceKm: number | null;
               } | null;
               callIds: string[];
+              candidates: {
+                id: string;
+                callId: string;
+                callTitle: string;
+                /** @enum {string} */
+                stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+              }[];
               note: string;
               /** Format: date-time */
               addedAt: string;
@@ -2806,6 +3070,13 @@ export interface paths {
                   distanceKm: number | null;
                 } | null;
                 callIds: string[];
+                candidates: {
+                  id: string;
+                  callId: string;
+                  callTitle: string;
+                  /** @enum {string} */
+                  stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+                }[];
                 note: string;
                 /** Format: date-time */
                 addedAt: string;
@@ -2862,6 +3133,13 @@ export interface paths {
                 distanceKm: number | null;
               } | null;
               callIds: string[];
+              candidates: {
+                id: string;
+                callId: string;
+                callTitle: string;
+                /** @enum {string} */
+                stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+              }[];
               note: string;
               /** Format: date-time */
               addedAt: string;
@@ -2945,6 +3223,25 @@ export interface paths {
                 /** Format: date-time */
                 lastActiveAt: string;
                 distanceKm: number | null;
+              } | null;
+              candidate: {
+                openInvite: {
+                  id: string;
+                  /** @enum {string} */
+                  status: "sent" | "accepted";
+                } | null;
+                futureSlots: {
+                  id: string;
+                  /** @enum {string} */
+                  type: "audition" | "interview";
+                  /** Format: date-time */
+                  start: string;
+                  durationMin: number;
+                  /** @enum {string} */
+                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+                }[];
+                id: string;
+                stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
               } | null;
               recruiterId: string;
               message: string;
@@ -3044,6 +3341,25 @@ export interface paths {
                 lastActiveAt: string;
                 distanceKm: number | null;
               } | null;
+              candidate: {
+                openInvite: {
+                  id: string;
+                  /** @enum {string} */
+                  status: "sent" | "accepted";
+                } | null;
+                futureSlots: {
+                  id: string;
+                  /** @enum {string} */
+                  type: "audition" | "interview";
+                  /** Format: date-time */
+                  start: string;
+                  durationMin: number;
+                  /** @enum {string} */
+                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+                }[];
+                id: string;
+                stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
+              } | null;
               recruiterId: string;
               message: string;
               slotId: string | null;
@@ -3123,6 +3439,25 @@ export interface paths {
                   /** Format: date-time */
                   lastActiveAt: string;
                   distanceKm: number | null;
+                } | null;
+                candidate: {
+                  openInvite: {
+                    id: string;
+                    /** @enum {string} */
+                    status: "sent" | "accepted";
+                  } | null;
+                  futureSlots: {
+                    id: string;
+                    /** @enum {string} */
+                    type: "audition" | "interview";
+                    /** Format: date-time */
+                    start: string;
+                    durationMin: number;
+                    /** @enum {string} */
+                    status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+                  }[];
+                  id: string;
+                  stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
                 } | null;
                 recruiterId: string;
                 message: string;
@@ -3213,6 +3548,25 @@ export interface paths {
                 /** Format: date-time */
                 lastActiveAt: string;
                 distanceKm: number | null;
+              } | null;
+              candidate: {
+                openInvite: {
+                  id: string;
+                  /** @enum {string} */
+                  status: "sent" | "accepted";
+                } | null;
+                futureSlots: {
+                  id: string;
+                  /** @enum {string} */
+                  type: "audition" | "interview";
+                  /** Format: date-time */
+                  start: string;
+                  durationMin: number;
+                  /** @enum {string} */
+                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+                }[];
+                id: string;
+                stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
               } | null;
               recruiterId: string;
               message: string;
@@ -3746,6 +4100,106 @@ export interface paths {
       };
     };
   };
+  "/audition-days/preview": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            /** @enum {string} */
+            type: "audition" | "interview";
+            /** Format: date-time */
+            start: string;
+            durationMin: number;
+            place?: string | null;
+            videoLink?: string | null;
+            notes?: string | null;
+            callId: string;
+            artistIds: string[];
+            gapMin: number;
+            expectedStarts?: string[];
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              results: {
+                artistId: string;
+                ok: boolean;
+                code?: string;
+                /** Format: date-time */
+                start?: string;
+              }[];
+              busy: {
+                /** Format: date-time */
+                start: string;
+                durationMin: number;
+              }[];
+            };
+          };
+        };
+      };
+    };
+  };
+  "/audition-days": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            /** @enum {string} */
+            type: "audition" | "interview";
+            /** Format: date-time */
+            start: string;
+            durationMin: number;
+            place?: string | null;
+            videoLink?: string | null;
+            notes?: string | null;
+            callId: string;
+            artistIds: string[];
+            gapMin: number;
+            expectedStarts?: string[];
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        201: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              results: {
+                artistId: string;
+                ok: boolean;
+                code?: string;
+                /** Format: date-time */
+                start?: string;
+              }[];
+              busy: {
+                /** Format: date-time */
+                start: string;
+                durationMin: number;
+              }[];
+            };
+          };
+        };
+      };
+    };
+  };
   "/dashboard": {
     parameters: {
     };
@@ -3774,7 +4228,7 @@ export interface paths {
                 items: {
                   id: string;
                   /** @enum {string} */
-                  kind: "unread_reply" | "accepted_invite" | "declined_slot" | "new_applications" | "expiring_invite" | "closing_call";
+                  kind: "dropout" | "unread_reply" | "accepted_invite" | "declined_slot" | "new_applications" | "undecided" | "standing_decision" | "expiring_invite" | "closing_call";
                   refId: string;
                   /** Format: date-time */
                   at: string;
@@ -3798,6 +4252,27 @@ export interface paths {
                     lastActiveAt: string;
                     distanceKm: number | null;
                   } | null;
+                  candidateId: string | null;
+                  stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
+                  backups: {
+                    id: string;
+                    stageName: string;
+                    categories: string[];
+                    /** @enum {string} */
+                    gender: "female" | "male" | "non_binary" | "undisclosed";
+                    age: number;
+                    heightCm: number | null;
+                    languages: string[];
+                    skills: string[];
+                    /** @enum {string} */
+                    experience: "new" | "mid" | "pro";
+                    city: string;
+                    photoUrl: string | null;
+                    hasReel: boolean;
+                    /** Format: date-time */
+                    lastActiveAt: string;
+                    distanceKm: number | null;
+                  }[];
                   callId: string | null;
                   callTitle: string | null;
                   count: number;
@@ -3807,10 +4282,13 @@ export interface paths {
                 page: number;
                 pageSize: number;
                 counts: {
+                  dropout: number;
                   unread_reply: number;
                   accepted_invite: number;
                   declined_slot: number;
                   new_applications: number;
+                  undecided: number;
+                  standing_decision: number;
                   expiring_invite: number;
                   closing_call: number;
                 };
@@ -3821,8 +4299,14 @@ export interface paths {
                 invited: number;
                 accepted: number;
                 scheduled: number;
+                auditioned: number;
+                callback: number;
+                hold: number;
+                offered: number;
+                booked: number;
                 declined: number;
                 rejected: number;
+                released: number;
               };
               calls: {
                 id: string;
@@ -3838,8 +4322,14 @@ export interface paths {
                   invited: number;
                   accepted: number;
                   scheduled: number;
+                  auditioned: number;
+                  callback: number;
+                  hold: number;
+                  offered: number;
+                  booked: number;
                   declined: number;
                   rejected: number;
+                  released: number;
                 };
               }[];
               applicationDays: {
@@ -3968,8 +4458,14 @@ export interface paths {
                   invited: number;
                   accepted: number;
                   scheduled: number;
+                  auditioned: number;
+                  callback: number;
+                  hold: number;
+                  offered: number;
+                  booked: number;
                   declined: number;
                   rejected: number;
+                  released: number;
                 };
               }[];
               total: number;
@@ -3989,7 +4485,7 @@ export interface paths {
         query?: {
           page?: number;
           pageSize?: number;
-          kind?: "unread_reply" | "accepted_invite" | "declined_slot" | "new_applications" | "expiring_invite" | "closing_call";
+          kind?: "dropout" | "unread_reply" | "accepted_invite" | "declined_slot" | "new_applications" | "undecided" | "standing_decision" | "expiring_invite" | "closing_call";
         };
       };
       responses: {
@@ -4003,7 +4499,7 @@ export interface paths {
               items: {
                 id: string;
                 /** @enum {string} */
-                kind: "unread_reply" | "accepted_invite" | "declined_slot" | "new_applications" | "expiring_invite" | "closing_call";
+                kind: "dropout" | "unread_reply" | "accepted_invite" | "declined_slot" | "new_applications" | "undecided" | "standing_decision" | "expiring_invite" | "closing_call";
                 refId: string;
                 /** Format: date-time */
                 at: string;
@@ -4027,6 +4523,27 @@ export interface paths {
                   lastActiveAt: string;
                   distanceKm: number | null;
                 } | null;
+                candidateId: string | null;
+                stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
+                backups: {
+                  id: string;
+                  stageName: string;
+                  categories: string[];
+                  /** @enum {string} */
+                  gender: "female" | "male" | "non_binary" | "undisclosed";
+                  age: number;
+                  heightCm: number | null;
+                  languages: string[];
+                  skills: string[];
+                  /** @enum {string} */
+                  experience: "new" | "mid" | "pro";
+                  city: string;
+                  photoUrl: string | null;
+                  hasReel: boolean;
+                  /** Format: date-time */
+                  lastActiveAt: string;
+                  distanceKm: number | null;
+                }[];
                 callId: string | null;
                 callTitle: string | null;
                 count: number;
@@ -4036,10 +4553,13 @@ export interface paths {
               page: number;
               pageSize: number;
               counts: {
+                dropout: number;
                 unread_reply: number;
                 accepted_invite: number;
                 declined_slot: number;
                 new_applications: number;
+                undecided: number;
+                standing_decision: number;
                 expiring_invite: number;
                 closing_call: number;
               };
@@ -4126,16 +4646,219 @@ export interface paths {
               items: {
                 artistId: string;
                 standings: {
+                  id: string;
                   projectId: string;
                   projectTitle: string;
                   callId: string | null;
                   callTitle: string | null;
                   /** @enum {string} */
-                  stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "declined" | "rejected";
+                  stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
                   /** Format: date-time */
                   since: string;
                   slotStart: string | null;
                 }[];
+              }[];
+            };
+          };
+        };
+      };
+    };
+  };
+  "/pipeline/{id}": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        path: {
+          id: string;
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              id: string;
+              projectId: string;
+              projectTitle: string;
+              callId: string | null;
+              callTitle: string | null;
+              /** @enum {string} */
+              stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+              /** Format: date-time */
+              since: string;
+              slotStart: string | null;
+              artistId: string;
+              artist: {
+                id: string;
+                stageName: string;
+                categories: string[];
+                /** @enum {string} */
+                gender: "female" | "male" | "non_binary" | "undisclosed";
+                age: number;
+                heightCm: number | null;
+                languages: string[];
+                skills: string[];
+                /** @enum {string} */
+                experience: "new" | "mid" | "pro";
+                city: string;
+                photoUrl: string | null;
+                hasReel: boolean;
+                /** Format: date-time */
+                lastActiveAt: string;
+                distanceKm: number | null;
+              } | null;
+              openInvite: {
+                id: string;
+                /** @enum {string} */
+                status: "sent" | "accepted";
+              } | null;
+              futureSlots: {
+                id: string;
+                /** @enum {string} */
+                type: "audition" | "interview";
+                /** Format: date-time */
+                start: string;
+                durationMin: number;
+                /** @enum {string} */
+                status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+              }[];
+              rating: ("yes" | "maybe" | "no") | null;
+              note: string;
+              backup: boolean;
+              votes: {
+                reviewer: string;
+                /** @enum {string} */
+                vote: "yes" | "maybe" | "no";
+                comment: string;
+              }[];
+              /** Format: date-time */
+              activityAt: string;
+              roleCount: number;
+              applicationId: string | null;
+              applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
+              history: {
+                id: string;
+                /** @enum {string} */
+                kind: "applied" | "withdrew" | "application_removed" | "reconsidered" | "shortlisted" | "unshortlisted" | "rated" | "invited" | "invite_accepted" | "invite_declined" | "invite_cancelled" | "invite_expired" | "slot_proposed" | "slot_moved" | "slot_relocated" | "slot_confirmed" | "slot_declined" | "slot_cancelled" | "slot_missed" | "slot_done" | "callback" | "hold" | "offered" | "booked" | "taken_back" | "rejected" | "released";
+                /** Format: date-time */
+                at: string;
+                refId: string | null;
+                detail: {
+                  /** @enum {string} */
+                  type?: "audition" | "interview";
+                  /** Format: date-time */
+                  start?: string;
+                  rating?: ("yes" | "maybe" | "no") | null;
+                };
+              }[];
+            };
+          };
+        };
+      };
+    };
+    patch: {
+      parameters: {
+        path: {
+          id: string;
+        };
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            /** @enum {string} */
+            stage?: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+            rating?: ("yes" | "maybe" | "no") | null;
+            note?: string;
+            backup?: boolean;
+            message?: string;
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              id: string;
+              projectId: string;
+              projectTitle: string;
+              callId: string | null;
+              callTitle: string | null;
+              /** @enum {string} */
+              stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+              /** Format: date-time */
+              since: string;
+              slotStart: string | null;
+              artistId: string;
+              artist: {
+                id: string;
+                stageName: string;
+                categories: string[];
+                /** @enum {string} */
+                gender: "female" | "male" | "non_binary" | "undisclosed";
+                age: number;
+                heightCm: number | null;
+                languages: string[];
+                skills: string[];
+                /** @enum {string} */
+                experience: "new" | "mid" | "pro";
+                city: string;
+                photoUrl: string | null;
+                hasReel: boolean;
+                /** Format: date-time */
+                lastActiveAt: string;
+                distanceKm: number | null;
+              } | null;
+              openInvite: {
+                id: string;
+                /** @enum {string} */
+                status: "sent" | "accepted";
+              } | null;
+              futureSlots: {
+                id: string;
+                /** @enum {string} */
+                type: "audition" | "interview";
+                /** Format: date-time */
+                start: string;
+                durationMin: number;
+                /** @enum {string} */
+                status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+              }[];
+              rating: ("yes" | "maybe" | "no") | null;
+              note: string;
+              backup: boolean;
+              votes: {
+                reviewer: string;
+                /** @enum {string} */
+                vote: "yes" | "maybe" | "no";
+                comment: string;
+              }[];
+              /** Format: date-time */
+              activityAt: string;
+              roleCount: number;
+              applicationId: string | null;
+              applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
+              history: {
+                id: string;
+                /** @enum {string} */
+                kind: "applied" | "withdrew" | "application_removed" | "reconsidered" | "shortlisted" | "unshortlisted" | "rated" | "invited" | "invite_accepted" | "invite_declined" | "invite_cancelled" | "invite_expired" | "slot_proposed" | "slot_moved" | "slot_relocated" | "slot_confirmed" | "slot_declined" | "slot_cancelled" | "slot_missed" | "slot_done" | "callback" | "hold" | "offered" | "booked" | "taken_back" | "rejected" | "released";
+                /** Format: date-time */
+                at: string;
+                refId: string | null;
+                detail: {
+                  /** @enum {string} */
+                  type?: "audition" | "interview";
+                  /** Format: date-time */
+                  start?: string;
+                  rating?: ("yes" | "maybe" | "no") | null;
+                };
               }[];
             };
           };
@@ -4153,7 +4876,11 @@ export interface paths {
           pageSize?: number;
           projectId?: string;
           callId?: string;
-          stage?: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "declined" | "rejected";
+          artistId?: string;
+          /** @example applied */
+          stage?: string;
+          /** @example yes */
+          rating?: string;
           sort?: "activity" | "waiting" | "distance" | "name";
         };
       };
@@ -4166,16 +4893,16 @@ export interface paths {
           content: {
             "application/json": {
               items: {
+                id: string;
                 projectId: string;
                 projectTitle: string;
                 callId: string | null;
                 callTitle: string | null;
                 /** @enum {string} */
-                stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "declined" | "rejected";
+                stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
                 /** Format: date-time */
                 since: string;
                 slotStart: string | null;
-                id: string;
                 artistId: string;
                 artist: {
                   id: string;
@@ -4196,6 +4923,30 @@ export interface paths {
                   lastActiveAt: string;
                   distanceKm: number | null;
                 } | null;
+                openInvite: {
+                  id: string;
+                  /** @enum {string} */
+                  status: "sent" | "accepted";
+                } | null;
+                futureSlots: {
+                  id: string;
+                  /** @enum {string} */
+                  type: "audition" | "interview";
+                  /** Format: date-time */
+                  start: string;
+                  durationMin: number;
+                  /** @enum {string} */
+                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+                }[];
+                rating: ("yes" | "maybe" | "no") | null;
+                note: string;
+                backup: boolean;
+                votes: {
+                  reviewer: string;
+                  /** @enum {string} */
+                  vote: "yes" | "maybe" | "no";
+                  comment: string;
+                }[];
                 /** Format: date-time */
                 activityAt: string;
                 roleCount: number;
@@ -4211,9 +4962,53 @@ export interface paths {
                 invited: number;
                 accepted: number;
                 scheduled: number;
+                auditioned: number;
+                callback: number;
+                hold: number;
+                offered: number;
+                booked: number;
                 declined: number;
                 rejected: number;
+                released: number;
               };
+            };
+          };
+        };
+      };
+    };
+  };
+  "/pipeline/bulk": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            /** @enum {string} */
+            stage?: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+            rating?: ("yes" | "maybe" | "no") | null;
+            note?: string;
+            backup?: boolean;
+            message?: string;
+            ids: string[];
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              results: {
+                id: string;
+                ok: boolean;
+                code?: string;
+              }[];
             };
           };
         };
@@ -4229,6 +5024,9 @@ export interface paths {
           pageSize?: number;
           projectId?: string;
           callId?: string;
+          artistId?: string;
+          /** @example yes */
+          rating?: string;
           sort?: "activity" | "waiting" | "distance" | "name";
         };
       };
@@ -4241,16 +5039,16 @@ export interface paths {
           content: {
             "application/json": {
               items: {
+                id: string;
                 projectId: string;
                 projectTitle: string;
                 callId: string | null;
                 callTitle: string | null;
                 /** @enum {string} */
-                stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "declined" | "rejected";
+                stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
                 /** Format: date-time */
                 since: string;
                 slotStart: string | null;
-                id: string;
                 artistId: string;
                 artist: {
                   id: string;
@@ -4271,6 +5069,30 @@ export interface paths {
                   lastActiveAt: string;
                   distanceKm: number | null;
                 } | null;
+                openInvite: {
+                  id: string;
+                  /** @enum {string} */
+                  status: "sent" | "accepted";
+                } | null;
+                futureSlots: {
+                  id: string;
+                  /** @enum {string} */
+                  type: "audition" | "interview";
+                  /** Format: date-time */
+                  start: string;
+                  durationMin: number;
+                  /** @enum {string} */
+                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+                }[];
+                rating: ("yes" | "maybe" | "no") | null;
+                note: string;
+                backup: boolean;
+                votes: {
+                  reviewer: string;
+                  /** @enum {string} */
+                  vote: "yes" | "maybe" | "no";
+                  comment: string;
+                }[];
                 /** Format: date-time */
                 activityAt: string;
                 roleCount: number;
@@ -4283,8 +5105,14 @@ export interface paths {
                 invited: number;
                 accepted: number;
                 scheduled: number;
+                auditioned: number;
+                callback: number;
+                hold: number;
+                offered: number;
+                booked: number;
                 declined: number;
                 rejected: number;
+                released: number;
               };
             };
           };
@@ -4292,19 +5120,13 @@ export interface paths {
       };
     };
   };
-  "/applications/bulk": {
+  "/projects/{id}/cast": {
     parameters: {
     };
-    post: {
+    get: {
       parameters: {
-      };
-      requestBody: {
-        content: {
-          "application/json": {
-            applicationIds: string[];
-            /** @enum {string} */
-            status: "rejected";
-          };
+        path: {
+          id: string;
         };
       };
       responses: {
@@ -4315,110 +5137,254 @@ export interface paths {
           };
           content: {
             "application/json": {
-              results: {
-                artistId: string;
-                ok: boolean;
-                code?: string;
-              }[];
-            };
-          };
-        };
-      };
-    };
-  };
-  "/audition-days/preview": {
-    parameters: {
-    };
-    post: {
-      parameters: {
-      };
-      requestBody: {
-        content: {
-          "application/json": {
-            /** @enum {string} */
-            type: "audition" | "interview";
-            /** Format: date-time */
-            start: string;
-            durationMin: number;
-            place?: string | null;
-            videoLink?: string | null;
-            notes?: string | null;
-            callId: string;
-            artistIds: string[];
-            gapMin: number;
-            expectedStarts?: string[];
-          };
-        };
-      };
-      responses: {
-        /** @description Default Response */
-        200: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "application/json": {
-              results: {
-                artistId: string;
-                ok: boolean;
-                code?: string;
-                /** Format: date-time */
-                start?: string;
-              }[];
-              busy: {
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
-              }[];
-            };
-          };
-        };
-      };
-    };
-  };
-  "/audition-days": {
-    parameters: {
-    };
-    post: {
-      parameters: {
-      };
-      requestBody: {
-        content: {
-          "application/json": {
-            /** @enum {string} */
-            type: "audition" | "interview";
-            /** Format: date-time */
-            start: string;
-            durationMin: number;
-            place?: string | null;
-            videoLink?: string | null;
-            notes?: string | null;
-            callId: string;
-            artistIds: string[];
-            gapMin: number;
-            expectedStarts?: string[];
-          };
-        };
-      };
-      responses: {
-        /** @description Default Response */
-        201: {
-          headers: {
-            [name: string]: unknown;
-          };
-          content: {
-            "application/json": {
-              results: {
-                artistId: string;
-                ok: boolean;
-                code?: string;
-                /** Format: date-time */
-                start?: string;
-              }[];
-              busy: {
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
+              roles: {
+                callId: string;
+                title: string;
+                openings: number;
+                booked: {
+                  id: string;
+                  projectId: string;
+                  projectTitle: string;
+                  callId: string | null;
+                  callTitle: string | null;
+                  /** @enum {string} */
+                  stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+                  /** Format: date-time */
+                  since: string;
+                  slotStart: string | null;
+                  artistId: string;
+                  artist: {
+                    id: string;
+                    stageName: string;
+                    categories: string[];
+                    /** @enum {string} */
+                    gender: "female" | "male" | "non_binary" | "undisclosed";
+                    age: number;
+                    heightCm: number | null;
+                    languages: string[];
+                    skills: string[];
+                    /** @enum {string} */
+                    experience: "new" | "mid" | "pro";
+                    city: string;
+                    photoUrl: string | null;
+                    hasReel: boolean;
+                    /** Format: date-time */
+                    lastActiveAt: string;
+                    distanceKm: number | null;
+                  } | null;
+                  openInvite: {
+                    id: string;
+                    /** @enum {string} */
+                    status: "sent" | "accepted";
+                  } | null;
+                  futureSlots: {
+                    id: string;
+                    /** @enum {string} */
+                    type: "audition" | "interview";
+                    /** Format: date-time */
+                    start: string;
+                    durationMin: number;
+                    /** @enum {string} */
+                    status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+                  }[];
+                  rating: ("yes" | "maybe" | "no") | null;
+                  note: string;
+                  backup: boolean;
+                  votes: {
+                    reviewer: string;
+                    /** @enum {string} */
+                    vote: "yes" | "maybe" | "no";
+                    comment: string;
+                  }[];
+                  /** Format: date-time */
+                  activityAt: string;
+                  roleCount: number;
+                  applicationId: string | null;
+                  applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
+                }[];
+                offered: {
+                  id: string;
+                  projectId: string;
+                  projectTitle: string;
+                  callId: string | null;
+                  callTitle: string | null;
+                  /** @enum {string} */
+                  stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+                  /** Format: date-time */
+                  since: string;
+                  slotStart: string | null;
+                  artistId: string;
+                  artist: {
+                    id: string;
+                    stageName: string;
+                    categories: string[];
+                    /** @enum {string} */
+                    gender: "female" | "male" | "non_binary" | "undisclosed";
+                    age: number;
+                    heightCm: number | null;
+                    languages: string[];
+                    skills: string[];
+                    /** @enum {string} */
+                    experience: "new" | "mid" | "pro";
+                    city: string;
+                    photoUrl: string | null;
+                    hasReel: boolean;
+                    /** Format: date-time */
+                    lastActiveAt: string;
+                    distanceKm: number | null;
+                  } | null;
+                  openInvite: {
+                    id: string;
+                    /** @enum {string} */
+                    status: "sent" | "accepted";
+                  } | null;
+                  futureSlots: {
+                    id: string;
+                    /** @enum {string} */
+                    type: "audition" | "interview";
+                    /** Format: date-time */
+                    start: string;
+                    durationMin: number;
+                    /** @enum {string} */
+                    status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+                  }[];
+                  rating: ("yes" | "maybe" | "no") | null;
+                  note: string;
+                  backup: boolean;
+                  votes: {
+                    reviewer: string;
+                    /** @enum {string} */
+                    vote: "yes" | "maybe" | "no";
+                    comment: string;
+                  }[];
+                  /** Format: date-time */
+                  activityAt: string;
+                  roleCount: number;
+                  applicationId: string | null;
+                  applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
+                }[];
+                hold: {
+                  id: string;
+                  projectId: string;
+                  projectTitle: string;
+                  callId: string | null;
+                  callTitle: string | null;
+                  /** @enum {string} */
+                  stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+                  /** Format: date-time */
+                  since: string;
+                  slotStart: string | null;
+                  artistId: string;
+                  artist: {
+                    id: string;
+                    stageName: string;
+                    categories: string[];
+                    /** @enum {string} */
+                    gender: "female" | "male" | "non_binary" | "undisclosed";
+                    age: number;
+                    heightCm: number | null;
+                    languages: string[];
+                    skills: string[];
+                    /** @enum {string} */
+                    experience: "new" | "mid" | "pro";
+                    city: string;
+                    photoUrl: string | null;
+                    hasReel: boolean;
+                    /** Format: date-time */
+                    lastActiveAt: string;
+                    distanceKm: number | null;
+                  } | null;
+                  openInvite: {
+                    id: string;
+                    /** @enum {string} */
+                    status: "sent" | "accepted";
+                  } | null;
+                  futureSlots: {
+                    id: string;
+                    /** @enum {string} */
+                    type: "audition" | "interview";
+                    /** Format: date-time */
+                    start: string;
+                    durationMin: number;
+                    /** @enum {string} */
+                    status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+                  }[];
+                  rating: ("yes" | "maybe" | "no") | null;
+                  note: string;
+                  backup: boolean;
+                  votes: {
+                    reviewer: string;
+                    /** @enum {string} */
+                    vote: "yes" | "maybe" | "no";
+                    comment: string;
+                  }[];
+                  /** Format: date-time */
+                  activityAt: string;
+                  roleCount: number;
+                  applicationId: string | null;
+                  applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
+                }[];
+                backups: {
+                  id: string;
+                  projectId: string;
+                  projectTitle: string;
+                  callId: string | null;
+                  callTitle: string | null;
+                  /** @enum {string} */
+                  stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+                  /** Format: date-time */
+                  since: string;
+                  slotStart: string | null;
+                  artistId: string;
+                  artist: {
+                    id: string;
+                    stageName: string;
+                    categories: string[];
+                    /** @enum {string} */
+                    gender: "female" | "male" | "non_binary" | "undisclosed";
+                    age: number;
+                    heightCm: number | null;
+                    languages: string[];
+                    skills: string[];
+                    /** @enum {string} */
+                    experience: "new" | "mid" | "pro";
+                    city: string;
+                    photoUrl: string | null;
+                    hasReel: boolean;
+                    /** Format: date-time */
+                    lastActiveAt: string;
+                    distanceKm: number | null;
+                  } | null;
+                  openInvite: {
+                    id: string;
+                    /** @enum {string} */
+                    status: "sent" | "accepted";
+                  } | null;
+                  futureSlots: {
+                    id: string;
+                    /** @enum {string} */
+                    type: "audition" | "interview";
+                    /** Format: date-time */
+                    start: string;
+                    durationMin: number;
+                    /** @enum {string} */
+                    status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+                  }[];
+                  rating: ("yes" | "maybe" | "no") | null;
+                  note: string;
+                  backup: boolean;
+                  votes: {
+                    reviewer: string;
+                    /** @enum {string} */
+                    vote: "yes" | "maybe" | "no";
+                    comment: string;
+                  }[];
+                  /** Format: date-time */
+                  activityAt: string;
+                  roleCount: number;
+                  applicationId: string | null;
+                  applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
+                }[];
               }[];
             };
           };
