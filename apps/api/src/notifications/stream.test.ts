@@ -63,6 +63,28 @@ test('a toggle silences its pushes, but not the list or the refresh', async () =
   expect((await me.get('/notifications')).body.total).toBe(4);
 });
 
+test('a swipe is one refresh, which names what it touched', async () => {
+  const me = await api.signUp();
+  const call = await publishCall(me);
+  const { id } = await artist.apply(call.id, asha);
+  const stream = await listen(me);
+  // Whatever the steps above still had to say comes before this.
+  const marker = await addProject(me);
+  await expect.poll(() => stream.events.at(-1).data.ids.projects).toContain(marker.id);
+  const before = stream.events.length;
+  await me.patch(`/applications/${id}`, { status: 'shortlisted' });
+  await expect
+    .poll(() => stream.events.slice(before))
+    .toMatchObject([
+      {
+        data: {
+          subjects: ['candidates', 'applications', 'shortlist'],
+          ids: { candidates: [`${call.id}:${asha}`], applications: [id] },
+        },
+      },
+    ]);
+});
+
 test('hiding an artist refreshes the recruiters who list them', async () => {
   const me = await api.signUp();
   const [shy] = await api.addArtists({});
