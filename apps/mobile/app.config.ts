@@ -12,6 +12,7 @@ const config: ExpoConfig = {
   scheme: 'callboard',
   version: '0.1.0',
   icon: './assets/icon.png',
+  orientation: 'default',
   userInterfaceStyle: 'dark',
   backgroundColor: BLACK,
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
@@ -34,7 +35,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Callboard uses your location to find artists near you.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The module links Core Motion, and the App Store refuses that without a purpose (ITMS-90683).
+        motionUsagePermission: 'Callboard never reads your motion, and works the same without it.',
       },
     ],
     [

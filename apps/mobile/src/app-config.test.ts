@@ -14,7 +14,12 @@ test('the native projects ask only for the permissions that the app uses', () =>
   });
   expect(asked.sort()).toEqual(
     Platform.select({
-      ios: ['NSLocationWhenInUseUsageDescription', 'NSPhotoLibraryUsageDescription'],
+      // expo-location links Core Motion, which the App Store accepts only with a purpose.
+      ios: [
+        'NSLocationWhenInUseUsageDescription',
+        'NSMotionUsageDescription',
+        'NSPhotoLibraryUsageDescription',
+      ],
       // Up to Android 12, the photo picker's permission request needs both storage permissions.
       android: [
         'ACCESS_COARSE_LOCATION',

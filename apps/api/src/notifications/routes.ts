@@ -3,6 +3,7 @@ import {
   notification,
   notificationChange,
   notificationPage,
+  notificationsChange,
   OK,
   pageQuery,
 } from '@callboard/contract';
@@ -26,9 +27,10 @@ export const notificationRoutes: Routes = async (app, { context: { db } }) => {
 
   app.patch(
     '/notifications',
-    { schema: { body: notificationChange, response: { 200: acknowledged } } },
-    async ({ recruiterId }) => {
-      await db.transaction((tx) => markNotificationsRead(tx, recruiterId));
+    { schema: { body: notificationsChange, response: { 200: acknowledged } } },
+    async ({ recruiterId, body: { refId } }) => {
+      const about = refId === undefined ? undefined : eq(notifications.refId, refId);
+      await db.transaction((tx) => markNotificationsRead(tx, recruiterId, about));
       return OK;
     },
   );

@@ -25,7 +25,7 @@ const rowsOf = <Item>(list: List<Item> | undefined) =>
   list && 'pages' in list ? list.pages.flatMap(({ items }) => items) : (list?.items ?? []);
 
 /** The newest copy of a record in any list that is loaded. */
-function findListed<Item extends Row>(client: QueryClient, keys: Keys, id: string) {
+export function findListed<Item extends Row>(client: QueryClient, keys: Keys, id: string) {
   const copies = client
     .getQueriesData<List<Item>>({ queryKey: keys.lists })
     .flatMap(([key, list]) => {

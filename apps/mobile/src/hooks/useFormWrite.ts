@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import type { FieldErrors, FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { isRefusal, type ApiError } from '@/lib/api-error';
 import { useStableHandler } from './useStableHandler';
 import { useWrite, type WriteOptions } from './useWrite';
@@ -57,6 +57,23 @@ export function useFormWrite<Values extends FieldValues, Checked, Input, Result>
       submitting.current = false;
     }
   });
+
+  // The form itself checks only the edited field again, but one field's edit can mend another.
+  const { subscribe, clearErrors, trigger } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ errors = {}, name, type }) {
+          if (type !== 'change') return;
+          const { root, ...fields } = errors as FieldErrors;
+          if (root) clearErrors('root');
+          const others = Object.keys(fields).filter((field) => field !== name);
+          if (others.length > 0) void trigger(others as Path<Values>[]);
+        },
+      }),
+    [subscribe, clearErrors, trigger],
+  );
 
   const withdrawRetry = useEffectEvent(write.withdrawRetry);
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { MAX_PAGE_SIZE, PAGE_SIZE, type Page, type PageQuery } from '@callboard/contract';
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useMinute } from './useMinute';
 import { usePagedQuery, type AnyPage, type PagedOptions } from './usePagedQuery';
 import { useUncovered } from './useRead';
 
@@ -31,7 +32,9 @@ export function useList<P extends AnyPage>({
     return { ...reply, items, page, pageSize: PAGE_SIZE };
   }
 
-  return usePagedQuery({ ...options, fetchPage, subscribed: useUncovered() });
+  const subscribed = useUncovered();
+  useMinute(subscribed);
+  return usePagedQuery({ ...options, fetchPage, subscribed });
 }
 
 /** Every page of a list, for a picker. */

@@ -1,9 +1,9 @@
-import type { Message, MessageQuery, Page, ThreadQuery } from '@callboard/contract';
-import { useQuery, type InfiniteData } from '@tanstack/react-query';
+import type { Message, MessageQuery, Page, Thread, ThreadQuery } from '@callboard/contract';
+import { useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { createQueue } from '@/lib/queue';
 import { messages, threads } from '@/services/messages';
 import { dropOutgoing, markOutgoing, type Outgoing } from '@/stores/chat';
-import { keysOf, useRecord } from './records';
+import { findListed, keysOf, useRecord } from './records';
 import { useList, type Filters } from './useList';
 import { contactWrite, defineWrite } from './write';
 
@@ -18,11 +18,25 @@ export const useThreads = (filters: Filters<ThreadQuery>) =>
 
 export const useThread = (id: string) => useRecord(threadKeys, id, threads.get);
 
-export const useMessages = (filters: Filters<MessageQuery>) =>
+const useMessages = (filters: Filters<MessageQuery>) =>
   useList({
     queryKey: messagesKey(filters),
     fetch: (paging, signal) => messages.list({ ...filters, ...paging }, signal),
   });
+
+/** A thread's messages, newest first. The one that its row previews is there even offline. */
+export function useThreadMessages(thread: Thread) {
+  const { query, items } = useMessages({ threadId: thread.id });
+  const listed = findListed<Thread>(useQueryClient(), threadKeys, thread.id);
+  const { lastMessage } = listed && listed.lastMessageAt > thread.lastMessageAt ? listed : thread;
+  const ahead = lastMessage !== null && lastMessage.sentAt > (items.at(0)?.sentAt ?? '');
+  return {
+    query,
+    items: ahead ? [lastMessage, ...items] : items,
+    /** Messages before the newest may be missing, and are not on their way. */
+    hasGap: ahead && !query.isFetching,
+  };
+}
 
 export const useUnreadMessages = () =>
   useQuery({

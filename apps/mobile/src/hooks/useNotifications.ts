@@ -1,7 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { notifications } from '@/services/notifications';
 import { keysOf } from './records';
+import { useInSight } from './useInSight';
 import { useList } from './useList';
+import { useQuietWrite } from './useWrite';
 import { defineWrite } from './write';
 
 const keys = keysOf('notifications');
@@ -20,3 +23,14 @@ const touches = ['notifications'] as const;
 
 export const markNotificationRead = defineWrite({ send: notifications.markRead, touches });
 export const markAllNotificationsRead = defineWrite({ send: notifications.markAllRead, touches });
+const markReadAbout = defineWrite({ send: notifications.markReadAbout, touches });
+
+/** A record in sight has been seen, by whichever path it was opened, and so has its news. */
+export function useSeen(recordId: string) {
+  const unread = useUnreadNotifications();
+  const inSight = useInSight();
+  const markRead = useQuietWrite(markReadAbout);
+  useEffect(() => {
+    if (inSight && unread > 0) markRead(recordId);
+  }, [recordId, inSight, unread, markRead]);
+}

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { restoreQueries, storeQueries } from '@/services/offline-cache';
 import { createQueryClient } from '@/services/query-client';
+import { restoreUnsentWork, storeUnsentWork } from '@/services/unsent-work';
 
 export const useNewQueryClient = () => useState(createQueryClient)[0];
 
@@ -10,9 +11,10 @@ export function useAccountQueryClient(token: string) {
   const [restored, setRestored] = useState(false);
   useEffect(() => {
     // A damaged cache is no reason not to start: the next save replaces it.
-    const start = () => setRestored(true);
-    restoreQueries(client, token).then(start, start);
-    return storeQueries(client, token);
+    const restoring = [restoreQueries(client, token), restoreUnsentWork(token)];
+    void Promise.allSettled(restoring).then(() => setRestored(true));
+    const stops = [storeQueries(client, token), storeUnsentWork(token)];
+    return () => stops.forEach((stop) => stop());
   }, [client, token]);
   return restored ? client : null;
 }

@@ -1,6 +1,7 @@
 import { useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { startTransition, useCallback, useState } from 'react';
+import { useMinute } from './useMinute';
 
 /** False while another screen or tab covers this one. It changes after the new screen is drawn. */
 export function useUncovered() {
@@ -18,5 +19,7 @@ export function useUncovered() {
 export function useRead<Data, Key extends QueryKey>(
   options: UseQueryOptions<Data, Error, Data, Key>,
 ) {
-  return useQuery({ ...options, subscribed: useUncovered() });
+  const subscribed = useUncovered();
+  useMinute(subscribed);
+  return useQuery({ ...options, subscribed });
 }

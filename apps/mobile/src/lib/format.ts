@@ -12,6 +12,9 @@ export const plural = (count: number, one: string, many = `${one}s`) =>
 export const formatDate = (date: ConfigType) =>
   dayjs(date).format(dayjs().isSame(date, 'year') ? 'D MMM' : 'D MMM YYYY');
 
+/** The last day before `end`: what ends at midnight on the 14th ends on the 13th. */
+export const formatLastDay = (end: ConfigType) => formatDate(dayjs(end).subtract(1, 'ms'));
+
 export const formatTime = (date: ConfigType) => dayjs(date).format('h:mm A');
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };

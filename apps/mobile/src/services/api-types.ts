@@ -1728,6 +1728,7 @@ export interface paths {
           "application/json": {
             /** @enum {boolean} */
             read: true;
+            refId?: string;
           };
         };
       };

@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { ApiError } from '@/lib/api-error';
 import { endSession, useSession } from '@/stores/session';
 import type { BareRoute, Body, Method, Only, Parts, Query, Reply, Route } from './api-shapes';
+import { watchReach } from './reachability';
 
 /** In development the API runs beside the bundler. A built web app is served by the API itself. */
 function defaultApiUrl() {
@@ -27,6 +28,18 @@ function toApiError(error: unknown) {
 
 // No cookie is used, and looking for an XSRF one would hold up every request.
 const client = create({ baseURL: API_URL, timeout: 15_000, withXSRFToken: false });
+
+const HEALTH_TIMEOUT_MS = 5_000;
+
+/** Nothing came back, or only a proxy's error page. */
+const isUnanswered = (error: unknown) => error instanceof ApiError && error.code === 'unreachable';
+
+export const checkReach = watchReach(() =>
+  client.get('/health', { timeout: HEALTH_TIMEOUT_MS }).then(
+    () => true,
+    (cause) => !isUnanswered(toApiError(cause)),
+  ),
+);
 
 interface Sending {
   /** The `Idempotency-Key` of a request that creates something. */
@@ -64,6 +77,7 @@ async function request(method: Method, route: string, parts: AnyParts = {}) {
     return reply.data;
   } catch (cause) {
     const error = toApiError(cause);
+    if (isUnanswered(error)) void checkReach();
     // A late 401 for an earlier session must not end the current one.
     const isCurrent = token !== null && token === useSession.getState().token;
     if (isCurrent && error instanceof ApiError && error.status === 401) await endSession('expired');

@@ -6,5 +6,6 @@ export const notifications = {
     api.get('/notifications', { query, signal }),
   markRead: (id: string) =>
     api.patch('/notifications/{id}', { path: { id }, body: { read: true } }),
+  markReadAbout: (refId: string) => api.patch('/notifications', { body: { read: true, refId } }),
   markAllRead: () => api.patch('/notifications', { body: { read: true } }),
 };

@@ -3,6 +3,7 @@ import { focusManager, type Query, type QueryClient, type QueryKey } from '@tans
 import Constants from 'expo-constants';
 import { isNotFound } from '@/lib/api-error';
 import { onSessionEnd, useSession } from '@/stores/session';
+import { eraseStored, ownerOf } from './account-storage';
 import { clearPhotoCache } from './photo-cache';
 import type { OfflineShelf } from './query-client';
 
@@ -16,21 +17,12 @@ const SAVE_DELAY_MS = 250;
 
 type Entry = [queryKey: QueryKey, updatedAt: number, data: unknown];
 
-/** Names this session's values, in this version of the app, without revealing the token. */
-function keyOf(token: string, shelf: OfflineShelf) {
-  const owner = [...token].reduce((hash, char) => (hash * 31 + char.charCodeAt(0)) >>> 0, 0);
-  return `${PREFIX}${Constants.expoConfig?.version}.${owner}.${shelf}`;
-}
-
-async function removeAllBut(kept: string[]) {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(
-    keys.filter((key) => key.startsWith(PREFIX) && !kept.includes(key)),
-  );
-}
+/** Another version of the app may not understand these replies. */
+const prefixOf = (token: string) => `${PREFIX}${Constants.expoConfig?.version}.${ownerOf(token)}.`;
+const keyOf = (token: string, shelf: OfflineShelf) => prefixOf(token) + shelf;
 
 onSessionEnd(() => {
-  void removeAllBut([]);
+  void eraseStored(PREFIX);
   clearPhotoCache();
 });
 
@@ -86,7 +78,7 @@ function dropOldUnshelved(client: QueryClient) {
 
 /** Loads this session's stored queries, as stale, and erases anyone else's. */
 export async function restoreQueries(client: QueryClient, token: string) {
-  await removeAllBut(SHELVES.map((shelf) => keyOf(token, shelf)));
+  await eraseStored(PREFIX, prefixOf(token));
   for (const shelf of SHELVES) {
     const entries: Entry[] = JSON.parse((await AsyncStorage.getItem(keyOf(token, shelf))) ?? '[]');
     for (const [queryKey, initialDataUpdatedAt, initialData] of entries) {

@@ -9,11 +9,12 @@ export interface Outgoing {
   body: string;
   /** When the thread's newest message was sent, at the time of writing this one. */
   after: string;
+  writtenAt: number;
   failed: boolean;
 }
 
 interface Chat {
-  /** Typed text and unsent messages outlive their screen, so that leaving it loses neither. */
+  /** Typed text and unsent messages outlive their screen, and a restart. */
   drafts: Record<string, string | undefined>;
   outbox: Outgoing[];
   threadInSight: string | null;

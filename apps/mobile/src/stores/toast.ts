@@ -7,14 +7,22 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-/** `hosts` lists the mounted toast hosts; the last one is in the topmost dialog. */
-export const useToast = create<{ current: Toast | null; hosts: string[] }>(() => ({
-  current: null,
-  hosts: [],
-}));
+/** Where a toast can show, from the back. */
+export const TOAST_PLACES = ['app', 'screen', 'panel'] as const;
+export type ToastPlace = (typeof TOAST_PLACES)[number];
 
-export const toast = (message: string, options?: Omit<Toast, 'message'>) =>
-  useToast.setState({ current: { message, ...options } });
+interface Toasts {
+  current: (Toast & { until: number }) | null;
+  /** The hosts in sight, in the order of their coming. */
+  hosts: { id: string; place: ToastPlace }[];
+}
+
+export const useToast = create<Toasts>(() => ({ current: null, hosts: [] }));
+
+export function toast(message: string, options?: Omit<Toast, 'message'>) {
+  const until = Date.now() + (options?.action ? 10_000 : 4_000);
+  useToast.setState({ current: { message, ...options, until } });
+}
 
 export const dismissToast = () => useToast.setState({ current: null });
 

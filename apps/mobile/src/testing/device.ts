@@ -36,7 +36,11 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('expo-image', () => ({
-  Image: Object.assign(() => null, { clearDiskCache: jest.fn(), prefetch: jest.fn() }),
+  Image: Object.assign(() => null, {
+    clearDiskCache: jest.fn(),
+    clearMemoryCache: jest.fn(),
+    prefetch: jest.fn(),
+  }),
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { instant, pageOf } from '../common';
+import { id, instant, pageOf } from '../common';
 
 export const NOTIFICATION_KINDS = [
   'application',
@@ -26,6 +26,8 @@ export type NotificationPage = z.infer<typeof notificationPage>;
 
 /** For `PATCH /notifications/:id`, and `PATCH /notifications` for all of them. */
 export const notificationChange = z.object({ read: z.literal(true) });
+/** With `refId`, only the notifications about that record. */
+export const notificationsChange = notificationChange.extend({ refId: id.optional() });
 
 /**
  * Event names on `GET /me/events`. A push carries a Notification and obeys the toggles; a refresh

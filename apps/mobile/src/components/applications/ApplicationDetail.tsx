@@ -6,6 +6,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { markViewed, useApplication } from '@/hooks/useApplications';
 import { useInSight } from '@/hooks/useInSight';
+import { useSeen } from '@/hooks/useNotifications';
 import { useQuietWrite } from '@/hooks/useWrite';
 import { formatAgo } from '@/lib/format';
 import { DecisionButtons } from './DecisionButtons';
@@ -29,6 +30,7 @@ function ApplicationView({ application }: { application: Application }) {
 }
 
 export function ApplicationDetail({ id }: { id: string }) {
+  useSeen(id);
   const query = useApplication(id);
   const view = useQuietWrite(markViewed);
   // Only a fresh copy counts: "viewed" would also undo a decision made on another device.

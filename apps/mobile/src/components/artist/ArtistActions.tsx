@@ -19,7 +19,7 @@ export function ArtistActions({ artist, callId }: { artist: Recipient; callId?: 
           <Touchable
             key={action}
             label={label}
-            className="min-h-12 min-w-[60px] flex-1 items-center justify-center gap-1 rounded-xl web:hover:bg-white/5"
+            className="min-h-12 grow basis-[60px] items-center justify-center gap-1 rounded-xl web:hover:bg-white/5"
             onPress={() => open(action)}
           >
             <Icon size={20} color={colors.ink} />
@@ -35,7 +35,7 @@ export function ArtistActions({ artist, callId }: { artist: Recipient; callId?: 
       <Button
         {...CONTACT_ACTIONS.invite}
         spoken="Invite to audition"
-        className="ml-3 flex-[1.6] px-3"
+        className="ml-3 shrink grow-[3] px-3"
         onPress={() => open('invite')}
       />
     </View>

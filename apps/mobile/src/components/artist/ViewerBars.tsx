@@ -1,3 +1,4 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,14 +17,26 @@ export interface PhotoViewerProps {
   onClose: () => void;
 }
 
-export function ViewerHeader(props: { index: number; count: number; onClose: () => void }) {
+interface HeaderProps {
+  index: number;
+  count: number;
+  onTurn?: () => void;
+  onClose: () => void;
+}
+
+export function ViewerHeader({ index, count, onTurn, onClose }: HeaderProps) {
+  const { top, left, right } = useSafeAreaInsets();
   return (
-    <View className="bg-black/60" style={{ paddingTop: useSafeAreaInsets().top }}>
-      <View className="h-16 flex-row items-center justify-between pl-5 pr-3">
-        <Text variant="label" aria-live="polite">
-          {props.index + 1} of {props.count}
+    <View
+      className="bg-black/60"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      <View className="h-16 flex-row items-center gap-2 pl-5 pr-3">
+        <Text variant="label" aria-live="polite" className="flex-1">
+          {index + 1} of {count}
         </Text>
-        <IconButton icon={X} label="Close" variant="raised" onPress={props.onClose} />
+        {onTurn && <IconButton icon={RotateCw} label="Rotate" variant="raised" onPress={onTurn} />}
+        <IconButton icon={X} label="Close" variant="raised" onPress={onClose} />
       </View>
     </View>
   );

@@ -12,8 +12,8 @@ import { useRef } from 'react';
 import { useForm, type DefaultValues } from 'react-hook-form';
 import { toDateValue } from '@/components/ui/date-value';
 import { saveCall } from '@/hooks/useCalls';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormWrite } from '@/hooks/useFormWrite';
+import { useKeptForm } from '@/hooks/useKeptForm';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/stores/toast';
 
@@ -40,15 +40,25 @@ const blankCall = (
   openings: 1,
 });
 
+/** A draft may hold a wrong range. */
+const publicCall = callInput.superRefine((input, context) => {
+  for (const [name, message] of Object.entries(ageRangeProblems(input)))
+    context.addIssue({ code: 'custom', path: [name], message });
+});
+
 export function useCallForm(source: CallSource) {
   const { call } = source;
+  const publishing = useRef(false);
   const form = useForm<CallInput>({
-    resolver: zodResolver(callInput),
+    resolver(...checked) {
+      const isPublic = publishing.current || call?.status === 'published';
+      return zodResolver(isPublic ? publicCall : callInput)(...checked);
+    },
     defaultValues: source.call ? undefined : blankCall(source.projectId, source.profile),
     values: call && callInput.parse(call),
     resetOptions: { keepDirtyValues: true },
   });
-  const release = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
+  const release = useKeptForm(form, `call.${source.call ? source.call.id : source.projectId}`);
 
   function leave(savedId = call?.id) {
     release();
@@ -56,21 +66,9 @@ export function useCallForm(source: CallSource) {
     else router.replace(`/calls/${savedId}`);
   }
 
-  function hasValidAges(input: CallInput) {
-    const problems = ageRangeProblems(input);
-    for (const name of ['ageMax', 'ageMin'] as const)
-      if (problems[name]) form.setError(name, { message: problems[name] }, { shouldFocus: true });
-    return !problems.ageMin && !problems.ageMax;
-  }
-
-  const publishing = useRef(false);
   const write = useFormWrite(saveCall, {
     form,
-    toInput(input) {
-      const publish = publishing.current;
-      const isPublic = publish || call?.status === 'published';
-      return !isPublic || hasValidAges(input) ? { ...input, id: call?.id, publish } : undefined;
-    },
+    toInput: (input) => ({ ...input, id: call?.id, publish: publishing.current }),
     onSuccess(saved, { publish }) {
       const kept = saved.status === 'draft' ? 'Draft saved' : 'Changes saved';
       toast(publish ? 'Call published' : kept, { tone: 'success' });

@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Later } from '@/components/ui/Later';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useMinute } from '@/hooks/useMinute';
 import { AgendaRow } from './AgendaRow';
 import { CountTiles, UPCOMING_SLOTS } from './CountTiles';
 import { Funnel } from './Funnel';
@@ -48,6 +49,7 @@ function FirstProject() {
 /** The work in one column, and when there is room, the insights beside it. */
 export const Overview = memo(function Overview({ data }: { data: Dashboard }) {
   const { wide } = useBreakpoint();
+  useMinute();
   const { hasProjects, counts, needs, stages, notifications } = data;
 
   const queue = (
@@ -117,7 +119,7 @@ export const Overview = memo(function Overview({ data }: { data: Dashboard }) {
             </Section>
             <SavedSearches />
             {latest}
-          </Later>{' '}
+          </Later>
         </View>
       </View>
     </>

@@ -13,6 +13,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { RecordArtist } from '@/components/ui/RecordArtist';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { cancelInvite, useInvite } from '@/hooks/useInvites';
+import { useSeen } from '@/hooks/useNotifications';
 import { formatDateTime } from '@/lib/format';
 import { describeInvite } from './invite-text';
 
@@ -70,6 +71,7 @@ function InviteView({ invite }: { invite: Invite }) {
 }
 
 export function InviteDetail({ id }: { id: string }) {
+  useSeen(id);
   return (
     <Loaded query={useInvite(id)} title="Invite" back="/invites">
       {(invite) => <InviteView invite={invite} />}

@@ -1,9 +1,9 @@
 import type { Invite } from '@callboard/contract';
-import { formatAgo, formatDate } from '@/lib/format';
+import { formatAgo, formatLastDay } from '@/lib/format';
 
 /** "Sent 2 d ago · Expires 20 Mar", or when it was answered. */
 export function describeInvite({ status, sentAt, expiresAt, respondedAt }: Invite) {
   if (respondedAt) return `Answered ${formatAgo(respondedAt)}`;
   const sent = `Sent ${formatAgo(sentAt)}`;
-  return status === 'sent' ? `${sent} · Expires ${formatDate(expiresAt)}` : sent;
+  return status === 'sent' ? `${sent} · Expires ${formatLastDay(expiresAt)}` : sent;
 }

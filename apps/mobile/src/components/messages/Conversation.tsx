@@ -1,6 +1,7 @@
-import type { Thread } from '@callboard/contract';
+import type { Message, Thread } from '@callboard/contract';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { nameOf } from '@/components/ui/ArtistRow';
 import { DayHeading } from '@/components/ui/DayHeading';
@@ -23,7 +24,12 @@ function ConversationView({ thread }: { thread: Thread }) {
   const { id, artist } = thread;
   const { gutter } = useBreakpoint();
   const { list, unsent, send, retry, discard } = useConversation(thread);
-  const { query, items } = list;
+  const { query, items, hasGap } = list;
+  const log = useRef<FlatList<Message>>(null);
+  function sendInSight(body: string) {
+    send(body);
+    log.current?.scrollToOffset({ offset: 0, animated: false });
+  }
   return (
     <DetailScreen
       title={nameOf(artist)}
@@ -38,7 +44,7 @@ function ConversationView({ thread }: { thread: Thread }) {
       }
       footer={
         artist ? (
-          <Composer threadId={id} onSend={send} />
+          <Composer threadId={id} onSend={sendInSight} />
         ) : (
           <Text variant="caption" className="text-center">
             This artist can no longer be contacted.
@@ -59,6 +65,7 @@ function ConversationView({ thread }: { thread: Thread }) {
       ) : (
         // Inverted, so that it opens at the newest message and its header is the foot.
         <FlatList
+          ref={log}
           inverted
           aria-label="Messages"
           role="log"
@@ -82,6 +89,11 @@ function ConversationView({ thread }: { thread: Thread }) {
           ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
           renderItem={({ item, index }) => (
             <View>
+              {hasGap && index === 0 && (
+                <Text variant="caption" className="py-2 text-center">
+                  Messages before this one may not have loaded.
+                </Text>
+              )}
               <DayHeading
                 date={item.sentAt}
                 previous={items[index + 1]?.sentAt}

@@ -1,7 +1,7 @@
 import type { Thread } from '@callboard/contract';
 import { useEffect } from 'react';
 import { useInSight } from '@/hooks/useInSight';
-import { deliverMessage, markThreadRead, useMessages } from '@/hooks/useMessages';
+import { deliverMessage, markThreadRead, useThreadMessages } from '@/hooks/useMessages';
 import { useQuietWrite, useWrite } from '@/hooks/useWrite';
 import { randomId } from '@/lib/random-id';
 import { dropOutgoing, markOutgoing, queueOutgoing, useChat, type Outgoing } from '@/stores/chat';
@@ -23,7 +23,7 @@ function useReading({ id, unreadForRecruiter, lastMessageAt }: Thread) {
 
 export function useConversation(thread: Thread) {
   const { id: threadId, artistId } = thread;
-  const list = useMessages({ threadId });
+  const list = useThreadMessages(thread);
   const outbox = useChat((chat) => chat.outbox).filter((each) => each.threadId === threadId);
   const unsent = undelivered(outbox, list.items);
   useReading(thread);
@@ -36,8 +36,9 @@ export function useConversation(thread: Thread) {
   const write = useWrite(deliverMessage, { onError: (_error, { id }) => markOutgoing(id, true) });
 
   function send(body: string) {
-    const after = list.items.at(0)?.sentAt ?? thread.lastMessage?.sentAt ?? '';
-    const message = { id: randomId(), threadId, artistId, body, after, failed: false };
+    const after = list.items.at(0)?.sentAt ?? '';
+    const writtenAt = Date.now();
+    const message = { id: randomId(), threadId, artistId, body, after, writtenAt, failed: false };
     queueOutgoing(message);
     void write.run(message);
   }

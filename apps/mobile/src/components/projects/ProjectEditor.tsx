@@ -7,8 +7,8 @@ import { FormError, FormText } from '@/components/ui/form';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { WriteButton } from '@/components/ui/WriteButton';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormWrite } from '@/hooks/useFormWrite';
+import { useKeptForm } from '@/hooks/useKeptForm';
 import { saveProject, useProject } from '@/hooks/useProjects';
 import { goBack } from '@/lib/navigation';
 
@@ -18,8 +18,8 @@ export function ProjectEditor({ project }: { project?: Project }) {
     values: { title: project?.title ?? '', description: project?.description ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
-  const { control, formState } = form;
-  const release = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
+  const { control } = form;
+  const release = useKeptForm(form, `project.${project?.id ?? 'new'}`);
   const save = useFormWrite(saveProject, {
     form,
     toInput: (fields) => ({ ...fields, id: project?.id }),

@@ -15,6 +15,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { RecordArtist } from '@/components/ui/RecordArtist';
+import { useSeen } from '@/hooks/useNotifications';
 import { cancelSlot, useSlot } from '@/hooks/useSlots';
 import { useContact } from '@/stores/contact';
 
@@ -89,6 +90,7 @@ function SlotView({ slot }: { slot: Slot & { overlaps?: Slot[] } }) {
 }
 
 export function SlotDetail({ id }: { id: string }) {
+  useSeen(id);
   return (
     <Loaded query={useSlot(id)} title="Slot" back="/schedule">
       {(slot) => <SlotView slot={slot} />}

@@ -6,6 +6,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Text } from '@/components/ui/Text';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useOnline } from '@/hooks/useOnline';
+import { useAnyPanelOpen } from '@/stores/panels';
 import { colors } from '@/theme';
 import { SheetProvider } from './SheetProvider';
 
@@ -30,18 +31,21 @@ function OfflineBanner() {
 /** Keeps every screen clear of the status bar, the notch and the keyboard, and hosts overlays. */
 export function Frame({ children }: { children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
+  const behindSheet = useAnyPanelOpen();
   return (
     <View className="flex-1 bg-bar">
       <SheetProvider>
         <KeyboardAvoidingView
+          aria-hidden={behindSheet || undefined}
+          collapsable={false}
           behavior="padding"
           style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}
         >
           <OfflineBanner />
           {children}
+          <ToastHost place="app" />
         </KeyboardAvoidingView>
       </SheetProvider>
-      <ToastHost />
       <ConfirmDialog />
     </View>
   );

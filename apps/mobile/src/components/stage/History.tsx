@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusBadge } from '@/components/ui/StatusBadge';
+import { useMinute } from '@/hooks/useMinute';
 import { formatAgo, formatDateTime } from '@/lib/format';
 import { dotted } from '@/lib/talent/labels';
 import { pipelineLink } from './stages';
@@ -26,6 +27,7 @@ export function HistoryBadge({ standing }: { standing: Standing | undefined }) {
 
 /** A line for each role, which opens that role's pipeline. */
 export function HistoryRows({ standings }: { standings: Standing[] }) {
+  useMinute();
   return standings.map((standing) => {
     const { projectId, projectTitle, callId, callTitle, stage } = standing;
     return (

@@ -2,29 +2,18 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
-  BottomSheetTextInput,
-  useBottomSheetInternal,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import {
-  useCallback,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ComponentRef,
-  type Ref,
-} from 'react';
-import {
-  BackHandler,
-  TextInput,
-  useWindowDimensions,
-  View,
-  type TextInputProps,
-} from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useCoveredPanel } from '@/stores/panels';
 import { colors } from '@/theme';
 import type { PanelProps } from './Dialog';
+import { ToastHost } from './ToastHost';
+import { useFocusInView } from './useFocusInView';
 
 const HANDLE_HEIGHT = 24;
 
@@ -39,6 +28,8 @@ export function BottomPanel({
   children,
 }: PanelProps) {
   const sheet = useRef<BottomSheetModal>(null);
+  const covered = useCoveredPanel();
+  const { scroller, content, onLayout } = useFocusInView<BottomSheetScrollViewMethods>();
   const { top } = useSafeAreaInsets();
   const fullHeight = useWindowDimensions().height - top - 8;
   const [heights, setHeights] = useState({ header: 56, body: 240, footer: 0 });
@@ -55,14 +46,8 @@ export function BottomPanel({
     };
   }, [onClose]);
 
-  useEffect(() => {
-    sheet.current?.present();
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      close.current?.();
-      return true;
-    });
-    return () => back.remove();
-  }, []);
+  useEffect(() => sheet.current?.present(), []);
+  useBackButton(onClose);
 
   const backdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -95,38 +80,33 @@ export function BottomPanel({
       handleIndicatorStyle={{ backgroundColor: colors.muted }}
       onDismiss={() => close.current?.()}
     >
-      <View aria-modal aria-label={title} className="flex-1">
+      <View
+        aria-modal
+        aria-hidden={covered}
+        aria-label={title}
+        className="flex-1"
+        onAccessibilityEscape={onClose}
+      >
         <View onLayout={(event) => measure('header', event.nativeEvent.layout.height)}>
           {header}
         </View>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View onLayout={(event) => measure('body', event.nativeEvent.layout.height)}>
+        <BottomSheetScrollView
+          ref={scroller}
+          keyboardShouldPersistTaps="handled"
+          onLayout={onLayout}
+        >
+          <View
+            ref={content}
+            onLayout={(event) => measure('body', event.nativeEvent.layout.height)}
+          >
             {children}
           </View>
         </BottomSheetScrollView>
         <View onLayout={(event) => measure('footer', event.nativeEvent.layout.height)}>
+          <ToastHost place="panel" />
           {footer}
         </View>
       </View>
     </BottomSheetModal>
   );
-}
-
-/** A sheet only rises with the keyboard for its own kind of input. */
-export function PanelAwareInput({
-  ref,
-  ...props
-}: TextInputProps & { ref?: Ref<Pick<TextInput, 'focus' | 'blur'>> }) {
-  const inSheet = useBottomSheetInternal(true) !== null;
-  const input = useRef<ComponentRef<typeof BottomSheetTextInput> | TextInput>(null);
-  useImperativeHandle(
-    ref,
-    () => ({
-      focus: () => input.current?.focus(),
-      blur: () => input.current?.blur(),
-    }),
-    [],
-  );
-  const Input = inSheet ? BottomSheetTextInput : TextInput;
-  return <Input ref={(node: typeof input.current) => void (input.current = node)} {...props} />;
 }

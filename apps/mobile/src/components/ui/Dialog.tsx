@@ -1,8 +1,17 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  View,
+  type ModalProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from '@/lib/cn';
+import { GestureRoot } from './GestureRoot';
 import { ToastHost } from './ToastHost';
+import { useFocusInView } from './useFocusInView';
 
 const PLACEMENTS = {
   bottom: { stage: 'justify-end pt-10', panel: 'rounded-t-3xl border-t', tall: 'h-full' },
@@ -18,6 +27,9 @@ const PLACEMENTS = {
   },
   side: { stage: 'items-end', panel: 'h-full max-w-[440px] border-l', tall: '' },
 };
+
+/** An iPhone shows a Modal upright unless told otherwise. */
+export const ANY_WAY_UP: ModalProps['supportedOrientations'] = ['portrait', 'landscape'];
 
 export interface PanelProps {
   title: string;
@@ -42,33 +54,46 @@ export function Dialog({
 }: PanelProps & { placement?: keyof typeof PLACEMENTS }) {
   const look = PLACEMENTS[placement];
   const { top, bottom } = useSafeAreaInsets();
+  const { scroller, content, onLayout } = useFocusInView();
   const clear =
     placement === 'side' ? { paddingTop: top, paddingBottom: bottom } : { marginTop: top };
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className={cn('flex-1 bg-black/70', look.stage)}>
-          <View
-            style={clear}
-            className={cn(
-              'z-10 max-h-full w-full border-line bg-sheet',
-              look.panel,
-              tall && look.tall,
-            )}
-          >
-            {header}
-            <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
-            {footer}
+    <Modal
+      transparent
+      statusBarTranslucent
+      supportedOrientations={ANY_WAY_UP}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureRoot>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <View className={cn('flex-1 bg-black/70', look.stage)}>
+            <View
+              style={clear}
+              className={cn(
+                'z-10 max-h-full w-full border-line bg-sheet',
+                look.panel,
+                tall && look.tall,
+              )}
+            >
+              {header}
+              <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" onLayout={onLayout}>
+                <View ref={content} collapsable={false}>
+                  {children}
+                </View>
+              </ScrollView>
+              <ToastHost place="panel" />
+              {footer}
+            </View>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              className="absolute inset-0 web:cursor-default"
+              onPress={onClose}
+            />
           </View>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            className="absolute inset-0 web:cursor-default"
-            onPress={onClose}
-          />
-        </View>
-        <ToastHost />
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </GestureRoot>
     </Modal>
   );
 }

@@ -7,6 +7,8 @@ import { cn } from '@/lib/cn';
 import { goBack } from '@/lib/navigation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { ScreenToastHost } from './ToastHost';
+import { useFocusInView } from './useFocusInView';
 import { Wash } from './Wash';
 
 const WIDTHS = { form: 'max-w-[680px]', list: 'max-w-[920px]', page: 'max-w-[1280px]', full: '' };
@@ -43,6 +45,7 @@ export function Screen({
 }: Props) {
   const insets = useSafeAreaInsets();
   const bottom = use(AboveTabBar) ? 0 : insets.bottom;
+  const { scroller, content, onLayout } = useFocusInView();
   const column = cn('w-full self-center', WIDTHS[width]);
   return (
     <View className="flex-1 bg-page" style={{ paddingBottom: footer ? 0 : bottom }}>
@@ -83,12 +86,19 @@ export function Screen({
         </View>
       ) : null}
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <View className={cn(column, GUTTERS, 'gap-4 pb-8 pt-2')}>{children}</View>
+        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" onLayout={onLayout}>
+          <View
+            ref={content}
+            collapsable={false}
+            className={cn(column, GUTTERS, 'gap-4 pb-8 pt-2')}
+          >
+            {children}
+          </View>
         </ScrollView>
       ) : (
         <View className={cn(column, 'flex-1')}>{children}</View>
       )}
+      <ScreenToastHost />
       {footer ? (
         <View className="border-t border-line bg-bar" style={{ paddingBottom: bottom }}>
           <View className={cn(column, GUTTERS, 'gap-2 py-3')}>{footer}</View>

@@ -4,9 +4,9 @@ import { Platform, View, type TextStyle } from 'react-native';
 import { cn } from '@/lib/cn';
 import { formatCount } from '@/lib/format';
 import { colors, fonts } from '@/theme';
-import { PanelAwareInput } from './BottomPanel';
 import { controlBox, Field, type FieldProps } from './Field';
 import { Glyph } from './Glyph';
+import { PanelAwareInput } from './PanelAwareInput';
 
 export interface TextFieldProps extends FieldProps, ComponentProps<typeof PanelAwareInput> {
   icon?: LucideIcon;

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import * as z from 'zod';
@@ -5,6 +6,7 @@ import { onSessionEnd } from '@/stores/session';
 import type { Alerts } from './types';
 
 const CHANNEL = 'artist-responses';
+const ASKED_KEY = 'callboard.asked-for-notifications';
 const carriedAlert = z.object({ id: z.string(), text: z.string(), url: z.string() });
 
 Notifications.setNotificationHandler({
@@ -30,8 +32,11 @@ export const alerts: Alerts = {
         importance: Notifications.AndroidImportance.HIGH,
       });
     }
-    const { status } = await Notifications.getPermissionsAsync();
-    if (status === 'undetermined') await Notifications.requestPermissionsAsync();
+    // Android 13 reports "denied" before it has ever asked, so the app keeps its own note.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted || !canAskAgain || (await AsyncStorage.getItem(ASKED_KEY))) return;
+    await Notifications.requestPermissionsAsync();
+    await AsyncStorage.setItem(ASKED_KEY, 'true');
   },
 
   async show(alert) {

@@ -1,6 +1,6 @@
 import { createParser, type EventSourceMessage } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
-import { API_URL } from '@/services/api';
+import { API_URL, checkReach } from '@/services/api';
 import { useSession } from '@/stores/session';
 
 const FIRST_RETRY_MS = 1_000;
@@ -64,6 +64,7 @@ export function createEventStream({ onEvent, onSignedOut }: Handlers) {
     const { signal } = connection;
     const retry = () => {
       if (signal.aborted) return;
+      void checkReach();
       // The random part keeps every device from returning at once after a restart.
       const delay = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
       reconnectIn(delay * (0.5 + Math.random() / 2));

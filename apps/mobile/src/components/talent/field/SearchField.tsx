@@ -1,11 +1,12 @@
 import { MAX_SEARCH_TEXT } from '@callboard/contract';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { BackHandler, Platform, Pressable, ScrollView, View, type TextInput } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Platform, Pressable, ScrollView, View, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import type { SearchChange } from '@/lib/talent/search';
 import { colors } from '@/theme';
@@ -44,11 +45,7 @@ export function SearchField({ search, onChange, onBrief, actions, children }: Pr
     onBrief: (brief: string) => (finish(), onBrief(brief)),
   };
 
-  useEffect(() => {
-    if (!open || Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => (setOpen(false), true));
-    return () => back.remove();
-  }, [open]);
+  useBackButton(close, open);
 
   const gutters = split ? 'px-5' : 'px-5 md:px-10';
   return (

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { View } from 'react-native';
+import { DragArea } from '@/components/ui/DragArea';
 
 const THUMB = 28;
 
@@ -16,7 +17,7 @@ interface Props {
 /** A slider with one thumb or two; the platform's has only one. A touch takes the nearer thumb. */
 export function Slider({ min, max, values, labels, format, onChange }: Props) {
   const [width, setWidth] = useState(0);
-  const drag = useRef<{ left: number; thumb?: number }>({ left: 0 });
+  const held = useRef<number>(undefined);
   const travel = Math.max(0, width - THUMB);
   const clamp = (value: number, low = min, high = max) => Math.min(high, Math.max(low, value));
   const shown = values.map((value) => clamp(value));
@@ -27,29 +28,23 @@ export function Slider({ min, max, values, labels, format, onChange }: Props) {
     if (value !== shown[thumb]) onChange(values.map((old, at) => (at === thumb ? value : old)));
   }
 
-  function follow({ nativeEvent }: GestureResponderEvent) {
-    const share = (nativeEvent.pageX - drag.current.left - THUMB / 2) / travel;
+  function follow(x: number) {
+    const share = (x - THUMB / 2) / travel;
     const value = Math.round(min + share * (max - min));
     // Thumbs that lie on each other are told apart by the direction of the drag.
     const middle = (shown[0] + shown[shown.length - 1]) / 2;
-    if (value !== middle) drag.current.thumb ??= value < middle ? 0 : shown.length - 1;
-    if (drag.current.thumb !== undefined) move(drag.current.thumb, value);
+    if (value !== middle) held.current ??= value < middle ? 0 : shown.length - 1;
+    if (held.current !== undefined) move(held.current, value);
   }
 
   const [from, to] = offsets.length === 2 ? offsets : [0, offsets[0]];
   const unlimited = from === 0 && to === travel;
   return (
-    <View
-      className="h-11 justify-center web:cursor-pointer web:touch-pan-y web:select-none"
+    <DragArea
+      className="h-11 justify-center"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={({ nativeEvent }) => {
-        drag.current = { left: nativeEvent.pageX - nativeEvent.locationX };
-      }}
-      // A touch that turns out to be a scroll must change nothing, so the first contact does not.
-      onResponderTerminationRequest={() => drag.current.thumb === undefined}
-      onResponderMove={follow}
-      onResponderRelease={follow}
+      onTouch={() => (held.current = undefined)}
+      onPoint={follow}
     >
       <View className="pointer-events-none mx-3.5 h-1 rounded-full bg-white/15">
         <View
@@ -75,6 +70,6 @@ export function Slider({ min, max, values, labels, format, onChange }: Props) {
           style={{ left: offsets[thumb] }}
         />
       ))}
-    </View>
+    </DragArea>
   );
 }

@@ -1,0 +1,1 @@
+export { TextInput as PanelAwareInput } from 'react-native';
