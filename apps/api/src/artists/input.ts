@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { languageCode } from '../reference/languages';
 import { parseInstant } from './parse-instant';
 
-const DECIMAL = /^\s*[+-]?\d+(\.\d+)?\s*$/;
+const DECIMAL = /^\s*[+-]?\d+(\.\d+)?(e[+-]?\d+)?\s*$/i;
 
 /** Exports from spreadsheets and databases often quote their numbers, and leave blanks for none. */
 function asNumber(value: unknown) {

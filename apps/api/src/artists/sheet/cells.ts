@@ -1,4 +1,5 @@
 import { languageCode } from '../../reference/languages';
+import { nameKey } from '../../reference/name-key';
 
 /** A cell that is wrong, or could mean two things. */
 export class CellProblem extends Error {}
@@ -7,10 +8,10 @@ export class CellProblem extends Error {}
 function wordReader(spellings: Record<string, string>) {
   const values = new Map(
     Object.entries(spellings).flatMap(([value, words]) =>
-      words.split(' ').map((word) => [word, value] as const),
+      [value, ...words.split(' ')].map((word) => [word, value] as const),
     ),
   );
-  return (text: string) => values.get(text.toLowerCase().replace(/[\s._-]/g, '')) ?? text;
+  return (text: string) => values.get(nameKey(text).replaceAll(' ', '')) ?? text;
 }
 
 export const readGender = wordReader({
@@ -26,7 +27,7 @@ export const readLevel = wordReader({
   pro: 'professional',
 });
 
-const readFlag = wordReader({ true: 'true yes y 1', false: 'false no n 0' });
+const readFlag = wordReader({ true: 'yes y 1', false: 'no n 0' });
 export function readVisible(text: string) {
   const flag = readFlag(text.replace(/^([01])[.,]0+$/, '$1'));
   if (flag !== 'true' && flag !== 'false') throw new CellProblem('Write Yes or No.');
@@ -62,7 +63,7 @@ export const readCategories = (text: string) =>
 export const readLanguages = (text: string) =>
   readList(text).flatMap((item) => (languageCode(item) ? item : splitNames(item)));
 
-export const readDecimal = (text: string) => text.replace(',', '.').replace('−', '-');
+export const readDecimal = (text: string) => text.normalize('NFKC').replace(',', '.').replace('−', '-');
 
 /** A year, or a date in any order, of which only the year matters. */
 export function readBirthYear(text: string) {
@@ -82,10 +83,8 @@ const ONE_UNIT = /^(\d+(?:\.\d+)?) ?(?:(cms?)|(m)|("|in|inch|inches))?\.?$/;
 
 /** In centimetres. A bare 5.7 may be feet and inches or decimal feet, and a bare 67 a toddler. */
 export function readHeight(text: string, heading: string) {
-  const plain = readDecimal(text.toLowerCase())
-    .replace(/[’‘′´`]/g, "'")
-    .replace(/[”“″]/g, '"')
-    .replace(/\s+/g, ' ');
+  const straight = text.replace(/[’‘′´`]/g, "'").replace(/[”“″]/g, '"');
+  const plain = readDecimal(straight.toLowerCase()).replace(/\s+/g, ' ');
   const [, feet, inches = 0] = FEET_AND_INCHES.exec(plain) ?? [];
   if (feet) return (Number(feet) * 12 + Number(inches)) * CM_PER_INCH;
   const [, digits, inCm, inMetres, inInches] = ONE_UNIT.exec(plain) ?? [];
@@ -99,6 +98,18 @@ export function readHeight(text: string, heading: string) {
     return number;
   }
   throw new CellProblem(`Write a height like 170 cm or 5'7".`);
+}
+
+const YEAR_LAST = /^(\d\d?)[-/.](\d\d?)[-/.](\d{4})/;
+
+/** Reads 01/02/2026 only where its column settles the order, as a 14/03/2026 in it would. */
+export function dateReader(column: string[]) {
+  const dates = column.map((text) => YEAR_LAST.exec(text.trim()));
+  const [isDayFirst, isMonthFirst] = [1, 2].map((part) =>
+    dates.some((date) => Number(date?.[part]) > 12),
+  );
+  return (text: string) =>
+    isDayFirst === isMonthFirst ? text : text.replace(YEAR_LAST, isDayFirst ? '$3/$2/$1' : '$3/$1/$2');
 }
 
 const CREDIT = /^(.+?)\s*\((?:([^()]*),\s*)?(\d{4})\)$/;

@@ -24,7 +24,7 @@ function problemAt(number: number, column: Column | undefined, message: string, 
 /** Reads every row below the header, so that one run names many problems. */
 function readEntries(table: Table, headerIndex: number, columns: Columns) {
   const header = table[headerIndex];
-  const readRow = rowReader(columns);
+  const readRow = rowReader(columns, table.slice(headerIndex + 1));
   const entries: Entry[] = [];
   const entriesById = new Map<string, Entry>();
   const problems: string[] = [];

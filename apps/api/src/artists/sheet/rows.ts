@@ -18,7 +18,7 @@ const orNone =
     NONE.test(text) ? null : read(text, heading);
 
 /** Each column's cell as the profile's JSON would spell it. */
-const READERS: Record<ColumnName, Reader> = {
+const READERS: Record<Exclude<ColumnName, 'lastActiveAt'>, Reader> = {
   id: cells.readId,
   stageName: asWritten,
   plainName: asWritten,
@@ -39,7 +39,6 @@ const READERS: Record<ColumnName, Reader> = {
   portfolio: orNone((text) => cells.readList(text).map((path) => ({ path }))),
   reels: orNone((text) => cells.readList(text).map((path) => ({ path, durationSec: 0 }))),
   credits: orNone(cells.readCredits),
-  lastActiveAt: orNone(asWritten),
   visible: cells.readVisible,
 };
 
@@ -66,7 +65,10 @@ function checked(text: string) {
 }
 
 /** Reads a row into a valid profile, or tells `report` of each field that is wrong. */
-export function rowReader(columns: Columns) {
+export function rowReader(columns: Columns, rows: string[][]) {
+  const { lastActiveAt } = columns;
+  const dates = lastActiveAt ? rows.map((row) => row.at(lastActiveAt.index) ?? '') : [];
+  const readers = { ...READERS, lastActiveAt: orNone(cells.dateReader(dates)) };
   const findCity = cityFinder();
   const present = Object.entries(columns).flatMap(([name, column]) =>
     column ? { name: name as ColumnName, ...column } : [],
@@ -87,7 +89,7 @@ export function rowReader(columns: Columns) {
 
     for (const { name, index, heading } of present) {
       const text = row.at(index)?.trim();
-      if (text) attempt(name, () => (given[name] = READERS[name](checked(text), heading)));
+      if (text) attempt(name, () => (given[name] = readers[name](checked(text), heading)));
     }
     given.stageName ??= given.plainName;
     given.birthYear ??= given.birthDate;

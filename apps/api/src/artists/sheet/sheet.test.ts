@@ -109,6 +109,16 @@ test.each([
   expect(await stored()).toMatchObject([fields]);
 });
 
+test('a date like 01/02/2026 is read only where its column shows the order', async () => {
+  const withDates = (other: string) =>
+    run(csv([{ 'Last active': '01/02/2026' }, { ID: 'b', 'Last active': other }]));
+  await expect(withDates('03/04/2026')).rejects.toThrow(/^Row 2, column K \(Last active\)/);
+  await withDates('14/03/2026 9:30');
+  expect((await stored())[0].lastActiveAt).toBe('2026-02-01T00:00:00.000Z');
+  await withDates('3/14/2026');
+  expect((await stored())[0].lastActiveAt).toBe('2026-01-02T00:00:00.000Z');
+});
+
 test('a blank cell keeps what is stored, "none" clears it, and other columns are named', async () => {
   await run(csv([{}]));
   const outcome = await run(csv([{ Height: ' ', Languages: 'none', Phone: '1', Name: 'S. Dahl' }]));
