@@ -63,7 +63,8 @@ export const readCategories = (text: string) =>
 export const readLanguages = (text: string) =>
   readList(text).flatMap((item) => (languageCode(item) ? item : splitNames(item)));
 
-export const readDecimal = (text: string) => text.normalize('NFKC').replace(',', '.').replace('−', '-');
+export const readDecimal = (text: string) =>
+  text.normalize('NFKC').replace(',', '.').replace('−', '-');
 
 /** A year, or a date in any order, of which only the year matters. */
 export function readBirthYear(text: string) {
@@ -109,7 +110,9 @@ export function dateReader(column: string[]) {
     dates.some((date) => Number(date?.[part]) > 12),
   );
   return (text: string) =>
-    isDayFirst === isMonthFirst ? text : text.replace(YEAR_LAST, isDayFirst ? '$3/$2/$1' : '$3/$1/$2');
+    isDayFirst === isMonthFirst
+      ? text
+      : text.replace(YEAR_LAST, isDayFirst ? '$3/$2/$1' : '$3/$1/$2');
 }
 
 const CREDIT = /^(.+?)\s*\((?:([^()]*),\s*)?(\d{4})\)$/;

@@ -9,8 +9,13 @@ import { inThreadLane } from './lanes';
 const MAX_SIDE = 30_000;
 /** Cameras round down: a 200-megapixel sensor has up to 201.3 million. */
 const MEGAPIXEL = 1_020_000;
-const MODEST_PIXELS = 16 * MEGAPIXEL;
-const MODEST_FORMATS = ['jpeg', 'png', 'webp', 'gif'];
+
+/** Whether it decodes in about 100 MB at most, and so may do that inside the server. */
+const isModest = ({ format, depth, width, height }: Metadata) =>
+  ['jpeg', 'png', 'webp', 'gif'].includes(format) &&
+  depth === 'uchar' &&
+  Math.max(width, height) <= 8192 &&
+  width * height <= 16 * MEGAPIXEL;
 
 /** An ordinary JPEG shrinks as it is read. A progressive one, like other formats, is held whole. */
 function megapixelLimit({ format, isProgressive, chromaSubsampling }: Metadata) {
@@ -34,9 +39,7 @@ export async function convertImage(job: Job): Promise<Facts> {
     const header = await openImage(job.source).metadata().catch(unreadable);
     checkSize(header);
     if (header.format === 'heif') return 'heif';
-    const isModest =
-      MODEST_FORMATS.includes(header.format) && header.width * header.height <= MODEST_PIXELS;
-    return isModest ? writeImageSizes(job) : 'image';
+    return isModest(header) ? writeImageSizes(job) : 'image';
   });
   if (taskApart) await doApart(job, taskApart);
   return {};
