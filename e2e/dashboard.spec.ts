@@ -156,6 +156,10 @@ test('the pipeline sorts, rejects many, and has columns when wide', async ({ pag
   await button(page, 'Select all').click();
   await expectAccessible(page);
   await button(page, 'Reject selected').click();
+  await expect(page.getByRole('dialog')).toContainText('Mira Sen: the accepted invite');
+  await button(page, 'Cancel').click();
+  await page.getByRole('checkbox', { name: 'Select Mira Sen' }).click();
+  await button(page, 'Reject selected').click();
   await button(page, 'Reject').click();
   await expect(page.getByText('2 rejected')).toBeVisible();
 

@@ -54,6 +54,7 @@ export async function listNeeds(core: Core, viewer: Viewer, query: NeedsQuery) {
           'backupIds', array(select artist_id from candidates where kind = 'dropout' and call_id = page.call_id
             and ${isInReserve} order by stage_rank(stage) desc, since limit ${MAX_BACKUPS}),
           'callTitle', (select title from calls where id = call_id),
+          'openings', (select openings from calls where id = call_id),
           'excerpt', (select left(body, ${EXCERPT_CHARACTERS}) from messages
             where kind = 'unread_reply' and thread_id = ref_id and sender_role = 'artist'
             order by sequence desc limit 1)

@@ -1,5 +1,4 @@
 import type { CallChange, CallInput, CallQuery } from '@callboard/contract';
-import { isRefusal } from '@/lib/api-error';
 import { calls } from '@/services/calls';
 import { keepRecord, keysOf, useRecord } from './records';
 import { listAll, useList, type Filters } from './useList';
@@ -29,16 +28,10 @@ export const useAllCalls = () =>
 
 /** Creates the call, unless it has an id. */
 export const saveCall = defineWrite({
-  async send({ id, publish, ...input }: CallInput & { id?: string; publish: boolean }, key) {
-    const status = publish ? ('published' as const) : undefined;
-    const { projectId, ...fields } = input;
-    if (id) return calls.change(id, { ...fields, status });
-    const draft = await calls.create(input, key);
-    if (!publish) return draft;
-    return calls.change(draft.id, { status }).catch(async (error) => {
-      if (isRefusal(error)) await calls.remove(draft.id);
-      throw error;
-    });
+  send({ id, ...input }: CallInput & { id?: string; publish: boolean }, key) {
+    const { projectId, publish, ...fields } = input;
+    if (!id) return calls.create(input, key);
+    return calls.change(id, publish ? { ...fields, status: 'published' } : fields);
   },
   touches,
   keep,

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
 import { useWrite } from './useWrite';
@@ -17,7 +16,6 @@ export interface ConfirmedWrite<Input, Result> {
 /** A change that cannot be undone: `ask` puts the question, and sends it on a yes. */
 export function useConfirmedWrite<Input, Result>(options: ConfirmedWrite<Input, Result>) {
   const { label, question, write, input, confirmation, onDone } = options;
-  const asking = useRef(false);
   const { run, pending } = useWrite(write, {
     onSuccess: () => {
       toast(confirmation, { tone: 'success' });
@@ -25,11 +23,7 @@ export function useConfirmedWrite<Input, Result>(options: ConfirmedWrite<Input, 
     },
   });
   async function ask() {
-    if (asking.current) return;
-    asking.current = true;
-    const agreed = await confirm({ ...question, action: label, destructive: true });
-    asking.current = false;
-    if (agreed) await run(input);
+    if (await confirm({ ...question, action: label, destructive: true })) await run(input);
   }
   return { ask, pending };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { FieldErrors, FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { isRefusal, type ApiError } from '@/lib/api-error';
+import { isRefusal, ApiError } from '@/lib/api-error';
 import { useStableHandler } from './useStableHandler';
 import { useWrite, type WriteOptions } from './useWrite';
 import type { Write } from './write';
@@ -42,7 +42,7 @@ export function useFormWrite<Values extends FieldValues, Checked, Input, Result>
       showInForm(form, error);
       return true;
     },
-    retryWith: () => (onScreen.current ? submit : undefined),
+    retryWith: () => retry(),
   });
 
   const submit: () => void = useStableHandler<void>(async () => {
@@ -51,8 +51,12 @@ export function useFormWrite<Values extends FieldValues, Checked, Input, Result>
     try {
       await form.handleSubmit(async (values) => {
         const input = await toInput(values);
-        if (input !== undefined) await write.run(input);
+        if (input !== undefined && onScreen.current) await write.run(input);
       })();
+    } catch (error) {
+      // `toInput` may have had to ask the API.
+      if (!(error instanceof ApiError)) throw error;
+      write.announce(error, retry());
     } finally {
       submitting.current = false;
     }
@@ -74,6 +78,8 @@ export function useFormWrite<Values extends FieldValues, Checked, Input, Result>
       }),
     [subscribe, clearErrors, trigger],
   );
+
+  const retry = () => (onScreen.current ? submit : undefined);
 
   const withdrawRetry = useEffectEvent(write.withdrawRetry);
   useEffect(() => {

@@ -9,15 +9,15 @@ export type PipelineFilters = Filters<PipelineQuery>;
 
 export const candidateKeys = keysOf('candidates');
 
-/** A row also shows its role's title, its application's status and its slot's time. */
-const follows = ['projects', 'calls', 'applications', 'slots'] as const;
+/** A row also shows its role's title, and its application, invite and slots. */
+export const ROW_FOLLOWS = ['projects', 'calls', 'applications', 'invites', 'slots'] as const;
 
 export const usePipeline = (filters: PipelineFilters, enabled = true) =>
   useList({
     queryKey: candidateKeys.list(filters),
     fetch: (paging, signal) => pipeline.list({ ...filters, ...paging }, signal),
     keepPrevious: true,
-    follows,
+    follows: ROW_FOLLOWS,
     enabled,
   });
 
@@ -26,6 +26,6 @@ export const useBoard = (filters: PipelineFilters, enabled = true) =>
     queryKey: candidateKeys.list({ board: filters }),
     queryFn: ({ signal }) => pipeline.board(filters, signal),
     placeholderData: keepPreviousData,
-    meta: { offline: 'lists', follows },
+    meta: { offline: 'lists', follows: ROW_FOLLOWS },
     enabled,
   });

@@ -21,11 +21,12 @@ export const useProjects = (filters: Filters<ProjectQuery>) =>
 export const useProject = (id: string | null | undefined) =>
   useRecord(keys, id, projects.get, follows);
 
-export const useAllProjects = () =>
+export const useAllProjects = (enabled = true) =>
   useRead({
     queryKey: keys.other('all'),
     queryFn: () => listAll(projects.list),
     meta: { offline: 'lists' },
+    enabled,
   });
 
 /** Creates the project, unless it has an id. */

@@ -1,5 +1,5 @@
 import { MAX_BULK_ARTISTS } from '@callboard/contract';
-import { useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { toast } from '@/stores/toast';
 
@@ -30,6 +30,20 @@ export function useSelection<Item extends { id: string }>() {
     const ids = new Set(items.map(({ id }) => id));
     return { items, has: (id: string) => ids.has(id), add, toggle, clear };
   }, [items, add, toggle, clear]);
+}
+
+/**
+ * A selection that holds only rows which are listed, as they now are. It empties when `scope`,
+ * which names the list, changes.
+ */
+export function useListedSelection<Item extends { id: string }>(listed: Item[], scope: string) {
+  const selection = useSelection<Item>();
+  const { clear } = selection;
+  useLayoutEffect(clear, [clear, scope]);
+  return useMemo(() => {
+    const current = new Map(listed.map((row) => [row.id, row]));
+    return { ...selection, items: selection.items.flatMap(({ id }) => current.get(id) ?? []) };
+  }, [selection, listed]);
 }
 
 export type Selection<Item extends { id: string }> = ReturnType<typeof useSelection<Item>>;

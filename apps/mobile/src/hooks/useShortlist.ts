@@ -10,6 +10,7 @@ export const useShortlist = (filters: Filters<ShortlistQuery>) =>
   useList({
     queryKey: keys.list(filters),
     fetch: (paging, signal) => shortlist.list({ ...filters, ...paging }, signal),
+    follows: ['candidates'],
   });
 
 export const shortlistArtists = contactWrite<Omit<ShortlistInput, 'artistId'>>(

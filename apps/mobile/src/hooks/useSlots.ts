@@ -28,6 +28,18 @@ export function useSlotReader() {
     });
 }
 
+export const isHeld = ({ status }: Pick<Slot, 'status'>) =>
+  status === 'proposed' || status === 'confirmed';
+
+/** The slots that an artist has ahead of them for a call. */
+export const useHeldSlots = (artistId: string, callId: string | undefined) =>
+  useRead({
+    queryKey: keys.other('held', artistId, callId),
+    queryFn: callId
+      ? ({ signal }) => slots.list({ artistId, callId, when: 'future' }, signal)
+      : skipToken,
+  }).data?.items.filter(isHeld) ?? [];
+
 /** The held slots that a span would overlap. `fetch` waits for them. */
 export function useOverlaps(span: Parameters<typeof slots.overlapping>[0], enabled: boolean) {
   const client = useQueryClient();

@@ -6,7 +6,7 @@ import { randomId } from '@/lib/random-id';
 import { reading, refresh, SHOWN_EARLY } from '@/services/refresh';
 import { dismissToast, toast, useToast, type Toast } from '@/stores/toast';
 import { explainOffline } from './useWriteBlock';
-import type { Write } from './write';
+import { touchedBy, type Write } from './write';
 
 export interface WriteOptions<Input, Result> {
   onSuccess?: (result: Result, input: Input) => unknown;
@@ -18,9 +18,10 @@ export interface WriteOptions<Input, Result> {
 
 /** Sends a write whose input no form holds. `run` resolves to undefined unless it succeeds. */
 export function useWrite<Input, Result>(
-  { send, touches, showEarly, keep }: Write<Input, Result>,
+  write: Write<Input, Result>,
   { onSuccess, onError, retryWith }: WriteOptions<Input, Result> = {},
 ) {
+  const { send, showEarly, keep } = write;
   const client = useQueryClient();
   // A write whose reply was lost may have been saved, so repeating it must repeat its key.
   const unanswered = useRef(new Map<string, string>());
@@ -32,8 +33,9 @@ export function useWrite<Input, Result>(
     onMutate(input: Input) {
       if (!showEarly) return undefined;
       // A reply that is already on its way would overwrite the change.
+      const isTouched = reading(touchedBy(write, input));
       void client.cancelQueries({
-        predicate: (query) => query.state.data !== undefined && reading(touches)(query),
+        predicate: (query) => query.state.data !== undefined && isTouched(query),
       });
       return showEarly(client, input);
     },
@@ -52,19 +54,22 @@ export function useWrite<Input, Result>(
     },
     onSuccess(result, input) {
       keep?.(client, result, input);
-      refresh(client, touches);
+      refresh(client, touchedBy(write, input), showEarly !== undefined);
       return onSuccess?.(result, input);
     },
     onError(error, input, takeBack) {
       takeBack?.();
-      if (takeBack) refresh(client, touches);
+      if (takeBack) refresh(client, touchedBy(write, input));
       if (onError?.(error, input)) return;
-      const retry = retryWith ? retryWith(input) : () => run(input);
-      offeredRetry.current =
-        retry && !isRefusal(error) ? { label: 'Retry', onPress: retry } : undefined;
-      toast(error.message, { tone: 'danger', action: offeredRetry.current });
+      announce(error, retryWith ? retryWith(input) : () => run(input));
     },
   });
+
+  function announce(error: Error, retry: (() => unknown) | undefined) {
+    offeredRetry.current =
+      retry && !isRefusal(error) ? { label: 'Retry', onPress: retry } : undefined;
+    toast(error.message, { tone: 'danger', action: offeredRetry.current });
+  }
 
   function withdrawRetry() {
     const offered = offeredRetry.current;
@@ -91,14 +96,14 @@ export function useWrite<Input, Result>(
   }
 
   const { isPending: pending, variables: input, error } = mutation;
-  return { run, withdrawRetry, pending, input, error };
+  return { run, announce, withdrawRetry, pending, input, error };
 }
 
 /** For marking something as seen: nobody asked for it, so a failure is not announced. */
-export function useQuietWrite<Input, Result>({ send, touches }: Write<Input, Result>) {
+export function useQuietWrite<Input, Result>(write: Write<Input, Result>) {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: (input: Input) => send(input, randomId(), client),
-    onSuccess: () => refresh(client, touches),
+    mutationFn: (input: Input) => write.send(input, randomId(), client),
+    onSuccess: (_result, input) => refresh(client, touchedBy(write, input)),
   }).mutate;
 }

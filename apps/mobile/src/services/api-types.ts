@@ -4276,6 +4276,7 @@ export interface paths {
                   }[];
                   callId: string | null;
                   callTitle: string | null;
+                  openings: number | null;
                   count: number;
                   excerpt: string | null;
                 }[];
@@ -4547,6 +4548,7 @@ export interface paths {
                 }[];
                 callId: string | null;
                 callTitle: string | null;
+                openings: number | null;
                 count: number;
                 excerpt: string | null;
               }[];

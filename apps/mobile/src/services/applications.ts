@@ -8,6 +8,4 @@ export const applications = {
     api.get('/applications/{id}', { path: { id }, signal }),
   change: (id: string, body: { status: ApplicationStatus }) =>
     api.patch('/applications/{id}', { path: { id }, body }),
-  rejectMany: (applicationIds: string[], key: string) =>
-    api.post('/applications/bulk', { body: { applicationIds, status: 'rejected' }, key }),
 };

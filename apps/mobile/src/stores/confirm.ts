@@ -18,14 +18,31 @@ export const useQuestion = create<{
 
 onSessionEnd(() => useQuestion.setState({ current: null }));
 
-export function confirm({ cancel = 'Cancel', ...question }: Question) {
+let asking = false;
+onSessionEnd(() => (asking = false));
+
+/** A second question while one is open, as from a double tap, is answered no. */
+export async function confirm(question: Question) {
+  if (asking) return false;
+  asking = true;
+  const answer = await ask(question);
+  asking = false;
+  return answer;
+}
+
+function ask({ cancel = 'Cancel', ...question }: Question) {
   return new Promise<boolean>((answer) => {
     if (Platform.OS === 'web')
       return useQuestion.setState({ current: { ...question, cancel, answer } });
     const style = question.destructive ? 'destructive' : 'default';
-    Alert.alert(question.title, question.message, [
-      { text: cancel, style: 'cancel', onPress: () => answer(false) },
-      { text: question.action, style, onPress: () => answer(true) },
-    ]);
+    Alert.alert(
+      question.title,
+      question.message,
+      [
+        { text: cancel, style: 'cancel', onPress: () => answer(false) },
+        { text: question.action, style, onPress: () => answer(true) },
+      ],
+      { onDismiss: () => answer(false) },
+    );
   });
 }

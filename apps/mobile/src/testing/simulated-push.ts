@@ -20,7 +20,7 @@ export function createSimulatedPush(token = 'simulated-token') {
   return {
     ...service,
     /** Returns whether the app wanted an alert. */
-    deliver: (notification: Notification | null) =>
+    deliver: (notification: Notification) =>
       [...receivers].map((receive) => receive(notification)).includes(true),
     tap: (notification: Notification) => openers.forEach((open) => open(alertFor(notification))),
   };

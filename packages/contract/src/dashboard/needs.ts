@@ -36,6 +36,7 @@ export const need = z.object({
   backups: z.array(artistCard),
   callId: z.string().nullable(),
   callTitle: z.string().nullable(),
+  openings: z.int().nullable(),
   /** Unread messages, new applications, undecided auditions, or openings that nobody is in the running for. */
   count: z.int(),
   /** The start of the latest reply. */

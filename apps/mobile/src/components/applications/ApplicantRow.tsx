@@ -7,7 +7,7 @@ import { useArtistSummary } from '@/hooks/useArtistSummary';
 import { formatAgo } from '@/lib/format';
 import { dotted, formatKm } from '@/lib/talent/labels';
 import { DecisionButtons } from './DecisionButtons';
-import { canDecide, type Verdict } from './decisions';
+import { canDecide, DECISIONS, type Verdict } from './decisions';
 import { Swipeable } from './Swipeable';
 import type { useDecision } from './useDecision';
 
@@ -25,6 +25,7 @@ export function ApplicantRow({ application, withCall, decide, ...row }: Props) {
   const offers = (verdict: Verdict) => status !== verdict && canDecide(application, verdict);
   return (
     <Swipeable
+      looks={DECISIONS}
       canShortlist={offers('shortlisted')}
       canReject={offers('rejected')}
       onSwipe={(verdict) => decide(application, verdict)}

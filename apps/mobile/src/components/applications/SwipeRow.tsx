@@ -6,21 +6,27 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
-import { DECISIONS, type Verdict } from './decisions';
+import type { DECISIONS, Verdict } from './decisions';
 
 const COMMIT_DISTANCE = 96;
 // How much of the finger's travel a row follows towards a side that it does not offer.
 const RESISTANCE = 0.15;
 
 export interface SwipeRowProps {
+  /** Passed in, since a module that two later scripts share is loaded with the first. */
+  looks: typeof DECISIONS;
   canShortlist: boolean;
   canReject: boolean;
   onSwipe: (verdict: Verdict) => void;
   children: ReactNode;
 }
 
-function Underlay({ verdict, armed }: { verdict: Verdict; armed: boolean }) {
-  const { label, icon: Icon, tone } = DECISIONS[verdict];
+function Underlay({
+  looks,
+  verdict,
+  armed,
+}: Pick<SwipeRowProps, 'looks'> & { verdict: Verdict; armed: boolean }) {
+  const { label, icon: Icon, tone } = looks[verdict];
   return (
     <View
       aria-hidden
@@ -43,7 +49,7 @@ function Underlay({ verdict, armed }: { verdict: Verdict; armed: boolean }) {
 }
 
 /** Right shortlists and left rejects. The row always springs back, so a recycled one is never open. */
-export function SwipeRow({ canShortlist, canReject, onSwipe, children }: SwipeRowProps) {
+export function SwipeRow({ looks, canShortlist, canReject, onSwipe, children }: SwipeRowProps) {
   const offset = useSharedValue(0);
   // -1 or 1 while dragging to a side, and twice that past the point where letting go decides.
   const zone = useSharedValue(0);
@@ -85,6 +91,7 @@ export function SwipeRow({ canShortlist, canReject, onSwipe, children }: SwipeRo
       <View collapsable={false}>
         {shownZone !== 0 && (
           <Underlay
+            looks={looks}
             verdict={shownZone > 0 ? 'shortlisted' : 'rejected'}
             armed={Math.abs(shownZone) === 2}
           />

@@ -1,6 +1,8 @@
 import type { Application } from '@callboard/contract';
 import { judgeApplication, type Verdict } from '@/hooks/useApplications';
 import { useWrite } from '@/hooks/useWrite';
+import { describeCancellations } from '@/lib/cancellations';
+import { confirmEnding } from '@/stores/confirm-ending';
 import { toast } from '@/stores/toast';
 
 const OUTCOMES = { shortlisted: 'shortlisted', rejected: 'rejected', viewed: 'is back in review' };
@@ -21,6 +23,12 @@ export function useDecision() {
       });
     },
   });
-  return (application: Application, to: Verdict): void =>
-    void write.run({ application, to, undoable: true });
+  async function decide(application: Application, to: Verdict) {
+    const { candidate, artist } = application;
+    const ending = to === 'rejected' && candidate ? [{ ...candidate, artist }] : undefined;
+    if (ending && !(await confirmEnding('rejected', ending))) return;
+    // What was cancelled cannot be brought back.
+    await write.run({ application, to, undoable: !(ending && describeCancellations(ending)) });
+  }
+  return (application: Application, to: Verdict): void => void decide(application, to);
 }

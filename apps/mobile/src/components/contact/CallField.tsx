@@ -20,6 +20,7 @@ export function useCallChoice(initialId?: string | null, fits = isPublished) {
   const callId = chosenId ?? call?.id;
   return {
     call,
+    callId,
     options,
     query,
     choose: setChosenId,

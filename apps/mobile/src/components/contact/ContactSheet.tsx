@@ -5,14 +5,12 @@ import { ProfileGate } from '@/components/ui/ProfileGate';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { WriteButton } from '@/components/ui/WriteButton';
-import { plural } from '@/lib/format';
 import { useContactSheet, type OpenSheet, type Recipient } from '@/stores/contact';
+import { namesOf } from './LeftOut';
 
 const MAX_FACES = 4;
 
 function Recipients({ artists }: { artists: Recipient[] }) {
-  const names = artists.slice(0, 2).map(({ stageName }) => stageName);
-  const others = artists.length - names.length;
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-row pl-3">
@@ -26,7 +24,7 @@ function Recipients({ artists }: { artists: Recipient[] }) {
         ))}
       </View>
       <Text variant="strong" numberOfLines={2} className="flex-1">
-        {others > 0 ? `${names.join(', ')} and ${plural(others, 'other')}` : names.join(' and ')}
+        {namesOf(artists)}
       </Text>
     </View>
   );

@@ -7,10 +7,14 @@ import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FormText } from '@/components/ui/form';
 import { FormProblems } from '@/components/ui/FormProblems';
+import { useStillInPlay } from '@/hooks/useArtistHistory';
 import { inviteArtists } from '@/hooks/useInvites';
+import { plural } from '@/lib/format';
 import type { ContactRequest } from '@/stores/contact';
 import { CallField, useCallChoice } from './CallField';
 import { ContactSheet } from './ContactSheet';
+import { HeldSlotWarning } from './HeldSlotWarning';
+import { LeftOut } from './LeftOut';
 import { OverlapWarning, SlotFields } from './SlotFields';
 import { TEMPLATE_HINT, TemplatePreview } from './TemplatePreview';
 import { useContactWrite } from './useContactWrite';
@@ -20,9 +24,10 @@ const GREETING = 'Hi {name}, we’d like to invite you to audition for {role}. A
 const schema = inviteInput.pick({ message: true });
 
 export function InviteSheet({ request }: { request: ContactRequest }) {
-  const { artists } = request;
-  const many = artists.length > 1;
+  const many = request.artists.length > 1;
   const choice = useCallChoice(request.callId);
+  const inPlay = useStillInPlay(request.artists, choice.callId);
+  const artists = inPlay.go;
   const role = choice.call?.title;
   const greeting = many
     ? GREETING
@@ -47,6 +52,7 @@ export function InviteSheet({ request }: { request: ContactRequest }) {
       const details = withSlot ? await slot.read() : null;
       return details === undefined ? undefined : { callId, message, slot: details };
     },
+    recipients: async () => (await inPlay.read()).go,
     confirmation: 'Invite sent',
     done: 'invited',
   });
@@ -59,6 +65,8 @@ export function InviteSheet({ request }: { request: ContactRequest }) {
       dirty={form.formState.dirtyFields.message === true || withSlot}
       notices={
         <>
+          <LeftOut artists={inPlay.leftOut} />
+          {withSlot && <HeldSlotWarning artist={artists[0]} callId={choice.callId} />}
           {withSlot && <OverlapWarning slot={slot} />}
           <FormProblems
             control={control}
@@ -67,7 +75,7 @@ export function InviteSheet({ request }: { request: ContactRequest }) {
         </>
       }
       submit={{
-        label: many ? `Send ${artists.length} invites` : 'Send invite',
+        label: many ? `Send ${plural(artists.length, 'invite')}` : 'Send invite',
         loading: form.formState.isSubmitting || write.pending,
         onPress: write.submit,
       }}

@@ -8,6 +8,7 @@ import { useContactSheet, type ContactRequest, type OpenSheet } from '@/stores/c
 import { toast } from '@/stores/toast';
 import { CallField, useCallChoice } from './CallField';
 import { ContactSheet } from './ContactSheet';
+import { HeldSlotWarning } from './HeldSlotWarning';
 import { OverlapWarning, SlotFields } from './SlotFields';
 import { useSlotForm, type SlotForm } from './useSlotForm';
 
@@ -20,9 +21,11 @@ function SlotNotices({ slot, invalid }: { slot: SlotForm; invalid?: boolean }) {
   );
 }
 
-function finish(request: OpenSheet, verb: string, { start }: Slot) {
+function finish(request: OpenSheet, { start, status }: Slot) {
   useContactSheet.getState().close(request);
-  toast(`Slot ${verb} for ${formatDateTime(start)}`, { tone: 'success' });
+  toast(`Slot ${status === 'proposed' ? 'proposed' : 'saved'} for ${formatDateTime(start)}`, {
+    tone: 'success',
+  });
 }
 
 export function ScheduleSheet({ request }: { request: ContactRequest }) {
@@ -37,7 +40,7 @@ export function ScheduleSheet({ request }: { request: ContactRequest }) {
       return { ...details, callId, artistId: artist.id };
     },
     onSuccess: (saved) => {
-      finish(request, 'proposed', saved);
+      finish(request, saved);
       request.onDone?.();
     },
   });
@@ -48,7 +51,12 @@ export function ScheduleSheet({ request }: { request: ContactRequest }) {
       title="Schedule a slot"
       gate="schedule artists"
       dirty={slot.form.formState.isDirty}
-      notices={<SlotNotices slot={slot} invalid={Boolean(choice.error)} />}
+      notices={
+        <>
+          <HeldSlotWarning artist={artist} callId={choice.callId} />
+          <SlotNotices slot={slot} invalid={Boolean(choice.error)} />
+        </>
+      }
       submit={{ label: 'Propose slot', loading: write.pending, onPress: write.submit }}
     >
       <CallField choice={choice} />
@@ -63,7 +71,7 @@ export function RescheduleSheet({ request }: { request: { action: 'reschedule'; 
   const write = useFormWrite(moveSlot, {
     form: slot.form,
     toInput: async (details) => ((await slot.acceptsOverlaps()) ? { ...details, id } : undefined),
-    onSuccess: (saved) => finish(request, 'saved', saved),
+    onSuccess: (saved) => finish(request, saved),
   });
   return (
     <ContactSheet
@@ -77,6 +85,7 @@ export function RescheduleSheet({ request }: { request: { action: 'reschedule'; 
     >
       <Text variant="caption">
         For {callTitle}.{status === 'confirmed' && ' A new time has to be confirmed again.'}
+        {status === 'declined' && ' Saving proposes it again, also at the same time.'}
       </Text>
       <SlotFields slot={slot} />
     </ContactSheet>

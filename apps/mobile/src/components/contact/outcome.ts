@@ -1,4 +1,4 @@
-import type { BulkOutcome, SkipCode } from '@callboard/contract';
+import type { BulkOutcome, CandidateOutcomes, PipelineRow, SkipCode } from '@callboard/contract';
 import { formatCount } from '@/lib/format';
 import { useContactSheet, type Recipient } from '@/stores/contact';
 import { toast } from '@/stores/toast';
@@ -7,8 +7,11 @@ const REASONS: Partial<Record<string, string>> = {
   not_found: 'no longer available',
   already_invited: 'already invited',
   already_shortlisted: 'already shortlisted',
+  already_booked: 'already booked',
+  wrong_state: 'not in play for a role',
+  openings_full: 'with no opening left',
   too_long: 'too long with their name',
-} satisfies Record<SkipCode, string>;
+} satisfies Record<SkipCode | 'already_booked' | 'wrong_state' | 'openings_full', string>;
 
 /** Says "18 invited, 2 already invited", and on request who was left out. `done` is "invited". */
 export function reportOutcome({ results }: BulkOutcome, artists: Recipient[], done: string) {
@@ -24,5 +27,18 @@ export function reportOutcome({ results }: BulkOutcome, artists: Recipient[], do
   toast(
     summary,
     failures.length > 0 ? { action: { label: 'See who', onPress: showWho } } : { tone: 'success' },
+  );
+}
+
+/** The same for a decision about candidates. */
+export function reportDecision({ results }: CandidateOutcomes, rows: PipelineRow[], done: string) {
+  const byArtist = results.map(({ id, ...outcome }) => ({
+    ...outcome,
+    artistId: rows.find((row) => row.id === id)?.artistId ?? id,
+  }));
+  reportOutcome(
+    { results: byArtist },
+    rows.flatMap(({ artist }) => artist ?? []),
+    done,
   );
 }

@@ -1,4 +1,4 @@
-import { STAGES, type StageCounts } from '@callboard/contract';
+import { LIVE_STAGES, type StageCounts } from '@callboard/contract';
 import { router, type Href } from 'expo-router';
 import { View } from 'react-native';
 import { pipelineLink, stageFill, stageName } from '@/components/stage/stages';
@@ -53,7 +53,8 @@ export function Breakdown({ parts, of }: { parts: Part[]; of: string }) {
   );
 }
 
-const IN_PLAY = STAGES.filter((stage) => stage !== 'declined' && stage !== 'rejected');
+/** The later stages take room only once someone has reached them. */
+const ALWAYS_SHOWN = LIVE_STAGES.indexOf('auditioned');
 
 export function Funnel({
   counts,
@@ -64,11 +65,13 @@ export function Funnel({
   of: string;
   callId?: string;
 }) {
-  const parts = IN_PLAY.map((stage) => ({
-    label: stageName(stage),
-    count: counts[stage],
-    fill: stageFill(stage),
-    href: pipelineLink(callId ? { callId, stage } : { stage }),
-  }));
+  const parts = LIVE_STAGES.filter((stage, at) => at < ALWAYS_SHOWN || counts[stage] > 0).map(
+    (stage) => ({
+      label: stageName(stage),
+      count: counts[stage],
+      fill: stageFill(stage),
+      href: pipelineLink(callId ? { callId, stage } : { stage }),
+    }),
+  );
   return <Breakdown parts={parts} of={of} />;
 }

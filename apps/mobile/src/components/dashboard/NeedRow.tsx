@@ -1,4 +1,4 @@
-import type { Need, NeedKind } from '@callboard/contract';
+import { IN_THE_RUNNING, type Need, type NeedKind } from '@callboard/contract';
 import { router, type Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -7,6 +7,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { View } from 'react-native';
+import { pipelineLink } from '@/components/stage/stages';
 import { nameOf } from '@/components/ui/ArtistRow';
 import { Button } from '@/components/ui/Button';
 import { Headshot } from '@/components/ui/Headshot';
@@ -15,7 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSlotReader } from '@/hooks/useSlots';
 import { cn } from '@/lib/cn';
-import { formatAgo, plural } from '@/lib/format';
+import { formatAgo, formatCount, plural } from '@/lib/format';
 import { dotted } from '@/lib/talent/labels';
 import { talentLinkForCall } from '@/lib/talent/links';
 import { useContact } from '@/stores/contact';
@@ -103,14 +104,17 @@ export const NEEDS: Record<NeedKind, Look> = {
     icon: Hourglass,
     tone: 'waiting',
     action: 'Find talent',
-    record: (id) => `/calls/${id}`,
+    record: (callId) => pipelineLink({ callId, stage: IN_THE_RUNNING.join() }),
     says: ({ at }) => `Closes in ${timeLeft(at)}`,
   },
 };
 
-function detailOf({ kind, excerpt, callTitle, count, at }: Need) {
+function detailOf({ kind, excerpt, callTitle, count, openings, at }: Need) {
   if (kind === 'new_applications') return `Oldest ${formatAgo(at)}`;
-  if (kind === 'closing_call') return `${plural(count, 'opening')} to shortlist for`;
+  if (kind === 'closing_call') {
+    const all = openings ?? count;
+    return `${formatCount(all - count)} in the running for ${plural(all, 'opening')}`;
+  }
   return excerpt ?? callTitle;
 }
 

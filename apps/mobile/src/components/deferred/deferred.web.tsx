@@ -1,12 +1,18 @@
-import { createElement, useEffect, type ComponentType } from 'react';
+import {
+  createElement,
+  Fragment,
+  useEffect,
+  type ComponentType,
+  type PropsWithChildren,
+} from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 import { QueryState } from '@/components/ui/QueryState';
 
 type All = typeof import('./all');
 
-/** Long enough for the first screen's data and photos to have the connection to themselves. */
-const HEAD_START_MS = 1_000;
+/** Lets the first screen ask for its data first. Any longer, and the connection may have gone. */
+const HEAD_START_MS = 200;
 
 const useScript = create<{ data?: All; error: Error | null }>(() => ({ error: null }));
 
@@ -38,8 +44,17 @@ function Arriving() {
 }
 
 /** A component of `all.ts`. Suspense would hold its spinner for 300 ms, however soon that came. */
-export const deferred = <Props extends object>(pick: (loaded: All) => ComponentType<Props>) =>
+export const deferred = <Props extends object>(
+  pick: (loaded: All) => ComponentType<Props>,
+  Frame: ComponentType<PropsWithChildren> = Fragment,
+) =>
   function Deferred(props: Props) {
     const all = useScript(({ data }) => data);
-    return all ? createElement(pick(all), props) : <Arriving />;
+    return all ? (
+      createElement(pick(all), props)
+    ) : (
+      <Frame>
+        <Arriving />
+      </Frame>
+    );
   };

@@ -18,19 +18,22 @@ import { formatDateTime } from '@/lib/format';
 import { describeInvite } from './invite-text';
 
 function InviteView({ invite }: { invite: Invite }) {
-  const { id, artist, callId, status, slot } = invite;
+  const { id, artist, callId, status, candidate } = invite;
   const isOpen = status === 'sent' || status === 'accepted';
-  const hasSlot = slot?.status === 'proposed' || slot?.status === 'confirmed';
+  const ahead = candidate?.futureSlots ?? [];
+  // The slot that was offered with the invite shows whatever became of it.
+  const offered =
+    invite.slot && !ahead.some((slot) => slot.id === invite.slotId) ? [invite.slot] : [];
   return (
     <DetailScreen title="Invite" back="/invites">
       <RecordArtist record={invite} caption={describeInvite(invite)} />
       {artist && (
         <View className="flex-row gap-2">
-          {isOpen && !hasSlot && (
+          {isOpen && (
             <ContactButton
               {...{ artist, callId }}
               action="schedule"
-              variant={status === 'accepted' ? 'primary' : 'secondary'}
+              variant={status === 'accepted' && ahead.length === 0 ? 'primary' : 'secondary'}
               className="flex-1"
             />
           )}
@@ -39,15 +42,16 @@ function InviteView({ invite }: { invite: Invite }) {
       )}
       <Card className="py-1">
         <CallLink callId={callId} callTitle={invite.callTitle} />
-        {slot && (
+        {[...ahead, ...offered].map((slot) => (
           <LinkRow
+            key={slot.id}
             icon={CalendarDays}
             label={formatDateTime(slot.start)}
             detail={`${SLOT_TYPE_NAMES[slot.type]} · ${slot.durationMin} min`}
             badge={<StatusBadge status={slot.status} />}
             href={`/slots/${slot.id}`}
           />
-        )}
+        ))}
       </Card>
       <Passage label="Your message" text={invite.message} />
       {isOpen && (

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { CallField, useCallChoice } from '@/components/contact/CallField';
+import { LeftOut } from '@/components/contact/LeftOut';
 import { reportOutcome } from '@/components/contact/outcome';
 import { SlotFields } from '@/components/contact/SlotFields';
 import { useSlotForm } from '@/components/contact/useSlotForm';
@@ -12,6 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ProfileGate } from '@/components/ui/ProfileGate';
 import { Sheet } from '@/components/ui/Sheet';
 import { WriteButton } from '@/components/ui/WriteButton';
+import { useStillInPlay } from '@/hooks/useArtistHistory';
 import { useFormWrite } from '@/hooks/useFormWrite';
 import { bookAuditionDay, useAuditionDayPlan } from '@/hooks/useSlots';
 import { formatDateTime, plural } from '@/lib/format';
@@ -27,8 +29,9 @@ interface Props {
   onBooked: () => void;
 }
 
-export function AuditionDaySheet({ artists, callId, onClose, onBooked }: Props) {
+export function AuditionDaySheet({ artists: selected, callId, onClose, onBooked }: Props) {
   const choice = useCallChoice(callId, ({ status }) => status !== 'draft');
+  const { go: artists, leftOut, isLoading } = useStillInPlay(selected, choice.callId);
   const slot = useSlotForm({ defaults: { durationMin: 20 }, warnOfOverlaps: false });
   const { control } = slot.form;
   const [type, start, durationMin] = useWatch({ control, name: ['type', 'start', 'durationMin'] });
@@ -42,7 +45,7 @@ export function AuditionDaySheet({ artists, callId, onClose, onBooked }: Props) 
     durationMin,
     gapMin,
   }).data;
-  const preview = useAuditionDayPlan(day);
+  const preview = useAuditionDayPlan(isLoading ? undefined : day);
   const plan = day && !preview.error ? preview.data : undefined;
   const starts = plan?.results.flatMap((result) => result.start ?? []);
   const overrun = starts?.findLast((each) => !dayjs(each).isSame(start, 'day'));
@@ -71,6 +74,7 @@ export function AuditionDaySheet({ artists, callId, onClose, onBooked }: Props) 
       footer={
         <>
           <ProfileGate to="book auditions" onLeave={onClose} />
+          <LeftOut artists={leftOut} />
           {overrun && (
             <Notice message={`This runs past the day. Last slot: ${formatDateTime(overrun)}.`} />
           )}
@@ -79,7 +83,9 @@ export function AuditionDaySheet({ artists, callId, onClose, onBooked }: Props) 
             needsProfile
             label={`Propose ${plural(starts?.length ?? artists.length, 'slot')}`}
             disabled={starts?.length === 0}
-            loading={booking.pending || (day !== undefined && preview.isPlaceholderData)}
+            loading={
+              booking.pending || isLoading || (day !== undefined && preview.isPlaceholderData)
+            }
             onPress={booking.submit}
           />
         </>

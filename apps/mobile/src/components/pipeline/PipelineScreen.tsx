@@ -1,8 +1,8 @@
-import { pipelineQuery, type PipelineRow } from '@callboard/contract';
+import { pipelineQuery } from '@callboard/contract';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
-import { stageName } from '@/components/stage/stages';
+import { stagesName } from '@/components/stage/stages';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useBoard, usePipeline, type PipelineFilters } from '@/hooks/usePipeline';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
-import { useSelection } from '@/hooks/useSelection';
+import { useListedSelection } from '@/hooks/useSelection';
 import { talentLink, talentLinkForCall } from '@/lib/talent/links';
 import { Board } from './Board';
 import { PipelineCard } from './PipelineCard';
@@ -43,14 +43,17 @@ export function PipelineScreen() {
   const inColumns = wide && !filters.stage;
   const list = usePipeline(filters, !inColumns);
   const board = useBoard(filters, inColumns);
-  const selection = useSelection<PipelineRow>();
+  const selection = useListedSelection(
+    (inColumns && board.data?.items) || list.items,
+    JSON.stringify({ ...filters, sort: undefined }),
+  );
   const shown = inColumns ? [] : list.items.filter(({ artist }) => artist);
   const columns = Math.max(1, Math.floor((width - 2 * gutter) / CARD_WIDTH));
 
   return (
     <Screen
       eyebrow={filters.stage && 'Pipeline'}
-      title={filters.stage ? stageName(filters.stage) : 'Pipeline'}
+      title={filters.stage ? stagesName(filters.stage) : 'Pipeline'}
       back="/dashboard"
       width="full"
       scroll={false}

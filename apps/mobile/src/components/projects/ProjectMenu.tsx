@@ -17,12 +17,11 @@ import { useWrite } from '@/hooks/useWrite';
 import { useWriteBlock } from '@/hooks/useWriteBlock';
 import { toast } from '@/stores/toast';
 
-export function ProjectMenu({ project: { id, title, status, callCount } }: { project: Project }) {
+export function ProjectMenu({ project: { id, title, status } }: { project: Project }) {
   const [open, setOpen] = useState(false);
   const blocked = useWriteBlock();
   const leave = useLeave('/projects');
   const archived = status === 'archived';
-  const restored = callCount > 0 ? 'active' : 'draft';
   const archive = useWrite(setProjectStatus, {
     onSuccess: (saved) =>
       toast(saved.status === 'archived' ? 'Project archived' : 'Project restored', {
@@ -65,7 +64,7 @@ export function ProjectMenu({ project: { id, title, status, callCount } }: { pro
             icon={archived ? ArchiveRestore : Archive}
             label={archived ? 'Restore project' : 'Archive project'}
             blocked={blocked}
-            onPress={choose(() => archive.run({ id, status: archived ? restored : 'archived' }))}
+            onPress={choose(() => archive.run({ id, status: archived ? 'active' : 'archived' }))}
           />
           <ListRow
             danger

@@ -16,7 +16,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { RecordArtist } from '@/components/ui/RecordArtist';
 import { useSeen } from '@/hooks/useNotifications';
-import { cancelSlot, useSlot } from '@/hooks/useSlots';
+import { cancelSlot, isHeld, useSlot } from '@/hooks/useSlots';
 import { useContact } from '@/stores/contact';
 
 const RESPONSES: Record<SlotStatus, string> = {
@@ -30,13 +30,13 @@ const RESPONSES: Record<SlotStatus, string> = {
 function SlotView({ slot }: { slot: Slot & { overlaps?: Slot[] } }) {
   const { id, artist, callId, status, videoLink, overlaps = [] } = slot;
   const contact = useContact();
-  const isHeld = status === 'proposed' || status === 'confirmed';
+  const held = isHeld(slot);
   return (
     <DetailScreen title={SLOT_TYPE_NAMES[slot.type]} back="/schedule">
       <RecordArtist record={slot} caption={RESPONSES[status]} />
       {artist && (
         <View className="flex-row gap-2">
-          {callId && (isHeld || status === 'declined') && (
+          {callId && (held || status === 'declined') && (
             <Button
               label="Reschedule"
               icon={CalendarClock}
@@ -48,7 +48,7 @@ function SlotView({ slot }: { slot: Slot & { overlaps?: Slot[] } }) {
           <ContactButton {...{ artist, callId }} action="message" className="flex-1" />
         </View>
       )}
-      {isHeld && overlaps.length > 0 && <Notice message={describeOverlaps(overlaps)} />}
+      {held && overlaps.length > 0 && <Notice message={describeOverlaps(overlaps)} />}
       <Facts
         facts={{
           Day: dayjs(slot.start).format('dddd D MMMM YYYY'),
@@ -69,7 +69,7 @@ function SlotView({ slot }: { slot: Slot & { overlaps?: Slot[] } }) {
         ) : null}
         <CallLink callId={callId} callTitle={slot.callTitle} />
       </Card>
-      {(isHeld || status === 'declined') && (
+      {(held || status === 'declined') && (
         <DangerButton
           label="Cancel slot"
           question={{

@@ -1,7 +1,17 @@
 import { deferred } from '@/components/deferred/deferred';
+import { Sheet } from '@/components/ui/Sheet';
 import { useContactSheet } from '@/stores/contact';
 
-const OpenContactSheet = deferred((all) => all.OpenContactSheet);
+const close = () => useContactSheet.setState({ current: null });
+
+const OpenContactSheet = deferred(
+  (all) => all.OpenContactSheet,
+  ({ children }) => (
+    <Sheet title="Opening" onClose={close}>
+      {children}
+    </Sheet>
+  ),
+);
 
 /** Mounted once for a signed-in account. */
 export function ContactSheets() {

@@ -1,10 +1,11 @@
-import type { CastingCall, ShortlistEntry } from '@callboard/contract';
+import type { ShortlistEntry } from '@callboard/contract';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import { ContactButton } from '@/components/contact/ContactButton';
 import { ArtistRow } from '@/components/ui/ArtistRow';
 import { IconButton } from '@/components/ui/IconButton';
+import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
 import { useArtistSummary } from '@/hooks/useArtistSummary';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
@@ -14,15 +15,15 @@ import { colors } from '@/theme';
 
 interface Props {
   entry: ShortlistEntry;
-  roles: CastingCall[];
   callId: string | undefined;
   selected: boolean;
   onOpen: () => void;
   onEdit: () => void;
 }
 
-export function EntryRow({ entry, roles, callId, selected, onOpen, onEdit }: Props) {
+export function EntryRow({ entry, callId, selected, onOpen, onEdit }: Props) {
   const { id, artist, note } = entry;
+  const roles = entry.candidates.filter((candidate) => candidate.callId);
   const name = artist?.stageName ?? 'this artist';
   const summaryOf = useArtistSummary();
   const blocked = useWriteBlock();
@@ -41,9 +42,21 @@ export function EntryRow({ entry, roles, callId, selected, onOpen, onEdit }: Pro
     <ArtistRow
       {...{ artist, selected }}
       detail={summaryOf(artist)}
-      caption={roles.map(({ title }) => title).join(', ') || 'Any role'}
+      caption={roles.length === 0 ? 'Any role' : undefined}
       onPress={artist ? onOpen : undefined}
     >
+      {roles.length > 0 && (
+        <View role="list" aria-label={`Roles of ${name}`} className="gap-1.5">
+          {roles.map(({ id, callTitle, stage }) => (
+            <View key={id} role="listitem" className="flex-row items-center gap-2">
+              <Text variant="caption" numberOfLines={1} className="flex-1 text-ink">
+                {callTitle}
+              </Text>
+              <StatusBadge status={stage} />
+            </View>
+          ))}
+        </View>
+      )}
       {note ? (
         <Text
           variant="caption"

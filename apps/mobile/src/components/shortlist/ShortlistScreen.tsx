@@ -80,7 +80,6 @@ export function ShortlistScreen() {
           renderItem={({ item }) => (
             <EntryRow
               entry={item}
-              roles={allCalls.filter(({ id }) => item.callIds.includes(id))}
               callId={roleOf(item)}
               selected={item === selected}
               onOpen={() => open(item)}

@@ -2,10 +2,13 @@ import type { Standing } from '@callboard/contract';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
-import { StatusBadge } from '@/components/ui/StatusBadge';
+import { StatusBadge, statusLabel, statusTone } from '@/components/ui/StatusBadge';
+import { Text } from '@/components/ui/Text';
 import { useMinute } from '@/hooks/useMinute';
+import { cn } from '@/lib/cn';
 import { formatAgo, formatDateTime } from '@/lib/format';
 import { dotted } from '@/lib/talent/labels';
+import { tones } from '@/theme';
 import { pipelineLink } from './stages';
 
 /** The standing for the role being cast, else the latest. */
@@ -15,12 +18,26 @@ export const leadStanding = (standings: Standing[] | undefined, callId?: string)
 export const standingTime = ({ slotStart, since }: Standing) =>
   slotStart ? formatDateTime(slotStart) : formatAgo(since);
 
-/** Has a ground of its own, so that it reads on a photo. */
+const roleOf = ({ callTitle, projectTitle }: Standing) => callTitle ?? projectTitle;
+
+/** "invited for Lead actor". */
+export const describeStanding = (standing: Standing) =>
+  `${statusLabel(standing.stage)} for ${roleOf(standing)}`;
+
+/** A stage and the role that it is for. It has a ground of its own, so that it reads on a photo. */
 export function HistoryBadge({ standing }: { standing: Standing | undefined }) {
   if (!standing) return null;
+  const { text, tint } = tones[statusTone(standing.stage)];
   return (
-    <View className="self-start rounded-full bg-bar">
-      <StatusBadge status={standing.stage} />
+    <View className="max-w-[116px] self-start rounded-lg bg-bar">
+      <View className={cn('rounded-lg px-2 py-1', tint)}>
+        <Text variant="eyebrow" numberOfLines={1} className={cn('tracking-[0.6px]', text)}>
+          {statusLabel(standing.stage)}
+        </Text>
+        <Text numberOfLines={1} className="text-[11px] leading-[14px]">
+          {roleOf(standing)}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -33,7 +50,7 @@ export function HistoryRows({ standings }: { standings: Standing[] }) {
     return (
       <ListRow
         key={callId ?? projectId}
-        label={callTitle ?? projectTitle}
+        label={roleOf(standing)}
         detail={dotted(callTitle && projectTitle, standingTime(standing))}
         accessibilityHint={stage}
         trailing={<StatusBadge status={stage} className="self-center" />}

@@ -1,15 +1,26 @@
-import type { Stage } from '@callboard/contract';
+import { IN_THE_RUNNING, type Stage } from '@callboard/contract';
 import type { Href } from 'expo-router';
-import { statusTone } from '@/components/ui/StatusBadge';
+import { statusName, statusTone } from '@/components/ui/StatusBadge';
 import type { PipelineFilters } from '@/hooks/usePipeline';
 import { tones } from '@/theme';
 
-export const stageName = (stage: string) => stage[0].toUpperCase() + stage.slice(1);
+export const stageName = (stage: Stage) => statusName(stage);
+
+/** Names a pipeline filter, which is one stage or several joined by commas. */
+export const stagesName = (filter: string) =>
+  filter === IN_THE_RUNNING.join()
+    ? 'In the running'
+    : filter.split(',').map(statusName).join(', ');
 
 /** Stages that share a status colour must still differ side by side. */
 const FILLS: Partial<Record<Stage, string>> = {
   accepted: 'bg-success/50',
-  rejected: 'bg-muted/50',
+  scheduled: 'bg-success/75',
+  auditioned: 'bg-accent/50',
+  callback: 'bg-info/50',
+  hold: 'bg-waiting/50',
+  offered: 'bg-waiting/75',
+  rejected: 'bg-danger/50',
 };
 export const stageFill = (stage: Stage) => FILLS[stage] ?? tones[statusTone(stage)].fill;
 

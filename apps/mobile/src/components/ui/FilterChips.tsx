@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { Chip, ChipRow } from './Chip';
+import { statusName } from './StatusBadge';
 
 interface Filter {
   value: string | undefined;
@@ -19,7 +20,7 @@ export function statusFilters<Status extends string>(
     { value: undefined, label: 'All', count: total },
     ...statuses.map((status) => ({
       value: status,
-      label: status[0].toUpperCase() + status.slice(1),
+      label: statusName(status),
       count: counts?.[status],
     })),
   ];

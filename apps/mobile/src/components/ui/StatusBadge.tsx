@@ -16,12 +16,24 @@ const STATUS_TONES: Record<string, Tone> = {
   accepted: 'success',
   confirmed: 'success',
   scheduled: 'success',
+  auditioned: 'accent',
+  callback: 'info',
+  hold: 'waiting',
+  offered: 'waiting',
+  booked: 'success',
   rejected: 'danger',
   declined: 'danger',
 };
 
 /** The colour of any record's status or pipeline stage. */
 export const statusTone = (status: string): Tone => STATUS_TONES[status] ?? 'neutral';
+
+/** A status or stage in words: "on hold". */
+export const statusLabel = (status: string) => (status === 'hold' ? 'on hold' : status);
+
+/** The same, to begin a line. */
+export const statusName = (status: string) =>
+  statusLabel(status).replace(/^./, (first) => first.toUpperCase());
 
 interface Props {
   status: string;
@@ -33,7 +45,7 @@ interface Props {
 export function StatusBadge({
   status,
   tone = statusTone(status),
-  label = status,
+  label = statusLabel(status),
   className,
 }: Props) {
   return (

@@ -1,4 +1,8 @@
-import { notification as notificationSchema, STREAM_EVENTS } from '@callboard/contract';
+import {
+  notification as notificationSchema,
+  REFRESH_SUBJECTS,
+  STREAM_EVENTS,
+} from '@callboard/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { randomId } from '@/lib/random-id';
@@ -21,9 +25,9 @@ export const streamPush: PushService = {
   onReceive(handler) {
     const stream = createEventStream({
       // The refetch meets the same 401, which ends the session.
-      onSignedOut: () => handler(null),
+      onSignedOut: () => handler({ subjects: [...REFRESH_SUBJECTS] }),
       onEvent({ event, data }) {
-        if (event === STREAM_EVENTS.refresh) handler(null);
+        if (event === STREAM_EVENTS.refresh) handler(JSON.parse(data));
         if (event !== STREAM_EVENTS.push) return;
         const notification = notificationSchema.parse(JSON.parse(data));
         if (handler(notification) && !notification.read) void alerts.show(alertFor(notification));

@@ -1,4 +1,4 @@
-import type { Notification } from '@callboard/contract';
+import type { Notification, Refresh } from '@callboard/contract';
 
 /** A notification as the device shows it. `url` is the deep link to its record. */
 export interface PushAlert {
@@ -8,10 +8,10 @@ export interface PushAlert {
 }
 
 /**
- * Gets a notification, or null when the recruiter's records changed without one. It returns
- * whether the recruiter should be alerted.
+ * Gets a notification, or word of which records changed. It returns whether the recruiter should
+ * be alerted.
  */
-export type ReceiveHandler = (notification: Notification | null) => boolean;
+export type ReceiveHandler = (news: Notification | Pick<Refresh, 'subjects'>) => boolean;
 export type OpenHandler = (alert: PushAlert) => void;
 
 /** `onReceive` and `onOpen` return the function that unsubscribes. */

@@ -2,6 +2,7 @@ import { mayBeUnder18, type SearchHit, type Standing } from '@callboard/contract
 import Play from 'lucide-react-native/icons/play';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { describeStanding } from '@/components/stage/History';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { dotted, formatActive, formatKm, LEVEL_LABELS, UNDER_18 } from '@/lib/talent/labels';
@@ -38,7 +39,7 @@ export function describeHit({ hit, standing, languageName }: HitProps) {
     reasons && `matches ${reasons}`,
     hit.hasReel && 'has a reel',
     formatActive(hit.lastActiveAt),
-    standing?.stage,
+    standing && describeStanding(standing),
   ];
   return { facts, distance, reasons, spoken: spoken.filter(Boolean).join(', ') };
 }
