@@ -8,15 +8,14 @@ import {
 import { View } from 'react-native';
 import { create } from 'zustand';
 import { QueryState } from '@/components/ui/QueryState';
+import { useOnline } from '@/hooks/useOnline';
 
 type All = typeof import('./all');
-
-/** Lets the first screen ask for its data first. Any longer, and the connection may have gone. */
-const HEAD_START_MS = 200;
 
 const useScript = create<{ data?: All; error: Error | null }>(() => ({ error: null }));
 
 function load() {
+  if (useScript.getState().data) return;
   useScript.setState({ error: null });
   import('./all').then(
     (data) => useScript.setState({ data }),
@@ -24,11 +23,15 @@ function load() {
   );
 }
 
-setTimeout(load, HEAD_START_MS);
+/** Fetches the script behind the first screen, and again once a lost connection is back. */
+export function useDeferredScript() {
+  const online = useOnline();
+  useEffect(load, [online]);
+}
 
 function Arriving() {
   const { error } = useScript();
-  useEffect(load, []);
+  useDeferredScript();
   // After a new release the old script is gone, and only a new page names its successor.
   const refetch = () => location.reload();
   return (

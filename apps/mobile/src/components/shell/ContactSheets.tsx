@@ -1,4 +1,4 @@
-import { deferred } from '@/components/deferred/deferred';
+import { deferred, useDeferredScript } from '@/components/deferred/deferred';
 import { Sheet } from '@/components/ui/Sheet';
 import { useContactSheet } from '@/stores/contact';
 
@@ -15,6 +15,7 @@ const OpenContactSheet = deferred(
 
 /** Mounted once for a signed-in account. */
 export function ContactSheets() {
+  useDeferredScript();
   const current = useContactSheet((sheets) => sheets.current);
   return current && <OpenContactSheet current={current} />;
 }
