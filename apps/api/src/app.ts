@@ -20,8 +20,9 @@ import { dashboardRoutes } from './dashboard/routes';
 import { guardRoutes } from './http/access';
 import { setBrowserPolicy } from './http/browser-policy';
 import { handleError } from './http/error-handler';
+import { MAX_BODY_BYTES, readJsonBodies } from './http/json-body';
 import type { Routes } from './http/routes';
-import { refuseUnstorableText } from './http/storable-text';
+import { refuseUnfitText } from './http/storable-text';
 import { serveWebApp } from './http/web-app';
 import { mediaRoutes } from './media/routes';
 import { notificationRoutes } from './notifications/routes';
@@ -44,15 +45,14 @@ const SUBJECTS: Routes<Context>[] = [
   castingRoutes,
   dashboardRoutes,
 ];
-const MAX_BODY_BYTES = 1024 * 1024;
 
 const api: Routes<Context> = async (app, { context }) => {
   await guardRoutes(app, context, sessionReader(context.db));
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
-  app.addHook('preValidation', async ({ params, query, body }) => {
-    [params, query, body].forEach(refuseUnstorableText);
+  app.addHook('preValidation', async ({ params, query, body, routeOptions }) => {
+    [params, query, routeOptions.config.checksOwnBody || body].forEach(refuseUnfitText);
   });
 
   const config = { access: 'public' } as const;
@@ -85,15 +85,7 @@ export async function buildApp(context: Context) {
     app.log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) });
   });
 
-  // Many clients send a JSON content type on requests that have no body.
-  const parseJson = app.getDefaultJsonParser('remove', 'remove');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, text, done) =>
-      text === '' ? done(null, undefined) : void parseJson(request, text, done),
-  );
-
+  readJsonBodies(app);
   app.addHook('onClose', context.cardQuota.stop);
   await setBrowserPolicy(app);
   await app.register(swagger, {

@@ -38,7 +38,7 @@ program
   .command('restore')
   .description('unpack a backup into an empty DATA_DIR')
   .argument('<file>')
-  .action(async (file: string) => (await import('./cli/backup')).restore(settings(), file));
+  .action(async (file: string) => (await import('./cli/restore')).restore(settings(), file));
 
 try {
   await program.parseAsync();

@@ -18,9 +18,15 @@ export function describeError(error: unknown) {
   };
 }
 
+const MAX_UNWRITTEN_BYTES = 16 * 1024 * 1024;
+
+/** A log on a full disk loses lines. It neither ends the process nor fills its memory. */
+const standardOutput = () =>
+  destination({ sync: false, maxLength: MAX_UNWRITTEN_BYTES }).on('error', () => undefined);
+
 export function createLog(
   level: Settings['logLevel'],
-  stream: DestinationStream = destination({ sync: false }),
+  stream: DestinationStream = standardOutput(),
 ): Log {
   return pino({ level, base: { pid: process.pid }, serializers: { err: describeError } }, stream);
 }

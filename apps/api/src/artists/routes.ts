@@ -4,26 +4,15 @@ import * as z from 'zod';
 import type { CardQuota } from '../accounts/card-quota';
 import { findProfile } from '../accounts/profile';
 import { artists } from '../db/schema';
-import { ARTIST_APP } from '../http/access';
 import { invalid, notFound } from '../http/errors';
 import type { Routes } from '../http/routes';
 import { tidyMedia } from '../media/sweep';
-import { artistInput } from './input';
+import { batchRoute } from './batch-route';
 import { readProfile } from './profile';
-import { ArtistRefusal, writeArtists } from './write';
-
-const MAX_BATCH = 1000;
-const MAX_BATCH_BYTES = 16 * 1024 * 1024;
 
 const originQuery = z.object({
   lat: queryNumber(geo.shape.lat.optional()),
   lng: queryNumber(geo.shape.lng.optional()),
-});
-
-const batchInput = z.object({
-  artists: z
-    .array(artistInput, 'Give a list of artists.')
-    .max(MAX_BATCH, `Send at most ${MAX_BATCH.toLocaleString('en')} artists at a time.`),
 });
 
 export const artistRoutes: Routes<{
@@ -51,32 +40,13 @@ export const artistRoutes: Routes<{
     },
   );
 
-  app.put(
-    '/artist-app/artists',
-    {
-      config,
-      bodyLimit: MAX_BATCH_BYTES,
-      schema: { body: batchInput, response: { 200: z.object({ count: z.int() }) } },
-    },
-    async ({ body }) => {
-      const count = await db
-        .transaction((tx) => writeArtists(tx, ARTIST_APP, body.artists, context.now()))
-        .catch((error: unknown) => {
-          if (!(error instanceof ArtistRefusal)) throw error;
-          throw invalid({ [`artists.${error.index}.${error.field}`]: error.message });
-        });
-      await settle();
-      return { count };
-    },
-  );
+  await app.register(batchRoute, { context: { ...context, settle } });
 
   app.delete(
     '/artist-app/artists/:id',
     { config, schema: { params: idParams, response: { 200: acknowledged } } },
     async ({ params }) => {
-      const deleted = await db.transaction((tx) =>
-        tx.delete(artists).where(eq(artists.id, params.id)).returning({ id: artists.id }),
-      );
+      const deleted = await db.delete(artists).where(eq(artists.id, params.id)).returning({ id: artists.id });
       if (deleted.length === 0) throw notFound('There is no such artist.');
       await settle();
       return OK;

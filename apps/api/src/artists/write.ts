@@ -85,9 +85,11 @@ const COLUMNS: Record<string, Column> = getTableColumns(artists);
 /** Holds only the fields that were given. */
 type Row = Record<string, unknown>;
 
-/** Writes rows that all have the same fields. A row that would not change is left alone. */
-function upsert(rows: Row[]) {
-  const fields = Object.keys(rows[0]);
+/**
+ * Writes these fields of the rows, which it locks in the order of their ids. A row that would not
+ * change is left alone, as is every row that exists unless `updates`.
+ */
+function upsert(rows: Row[], fields = Object.keys(rows[0]), updates = true) {
   const list = (spell: (column: string, field: string) => string) =>
     sql.raw(fields.map((field) => spell(toSnakeCase(field), field)).join(', '));
   const columns = list((column) => column);
@@ -97,7 +99,13 @@ function upsert(rows: Row[]) {
           as given (${list((_, field) => `"${field}" ${COLUMNS[field].getSQLType()}`)})
         order by id
         on conflict (id) do update set (${columns}) = (${incoming})
-        where (${list((column) => `artists.${column}`)}) is distinct from (${incoming})`;
+        where ${updates} and (${list((column) => `artists.${column}`)}) is distinct from (${incoming})`;
+}
+
+/** Several statements would each lock in an order of their own, so this one takes every row first. */
+function claim(groups: Row[][]) {
+  const shared = Object.keys(groups[0][0]).filter((field) => groups.every(([row]) => field in row));
+  return upsert(groups.flat(), shared, false);
 }
 
 function groupByFields(rows: Iterable<Row>) {
@@ -119,7 +127,7 @@ function groupByFields(rows: Iterable<Row>) {
 export async function artistWriter(tx: Db, uploader: string, now: Date) {
   const findCategory = await categoryFinder(tx);
 
-  return function prepare(batch: ArtistInput[]) {
+  return function prepare(batch: ArtistInput[], { lockInOrder = false } = {}) {
     const rowsById = new Map<string, Row>();
     batch.forEach((artist, index) => {
       if (artist.birthYear > now.getUTCFullYear()) {
@@ -133,18 +141,43 @@ export async function artistWriter(tx: Db, uploader: string, now: Date) {
       row.categories = [...new Set(artist.categories.map((name) => findCategory(name, index)))];
       rowsById.set(artist.id, Object.assign(row, artist.geo));
     });
-    const statements = groupByFields(rowsById.values()).map(upsert);
+    const groups = groupByFields(rowsById.values());
+    const statements = groups.map((rows) => upsert(rows));
+    if (lockInOrder && groups.length > 1) statements.unshift(claim(groups));
 
     return async function write() {
       await checkMedia(tx, uploader, batch);
       for (const statement of statements) await tx.execute(statement);
-      return rowsById.size;
     };
   };
 }
 
-/** Writes one batch, and returns how many artists it held. */
+const SLICE_LENGTH = 256 * 1024;
+
+/** The batch's places in the database's order of ids, in slices that are quick to prepare. */
+function* slicesInOrder(batch: ArtistInput[]) {
+  const ids = batch.map(({ id }) => Buffer.from(id));
+  let [slice, length]: [number[], number] = [[], 0];
+  for (const place of [...ids.keys()].sort((a, b) => ids[a].compare(ids[b]))) {
+    slice.push(place);
+    length += JSON.stringify(batch[place]).length;
+    if (length < SLICE_LENGTH) continue;
+    yield slice;
+    [slice, length] = [[], 0];
+  }
+  if (slice.length > 0) yield slice;
+}
+
+/** Writes one batch, and returns how many artists it held. Two that overlap take turns. */
 export async function writeArtists(tx: Db, uploader: string, batch: ArtistInput[], now: Date) {
   const prepare = await artistWriter(tx, uploader, now);
-  return prepare(batch)();
+  for (const places of slicesInOrder(batch)) {
+    try {
+      await prepare(places.map((place) => batch[place]), { lockInOrder: true })();
+    } catch (error) {
+      if (!(error instanceof ArtistRefusal)) throw error;
+      throw new ArtistRefusal(places[error.index], error.field, error.message);
+    }
+  }
+  return new Set(batch.map(({ id }) => id)).size;
 }

@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import net from 'node:net';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { apiClient } from '../testing/client';
@@ -9,6 +7,7 @@ import { anArtist, PROFILE } from '../testing/fixtures';
 import { statusOf, upload } from '../testing/media-files';
 import { startCli } from '../testing/processes';
 import { signUpAt } from '../testing/recruiter';
+import { relayTo } from '../testing/relay';
 import { scratchFolder, scratchServer } from '../testing/scratch';
 import { artistActions, inviteArtist, publishCall } from '../testing/workflow';
 
@@ -16,30 +15,6 @@ async function emptyDeployment() {
   const { url, drop } = await createServerDatabase(TEST_SERVER);
   onTestFinished(drop);
   return { DATABASE_URL: url, DATA_DIR: scratchFolder() };
-}
-
-/** Stands between the API and PostgreSQL, so that the test can take the database away. */
-async function relayTo(databaseUrl) {
-  const target = new URL(databaseUrl);
-  const sockets = new Set();
-  const relay = net.createServer((inner) => {
-    const outer = net.connect(Number(target.port || 5432), target.hostname);
-    for (const socket of [inner, outer]) sockets.add(socket.on('error', () => socket.destroy()));
-    inner.pipe(outer).pipe(inner);
-  });
-  const open = (port) => once(relay.listen(port, '127.0.0.1'), 'listening');
-  await open(0);
-  const { port } = relay.address();
-  function close() {
-    relay.close();
-    sockets.forEach((socket) => socket.destroy());
-  }
-  onTestFinished(close);
-  return {
-    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${port}` }).href,
-    close,
-    reopen: () => open(port),
-  };
 }
 
 describe.runIf(TEST_SERVER)('the command line on PostgreSQL', () => {
@@ -112,6 +87,7 @@ describe.runIf(TEST_SERVER)('the command line on PostgreSQL', () => {
   test('losing the database gives 503s, then search and event streams catch up', async () => {
     const env = await emptyDeployment();
     const relay = await relayTo(env.DATABASE_URL);
+    onTestFinished(relay.close);
     const server = await scratchServer({ ...env, DATABASE_URL: relay.url });
     const recruiter = await signUpAt(server.url);
     const artist = anArtist();

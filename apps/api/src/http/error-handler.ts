@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { databaseFault, DISK_FULL, metLock, type DatabaseFault } from '../db/database';
-import { HttpError, invalid, tooLarge } from './errors';
+import { fieldsOf, HttpError, invalid, tooLarge, UNREADABLE } from './errors';
 import { sentenceFor } from './refusals';
 
 /** Triggers refuse with this SQLSTATE, the reason as the message, and the error code as the hint. */
@@ -16,19 +16,18 @@ const DATE_OUT_OF_RANGE = /^2200[789]$/;
 const isPassing = ({ code, message }: DatabaseFault) =>
   PASSING_FAULT.test(code ?? '') || LOST_CONNECTION.test(message);
 
-function fromValidation({ validation = [], validationContext = 'body' }: FastifyError) {
-  const fields: Record<string, string> = {};
-  for (const { instancePath, message = 'This is not valid.' } of validation.slice(0, 50)) {
-    fields[instancePath.slice(1).replaceAll('/', '.') || validationContext] ??= message;
-  }
-  return invalid(fields);
+function fromValidation({ validation = [], validationContext }: FastifyError) {
+  const problems = validation.map(({ instancePath, message = 'This is not valid.' }) => {
+    return { field: instancePath.slice(1).replaceAll('/', '.'), message };
+  });
+  return invalid(fieldsOf(problems, validationContext));
 }
 
 function toRefusal(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
   if (error.validation) return fromValidation(error);
   if (error.statusCode === 413) return tooLarge('This is too large to send.');
-  if (error.statusCode === 400) return invalid({ body: 'The request could not be read.' });
+  if (error.statusCode === 400) return invalid(UNREADABLE);
   if (error.statusCode && error.statusCode < 500) {
     return new HttpError(error.statusCode, 'bad_request', error.message);
   }

@@ -30,3 +30,13 @@ export const tooFast = (message: string) => new HttpError(429, 'too_fast', messa
 /** A 422 that maps each wrong field to its message. */
 export const invalid = (fields: Record<string, string>) =>
   new HttpError(422, 'invalid', Object.values(fields)[0], fields);
+
+export const UNREADABLE = { body: 'The request could not be read.' };
+export const MAX_FIELDS = 50;
+
+/** The first message for each of the first wrong fields. */
+export function fieldsOf(problems: { field: string; message: string }[], whole = 'body') {
+  const fields: Record<string, string> = {};
+  for (const { field, message } of problems.slice(0, MAX_FIELDS)) fields[field || whole] ??= message;
+  return fields;
+}

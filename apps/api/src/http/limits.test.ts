@@ -14,6 +14,9 @@ test('one recruiter who goes too fast is refused, and no other', async () => {
 
 test.each([
   ['an oversized body', JSON.stringify({ email: 'x'.repeat(1_100_000) }), 413],
+  ['a list of 500,000', `[${'0,'.repeat(500_000)}0]`, 413],
+  ['100,000 fields', `{${'"a":0,'.repeat(100_000)}"a":0}`, 413],
+  ['endless nesting', '['.repeat(1_000_000), 413],
   ['broken JSON', '{"email":', 422],
   ['no body', '', 422],
 ])('%s gets a clear refusal', async (_name, payload, status) => {
@@ -31,4 +34,10 @@ test('the content policy allows scripts and requests from this host alone', asyn
   const policy = (await api.anonymous.get('/health')).headers.get('content-security-policy');
   expect(policy).toMatch(/^default-src 'self';/);
   expect(policy).not.toMatch(/script-src|unsafe-eval|https?:|\*/);
+});
+
+test('commas and brackets inside text are not counted, and endless text is named', async () => {
+  const signIn = (note) => api.anonymous.post('/auth/login', { email: 'a@example.com', password: 'wrong', note });
+  expect((await signIn('\\",[{'.repeat(6000))).status).toBe(401);
+  expect((await signIn('a'.repeat(900_000))).body.fields).toEqual({ note: 'This text is far too long.' });
 });

@@ -1,6 +1,7 @@
 import { and, lte, sql } from 'drizzle-orm';
 import type { Core } from '../core';
 import { queryRows } from '../db/database';
+import { isBeingBackedUp } from '../db/lock';
 import { media } from '../db/schema';
 import { isAmong } from './access';
 import { removeMediaFiles } from './files';
@@ -29,6 +30,8 @@ async function deleteDueMedia({ db, settings }: Core): Promise<number> {
   });
   const unused = checked.filter(({ isUnused }) => isUnused).map(({ path }) => path);
   if (unused.length > 0) {
+    // The backup's copy of the database may still use them.
+    if (await isBeingBackedUp(settings.dataDir)) return 0;
     await Promise.all(unused.map((path) => removeMediaFiles(settings, path)));
     await db.delete(media).where(isAmong(unused));
   }

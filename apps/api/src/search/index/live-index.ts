@@ -1,5 +1,6 @@
 import type { Core } from '../../core';
 import { followChanges } from '../../db/change-log';
+import { patient } from '../../db/database';
 import { ArtistIndex } from './artist-index';
 import { readAllVisible, readVisible } from './load';
 import { ArtistTable } from './table';
@@ -14,7 +15,8 @@ async function loadAndFollow(core: Core) {
   const follower = await followChanges(core, {
     topic: 'artist',
     async reload() {
-      if (state.loads++ === 0) state.index = await ArtistIndex.of(await readAllVisible(core));
+      const source = { ...core, db: patient(core.db) };
+      if (state.loads++ === 0) state.index = await ArtistIndex.of(await readAllVisible(source));
     },
     async apply(changed) {
       for (let from = 0; from < changed.length; from += IDS_PER_READ) {
