@@ -43,7 +43,9 @@ async function checkInThread(bytes: Buffer) {
 
 async function readBatch(_request: FastifyRequest, bytes: Buffer) {
   const isSmall = bytes.length <= MAX_INLINE_BYTES;
-  const clean = isSmall ? checkBatch(bytes) : await oneAtATime.runExclusive(() => checkInThread(bytes));
+  const clean = isSmall
+    ? checkBatch(bytes)
+    : await oneAtATime.runExclusive(() => checkInThread(bytes));
   const artists: ArtistInput[] = [];
   for (const json of clean) {
     artists.push(JSON.parse(json));

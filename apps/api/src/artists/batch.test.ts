@@ -33,9 +33,17 @@ test.each([
 
 test.each([
   ['millions of entries', `{"artists":[${'0,'.repeat(4_000_000)}0]}`, 413],
-  ['a list of 100,000', JSON.stringify({ artists: [anArtist({ skills: Array(1e5).fill(0) })] }), 413],
+  [
+    'a list of 100,000',
+    JSON.stringify({ artists: [anArtist({ skills: Array(1e5).fill(0) })] }),
+    413,
+  ],
   ['endless nesting', '['.repeat(1_000_000), 413],
-  ['bytes that are not UTF-8', Buffer.from(JSON.stringify({ artists: [anArtist({ city: 'Köln' })] }), 'latin1'), 422],
+  [
+    'bytes that are not UTF-8',
+    Buffer.from(JSON.stringify({ artists: [anArtist({ city: 'Köln' })] }), 'latin1'),
+    422,
+  ],
   ['no body', '', 422],
 ])('%s gets a clear refusal', async (_name, payload, status) => {
   const headers = { 'content-type': 'application/json', authorization: `Bearer ${ARTIST_API_KEY}` };
@@ -58,7 +66,12 @@ test.runIf(TEST_SERVER)('overlapping batches in different orders take turns', as
     api.db.transaction(async (tx) => {
       attempts++;
       await queryRows(tx, sql`set local lock_timeout = 0`);
-      return writeArtists(tx, 'artist-app', artists.map((each) => artistInput.parse(each)), new Date());
+      return writeArtists(
+        tx,
+        'artist-app',
+        artists.map((each) => artistInput.parse(each)),
+        new Date(),
+      );
     });
   expect([await Promise.all(batches.map(write)), attempts]).toEqual([[2, 2], 2]);
   expect((await Promise.all(batches.map(put))).map(({ status }) => status)).toEqual([200, 200]);

@@ -46,7 +46,10 @@ export const artistRoutes: Routes<{
     '/artist-app/artists/:id',
     { config, schema: { params: idParams, response: { 200: acknowledged } } },
     async ({ params }) => {
-      const deleted = await db.delete(artists).where(eq(artists.id, params.id)).returning({ id: artists.id });
+      const deleted = await db
+        .delete(artists)
+        .where(eq(artists.id, params.id))
+        .returning({ id: artists.id });
       if (deleted.length === 0) throw notFound('There is no such artist.');
       await settle();
       return OK;

@@ -173,7 +173,10 @@ export async function writeArtists(tx: Db, uploader: string, batch: ArtistInput[
   const prepare = await artistWriter(tx, uploader, now);
   for (const places of slicesInOrder(batch)) {
     try {
-      await prepare(places.map((place) => batch[place]), { lockInOrder: true })();
+      await prepare(
+        places.map((place) => batch[place]),
+        { lockInOrder: true },
+      )();
     } catch (error) {
       if (!(error instanceof ArtistRefusal)) throw error;
       throw new ArtistRefusal(places[error.index], error.field, error.message);

@@ -37,6 +37,7 @@ export const MAX_FIELDS = 50;
 /** The first message for each of the first wrong fields. */
 export function fieldsOf(problems: { field: string; message: string }[], whole = 'body') {
   const fields: Record<string, string> = {};
-  for (const { field, message } of problems.slice(0, MAX_FIELDS)) fields[field || whole] ??= message;
+  for (const { field, message } of problems.slice(0, MAX_FIELDS))
+    fields[field || whole] ??= message;
   return fields;
 }

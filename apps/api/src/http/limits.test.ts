@@ -37,7 +37,10 @@ test('the content policy allows scripts and requests from this host alone', asyn
 });
 
 test('commas and brackets inside text are not counted, and endless text is named', async () => {
-  const signIn = (note) => api.anonymous.post('/auth/login', { email: 'a@example.com', password: 'wrong', note });
+  const signIn = (note) =>
+    api.anonymous.post('/auth/login', { email: 'a@example.com', password: 'wrong', note });
   expect((await signIn('\\",[{'.repeat(6000))).status).toBe(401);
-  expect((await signIn('a'.repeat(900_000))).body.fields).toEqual({ note: 'This text is far too long.' });
+  expect((await signIn('a'.repeat(900_000))).body.fields).toEqual({
+    note: 'This text is far too long.',
+  });
 });

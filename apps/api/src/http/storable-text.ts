@@ -5,7 +5,11 @@ const MAX_DEPTH = 8;
 const MAX_TEXT_LENGTH = 50_000;
 
 /** The dotted path of the first string that `isWrong`. */
-function findText(value: unknown, isWrong: (text: string) => boolean, depth = 0): string | undefined {
+function findText(
+  value: unknown,
+  isWrong: (text: string) => boolean,
+  depth = 0,
+): string | undefined {
   if (typeof value === 'string') return isWrong(value) ? '' : undefined;
   // No schema reads this deep, so anything below is dropped unread.
   if (typeof value !== 'object' || value === null || depth > MAX_DEPTH) return undefined;

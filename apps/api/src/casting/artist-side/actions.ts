@@ -14,6 +14,12 @@ type Target = typeof calls | typeof applications | typeof invites | typeof slots
 async function lockOwnerOf(tx: Db, noun: string, table: Target, id: string) {
   const owner = tx.select({ id: table.recruiterId }).from(table).where(eq(table.id, id));
   found(noun, await lockOwner(tx, owner));
+  // Waiting here for another program would hold up all of the owner's other work.
+  await tx
+    .select({ id: table.id })
+    .from(table)
+    .where(eq(table.id, id))
+    .for('no key update', { noWait: true });
 }
 
 export async function apply(tx: Db, input: ApplicationInput) {

@@ -57,7 +57,10 @@ describe.skipIf(TEST_SERVER)('the embedded database', () => {
     const [before] = await pages();
     for (let round = 0; round < 5; round++) await db.execute(sql`update filler set text = text`);
 
-    const segments = () => readdirSync(path.join(folder, 'database/pg_wal')).join().match(/\w{24}/g);
+    const segments = () =>
+      readdirSync(path.join(folder, 'database/pg_wal'))
+        .join()
+        .match(/\w{24}/g);
     await expect.poll(() => segments().length * SEGMENT_MB).toBeLessThanOrEqual(80);
 
     await db.execute(sql`delete from filler`);

@@ -149,7 +149,9 @@ describe.runIf(TEST_SERVER)('a PostgreSQL server', () => {
       const searches = await Promise.all(times(8, () => recruiter.get('/artists')));
       expect(searches.map(({ body }) => body.total)).toEqual(times(8, () => 8));
       const start = hoursFromNow(48);
-      expect(await proposeSlot(recruiter, call.id, artists[0].id, { start })).toMatchObject({ start });
+      expect(await proposeSlot(recruiter, call.id, artists[0].id, { start })).toMatchObject({
+        start,
+      });
       const limit = sql`select current_setting('lock_timeout') as limit`;
       expect(await queryRows(api.db, limit)).toEqual([{ limit: '100ms' }]);
     },
