@@ -59,6 +59,17 @@ describe('without ffmpeg', () => {
     expect([durationSec, thumbUrl]).toEqual([2, photoFullUrl]);
   });
 
+  test('what an editor trimmed from the end is not played', async () => {
+    vi.stubEnv('PATH', scratchFolder());
+    const trimmed = Buffer.from(IPHONE);
+    for (const { index } of IPHONE.toString('latin1').matchAll(/elst/g)) {
+      trimmed.writeUInt32BE(1000, index + 12);
+    }
+    const { stored, durationSec } = await asReel(trimmed);
+    const input = new Input({ source: new BufferSource(stored), formats: ALL_FORMATS });
+    expect([durationSec, await input.computeDuration()]).toEqual([1, expect.closeTo(1, 0)]);
+  });
+
   test('HEVC is refused with the cure', async () => {
     vi.stubEnv('PATH', scratchFolder());
     const { status, body } = await send(await sampleFile('hevc.mov'));
@@ -139,6 +150,7 @@ describe.runIf(HAS_FFMPEG)('with ffmpeg', () => {
     ['pq.avif', 'smpte2084'],
   ])('10-bit HEVC in the colours of %s becomes ordinary video', async (name, transfer) => {
     const signal = await sharp(await sampleFile(name))
+      .toColourspace('rgb16')
       .png()
       .toBuffer();
     const { stored, thumbUrl } = await asReel(
@@ -151,6 +163,30 @@ describe.runIf(HAS_FFMPEG)('with ffmpeg', () => {
     const [picture] = await streamsOf(stored);
     expect(picture).toMatchObject({ ...PLAYABLE[0], color_transfer: 'bt709' });
     expect(await colourError(await download(thumbUrl), QUARTERS)).toBeLessThan(14);
+  });
+
+  test('a video that an editor spliced plays only the parts that were kept', async () => {
+    const whole = await record(
+      '-an -c:v libx264 -pix_fmt yuv420p -g 25 -bf 0 -f mov',
+      undefined,
+      6,
+    );
+    const list = whole.lastIndexOf('elst') + 8;
+    const ticks = whole.readUInt32BE(whole.lastIndexOf('mdhd') + 16);
+    // Two edits of a second each, from seconds 0 and 4, in place of the one.
+    const edits = Buffer.from(new Uint32Array([2, 1000, 0, 65536, 1000, 4 * ticks, 65536]).buffer);
+    const spliced = Buffer.concat([
+      whole.subarray(0, list),
+      edits.swap32(),
+      whole.subarray(list + 16),
+    ]);
+    for (const type of ['moov', 'trak', 'edts', 'elst']) {
+      const size = whole.lastIndexOf(type) - 4;
+      spliced.writeUInt32BE(whole.readUInt32BE(size) + 12, size);
+    }
+    spliced.writeUInt32BE(2000, whole.lastIndexOf('mvhd') + 20);
+    const { stored } = await asReel(spliced);
+    expect(await streamsOf(stored)).toMatchObject([{ nb_frames: '50' }]);
   });
 
   test('4K H.264 is shrunk to what any phone decodes', async () => {

@@ -1,6 +1,4 @@
 import { open } from 'node:fs/promises';
-import { damaged } from '../formats';
-import type { ColourSpace } from './colour';
 
 interface Box {
   type: string;
@@ -23,24 +21,32 @@ function readHeader(bytes: Buffer, room: number) {
   };
 }
 
-/** The decoders take what there is of such a file without a word. */
-export async function isCutShort(source: string) {
+/**
+ * The content of a file's index, `moov` or `meta`. Throws if the file is cut short, since the
+ * decoders would take what there is of it without a word.
+ */
+export async function readIndex(source: string, indexType: 'moov' | 'meta') {
   const file = await open(source);
+  const read = async (at: number, bytes: number) =>
+    (await file.read(Buffer.alloc(bytes), 0, bytes, at)).buffer;
   try {
     const { size: end } = await file.stat();
+    let index: Buffer | undefined;
     for (let at = 0; at + 8 <= end;) {
-      const { buffer } = await file.read(Buffer.alloc(16), 0, 16, at);
-      const { type, size, fits } = readHeader(buffer, end - at);
-      if (!fits) return ESSENTIAL.includes(type);
+      const { type, size, length, fits } = readHeader(await read(at, 16), end - at);
+      if (!fits && ESSENTIAL.includes(type)) throw new RangeError(`The ${type} box is cut short.`);
+      if (!fits) break;
+      if (type === indexType) index ??= await read(at + length, size - length);
       at += size;
     }
-    return false;
+    if (!index) throw new RangeError(`There is no ${indexType} box.`);
+    return index;
   } finally {
     await file.close();
   }
 }
 
-function boxesIn(bytes: Buffer) {
+export function boxesIn(bytes: Buffer) {
   const boxes: Box[] = [];
   for (let at = 0; at + 8 <= bytes.length;) {
     const { type, size, length, fits } = readHeader(bytes.subarray(at), bytes.length - at);
@@ -51,41 +57,8 @@ function boxesIn(bytes: Buffer) {
   return boxes;
 }
 
-function bodyOf(boxes: Box[], type: string) {
+export function bodyOf(boxes: Box[], type: string) {
   const box = boxes.find((each) => each.type === type);
-  if (!box) throw damaged('image');
+  if (!box) throw new RangeError(`There is no ${type} box.`);
   return box.body;
-}
-
-/** The places, from 1, of an item's properties. */
-function propertiesOf(item: number, associations: Buffer) {
-  const idBytes = associations[0] === 0 ? 2 : 4;
-  const placeBytes = associations[3] & 1 ? 2 : 1;
-  const placeMask = placeBytes === 2 ? 0x7fff : 0x7f;
-  for (let at = 8; at < associations.length;) {
-    const [start, count] = [at + idBytes + 1, associations[at + idBytes]];
-    if (associations.readUIntBE(at, idBytes) === item) {
-      return Array.from(
-        { length: count },
-        (_, index) => associations.readUIntBE(start + index * placeBytes, placeBytes) & placeMask,
-      );
-    }
-    at = start + count * placeBytes;
-  }
-  return [];
-}
-
-/** The colour space of a HEIF's main picture, which neither decoder reports. A gain map has another. */
-export function readColourSpace(file: Buffer): ColourSpace | undefined {
-  const meta = boxesIn(bodyOf(boxesIn(file), 'meta').subarray(4));
-  const primary = bodyOf(meta, 'pitm');
-  const itemProperties = boxesIn(bodyOf(meta, 'iprp'));
-  const all = boxesIn(bodyOf(itemProperties, 'ipco'));
-  const item = primary.readUIntBE(4, primary[0] === 0 ? 2 : 4);
-  const colour = propertiesOf(item, bodyOf(itemProperties, 'ipma'))
-    .flatMap((place) => all[place - 1] ?? [])
-    .find(({ type, body }) => type === 'colr' && body.toString('latin1', 0, 4) === 'nclx');
-  return (
-    colour && { primaries: colour.body.readUInt16BE(4), transfer: colour.body.readUInt16BE(6) }
-  );
 }

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { crc32, deflateSync } from 'node:zlib';
 import sharp, { type Metadata } from 'sharp';
-import { isCutShort, readColourSpace } from './boxes';
+import { readIndex } from './boxes';
 import { differsFromSrgb, isHdr, srgbConverter, type ColourSpace } from './colour';
+import { readColourSpace } from './heif-colour';
 import { openImage, pixelsOf, unreadable, writeSizes, type Pixels } from './image-sizes';
 import type { JobFiles } from './job';
 
@@ -37,15 +38,13 @@ function fromColourSpace({ data, raw }: Pixels, space: ColourSpace): Pixels {
 }
 
 async function decodeInSrgb(source: string) {
-  if (await isCutShort(source)) unreadable();
-  const file = await readFile(source);
   const header = await openImage(source).metadata();
-  const named = readColourSpace(file);
+  const named = readColourSpace(await readIndex(source, 'meta'));
   // A profile says more than code points do, but cannot describe HDR.
   const profile = named && isHdr(named.transfer) ? undefined : header.icc;
   const pixels = await pixelsOf(
     header.compression === 'hevc'
-      ? await decodeHevc(file, header)
+      ? await decodeHevc(await readFile(source), header)
       : openImage(source, { ignoreIcc: true }),
   );
   if (profile) return fromProfile(pixels, profile);

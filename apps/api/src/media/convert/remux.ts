@@ -16,7 +16,8 @@ import {
   type InputVideoTrack,
 } from 'mediabunny';
 import { damaged, MediaRefusal } from '../formats';
-import { isCutShort } from './boxes';
+import { readIndex } from './boxes';
+import { readEdits } from './edits';
 import type { JobFiles } from './job';
 
 /** H.264's Baseline, Main and High profiles, which are 8-bit 4:2:0. */
@@ -60,11 +61,11 @@ function withoutNotes(packet: EncodedPacket, lengthBytes: number) {
   return packet.clone({ data: Buffer.concat(kept) });
 }
 
-/** Copies a track a packet at a time, and yields how far it has come. */
+/** Copies a track a packet at a time, and yields the time of each beforehand. */
 async function* copy(track: InputTrack, add: (packet: EncodedPacket) => unknown) {
   for await (const packet of new EncodedPacketSink(track).packets()) {
-    await add(packet);
     yield packet.timestamp;
+    await add(packet);
   }
 }
 
@@ -88,23 +89,23 @@ async function copySound(track: InputAudioTrack, output: Output) {
 }
 
 /** Always advances the track that is behind, so that a player finds both close together. */
-async function interleave(copies: AsyncGenerator<number>[]) {
+async function interleave(copies: AsyncGenerator<number>[], endSec: number) {
   const reached = new Map(copies.map((each) => [each, -Infinity]));
   while (reached.size > 0) {
     const [behind] = [...reached].reduce((a, b) => (b[1] < a[1] ? b : a));
     const step = await behind.next();
-    if (step.done) reached.delete(behind);
+    if (step.done || step.value > endSec) reached.delete(behind);
     else reached.set(behind, step.value);
   }
 }
 
 async function rewrite(input: Input, { source, folder }: JobFiles): Promise<Remuxed> {
   if (!(await input.canRead())) return { unplayable: 'picture' };
-  if ((await isCutShort(source)) || (await input.getTracks()).length === 0) throw damaged('video');
+  const { isSpliced, endSec } = readEdits(await readIndex(source, 'moov'));
   const picture = await input.getPrimaryVideoTrack();
   if (!picture) throw new MediaRefusal('This video has no picture.');
   const pixels = (await picture.getCodedWidth()) * (await picture.getCodedHeight());
-  if (!(await hasCommonPicture(picture, pixels))) return { unplayable: 'picture' };
+  if (isSpliced || !(await hasCommonPicture(picture, pixels))) return { unplayable: 'picture' };
   const sound = await input.getPrimaryAudioTrack();
   const { packetCount, averagePacketRate } = await picture.computePacketStats();
   if (packetCount === 0) throw damaged('video');
@@ -122,10 +123,10 @@ async function rewrite(input: Input, { source, folder }: JobFiles): Promise<Remu
     ...(sound ? await copySound(sound, output) : []),
   ];
   await output.start();
-  await interleave(copies);
+  await interleave(copies, endSec);
   await output.finalize();
-  const durationSec = await input.computeDuration(sound ? [picture, sound] : [picture]);
-  return { durationSec, isDemanding };
+  const recordedSec = await input.computeDuration(sound ? [picture, sound] : [picture]);
+  return { durationSec: Math.min(recordedSec, endSec), isDemanding };
 }
 
 /** Writes an MP4 or MOV anew from its H.264 and AAC alone, so that no tag or other track survives. */
