@@ -9,7 +9,7 @@ const LAYERS = [
   ...['exports', 'review-links', 'dashboard'],
   ...['casting'],
   ...['conversations', 'notifications', 'records'],
-  ...['saved-searches', 'brief', 'search'],
+  ...['saved-searches', 'brief', 'search', 'annotations'],
   ...['artists', 'accounts'],
   ...['media', 'reference'],
   ...['http', 'core', 'db'],

@@ -78,6 +78,23 @@ CREATE TABLE "artist_feed" (
 );
 
 --> statement-breakpoint
+CREATE TABLE "artist_notes" (
+	"recruiter_id" text COLLATE "C" NOT NULL,
+	"artist_id" text COLLATE "C" NOT NULL,
+	"note" text NOT NULL,
+	CONSTRAINT "artist_notes_recruiter_id_artist_id_pk" PRIMARY KEY("recruiter_id","artist_id")
+);
+
+--> statement-breakpoint
+CREATE TABLE "artist_tags" (
+	"recruiter_id" text COLLATE "C" NOT NULL,
+	"artist_id" text COLLATE "C" NOT NULL,
+	"folded" text COLLATE "C" NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "artist_tags_recruiter_id_folded_artist_id_pk" PRIMARY KEY("recruiter_id","folded","artist_id")
+);
+
+--> statement-breakpoint
 CREATE TABLE "candidates" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"recruiter_id" text COLLATE "C" NOT NULL,
@@ -178,6 +195,14 @@ ALTER TABLE "slots" ADD COLUMN "released_by_artist" boolean DEFAULT false NOT NU
 --> statement-breakpoint
 ALTER TABLE "artist_feed" ADD CONSTRAINT "artist_feed_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
+ALTER TABLE "artist_notes" ADD CONSTRAINT "artist_notes_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "artist_notes" ADD CONSTRAINT "artist_notes_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "artist_tags" ADD CONSTRAINT "artist_tags_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "artist_tags" ADD CONSTRAINT "artist_tags_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
 ALTER TABLE "candidates" ADD CONSTRAINT "candidates_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "candidates" ADD CONSTRAINT "candidates_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;
@@ -195,6 +220,10 @@ ALTER TABLE "known_clients" ADD CONSTRAINT "known_clients_recruiter_id_recruiter
 ALTER TABLE "sort_keys" ADD CONSTRAINT "sort_keys_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 CREATE UNIQUE INDEX "artist_feed_order" ON "artist_feed" USING btree ("position","event_id");
+--> statement-breakpoint
+CREATE INDEX "artist_notes_artist" ON "artist_notes" USING btree ("artist_id");
+--> statement-breakpoint
+CREATE INDEX "artist_tags_artist" ON "artist_tags" USING btree ("artist_id","recruiter_id");
 --> statement-breakpoint
 CREATE INDEX "candidates_artist" ON "candidates" USING btree ("artist_id","recruiter_id");
 --> statement-breakpoint
@@ -1273,6 +1302,12 @@ WHERE status = 'declined' AND call_id IS NOT NULL
       AND kind IN ('slot_proposed', 'withdrew', 'invite_declined', 'rejected') AND at > updated_at);
 --> statement-breakpoint
 INSERT INTO dashboard_backlog (recruiter_id, kind, ref_id) SELECT DISTINCT recruiter_id, 'person', artist_id FROM candidates;
+--> statement-breakpoint
+-- In format 1 a bar and a hyphen only divided words. Now one joins and the other may exclude.
+UPDATE saved_searches SET params = params || (
+  SELECT jsonb_object_agg(key, btrim(regexp_replace(value, '[|｜]|(?<![A-Za-z0-9])[-－]', ' ', 'g')))
+  FROM jsonb_each_text(params) WHERE key IN ('q', 'skills', 'lang'))
+WHERE params ?| ARRAY['q', 'skills', 'lang'];
 --> statement-breakpoint
 ALTER TABLE "pipeline" DISABLE ROW LEVEL SECURITY;
 --> statement-breakpoint

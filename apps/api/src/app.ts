@@ -11,6 +11,7 @@ import * as z from 'zod';
 import manifest from '../../../package.json' with { type: 'json' };
 import { accountRoutes } from './accounts/routes';
 import { sessionReader } from './accounts/sessions';
+import { annotationRoutes } from './annotations/routes';
 import { artistRoutes } from './artists/routes';
 import { briefRoutes } from './brief/routes';
 import { castingRoutes } from './casting/routes';
@@ -36,6 +37,7 @@ const SUBJECTS: Routes<Context>[] = [
   referenceRoutes,
   mediaRoutes,
   artistRoutes,
+  annotationRoutes,
   searchRoutes,
   briefRoutes,
   savedSearchRoutes,

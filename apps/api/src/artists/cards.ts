@@ -28,11 +28,16 @@ export const CARD_COLUMNS = {
   lastActiveAt: artists.lastActiveAt,
 };
 
-type CardRow = SelectResultFields<typeof CARD_COLUMNS>;
+export type CardRow = SelectResultFields<typeof CARD_COLUMNS>;
 
-const CARD_JSON = sql.join(
+export const CARD_JSON = sql.join(
   Object.entries(CARD_COLUMNS).map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`),
   sql`, `,
+);
+
+export const visibleAmongIds = and(
+  sql`${artists.id} = any(${sql.placeholder('ids')})`,
+  sql`${artists.visible}`,
 );
 
 /** One JSON value takes the driver a fraction of the time that rows of arrays do. */
@@ -40,7 +45,7 @@ const prepareCardQuery = (db: Db) =>
   db
     .select({ rows: sql<CardRow[] | null>`json_agg(json_build_object(${CARD_JSON}))` })
     .from(artists)
-    .where(and(sql`${artists.id} = any(${sql.placeholder('ids')})`, sql`${artists.visible}`))
+    .where(visibleAmongIds)
     .prepare('artist_cards');
 
 const cardQueries = new WeakMap<Db, ReturnType<typeof prepareCardQuery>>();
@@ -48,12 +53,21 @@ const cardQueries = new WeakMap<Db, ReturnType<typeof prepareCardQuery>>();
 async function readRows(db: Db, ids: readonly string[]) {
   const query = cardQueries.get(db) ?? prepareCardQuery(db);
   cardQueries.set(db, query);
-  const rows = ids.length > 0 ? (await query.execute({ ids }))[0].rows : null;
+  return byId(ids.length > 0 ? (await query.execute({ ids }))[0].rows : null);
+}
+
+/** Takes rows that were read through `CARD_JSON`. */
+export function byId<Row extends CardRow>(rows: Row[] | null) {
   for (const row of rows ?? []) row.lastActiveAt = toInstant(row.lastActiveAt);
   return new Map(rows?.map((row) => [row.id, row]));
 }
 
-export function toCard(reader: Reader, site: Site, row: CardRow, origin?: Geo | null): ArtistCard {
+/** With several points, distance is from the nearest. */
+type Origin = Geo | Geo[] | null;
+
+export function toCard(reader: Reader, site: Site, row: CardRow, origin?: Origin): ArtistCard {
+  const point = coarsePoint(row, reader.settings.artistPointDecimals);
+  const distances = [origin ?? []].flat().map((from) => distanceKm(from, point));
   return {
     id: row.id,
     stageName: maskContacts(row.stageName),
@@ -68,9 +82,7 @@ export function toCard(reader: Reader, site: Site, row: CardRow, origin?: Geo | 
     photoUrl: row.photoPath && artistMediaUrl(site, row.id, row.photoPath, 'card'),
     hasReel: row.hasReel,
     lastActiveAt: row.lastActiveAt,
-    distanceKm: origin
-      ? distanceKm(origin, coarsePoint(row, reader.settings.artistPointDecimals))
-      : null,
+    distanceKm: distances.length > 0 ? Math.min(...distances) : null,
   };
 }
 
@@ -79,7 +91,7 @@ export async function readCards(
   reader: Reader,
   site: Site,
   ids: readonly string[],
-  origin?: Geo | null,
+  origin?: Origin,
 ): Promise<ArtistCard[]> {
   const found = await readRows(reader.db, ids);
   return ids.flatMap((id) => found.get(id) ?? []).map((row) => toCard(reader, site, row, origin));

@@ -92,11 +92,36 @@ describe('languages', () => {
     ['ger', 'de', 'German'],
     ['ga', 'ga', 'Irish'],
     ['Kodava', 'kfa', 'Kodava'],
+    ['pt-BR', 'pt', 'Portuguese'],
+    ['en_US.UTF-8', 'en', 'English'],
+    ['es-419', 'es', 'Spanish'],
+    ['zh-Hant-TW', 'zh', 'Chinese (Mandarin)'],
+    ['zh-yue', 'yue', 'Cantonese'],
+    ['zh-min-nan', 'nan', 'Hokkien (Taiwanese)'],
+    ['sgn-GB', 'bfi', 'British Sign Language'],
+    ['iw-IL', 'he', 'Hebrew'],
+    ['Taiwanese', 'nan', 'Hokkien (Taiwanese)'],
+    ['Taiwanese Mandarin', 'zh', 'Chinese (Mandarin)'],
+    ['Brazilian Portuguese', 'pt', 'Portuguese'],
+    ['French (Canada)', 'fr', 'French'],
+    ['Chinese (Cantonese)', 'yue', 'Cantonese'],
+    ['Swiss German', 'gsw', 'Swiss German'],
+    ['isiZulu', 'zu', 'Zulu'],
   ])('%s is %s, shown as %s', (typed, code, name) => {
     expect([languageCode(typed), languageName(code)]).toEqual([code, name]);
   });
 
-  test.each(['', 'xx', 'Elvish', 'constructor', 'und'])('"%s" is no language', (typed) => {
+  test.each([
+    '',
+    'xx',
+    'Elvish',
+    'constructor',
+    'und',
+    'hi-en',
+    'Hindi English',
+    'Pig Latin',
+    'xx-US',
+  ])('"%s" is no language', (typed) => {
     expect(languageCode(typed)).toBeUndefined();
   });
 

@@ -49,6 +49,11 @@ const fieldValues = (studio: Studio): Record<string, unknown> => ({
   ageMax: 40,
   radiusKm: 50,
   facets: true,
+  near: '18.52,73.86',
+  preferLang: 'ta',
+  like: studio.newArtistId,
+  // Blank, so that a search with every parameter still finds the studio's artist.
+  ...{ credit: '', tag: '', after: '', newOnly: false },
   start: daysAhead(3),
   deadline: daysAhead(30).slice(0, 10),
   timeZone: 'Asia/Kolkata',

@@ -31,7 +31,7 @@ export const savedSearchRoutes: Routes<SearchContext> = async (app, { context })
     { schema: { body: savedSearchInput, response: { 201: savedSearch } } },
     async (request, reply) => {
       const { recruiterId, body } = request;
-      await context.search.check(body.params);
+      await context.search.check(body.params, recruiterId);
       const id = await createOnce(context.db, request, (tx) =>
         addSavedSearch(tx, recruiterId, body),
       );

@@ -1,7 +1,12 @@
-import { RADIUS_KM, searchParams, type SearchParams } from '@callboard/contract';
+import {
+  parseGroups,
+  printGroups,
+  RADIUS_KM,
+  searchParams,
+  type SearchParams,
+} from '@callboard/contract';
 import { languageCode, languageName } from '../reference/languages';
-import { commaList } from './query';
-import { splitTerms } from '../text/words';
+import { MAX_SEPARATE, nameOf, printWanted, readWanted, type Clause } from './wording';
 
 export interface Step {
   label: string;
@@ -17,7 +22,6 @@ export interface Loosening {
 }
 
 const WIDER_RADII_KM = [10, 25, 50, 100, 250, RADIUS_KM.max];
-const MAX_SINGLE_REMOVALS = 6;
 const RANGES = {
   age: { noun: 'Ages', unit: '', margins: [2, 5, 10] },
   height: { noun: 'Heights', unit: ' cm', margins: [3, 6, 12] },
@@ -50,37 +54,49 @@ function range(params: SearchParams, name: keyof typeof RANGES) {
   return dropping(`Any ${name}`, { [minName]: undefined, [maxName]: undefined }, rungs);
 }
 
-const withoutEach = (items: string[], step: (item: string, rest: string[]) => Step) =>
-  items.length > 1 && items.length <= MAX_SINGLE_REMOVALS
-    ? items.map((item, at) => step(item, items.toSpliced(at, 1)))
-    : [];
+const withoutEach = <Item>(items: Item[], step: (item: Item, rest: Item[]) => Step) =>
+  items.length <= MAX_SEPARATE ? items.map((item, at) => step(item, items.toSpliced(at, 1))) : [];
 
 function languages({ lang, langMode }: SearchParams) {
-  const values = commaList(lang);
-  if (values.length === 0) return undefined;
+  const groups = parseGroups(lang);
+  if (groups.length === 0) return undefined;
   const drop = { lang: undefined, langMode: undefined };
-  if (langMode !== 'all' || values.length === 1) return dropping('Any language', drop);
-  const fewer = withoutEach(values, (value, rest) => ({
-    label: `Without ${languageName(languageCode(value) ?? value)}`,
-    change: { lang: rest.join(',') },
+  if (langMode !== 'all' || groups.length === 1) return dropping('Any language', drop);
+  const fewer = withoutEach(groups, (group, rest) => ({
+    label: `Without ${group.map((value) => languageName(languageCode(value) ?? value)).join(' or ')}`,
+    change: { lang: printGroups(rest) },
   }));
   const any: Step = { label: 'Any of these languages', change: { langMode: 'any' } };
   return dropping('Any language', drop, [fewer, [any]]);
 }
 
-function text(params: SearchParams, name: 'q' | 'skills') {
-  const terms = splitTerms(params[name] ?? '');
-  if (terms.length === 0) return undefined;
-  const without = (words: string) => `Without “${words.replaceAll('"', '')}”`;
-  const whole = terms.join(' ');
-  const unquoted = whole.replaceAll('"', '');
-  const similar = { label: `Similar to “${unquoted}”`, change: { [name]: unquoted } };
-  const fewer = withoutEach(terms, (term, rest) => ({
-    label: without(term),
-    change: { [name]: rest.join(' ') },
-  }));
-  const rungs = [unquoted === whole ? [] : [similar], fewer];
-  return dropping(without(whole), { [name]: undefined }, rungs);
+const unquoted = (clause: Clause): Clause => ({
+  ...clause,
+  terms: clause.terms.map(({ text }) => ({ text, whole: false })),
+});
+
+function text(params: SearchParams, name: 'q' | 'skills' | 'credit') {
+  const { needs, excludes } = readWanted(params[name]);
+  if (needs.length + excludes.length === 0) return undefined;
+  const naming = (clauses: Clause[]) => `“${clauses.map(nameOf).join(' ')}”`;
+  const step = (label: string, needs: Clause[], excludes: Clause[]): Step => ({
+    label,
+    change: { [name]: printWanted({ needs, excludes }) || undefined },
+  });
+  const hasPhrase = needs.some(({ terms }) => terms.some(({ whole }) => whole));
+  const similar = step(`Similar to ${naming(needs)}`, needs.map(unquoted), excludes);
+  const fewer = [
+    ...withoutEach(excludes, (clause, rest) => step(`Allow ${naming([clause])}`, needs, rest)),
+    ...withoutEach(needs, (clause, rest) => step(`Without ${naming([clause])}`, rest, excludes)),
+  ];
+  const rungs = [hasPhrase ? [similar] : [], needs.length + excludes.length > 1 ? fewer : []];
+  // Printing puts a space between terms that were typed without one.
+  const fits = ({ change }: Step) => searchParams.safeParse(change).success;
+  return dropping(
+    needs.length > 0 ? `Without ${naming(needs)}` : `Allow ${naming(excludes)}`,
+    { [name]: undefined },
+    rungs.map((steps) => steps.filter(fits)),
+  );
 }
 
 /** One entry for each filter in use, from the least to the most essential to a brief. */
@@ -94,9 +110,12 @@ export function looseningsOf(params: SearchParams): Loosening[] {
     choice('exp', 'Any experience'),
     choice('notContactedFor', 'Include those already contacted'),
     languages(params),
+    text(params, 'credit'),
     text(params, 'skills'),
+    choice('tag', 'Tagged or not'),
     choice('gender', 'Any gender'),
     choice('category', 'All categories'),
     text(params, 'q'),
+    choice('like', 'Include the artist you started from'),
   ].filter((loosening) => loosening !== undefined);
 }

@@ -1,99 +1,42 @@
-import { EXPERIENCE_LEVELS, GENDERS, SEARCH_SORTS, searchResults } from '@callboard/contract';
+import { parsePoints, searchResults } from '@callboard/contract';
 import { inArray, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { artists } from '../db/schema';
+import { artists, artistTags } from '../db/schema';
 import { apiForFile } from '../testing/api-for-file';
 import { TEST_SERVER } from '../testing/databases';
-import { naiveSearch } from '../testing/naive-search';
+import { MUMBAI } from '../testing/fixtures';
+import { failures, naiveSearch, wishesMet } from '../testing/naive-search';
+import { artist, LANGUAGES, NOW, searches, skewed, SKILLS, TAGS } from '../testing/random-searches';
 import { quote } from '../text/words';
-
-const NOW = new Date('2027-01-15T12:00:00Z');
-const CATEGORIES = ['actor', 'model', 'dancer', 'singer', 'stylist'];
-const LANGUAGES = ['en', 'hi', 'mr', 'ta', 'bho', 'yue', 'ase', 'fr', 'de', 'pl', 'ja', 'ko'];
-const SKILLS = [
-  ...['Kathak', 'kathak', 'Kathakali', 'Rap', 'Battle rap', 'R&B', 'Hip-hop', 'Jazz', 'Jazz piano'],
-  ...Array.from({ length: 90 }, (_, at) => `Style${at} dance`),
-];
-const NAMES = ['Asha', 'Ash', 'Díaz', 'Kat', 'Jazz', 'Søren', 'Rao', '王', 'Ali', 'Alina', 'Zoë'];
-const PREFIXES = ['kat', 'kathak', 'rap', 'r', 'r&b', 'jazz', 'hip', 'style1', 'style77', 'dan'];
-const PLACES = [
-  [19.08, 72.88],
-  [18.52, 73.86],
-  [-16.8, 179.99],
-  [89.9, 0],
-  [0, 0],
-];
 
 const api = await apiForFile();
 const recruiter = await api.signUp();
 await api.setTime(NOW);
 
-const one = (values) => fc.constantFrom(...values);
-const int = (min, max) => fc.noBias(fc.integer({ min, max }));
-/** Mostly the first few, so that there are both common and rare values. */
-const skewed = (values) =>
-  int(0, 999).map((draw) => values[Math.floor((draw / 1000) ** 3 * values.length)]);
-const some = (value, minLength, maxLength) => fc.array(value, { minLength, maxLength });
-const sometimes = (params, oneIn) =>
-  fc.tuple(int(1, oneIn), fc.record(params)).map(([draw, made]) => (draw === 1 ? made : {}));
-
-const point = fc
-  .tuple(skewed(PLACES), one([0, 0.0007, 0.009]), int(-99, 99), int(-99, 99))
-  .map(([[lat, lng], step, north, east]) => ({
-    lat: Math.min(90, lat + north * step),
-    lng: ((lng + east * step + 540) % 360) - 180,
-  }));
-
-const artist = fc
-  .record({
-    stageName: some(skewed(NAMES), 1, 3).map((words) => words.join(' ')),
-    categories: some(skewed(CATEGORIES), 1, 2),
-    gender: skewed(GENDERS),
-    birthYear: int(1975, 2012),
-    heightCm: fc.option(int(150, 195)),
-    languages: some(skewed(LANGUAGES), 0, 3),
-    skills: some(skewed(SKILLS), 0, 4),
-    experience: one(EXPERIENCE_LEVELS),
-    point,
-    reels: one([[], [{ path: 'reel.mp4', durationSec: 4, thumbPath: null }]]),
-    portfolio: one([[], [{ path: 'look.webp', caption: '' }]]),
-    lastActiveAt: fc
-      .tuple(int(-2, 40), int(0, 2))
-      .map(([days, ms]) => new Date(+NOW - days * 86_400_000 + ms).toISOString()),
-    visible: int(0, 9).map((draw) => draw > 0),
-  })
-  .map(({ point, ...rest }) => ({ ...rest, ...point, city: 'Somewhere' }));
-
-const commas = (values) => some(skewed(values), 1, 3).map((list) => list.join(','));
-const text = (words, wholes) =>
-  some(fc.oneof(one(words), skewed(wholes).map(quote)), 1, 2).map((terms) => terms.join(' '));
-
-const params = fc
-  .tuple(
-    fc.record({ sort: one(SEARCH_SORTS) }),
-    point,
-    sometimes({ radiusKm: one([5, 7.25, 10, 50, 130, 500]) }, 2),
-    sometimes({ category: one(CATEGORIES) }, 2),
-    sometimes({ gender: commas(GENDERS) }, 3),
-    sometimes({ exp: commas(EXPERIENCE_LEVELS) }, 4),
-    sometimes({ lang: commas(LANGUAGES), langMode: one(['any', 'all']) }, 3),
-    sometimes({ ageMin: int(15, 30) }, 4),
-    sometimes({ ageMax: int(30, 50) }, 4),
-    sometimes({ heightMin: int(150, 175) }, 6),
-    sometimes({ heightMax: int(175, 195) }, 6),
-    sometimes({ skills: text(PREFIXES, SKILLS) }, 4),
-    sometimes({ q: text([...PREFIXES, ...NAMES, 'al'], [...NAMES, 'Asha Ash', 'Rap']) }, 4),
-  )
-  .map(([{ sort }, place, ...filters]) => {
-    const all = Object.assign({ sort }, ...filters);
-    return sort === 'distance' || all.radiusKm || place.lat > 19.08 ? { ...all, ...place } : all;
-  });
-
 let seed = 0;
 const draw = (arbitrary, numRuns) => fc.sample(arbitrary, { seed: ++seed, numRuns });
 const everyone = () => api.db.select().from(artists);
+
+/** The database as it is now, and the scan over it. */
+async function snapshot() {
+  await api.context.search.catchUp();
+  const rows = await everyone();
+  const tags = {};
+  for (const { name, artistId } of await api.db.select().from(artistTags)) {
+    (tags[name] ??= []).push(artistId);
+  }
+  const own = { business: MUMBAI, tags };
+  const visible = rows.filter((row) => row.visible).map(({ id }) => id);
+  return {
+    row: (id) => rows.find((row) => row.id === id),
+    rows,
+    own,
+    params: searches(visible.sort()),
+    scan: (query) => naiveSearch(rows, query, NOW, own),
+  };
+}
 
 async function search(query) {
   const { status, body } = await recruiter.get(`/artists?${new URLSearchParams(query)}`);
@@ -102,12 +45,17 @@ async function search(query) {
   return body;
 }
 
-const add = (count) =>
-  api.db
-    .insert(artists)
-    .values(
-      draw(fc.tuple(fc.noBias(fc.uuid()), artist), count).map(([id, row]) => ({ id, ...row })),
-    );
+async function add(count) {
+  const rows = draw(fc.tuple(fc.noBias(fc.uuid()), artist), count).map(([id, row]) => ({
+    id,
+    ...row,
+  }));
+  await api.db.insert(artists).values(rows);
+  for (const [at, tag] of TAGS.slice(0, 2).entries()) {
+    const artistIds = rows.slice(at * 20, at * 20 + 100).map(({ id }) => id);
+    await recruiter.post('/tags/bulk', { artistIds, addTags: [tag] });
+  }
+}
 
 async function changeHideAndDelete(count) {
   const ids = (
@@ -128,29 +76,42 @@ async function changeHideAndDelete(count) {
 }
 
 async function expectSameAsScan(runs) {
-  await api.context.search.catchUp();
-  const rows = await everyone();
+  const { params, scan, row } = await snapshot();
   for (const [query, page] of draw(fc.tuple(params, skewed([1, 2, 3, 9, 30])), runs)) {
-    const expected = naiveSearch(rows, query, NOW);
-    const { total, items } = await search({ ...query, page });
-    expect({ total, ids: items.map(({ id }) => id) }, JSON.stringify(query)).toEqual({
+    const expected = scan(query);
+    const { total, items, next } = await search({ ...query, page });
+    const following = next ? (await search({ ...query, after: next })).items : [];
+    const ids = [...items, ...following].map(({ id }) => id);
+    expect({ total, ids, hasNext: next !== null }, JSON.stringify(query)).toEqual({
       total: expected.length,
-      ids: expected.slice((page - 1) * 20, page * 20),
+      ids: expected.slice((page - 1) * 20, (page + 1) * 20),
+      hasNext: expected.length > page * 20,
     });
+    for (const { id, matched } of items) {
+      expect(matched.wishes?.met ?? 0).toBe(wishesMet(row(id), query));
+    }
   }
 }
 
 /** The search that tapping a facet's value leads to. */
 function choosing(query, facet, value) {
   if (facet === 'skills') return { ...query, skills: `${query.skills ?? ''} ${quote(value)}` };
+  if (facet === 'prefer') return { ...query, skills: `${query.skills ?? ''} ${value}` };
+  if (facet === 'near') return { ...query, near: undefined, ...parsePoints(value)[0] };
+  if (facet === 'preferLang') {
+    const needed = query.langMode === 'all' ? query.lang : (query.lang?.replaceAll(',', '|') ?? '');
+    return { ...query, lang: `${needed},${value}`, langMode: 'all' };
+  }
   const adds = facet === 'lang' && query.langMode === 'all';
   return { ...query, [facet]: adds ? `${query.lang},${value}` : value };
 }
 
 async function expectTrueCounts(runs) {
   const totalOf = (query) => api.context.search.count(query, { recruiterId: recruiter.id });
+  const { params } = await snapshot();
   for (const query of [{}, { gender: 'female' }, ...draw(params, runs)]) {
     const { facets } = await search({ ...query, facets: true });
+    expect(facets.tag.map(({ value }) => value).sort()).toEqual(['Callback', 'Tall']);
     for (const [facet, counts] of Object.entries(facets)) {
       for (const { value, count } of counts) {
         const chosen = choosing(query, facet, value);
@@ -201,20 +162,66 @@ describe('the index equals a naive scan, and each count the total that it leads 
   });
 });
 
+const narrow = (params, count) =>
+  draw(fc.tuple(params, params), count).map((each) => Object.assign(...each));
+
 test('a search without results offers looser ones, with their true totals', async () => {
-  const rows = await everyone();
-  const narrow = draw(fc.tuple(params, params, params), 120).map((each) => Object.assign(...each));
-  const deadEnds = narrow.filter((query) => naiveSearch(rows, query, NOW).length === 0);
+  const { params, scan } = await snapshot();
+  const deadEnds = narrow(params, 90).filter((query) => scan(query).length === 0);
   expect(deadEnds.length).toBeGreaterThan(30);
   for (const query of deadEnds) {
     const { relax } = await search(query);
     expect(relax.length, JSON.stringify(query)).toBeGreaterThan(0);
     for (const offer of relax) {
       expect(offer.total).toBeGreaterThan(0);
-      expect((await search(offer.params)).total).toBe(offer.total);
+      expect(scan(offer.params).length, JSON.stringify(offer)).toBe(offer.total);
     }
   }
 });
+
+test('a near miss lacks the one thing that it is said to, and none is overlooked', async () => {
+  const { params, row, rows, own } = await snapshot();
+  const lacked = new Set();
+  for (const query of narrow(params, 90)) {
+    const { total, nearMisses } = await search({ ...query, nearMisses: true });
+    expect(nearMisses === undefined).toBe(total >= 10);
+    for (const { id, lacks } of nearMisses ?? []) {
+      expect(failures(row(id), query, NOW, own), JSON.stringify(query)).toEqual([lacks.filter]);
+      lacked.add(lacks.filter);
+    }
+    if (!nearMisses || nearMisses.length === 12) continue;
+    const levelOnly = rows.filter((each) => failures(each, query, NOW, own).join() === 'exp');
+    expect(nearMisses.filter(({ lacks }) => lacks.filter === 'exp')).toHaveLength(levelOnly.length);
+  }
+  expect(lacked.size).toBeGreaterThanOrEqual(6);
+});
+
+test.each(['relevance', 'recent', 'distance'])(
+  'paging by %s skips and repeats nobody while people hide and become active',
+  async (sort) => {
+    const query = { sort, ...MUMBAI, category: 'actor', ageMax: 30, prefer: 'kathak' };
+    const expected = (await snapshot()).scan(query);
+    const [seen, hidden] = [[], new Set()];
+    for (let after = '', day = 1; after !== null; day++) {
+      const page = await search({ ...query, after, pageSize: 100 });
+      seen.push(...page.items.map(({ id }) => id));
+      after = page.next;
+      const someone = fc.noBias(fc.constantFrom(...expected));
+      const [hiding, active] = draw(fc.array(someone, { minLength: 25, maxLength: 25 }), 2);
+      for (const id of hiding) if (!seen.includes(id)) hidden.add(id);
+      await api.db.transaction(async (tx) => {
+        await tx.update(artists).set({ visible: false }).where(inArray(artists.id, hiding));
+        const lastActiveAt = new Date(+NOW + day * 86_400_000).toISOString();
+        await tx.update(artists).set({ lastActiveAt }).where(inArray(artists.id, active));
+        // As an import does.
+        if (day === 2) await tx.execute(sql`select log_change('artist', array[null])`);
+      });
+      await api.context.search.catchUp();
+    }
+    expect(expected.length).toBeGreaterThan(400);
+    expect(seen).toEqual(expected.filter((id) => !hidden.has(id)));
+  },
+);
 
 test.runIf(TEST_SERVER)('writers may commit in any order, or stay open', async () => {
   const writers = Array.from({ length: 4 }, () => new pg.Client(api.context.settings.databaseUrl));

@@ -1,6 +1,11 @@
 import {
   EXPERIENCE_LEVELS,
   GENDERS,
+  geo,
+  MAX_MORE_CENTRES,
+  parseGroups,
+  parseList,
+  parsePoints,
   type Correction,
   type Geo,
   type SearchParams,
@@ -8,8 +13,7 @@ import {
 } from '@callboard/contract';
 import { invalid } from '../http/errors';
 import { languageCode } from '../reference/languages';
-import type { Scope, Vocabulary } from './vocabulary';
-import { readSearchText, type SearchText } from '../text/words';
+import { readWanted, type Wanted } from './wording';
 
 export interface Range {
   min?: number;
@@ -18,39 +22,28 @@ export interface Range {
 
 /** A checked search. Lists are empty, and the rest undefined, where it has no filter. */
 export interface Query {
-  q: SearchText;
-  skills: SearchText;
+  q: Wanted;
+  skills: Wanted;
+  credit: Wanted;
+  prefer: Wanted;
   corrections: Correction[];
   category: string[];
   gender: string[];
   exp: string[];
-  lang: string[];
+  /** Each group is needed, and any language in it will do. */
+  lang: string[][];
   needsAllLanguages: boolean;
-  birthYear?: Range;
-  heightCm?: Range;
-  origin?: Geo;
+  preferLang: string[][];
+  age?: Range;
+  height?: Range;
+  centres: Geo[];
   radiusKm?: number;
   sort: SearchSort;
-  excludedIds: readonly string[];
-  /** Only artists who first became visible after this. */
-  newSince?: number;
-  now: Date;
+  /** Whether these are set. Whom they stand for is among the search's surroundings. */
+  hasTag: boolean;
+  hasLike: boolean;
+  skipsContacted: boolean;
 }
-
-/** What parameters are read against. */
-export interface Surroundings {
-  vocabulary: Vocabulary;
-  categoryIds: readonly string[];
-  /** Those already contacted for the call in `notContactedFor`. */
-  contactedIds: readonly string[];
-  now: Date;
-}
-
-export const commaList = (text = '') =>
-  text
-    .split(',')
-    .map((value) => value.trim())
-    .filter(Boolean);
 
 const among = (values: readonly string[]) => (value: string) =>
   values.find((each) => each === value) ?? values.find((each) => each === value.toLowerCase());
@@ -69,6 +62,15 @@ function readValues(
   return [...new Set(found)];
 }
 
+/** An operator's category may have a comma in its id. */
+export const categoriesIn = (text: string | undefined, known: readonly string[]) =>
+  text !== undefined && known.includes(text) ? [text] : parseList(text);
+
+function readLanguages(field: string, groups: string[][]) {
+  const codes = groups.map((group) => readValues(field, group, languageCode, 'a language'));
+  return [...new Map(codes.map((group) => [group.toSorted().join(), group])).values()];
+}
+
 function readRange(params: SearchParams, name: 'age' | 'height'): Range | undefined {
   const [min, max] = [params[`${name}Min`], params[`${name}Max`]];
   if (min !== undefined && max !== undefined && min > max) {
@@ -77,58 +79,47 @@ function readRange(params: SearchParams, name: 'age' | 'height'): Range | undefi
   return min === undefined && max === undefined ? undefined : { min, max };
 }
 
-function readOrigin({ lat, lng, radiusKm, sort }: SearchParams): Geo | undefined {
-  if (lat !== undefined && lng !== undefined) return { lat, lng };
+function readCentres({ lat, lng, near, radiusKm, sort }: SearchParams): Geo[] {
+  const more = parsePoints(near);
+  if (more.length > MAX_MORE_CENTRES) {
+    throw invalid({ near: `Add at most ${MAX_MORE_CENTRES} more places.` });
+  }
+  if (!more.every((point) => geo.safeParse(point).success)) {
+    throw invalid({ near: 'Write places as latitude and longitude: 18.52,73.86|19.99,73.79.' });
+  }
+  if (lat !== undefined && lng !== undefined) return [{ lat, lng }, ...more];
   if (lat !== undefined) throw invalid({ lng: 'A place needs a longitude as well.' });
   if (lng !== undefined) throw invalid({ lat: 'A place needs a latitude as well.' });
+  if (more.length > 0) return more;
   if (radiusKm !== undefined) throw invalid({ radiusKm: 'Choose a place to search around.' });
   if (sort === 'distance') throw invalid({ sort: 'Choose a place to sort by distance.' });
-  return undefined;
+  return [];
 }
 
-/** Reads search text with its misspelt words corrected, and notes each correction. */
-export function readCorrected(
-  text: string,
-  correct: (word: string) => string | undefined,
-  corrections: Correction[],
-): SearchText {
-  const { words, phrases } = readSearchText(text);
-  const corrected = words.map((from) => {
-    const to = correct(from);
-    if (to && !corrections.some((made) => made.from === from && made.to === to)) {
-      corrections.push({ from, to });
-    }
-    return to ?? from;
-  });
-  return { words: corrected, phrases };
-}
-
-/** Throws a 422 for parameters that make no search. */
-export function readQuery(params: SearchParams, around: Surroundings): Query {
-  const { vocabulary, categoryIds, contactedIds, now } = around;
-  const corrections: Correction[] = [];
-  const readText = (text = '', scope: Scope) =>
-    readCorrected(text, (word) => vocabulary.correct(word, scope), corrections);
-  const age = readRange(params, 'age');
-  const height = readRange(params, 'height');
-  const bornAt = (years?: number) => (years === undefined ? years : now.getUTCFullYear() - years);
-  const categories = params.category === undefined ? [] : [params.category];
+/** Throws a 422 for parameters that make no search. Its words are not yet corrected. */
+export function readQuery(params: SearchParams, categoryIds: readonly string[]): Query {
+  const categories = categoriesIn(params.category, categoryIds);
+  const needsAllLanguages = params.langMode === 'all';
+  const groups = parseGroups(params.lang);
   return {
     category: readValues('category', categories, among(categoryIds), 'a category'),
-    gender: readValues('gender', commaList(params.gender), among(GENDERS), 'a gender'),
-    exp: readValues('exp', commaList(params.exp), among(EXPERIENCE_LEVELS), 'an experience level'),
-    lang: readValues('lang', commaList(params.lang), languageCode, 'a language'),
-    needsAllLanguages: params.langMode === 'all',
-    birthYear: age && { min: bornAt(age.max), max: bornAt(age.min) },
-    // An unknown height is stored as zero.
-    heightCm: height && { min: height.min || 1, max: height.max },
-    origin: readOrigin(params),
+    gender: readValues('gender', parseList(params.gender), among(GENDERS), 'a gender'),
+    exp: readValues('exp', parseList(params.exp), among(EXPERIENCE_LEVELS), 'an experience level'),
+    lang: readLanguages('lang', needsAllLanguages || groups.length < 2 ? groups : [groups.flat()]),
+    needsAllLanguages,
+    preferLang: readLanguages('preferLang', parseGroups(params.preferLang)),
+    age: readRange(params, 'age'),
+    height: readRange(params, 'height'),
+    centres: readCentres(params),
     radiusKm: params.radiusKm,
     sort: params.sort ?? 'relevance',
-    q: readText(params.q, 'names and skills'),
-    skills: readText(params.skills, 'skills'),
-    corrections,
-    excludedIds: params.notContactedFor === undefined ? [] : contactedIds,
-    now,
+    q: readWanted(params.q),
+    skills: readWanted(params.skills),
+    credit: readWanted(params.credit),
+    prefer: readWanted(params.prefer),
+    corrections: [],
+    hasTag: params.tag !== undefined,
+    hasLike: params.like !== undefined,
+    skipsContacted: params.notContactedFor !== undefined,
   };
 }

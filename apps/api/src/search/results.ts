@@ -1,74 +1,134 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import type { ArtistCard, SearchHit, SearchRequest, SearchResults } from '@callboard/contract';
+import { isDeepStrictEqual } from 'node:util';
+import type { Geo, SearchHit, SearchRequest, SearchResults } from '@callboard/contract';
 import type { FastifyRequest } from 'fastify';
-import { readCards } from '../artists/cards';
+import { artistIdsByTag } from '../annotations/tags';
+import { toCard } from '../artists/cards';
+import { invalid } from '../http/errors';
 import { offsetOf } from '../http/routes';
-import { countFacets } from './facets';
-import { match } from './match';
-import { readQuery, type Query } from './query';
-import { rank } from './rank';
+import { readSearch } from './corrections';
+import { printCursor, readCursor } from './cursor';
+import { countFacets, countTags } from './facets';
+import { preciseNow } from './index/activity';
+import { countMatches, match, newAmong } from './match';
+import { matcherFor } from './matched';
+import { describeMiss, FEW, findNearMisses } from './near-misses';
+import { readBusinessPoint, readCredits, readPage } from './page';
+import { orderFor, rank, type Placed } from './rank';
 import { relax } from './relax';
-import { wordsOf } from '../text/words';
+import { endOfDay } from './relevance';
+import { Run } from './run';
 import type { SearchContext } from './service';
 
 const MAX_ATTEMPTS = 3;
 
-function matchedBy({ q, skills, lang }: Query) {
-  const prefixes = [...q.words, ...skills.words];
-  const phrases = [...q.phrases, ...skills.phrases];
-  function isAskedFor(skill: string) {
-    const words = wordsOf(skill);
-    return (
-      phrases.includes(words.join(' ')) ||
-      words.some((word) => prefixes.some((prefix) => word.startsWith(prefix)))
-    );
-  }
-  return (card: ArtistCard): SearchHit['matched'] => ({
-    skills: prefixes.length + phrases.length > 0 ? card.skills.filter(isAskedFor) : [],
-    languages: card.languages.filter((code) => lang.includes(code)),
-  });
+/** What the index answers, before the database has had its say. */
+async function find(
+  { search }: SearchContext,
+  run: Run,
+  asked: SearchRequest,
+  business: Geo | null,
+) {
+  const { page, pageSize, after, newSince, newOnly, nearMisses, facets: _, ...params } = asked;
+  const cursor = after === undefined ? undefined : readCursor(after, params.sort);
+  const { begunAt, today } = cursor ?? { begunAt: preciseNow(), today: endOfDay(run.around.now) };
+  const earlierActivity = search.activity.asOf(begunAt, run.index.table);
+  const onlySince = newOnly ? newSince : undefined;
+
+  const query = await readSearch(run, params);
+  const matches = await match(run, query, onlySince);
+  const order = await orderFor(run, query, business, today);
+  const offset = cursor ? 0 : offsetOf({ page, pageSize });
+  const slice = { offset, size: pageSize + 1, after: cursor, earlierActivity };
+  const placed = await rank(run, order, matches.all, slice);
+  const hasMore = placed.splice(pageSize).length > 0;
+  const { key, id } = placed[pageSize - 1] ?? {};
+  const wantsMisses = nearMisses && !cursor && offset === 0 && matches.all.size < FEW;
+  return {
+    query,
+    matches,
+    placed,
+    next: hasMore ? printCursor({ sort: query.sort, key, id, begunAt, today }) : null,
+    misses: wantsMisses ? await findNearMisses(run, query, matches, order) : undefined,
+    countFacets: () => countFacets(run, query, matches, onlySince),
+    relax: () => relax(params, (looser) => countMatches(run, looser, onlySince)),
+  };
 }
 
 export async function searchArtists(
   context: SearchContext,
   request: FastifyRequest,
-  { page, pageSize, facets: wantsFacets, ...params }: SearchRequest,
+  asked: SearchRequest,
 ): Promise<SearchResults> {
-  const { search } = context;
-  const around = await search.surroundingsOf(params, request.recruiterId);
-  for (let attempt = 1; ; attempt++) {
-    const index = search.index();
-    const query = readQuery(params, around);
-    const matches = match(index, query);
-    const ids = rank(index, query, matches.all, offsetOf({ page, pageSize }), pageSize);
-    const looser =
-      matches.all.size === 0
-        ? relax(params, (each) => match(index, readQuery(each, around)).all.size)
-        : undefined;
+  const { search, db } = context;
+  const { recruiterId } = request;
+  const { page, pageSize, newSince } = asked;
+  if (asked.newOnly && !newSince) throw invalid({ newSince: 'Say since when artists are new.' });
+  const around = await search.surroundingsOf(asked, recruiterId);
+  let business = search.businessPoints.get(recruiterId);
+  if (business === undefined) business = await readBusinessPoint(db, recruiterId);
 
-    // The pause lets the read leave, so the database works while the facets are counted.
-    const [cards, facets] = await Promise.all([
-      readCards(context, request, ids, query.origin),
-      wantsFacets
-        ? breathe().then(() => countFacets(index, query, matches, around.categoryIds))
-        : undefined,
+  for (let attempt = 1; ; attempt++) {
+    const run = new Run(search.index(), around);
+    const found = await find(context, run, asked, business);
+    const { query, matches, placed, misses } = found;
+    const ids = [...placed, ...(misses ?? [])].map(({ id }) => id);
+
+    // The pause lets the reads leave, so the database works while the rest is counted.
+    const [stored, credits, facets, looser] = await Promise.all([
+      readPage(db, recruiterId, ids),
+      query.credit.needs.length > 0 ? readCredits(db, ids) : undefined,
+      asked.facets ? breathe().then(found.countFacets) : undefined,
+      matches.all.size === 0 ? breathe().then(found.relax) : undefined,
     ]);
-    const justHidden = ids.length - cards.length;
-    if (justHidden > 0 && attempt < MAX_ATTEMPTS) {
-      // The database is ahead of the index. Catching up gives a full page and a true total.
+    search.businessPoints.set(recruiterId, stored.business);
+    const hasMoved = !isDeepStrictEqual(business, stored.business);
+    if ((stored.rows.size < ids.length || hasMoved) && attempt < MAX_ATTEMPTS) {
+      // The database is ahead of this process. Catching up gives a full page and a true total.
+      business = stored.business;
       await search.applyChanges();
       continue;
     }
-    const matched = matchedBy(query);
+    if (facets && stored.hasTags) {
+      facets.tag = await countTags(run, matches, await artistIdsByTag(db, recruiterId));
+    }
+
+    const matched = await matcherFor(run, query);
+    const { firstVisibleAt } = run.index.table.columns;
+    async function hitsOf<Found extends Placed>(all: Found[]) {
+      const hits: [SearchHit, Found][] = [];
+      for (const each of all) {
+        const row = stored.rows.get(each.id);
+        if (!row) continue;
+        const card = toCard(context, request, row, query.centres);
+        const hit = Object.assign(card, {
+          matched: matched(card, each.slot, credits?.get(each.id)),
+          tags: row.tags ?? undefined,
+          isNew: newSince ? firstVisibleAt[each.slot] > Date.parse(newSince) : undefined,
+        });
+        hits.push([hit, each]);
+        if (run.isTurnOver) await run.pace();
+      }
+      return hits;
+    }
+    const items = (await hitsOf(placed)).map(([hit]) => hit);
     return {
-      items: cards.map((card) => Object.assign(card, { matched: matched(card) })),
-      total: matches.all.size - justHidden,
+      items,
+      total: matches.all.size - (placed.length - items.length),
       page,
       pageSize,
-      next: null,
+      next: found.next,
       corrections: query.corrections,
       facets,
       relax: looser,
+      nearMisses:
+        misses &&
+        (await hitsOf(misses)).map(([hit, { miss }]) => ({
+          ...hit,
+          lacks: describeMiss(miss, hit),
+        })),
+      like: around.liked && { id: around.liked.id, stageName: around.liked.stageName },
+      newTotal: newSince ? newAmong(run, matches.all, newSince).size : undefined,
     };
   }
 }

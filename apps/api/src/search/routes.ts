@@ -1,6 +1,14 @@
-import { searchRequest, searchResults, suggestions, suggestRequest } from '@callboard/contract';
+import {
+  goneArtists,
+  goneRequest,
+  searchRequest,
+  searchResults,
+  suggestions,
+  suggestRequest,
+} from '@callboard/contract';
 import type { CardQuota } from '../accounts/card-quota';
 import type { Routes } from '../http/routes';
+import { goneAmong } from './page';
 import { searchArtists } from './results';
 import { suggest } from './suggest';
 import type { SearchContext } from './service';
@@ -19,7 +27,8 @@ export const searchRoutes: Routes<SearchContext & { cardQuota: CardQuota }> = as
     },
     async (request) => {
       const results = await searchArtists(context, request, request.query);
-      await context.cardQuota.spend(request.recruiterId, results.items.length);
+      const cards = results.items.length + (results.nearMisses?.length ?? 0);
+      await context.cardQuota.spend(request.recruiterId, cards);
       return results;
     },
   );
@@ -31,5 +40,10 @@ export const searchRoutes: Routes<SearchContext & { cardQuota: CardQuota }> = as
       await context.cardQuota.spend(request.recruiterId, found.artists.length);
       return found;
     },
+  );
+  app.post(
+    '/artists/gone',
+    { schema: { body: goneRequest, response: { 200: goneArtists } } },
+    async ({ body }) => ({ gone: await goneAmong(context.db, body.ids) }),
   );
 };

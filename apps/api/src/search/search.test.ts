@@ -55,9 +55,47 @@ describe('text', () => {
     ['김', '김민수'],
     ['ليل', 'ليلى'],
     ['luc', 'Jean-Luc'],
+    ['احمد', 'أحمد'],
+    ['محمد', 'مُحَمَّــد'],
+    ['فاطمه', 'فاطمة'],
+    ['علي كريمي', 'علی کریمی'],
+    ['عبدالله', 'عبد الله'],
+    ['عبد الرحمن', 'عبدالرحمن'],
+    ['علی رضا', 'علی\u200cرضا'],
+    ['שרה כהנ', 'שָׂרָה כֹּהֵן'],
+    ['петр', 'Пётр'],
+    ['山田はる', '山田 はる'],
+    ['山田は', '山田 はる'],
+    ['山田　はる', '山田はる'],
+    ['"山田はる"', '山田 はる'],
+    ['"山田 はる"', '山田はる'],
+    ['はる', '山田ﾊﾙ'],
+    ['高橋', '髙橋'],
+    ['じょんすみす', 'ジョン・スミス'],
+    ['陈小', '陳 小明'],
+    ['民秀', '金民秀'],
+    ['민수', '김민수'],
+    ['김 민수', '김민수'],
+    ['फरहान', 'फ़रहान'],
+    ['आनंद', 'आनन्द'],
+    ['चम्पा', 'चंपा'],
+    ['മോഹൻ', 'മോഹന്\u200d'],
+    ['เเดง', 'แดง'],
+    ['فرقة 7', 'فرقة ٧'],
+    ['बैंड 7', 'बैंड ७'],
+    ['desouza', 'Ana de Souza'],
+    ['van der berg', 'Vanderberg'],
+    ['minjun', 'Kim Min-jun'],
   ])('%s finds %s', async (q, name) => {
     await named(name, 'Asha', 'कोमल');
     expect(await search({ q })).toMatchObject({ items: [{ id: name }], corrections: [] });
+  });
+
+  test('names are joined at whole words only, and endings are not beginnings', async () => {
+    await named('Kat Hill', 'Anna Smith', 'Hill Kat', '李王明', 'Ana Sousa', 'DeSouza');
+    for (const q of ['kath', '王', '"kat"', '"kathil"']) expect(await ids({ q }), q).toEqual([]);
+    expect(await ids({ q: 'kathill' })).toEqual(['Kat Hill']);
+    expect(await search({ q: 'de souza' })).toMatchObject({ total: 1, corrections: [] });
   });
 
   test('every word must begin a word, and a quoted phrase must be a whole skill', async () => {
@@ -192,6 +230,14 @@ describe('filters', () => {
     ['lang=hi,elvish', 'lang'],
     ['langMode=some', 'langMode'],
     ['page=0', 'page'],
+    ['category=actor,juggler', 'category'],
+    ['preferLang=hi|elvish', 'preferLang'],
+    ['near=18.5', 'near'],
+    ['near=91,0', 'near'],
+    ['near=pune', 'near'],
+    [`near=${Array(6).fill('1,1').join('|')}`, 'near'],
+    ['after=20', 'after'],
+    ['newOnly=true', 'newSince'],
     [`q=${'a'.repeat(501)}`, 'q'],
   ])('%s is refused', async (params, field) => {
     const { status, body } = await get('/artists', params);

@@ -1,51 +1,31 @@
-import type { SearchParams } from '@callboard/contract';
+import type { Geo, SearchParams } from '@callboard/contract';
+import { LruMap } from 'toad-cache';
 import type { Core } from '../core';
-import type { Db } from '../db/database';
-import { listCategories } from '../reference/categories';
+import { cityList } from '../reference/cities';
+import { everydayLanguages } from '../reference/languages';
 import { startLiveIndex } from './index/live-index';
-import { match } from './match';
+import { countMatches } from './match';
 import { readQuery } from './query';
+import { Run } from './run';
+import { surroundingsReader, type ContactedLookup } from './surroundings';
 import { vocabularyOf } from './vocabulary';
 
 export type { Vocabulary } from './vocabulary';
 
-const CATEGORIES_FRESH_MS = 1000;
-
-/** Operators add categories by SQL, which nothing announces, so an unknown one is looked for. */
-function categoryReader({ db }: Core) {
-  let known: Awaited<ReturnType<typeof listCategories>> = [];
-  let freshUntil = 0;
-  return async (wanted?: string) => {
-    const isUnknown = wanted !== undefined && !known.some(({ id }) => id === wanted);
-    if (isUnknown || performance.now() > freshUntil) {
-      known = await listCategories(db);
-      freshUntil = performance.now() + CATEGORIES_FRESH_MS;
-    }
-    return known;
-  };
-}
-
-/** Whom a recruiter has already contacted for a call. */
-type ContactedLookup = (db: Db, recruiterId: string, callId: string) => Promise<string[]>;
+const REMEMBERED_BUSINESSES = 10_000;
 
 export async function startSearch(core: Core, contactedArtistIds: ContactedLookup) {
+  // Loading either list would hold up every request for as long as the first that needs it.
+  cityList();
+  everydayLanguages();
   const live = await startLiveIndex(core);
-  const vocabulary = vocabularyOf(live.current);
-  const readCategories = categoryReader(core);
-
-  /** Reads what these parameters depend on in the database; all that follows is synchronous. */
-  async function surroundingsOf({ category, notContactedFor }: SearchParams, recruiterId?: string) {
-    const categories = await readCategories(category);
-    const contactedIds =
-      notContactedFor && recruiterId
-        ? await contactedArtistIds(core.db, recruiterId, notContactedFor)
-        : [];
-    const categoryIds = categories.map(({ id }) => id);
-    return { vocabulary, categories, categoryIds, contactedIds, now: core.now() };
-  }
+  const surroundingsOf = surroundingsReader(core, contactedArtistIds);
 
   return {
-    vocabulary,
+    vocabulary: vocabularyOf(live.current),
+    activity: live.activity,
+    /** By recruiter, as last seen. Each page of results checks it, at no further round trip. */
+    businessPoints: new LruMap<Geo | null>(REMEMBERED_BUSINESSES),
     surroundingsOf,
     index: live.current,
     applyChanges: live.applyChanges,
@@ -53,16 +33,15 @@ export async function startSearch(core: Core, contactedArtistIds: ContactedLooku
     catchUp: live.catchUp,
     stop: live.stop,
 
-    /** Throws the 422 that `GET /artists` would answer these parameters with. */
-    async check(params: SearchParams) {
-      readQuery(params, await surroundingsOf(params));
+    /** Throws the refusal that `GET /artists` would answer these parameters with. */
+    async check(params: SearchParams, recruiterId: string) {
+      readQuery(params, (await surroundingsOf(params, recruiterId)).categoryIds);
     },
 
     /** A search's total; with `newSince`, only artists who first became visible after it. */
     async count(params: SearchParams, options: { recruiterId: string; newSince?: string }) {
-      const query = readQuery(params, await surroundingsOf(params, options.recruiterId));
-      const newSince = options.newSince === undefined ? undefined : Date.parse(options.newSince);
-      return match(live.current(), { ...query, newSince }).all.size;
+      const around = await surroundingsOf(params, options.recruiterId);
+      return countMatches(new Run(live.current(), around), params, options.newSince);
     },
   };
 }

@@ -1,13 +1,22 @@
-import type { Correction, SuggestRequest, Suggestions } from '@callboard/contract';
+import {
+  parseWording,
+  type Correction,
+  type SuggestRequest,
+  type Suggestions,
+} from '@callboard/contract';
 import type { FastifyRequest } from 'fastify';
 import { readCards } from '../artists/cards';
 import { findCities } from '../reference/cities';
 import { countChoices, countSkills } from './facets';
 import type { ArtistIndex } from './index/artist-index';
 import { match } from './match';
-import { readCorrected, readQuery } from './query';
+import { readQuery } from './query';
+import { corrected, readSearch, SCOPE_OF } from './corrections';
 import { rank } from './rank';
-import { matchText } from './text-match';
+import { byRelevance } from './relevance';
+import { Run } from './run';
+import { combine, holdersOf } from './text-match';
+import { everyWord } from './wording';
 import { codesWithPrefix } from './vocabulary';
 import { wordsOf } from '../text/words';
 import type { SearchContext } from './service';
@@ -19,7 +28,15 @@ const beginsWordsOf = (words: string[], prefixes: string[]) =>
 
 function skillsBegunBy(index: ArtistIndex, prefixes: string[]) {
   const { texts } = index.table.dictionaries.skills;
-  const codes = [...new Set(codesWithPrefix(index, 'skills', prefixes[0]))];
+  const codes = [
+    ...new Set(
+      codesWithPrefix(
+        index,
+        'skills',
+        prefixes.reduce((a, b) => (b.length > a.length ? b : a)),
+      ),
+    ),
+  ];
   return codes.filter((code) => beginsWordsOf(texts[code].split(' '), prefixes));
 }
 
@@ -31,8 +48,9 @@ export async function suggest(
 ): Promise<Suggestions> {
   const { search } = context;
   const around = await search.surroundingsOf(params, request.recruiterId);
-  const query = readQuery(params, around);
-  const index = search.index();
+  const run = new Run(search.index(), around);
+  const { index } = run;
+  const query = await readSearch(run, params);
 
   const typed = wordsOf(text);
   const cities = findCities(text, LIMITS.cities).items;
@@ -45,19 +63,21 @@ export async function suggest(
     .slice(0, LIMITS.categories);
   // The name of a city or a category is no misspelling.
   const isKnown = cities.length + categoryIds.length > 0;
-  const { words, phrases } = readCorrected(
-    text,
-    (word) => (isKnown ? undefined : search.vocabulary.correct(word, 'names and skills')),
-    corrections,
-  );
-  const name = { words: [...words, ...phrases.flatMap(wordsOf)], phrases: [] };
+  const asTyped = everyWord(typed);
+  const isQuoted = parseWording(text).needs.some(([{ whole }]) => whole);
+  const name =
+    isKnown || isQuoted ? asTyped : await corrected(run, asTyped, SCOPE_OF.q, corrections);
 
-  const matches = match(index, query);
-  const skills = countSkills(index, matches.all, LIMITS.skills, skillsBegunBy(index, name.words));
+  const matches = await match(run, query);
+  const skills = countSkills(index, matches.all, LIMITS.skills, skillsBegunBy(index, name.plain));
   const categories = countChoices(index, matches, 'category', categoryIds);
-  const named = matchText(index, index.everyone, 'names', name);
-  const byName = { ...readQuery({}, around), q: name, origin: query.origin };
-  const ids = rank(index, byName, named, 0, LIMITS.artists);
-  const artists = await readCards(context, request, ids, query.origin);
+  const named = run.everyone.and(
+    await combine(run, name.needs, 'intersection', (clause) =>
+      holdersOf(run, clause, { scope: 'names', typed: name.plain }),
+    ),
+  );
+  const byName = await byRelevance(run, { ...readQuery({}, []), q: name }, query.centres);
+  const ids = (await rank(run, byName, named, { size: LIMITS.artists })).map(({ id }) => id);
+  const artists = await readCards(context, request, ids, query.centres);
   return { artists, skills, categories, cities, corrections };
 }

@@ -1,15 +1,18 @@
 import type { ArtistIndex } from './index/artist-index';
+import { isEndingKey } from './index/dictionary';
 import { phraseOf } from '../text/words';
 
-export type TextField = 'skills' | 'name';
+export type TextField = 'skills' | 'name' | 'credit';
 export const SCOPES = {
   skills: ['skills'],
   names: ['name'],
+  credits: ['credit'],
   'names and skills': ['skills', 'name'],
 } as const satisfies Record<string, TextField[]>;
 export type Scope = keyof typeof SCOPES;
 
-const CORRECTABLE = /^[\p{L}\p{M}]{5,}$/u;
+/** Looking for a word's neighbours takes time with the square of its length. */
+const CORRECTABLE = /^[\p{L}\p{M}]{5,64}$/u;
 const LETTERS_FOR_TWO_EDITS = 9;
 
 /** The codes of the skills or name words that hold this word. */
@@ -51,7 +54,7 @@ export function vocabularyOf(currentIndex: () => ArtistIndex) {
     const near = fields.flatMap((field) => [
       ...dictionaries[field].words.fuzzyGet(word, edits).keys(),
     ]);
-    const [best] = [...near, ...swapsOf(word)]
+    const [best] = [...near.filter((text) => !isEndingKey(text)), ...swapsOf(word)]
       .map((text) => ({ text, total: fields.reduce((sum, field) => sum + uses(field, text), 0) }))
       .filter(({ total }) => total > 0)
       .sort((a, b) => b.total - a.total || (a.text < b.text ? -1 : 1));

@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './annotations';
 export * from './artists';
 export * from './candidates';
 export * from './casting';

@@ -52,6 +52,12 @@ export class Bounds {
     return Math.max(0, this.chordToCentre(origin, run) - this.balls[run * STRIDE + REACH]);
   }
 
+  shortestChordToAny(origins: readonly Vector[], run: number) {
+    let shortest = Infinity;
+    for (const origin of origins) shortest = Math.min(shortest, this.shortestChord(origin, run));
+    return shortest;
+  }
+
   /** Nobody in the run is farther than this. */
   longestChord(origin: Vector, run: number) {
     return this.chordToCentre(origin, run) + this.balls[run * STRIDE + REACH];

@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { maskContacts } from '../../artists/mask-contacts';
-import { phraseOf } from '../../text/words';
+import { phraseOf, wordsOf } from '../../text/words';
 
 /** Numbers each distinct text. */
 export class Dictionary {
@@ -28,15 +28,31 @@ export class Dictionary {
   }
 }
 
+/** Chinese, Japanese and Korean names run the given name on from the family's. */
+const UNSPACED_NAME = /^[\p{scx=Han}\p{scx=Hiragana}\p{sc=Hangul}]{3,}$/u;
+const FAMILY_NAME_LENGTHS = [1, 2, 3];
+
+/** No word starts with a space, so an ending is found only when it is looked for, and whole. */
+export const endingKey = (ending: string) => ` ${ending}`;
+export const isEndingKey = (key: string) => key.startsWith(' ');
+
+/** A word of a name, and the given names that may end it. */
+export function keysOfName(word: string) {
+  if (!UNSPACED_NAME.test(word)) return [word];
+  const letters = [...word];
+  const cuts = FAMILY_NAME_LENGTHS.filter((cut) => letters.length - cut > 1);
+  return [word, ...cuts.map((cut) => endingKey(letters.slice(cut).join('')))];
+}
+
 /** Numbers phrases, and finds them by their words. */
 export class Lexicon extends Dictionary {
   /** Most words belong to one phrase, and a bare number saves an array for each. */
   readonly words: SearchableMap<number | number[]>;
 
-  constructor() {
+  constructor(keysOf = (phrase: string) => phrase.split(' ')) {
     const words = new SearchableMap<number | number[]>();
     super((phrase, code) => {
-      for (const word of new Set(phrase.split(' '))) {
+      for (const word of new Set(keysOf(phrase))) {
         words.update(word, (known) => {
           if (known === undefined) return code;
           if (typeof known === 'number') return [known, code];
@@ -77,5 +93,25 @@ export class SkillLexicon extends Lexicon {
 
   label(code: number) {
     return this.commonest[code].text;
+  }
+}
+
+const REMEMBERED_TEXTS = 20_000;
+
+/** Numbers the words of credits. Whole titles are too many to keep, but the commonest recur. */
+export class CreditLexicon extends Lexicon {
+  /** Follows each title and role. */
+  readonly end = this.add('');
+  private readonly recent = new Map<string, number[]>();
+
+  codesOf(written: string): number[] {
+    let codes = this.recent.get(written);
+    if (!codes) {
+      codes = wordsOf(maskContacts(written)).map((word) => this.add(word));
+      if (codes.length > 0) codes.push(this.end);
+      if (this.recent.size === REMEMBERED_TEXTS) this.recent.clear();
+      this.recent.set(written, codes);
+    }
+    return codes;
   }
 }

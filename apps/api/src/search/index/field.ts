@@ -94,7 +94,7 @@ export class Field {
     return this.holders(this.dictionary.findAll(texts));
   }
 
-  addHolders(codes: readonly number[], holders: TypedFastBitSet): TypedFastBitSet {
+  addHolders(codes: Iterable<number>, holders: TypedFastBitSet): TypedFastBitSet {
     const { listStarts, listedSlots } = this;
     for (const code of codes) {
       const set = this.sets.get(code);
@@ -112,12 +112,16 @@ export class Field {
     return holders;
   }
 
+  forEachHolder(codes: readonly number[], visit: (slot: number) => void) {
+    if (codes.length > 0) this.holders(codes).forEach(visit);
+  }
+
   /** The values that most of the selected artists hold, commonest first; or only `among` these. */
   commonest(selection: Selection, limit: number, among?: Iterable<number>) {
     const { texts } = this.dictionary;
-    const top = new Top(0, limit, (a, b) => (texts[a] < texts[b] ? -1 : 1));
+    const top = new Top(limit, (a, b) => (texts[a] < texts[b] ? -1 : 1));
     this.count(selection, top, among);
-    return top.page().map(({ item, key }) => ({ code: item, count: -key }));
+    return top.from(0).map(({ item, key }) => ({ code: item, count: -key }));
   }
 
   /** How many of the selected artists hold each value that any of them does. */

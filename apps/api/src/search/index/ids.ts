@@ -19,14 +19,18 @@ export class Ids {
     return this.bytes.toString('utf8', this.starts[code], this.starts[code + 1]);
   }
 
-  /** Bytewise, as the database orders ids. On ids this short, `Buffer.compare` is slower. */
   compare(a: number, b: number) {
+    return this.compareTo(a, this.bytes, this.starts[b], this.starts[b + 1]);
+  }
+
+  /** Bytewise, as the database orders ids. On ids this short, `Buffer.compare` is slower. */
+  compareTo(code: number, other: Buffer, right: number, rightEnd: number) {
     const { bytes, starts } = this;
-    let [left, right] = [starts[a], starts[b]];
-    for (; left < starts[a + 1] && right < starts[b + 1]; left++, right++) {
-      if (bytes[left] !== bytes[right]) return bytes[left] - bytes[right];
+    let left = starts[code];
+    for (; left < starts[code + 1] && right < rightEnd; left++, right++) {
+      if (bytes[left] !== other[right]) return bytes[left] - other[right];
     }
-    return starts[a + 1] - left - (starts[b + 1] - right);
+    return starts[code + 1] - left - (rightEnd - right);
   }
 
   find(id: string): number | undefined {

@@ -1,6 +1,7 @@
 import type { Core } from '../../core';
 import { followChanges } from '../../db/change-log';
 import { patient } from '../../db/database';
+import { ActivityHistory } from './activity';
 import { ArtistIndex } from './artist-index';
 import { readAllVisible, readVisible } from './load';
 import { ArtistTable } from './table';
@@ -10,7 +11,7 @@ const RENEWAL_RETRY_MS = 1000;
 const IDS_PER_READ = 2000;
 
 /** One loading of the artists, kept current until the change log asks for a reload, and after. */
-async function loadAndFollow(core: Core) {
+async function loadAndFollow(core: Core, activity: ActivityHistory) {
   const state = { index: await ArtistIndex.of(new ArtistTable()), loads: 0 };
   const follower = await followChanges(core, {
     topic: 'artist',
@@ -21,7 +22,9 @@ async function loadAndFollow(core: Core) {
     async apply(changed) {
       for (let from = 0; from < changed.length; from += IDS_PER_READ) {
         const ids = changed.slice(from, from + IDS_PER_READ);
-        state.index.update(ids, await readVisible(core, ids));
+        const visible = await readVisible(core, ids);
+        activity.note(state.index.table, ids);
+        state.index.update(ids, visible);
       }
       if (state.index.needsSorting) state.index = await ArtistIndex.of(state.index.table);
     },
@@ -35,12 +38,15 @@ async function loadAndFollow(core: Core) {
 
 /** The index, kept current. During a reload the old one goes on answering and taking changes. */
 export async function startLiveIndex(core: Core) {
-  let loaded = await loadAndFollow(core);
+  const activity = new ActivityHistory();
+  let loaded = await loadAndFollow(core, activity);
   let renewal: Promise<void> | undefined;
   let retryAt = 0;
 
   async function replace() {
-    const [old, fresh] = [loaded, await loadAndFollow(core)];
+    const [old, fresh] = [loaded, await loadAndFollow(core, activity)];
+    const moved = await activity.differing(old.index().table, fresh.index().table);
+    activity.note(old.index().table, moved);
     loaded = fresh;
     await old.stop();
   }
@@ -55,6 +61,7 @@ export async function startLiveIndex(core: Core) {
   }, RENEWAL_CHECK_MS).unref();
 
   return {
+    activity,
     current: () => loaded.index(),
     /** Applies single changes, without waiting for a reload. */
     applyChanges: () => loaded.catchUp(),

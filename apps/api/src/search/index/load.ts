@@ -1,5 +1,5 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { coarsePoint } from '@callboard/contract';
+import { coarsePoint, type Credit } from '@callboard/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Core } from '../../core';
 import { queryRows } from '../../db/database';
@@ -11,7 +11,8 @@ export type Source = Pick<Core, 'db' | 'settings'>;
 const PAGES_PER_READ = 256;
 const READS_AHEAD = 3;
 
-type Columns = { [Name in keyof Omit<ArtistRow, 'point'>]: ArtistRow[Name][] } & {
+type Columns = { [Name in keyof Omit<ArtistRow, 'point' | 'creditTexts'>]: ArtistRow[Name][] } & {
+  credits: Credit[][];
   lat: number[];
   lng: number[];
 };
@@ -28,6 +29,7 @@ async function readColumns({ db }: Source, which: SQL): Promise<string> {
             json_agg(categories) as categories, array_agg(gender) as gender,
             array_agg(birth_year) as "birthYear", array_agg(height_cm) as "heightCm",
             json_agg(languages) as languages, json_agg(skills) as skills,
+            json_agg(credits) as credits,
             array_agg(experience) as experience, array_agg(lat) as lat, array_agg(lng) as lng,
             array_agg(reels <> '[]') as "hasReel", array_agg(portfolio <> '[]') as "hasPortfolio",
             ${milliseconds('last_active_at')} as "lastActiveAt",
@@ -49,6 +51,7 @@ function toRows({ settings }: Source, json: string): ArtistRow[] {
     heightCm: found.heightCm[at],
     languages: found.languages[at],
     skills: found.skills[at],
+    creditTexts: found.credits[at].flatMap(({ title, role }) => [title, role]),
     experience: found.experience[at],
     point: coarsePoint({ lat: found.lat[at], lng: found.lng[at] }, settings.artistPointDecimals),
     hasReel: found.hasReel[at],

@@ -22,6 +22,8 @@ function countBits(word: number) {
 export const emptySet = (slotCount: number) =>
   TypedFastBitSet.fromWords(new Uint32Array(blocksFor(slotCount) + 1));
 
+const BLOCKS_A_PART = 1024;
+
 let scratch = new Uint32Array();
 
 /**
@@ -125,6 +127,27 @@ export class Selection {
       length += ((bits | -bits) >>> 31) << 1;
     }
     return new Selection(kept.slice(0, length), this.slotCount);
+  }
+
+  without(set: TypedFastBitSet): Selection {
+    const words = this.wordsOf(set);
+    return this.narrow((block) => ~words[block]);
+  }
+
+  forEach(visit: (slot: number) => unknown) {
+    const { pairs } = this;
+    for (let at = 0; at < pairs.length; at += 2) {
+      for (let bits = pairs[at + 1] | 0; bits !== 0; bits &= bits - 1) {
+        visit(firstSlot(pairs[at]) + lowestBit(bits));
+      }
+    }
+  }
+
+  /** In pieces small enough to visit artist by artist without a pause. */
+  *parts() {
+    for (let at = 0; at < this.pairs.length; at += 2 * BLOCKS_A_PART) {
+      yield new Selection(this.pairs.subarray(at, at + 2 * BLOCKS_A_PART), this.slotCount);
+    }
   }
 
   countIn(set: TypedFastBitSet): number {

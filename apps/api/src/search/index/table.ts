@@ -3,7 +3,7 @@ import type { Geo } from '@callboard/contract';
 import { maskContacts } from '../../artists/mask-contacts';
 import { wordsOf } from '../../text/words';
 import { pick, withRoom, type Column } from './columns';
-import { Dictionary, Lexicon, SkillLexicon } from './dictionary';
+import { CreditLexicon, Dictionary, keysOfName, Lexicon, SkillLexicon } from './dictionary';
 import { Ids } from './ids';
 import { CodeLists, SharedLists, type Lists } from './lists';
 import { firstSlot } from './selection';
@@ -19,6 +19,8 @@ export interface ArtistRow {
   heightCm: number | null;
   languages: string[];
   skills: string[];
+  /** The titles and roles of their credits. */
+  creditTexts: string[];
   experience: string;
   point: Geo;
   hasReel: boolean;
@@ -27,7 +29,16 @@ export interface ArtistRow {
   firstVisibleAt: number;
 }
 
-export const FIELDS = ['category', 'gender', 'exp', 'lang', 'skills', 'name', 'trait'] as const;
+export const FIELDS = [
+  'category',
+  'gender',
+  'exp',
+  'lang',
+  'skills',
+  'name',
+  'credit',
+  'trait',
+] as const;
 export type FieldName = (typeof FIELDS)[number];
 export const perField = <T>(make: (field: FieldName) => T) =>
   Object.fromEntries(FIELDS.map((field) => [field, make(field)])) as Record<FieldName, T>;
@@ -47,7 +58,8 @@ const newDictionaries = () => ({
   trait: new Dictionary(),
   skills: new SkillLexicon(),
   /** Each word of a name is an entry of its own. */
-  name: new Lexicon(),
+  name: new Lexicon(keysOfName),
+  credit: new CreditLexicon(),
 });
 
 const newLists = ({ category, gender, exp, lang, trait }: ReturnType<typeof newDictionaries>) => ({
@@ -58,6 +70,7 @@ const newLists = ({ category, gender, exp, lang, trait }: ReturnType<typeof newD
   trait: new SharedLists(trait),
   skills: new CodeLists(),
   name: new CodeLists(),
+  credit: new CodeLists(),
 });
 
 const newColumns = () => ({
@@ -98,9 +111,31 @@ export class ArtistTable {
     return code !== undefined && this.slots[code] ? this.slots[code] - 1 : undefined;
   }
 
-  chordTo(origin: Vector, slot: number) {
+  idFollows(slot: number, id: Buffer) {
+    return this.dictionaries.id.compareTo(this.columns.id[slot], id, 0, id.length) > 0;
+  }
+
+  /** Infinite if there is no origin. */
+  chordToNearest(origins: readonly Vector[], slot: number) {
     const { x, y, z } = this.columns;
-    return chordOf(x[slot] - origin.x, y[slot] - origin.y, z[slot] - origin.z);
+    let nearest = Infinity;
+    for (const from of origins) {
+      nearest = Math.min(nearest, chordOf(x[slot] - from.x, y[slot] - from.y, z[slot] - from.z));
+    }
+    return nearest;
+  }
+
+  /** Whether a whole title or role of the artist's credits is these words. */
+  hasCreditText(slot: number, words: readonly number[]) {
+    const { credit } = this.lists;
+    const { end } = this.dictionaries.credit;
+    for (let at = credit.startOf(slot); at < credit.endOf(slot); at++) {
+      const from = at;
+      let isSame = true;
+      for (; credit.codes[at] !== end; at++) isSame &&= credit.codes[at] === words[at - from];
+      if (isSame && at - from === words.length) return true;
+    }
+    return false;
   }
 
   /** A block's slots that are nearer than the limit. Without a branch, since half of them may be. */
@@ -162,6 +197,10 @@ export class ArtistTable {
       lists.name.push(dictionaries.name.add(word));
     }
     lists.name.endList();
+    for (const text of row.creditTexts) {
+      for (const code of dictionaries.credit.codesOf(text)) lists.credit.push(code);
+    }
+    lists.credit.endList();
   }
 
   /** By place to about 5 km, then by main category and gender, so that matches share blocks. */

@@ -1,62 +1,48 @@
-import FlatQueue from 'flatqueue';
+import quickselect from 'quickselect';
 
-type Compare<T> = (a: T, b: T) => number;
-
-/** The first few in order, without sorting a long list whole. */
-function firstInOrder<T>(items: T[], count: number, compare: Compare<T>): T[] {
-  const first: T[] = [];
-  let last: T | undefined;
-  for (const item of items) {
-    if (last !== undefined && compare(item, last) > 0) continue;
-    if (first.push(item) < 2 * count + 32) continue;
-    first.sort(compare).length = count;
-    last = first[count - 1];
-  }
-  return first.sort(compare).slice(0, count);
+export interface Ranked {
+  item: number;
+  key: number;
 }
 
-/** Collects one page of the items with the lowest keys. */
+/** Collects the items with the lowest keys. */
 export class Top {
-  /** No item with a higher key can reach the page any more. */
+  /** No item with a higher key can be among them any more. */
   limit = Infinity;
-  /** The lowest keys so far, negated so that the highest of them is at the head. */
-  private readonly lowest = new FlatQueue<number>();
-  private readonly items: number[] = [];
-  private readonly keys: number[] = [];
+  private lastItem: number | undefined;
+  private readonly kept: Ranked[] = [];
+  private trimAt;
 
   constructor(
-    private readonly offset: number,
     private readonly size: number,
-    private readonly breakTie: Compare<number>,
-  ) {}
+    private readonly breakTie: (a: number, b: number) => number,
+  ) {
+    this.trimAt = size;
+  }
+
+  private readonly compare = (a: Ranked, b: Ranked) =>
+    a.key - b.key || this.breakTie(a.item, b.item);
 
   offer(item: number, key: number) {
     if (key > this.limit) return;
-    this.items.push(item);
-    this.keys.push(key);
-    if (key === this.limit) return;
-    const { lowest } = this;
-    const wanted = this.offset + this.size;
-    lowest.push(item, -key);
-    if (lowest.length > wanted) lowest.pop();
-    if (lowest.length === wanted) this.limit = -lowest.values[0];
+    if (key === this.limit && this.breakTie(item, this.lastItem ?? item) > 0) return;
+    if (this.kept.push({ item, key }) === this.trimAt) this.trim();
   }
 
-  /** Call once, after the last offer. */
-  page(): { item: number; key: number }[] {
-    const { lowest, items, keys, offset, breakTie } = this;
-    if (lowest.length <= offset) return [];
-    while (lowest.length > offset + 1) lowest.pop();
-    const firstKey = -lowest.values[0];
-    const contenders: number[] = [];
-    let skip = offset;
-    keys.forEach((key, at) => {
-      if (key < firstKey) skip--;
-      else if (key <= this.limit) contenders.push(at);
-    });
-    const compare = (a: number, b: number) => keys[a] - keys[b] || breakTie(items[a], items[b]);
-    return firstInOrder(contenders, skip + this.size, compare)
-      .slice(skip)
-      .map((at) => ({ item: items[at], key: keys[at] }));
+  private trim() {
+    const { kept, size } = this;
+    quickselect(kept, size - 1, 0, kept.length - 1, this.compare);
+    kept.length = size;
+    ({ item: this.lastItem, key: this.limit } = kept[size - 1]);
+    this.trimAt = size + Math.ceil(size / 2);
+  }
+
+  /** In order, without the first `offset`. */
+  from(offset: number): Ranked[] {
+    const { kept } = this;
+    if (kept.length > this.size) this.trim();
+    if (offset >= kept.length) return [];
+    if (offset > 0) quickselect(kept, offset, 0, kept.length - 1, this.compare);
+    return kept.slice(offset).sort(this.compare);
   }
 }
