@@ -1,22 +1,12 @@
 import { runSql } from '../apps/api/src/testing/databases';
-import type { Locator, Page } from '@playwright/test';
 import {
   hoursFromNow,
   inviteArtist,
   messageArtist,
   proposeSlot,
 } from '../apps/api/src/testing/workflow';
-import { controlsOf, openLive, startCasting } from './support/casting';
+import { controlsOf, openLive, startCasting, swipe } from './support/casting';
 import { expect, expectAccessible, PHONE, test, WIDE } from './support/test';
-
-async function swipe(page: Page, row: Locator, distance: number) {
-  await row.hover();
-  const box = (await row.boundingBox())!;
-  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-  await page.mouse.down();
-  await page.mouse.move(x + distance, y, { steps: 10 });
-  await page.mouse.up();
-}
 
 test('check 2: a backwards age range blocks publishing until it is fixed', async ({
   page,
@@ -38,7 +28,7 @@ test('check 2: a backwards age range blocks publishing until it is fixed', async
   await expect(alert(/age range/)).toBeInViewport();
   expect(await listed('/calls')).toHaveLength(1);
 
-  // The API refuses this one, after the draft was made.
+  // Only the API can refuse this one.
   await field('Maximum age').fill('45');
   await field('Application deadline').fill('2020-01-01');
   await button('Publish').click();

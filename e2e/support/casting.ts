@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { TestApi } from '../../apps/api/src/testing/test-api';
 import { artistActions, publishCall } from '../../apps/api/src/testing/workflow';
 
@@ -41,4 +41,13 @@ export async function openLive(page: Page, path: string) {
   const connected = page.waitForResponse('**/api/me/events');
   await page.goto(path);
   await connected;
+}
+
+export async function swipe(page: Page, row: Locator, distance: number) {
+  await row.hover();
+  const box = (await row.boundingBox())!;
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  await page.mouse.down();
+  await page.mouse.move(x + distance, y, { steps: 10 });
+  await page.mouse.up();
 }
