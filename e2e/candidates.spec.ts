@@ -23,7 +23,11 @@ test('an applicant is shortlisted from their profile, and a rejection asks first
   await button('Add to shortlist').click();
   await expect(alert('Asha Rao shortlisted')).toBeVisible();
 
-  await recruiter.post('/shortlist', { projectId: call.projectId, artistId: asha, callId: other.id });
+  await recruiter.post('/shortlist', {
+    projectId: call.projectId,
+    artistId: asha,
+    callId: other.id,
+  });
   await inviteArtist(recruiter, call.id, asha);
   await artists.answerSlot((await proposeSlot(recruiter, call.id, asha)).id, 'confirmed');
   await page.goto(`/projects/${call.projectId}`);

@@ -12,7 +12,7 @@ const byArtist = (results: UseQueryResult<ArtistHistories>[]) =>
 const historyQuery = (ids: string[]) => ({
   queryKey: candidateKeys.other('history', ids[0], ids),
   queryFn: () => pipeline.historiesOf(ids),
-  meta: { offline: 'searches' as const },
+  meta: { offline: 'searches', follows: ['projects', 'calls', 'slots'] } as const,
 });
 
 /** This recruiter's history with each artist that has one, latest first. */

@@ -6,8 +6,8 @@ import { CANDIDACY, contactWrite, defineWrite } from './write';
 
 const keys = keysOf('invites');
 
-/** An invite shows its artist's stage and slots. */
-const follows = ['candidates', 'slots'] as const;
+/** An invite shows its artist's slots. */
+const follows = ['slots'] as const;
 
 export const useInvites = (filters: Filters<InviteQuery>) =>
   useList({

@@ -33,7 +33,7 @@ export const useAllProjects = (enabled = true) =>
 export const saveProject = defineWrite({
   send: ({ id, ...fields }: ProjectInput & { id?: string }, key) =>
     id ? projects.change(id, fields) : projects.create(fields, key),
-  touches: ['projects', 'calls', 'candidates'],
+  touches: ['projects', 'calls'],
   keep,
 });
 

@@ -1,11 +1,12 @@
 import { useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { startTransition, useCallback, useState } from 'react';
 import { useMinute } from './useMinute';
 
 /** False while another screen or tab covers this one. It changes after the new screen is drawn. */
 export function useUncovered() {
-  const [uncovered, setUncovered] = useState(true);
+  const navigation = useNavigation();
+  const [uncovered, setUncovered] = useState(() => navigation.isFocused());
   useFocusEffect(
     useCallback(() => {
       startTransition(() => setUncovered(true));
