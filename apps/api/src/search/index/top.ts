@@ -20,8 +20,9 @@ export class Top {
     this.trimAt = size;
   }
 
+  /** Selection never ends unless an item equals itself. */
   private readonly compare = (a: Ranked, b: Ranked) =>
-    a.key - b.key || this.breakTie(a.item, b.item);
+    a === b ? 0 : a.key - b.key || this.breakTie(a.item, b.item);
 
   offer(item: number, key: number) {
     if (key > this.limit) return;
