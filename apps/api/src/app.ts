@@ -28,12 +28,14 @@ import { serveWebApp } from './http/web-app';
 import { mediaRoutes } from './media/routes';
 import { notificationRoutes } from './notifications/routes';
 import { streamRoutes } from './notifications/stream';
+import { unsubscribeRoutes } from './notifications/unsubscribe';
 import { referenceRoutes } from './reference/routes';
 import { savedSearchRoutes } from './saved-searches/routes';
 import { searchRoutes } from './search/routes';
 
 const SUBJECTS: Routes<Context>[] = [
   accountRoutes,
+  unsubscribeRoutes,
   referenceRoutes,
   mediaRoutes,
   artistRoutes,

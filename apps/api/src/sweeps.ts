@@ -12,6 +12,7 @@ import { sweepRuns } from './db/schema';
 import { forgetIdempotencyKeys } from './http/idempotency';
 import { forgetLapsedThrottles } from './http/throttle';
 import { sweepMedia } from './media/sweep';
+import { sendDigests } from './notifications/digest';
 import { forgetOldEvents, sweepLapses } from './casting/upkeep';
 
 const TICK_MS = 20_000;
@@ -32,6 +33,7 @@ const SWEEPS: { name: string; minutes: number; run: (core: Core) => Promise<unkn
   { name: 'sessions', minutes: 60, run: ({ db }) => forgetExpiredSessions(db) },
   { name: 'known-clients', minutes: 60, run: ({ db }) => forgetOldClients(db) },
   { name: 'throttles', minutes: 60, run: ({ db }) => forgetLapsedThrottles(db) },
+  { name: 'digests', minutes: 1, run: sendDigests },
   { name: 'vacuum', minutes: 1, run: vacuumEmbedded },
 ];
 

@@ -81,6 +81,8 @@ export const notifyPrefs = z.object({
 });
 export type NotifyPrefs = z.infer<typeof notifyPrefs>;
 
+export const mailDigestInput = z.object({ enabled: z.boolean() });
+
 export const pushTokenInput = z.object({ token: text(1, 512) });
 
 export const me = z.object({
@@ -91,6 +93,8 @@ export const me = z.object({
   createdAt: instant,
   pushTokens: z.array(z.string()),
   notifyPrefs,
+  /** Whether the account wants a digest, and whether this server sends any. */
+  mailDigest: z.object({ enabled: z.boolean(), available: z.boolean() }),
   status: z.enum(['active', 'deleted']),
   profile: businessProfile.nullable(),
 });

@@ -5,6 +5,7 @@ import type {
   NotifyPrefs,
 } from '@callboard/contract';
 import { eq, sql } from 'drizzle-orm';
+import type { Core } from '../core';
 import type { Db } from '../db/database';
 import { businessProfiles, recruiters } from '../db/schema';
 import { HttpError, invalid, unauthorized } from '../http/errors';
@@ -13,7 +14,7 @@ import { mediaUrl, type Site } from '../media/urls';
 
 const MAX_PUSH_TOKENS = 20;
 
-export async function readMe(db: Db, site: Site, recruiterId: string): Promise<Me> {
+export async function readMe({ db, settings }: Core, site: Site, recruiterId: string): Promise<Me> {
   const [row] = await db
     .select({ recruiter: recruiters, profile: businessProfiles })
     .from(recruiters)
@@ -35,6 +36,7 @@ export async function readMe(db: Db, site: Site, recruiterId: string): Promise<M
     createdAt,
     pushTokens,
     notifyPrefs,
+    mailDigest: { enabled: row.recruiter.mailDigest, available: settings.smtpUrl !== undefined },
     status,
     profile,
   };
@@ -97,6 +99,10 @@ export async function saveNotifyPrefs(db: Db, recruiterId: string, changed: Part
     .where(eq(recruiters.id, recruiterId))
     .returning({ notifyPrefs: recruiters.notifyPrefs });
   return notifyPrefs;
+}
+
+export async function saveMailDigest(db: Db, recruiterId: string, mailDigest: boolean) {
+  await db.update(recruiters).set({ mailDigest }).where(eq(recruiters.id, recruiterId));
 }
 
 /** Keeps the newest tokens, each once. */

@@ -2,9 +2,10 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { recruiters } from '../db/schema';
 import { apiForFile } from '../testing/api-for-file';
+import { artistActions, aSlot, inviteArtist, publishCall } from '../testing/workflow';
 import { startCardQuota } from './card-quota';
 
-const api = await apiForFile({ CARDS_PER_DAY: '450', RATE_LIMIT_PER_MINUTE: '100' });
+const api = await apiForFile({ CARDS_PER_DAY: '450', NEW_CONTACTS_PER_DAY: '50', RATE_LIMIT_PER_MINUTE: '100' });
 const EVENING = Date.parse('2031-05-05T19:00:00Z');
 const MIDNIGHT = '2031-05-06T00:00:00.000Z';
 beforeEach(() => api.setTime(EVENING));
@@ -81,11 +82,49 @@ describe('cards', () => {
   });
 });
 
-test('bulk routes are limited by their artists, so the same hundred cannot be flooded', async () => {
+describe('new contacts', () => {
+  const message = (recruiter, ids) => recruiter.post('/messages/bulk', { artistIds: ids, body: 'Hi' });
+
+  test('an artist counts once by whichever route, and an applicant never', async () => {
+    const recruiter = await api.signUp();
+    const { id: callId, projectId } = await publishCall(recruiter, { deadline: '2031-06-01' });
+    const [applicant, invited, scheduled, ...others] = artistIds;
+    await artistActions(api.artistApp).apply(callId, applicant);
+    await inviteArtist(recruiter, callId, invited);
+    await recruiter.post('/slots', { callId, artistId: scheduled, ...aSlot({ start: MIDNIGHT }) });
+
+    expect((await message(recruiter, others.slice(0, 4))).body).toMatchObject({
+      quota: 'new_contacts',
+      resetsAt: MIDNIGHT,
+      message: expect.stringContaining('limit of 5 new contacts, with 3 left. It resets in 5 hours.'),
+    });
+    expect((await recruiter.get('/threads')).body.total).toBe(0);
+    expect((await message(recruiter, [applicant, ...others.slice(0, 3)])).status).toBe(200);
+
+    await recruiter.patch(`/calls/${callId}`, { status: 'closed' });
+    expect((await recruiter.delete(`/projects/${projectId}`)).status).toBe(200);
+    expect((await message(recruiter, [applicant, invited, scheduled])).status).toBe(200);
+    expect((await message(recruiter, [others[3]])).status).toBe(429);
+    await api.setTime(MIDNIGHT);
+    expect((await message(recruiter, others.slice(3, 8))).status).toBe(200);
+  });
+
+  test('simultaneous requests cannot pass it, and confirming lifts it tenfold', async () => {
+    const recruiter = await api.signUp();
+    const replies = await Promise.all(artistIds.slice(0, 12).map((id) => message(recruiter, [id])));
+    expect(replies.filter(({ status }) => status === 200)).toHaveLength(5);
+    await confirm(recruiter);
+    expect((await message(recruiter, artistIds.slice(0, 51))).status).toBe(429);
+    expect((await message(recruiter, artistIds.slice(0, 50))).status).toBe(200);
+  });
+});
+
+test('bulk routes are limited by their artists, so the same ones cannot be flooded', async () => {
   const recruiter = await api.signUp();
-  const send = async () =>
-    (await recruiter.post('/messages/bulk', { artistIds, body: 'Hi' })).status;
-  expect([await send(), await send(), await send()]).toEqual([200, 200, 429]);
+  await confirm(recruiter);
+  const batch = { artistIds: artistIds.slice(0, 50), body: 'Hi' };
+  const send = async () => (await recruiter.post('/messages/bulk', batch)).status;
+  for (const status of [200, 200, 200, 200, 429]) expect(await send()).toBe(status);
   expect((await recruiter.get('/messages')).body.total).toBe(200);
   await api.setTime(EVENING + 60_000);
   expect(await send()).toBe(200);

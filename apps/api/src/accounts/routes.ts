@@ -3,6 +3,7 @@ import {
   businessProfile,
   businessProfileChanges,
   businessProfileInput,
+  mailDigestInput,
   me,
   notifyPrefs,
   OK,
@@ -13,7 +14,7 @@ import type { Routes } from '../http/routes';
 import { tidyMedia } from '../media/sweep';
 import { authRoutes } from './auth-routes';
 import { deleteAccount, type WindDown } from './deletion';
-import { addPushToken, changeProfile, readMe, saveNotifyPrefs, saveProfile } from './profile';
+import { addPushToken, changeProfile, readMe, saveMailDigest, saveNotifyPrefs, saveProfile } from './profile';
 
 export const accountRoutes: Routes<{ windDown: WindDown }> = async (app, { context }) => {
   const { db } = context;
@@ -22,7 +23,7 @@ export const accountRoutes: Routes<{ windDown: WindDown }> = async (app, { conte
 
   async function savedProfile(request: FastifyRequest) {
     await tidyMedia(context);
-    return (await readMe(db, request, request.recruiterId)).profile;
+    return (await readMe(context, request, request.recruiterId)).profile;
   }
 
   await app.register(authRoutes, { context });
@@ -33,7 +34,7 @@ export const accountRoutes: Routes<{ windDown: WindDown }> = async (app, { conte
   });
 
   app.get('/me', { schema: { response: { 200: me } } }, (request) =>
-    readMe(db, request, request.recruiterId),
+    readMe(context, request, request.recruiterId),
   );
 
   app.put(
@@ -59,6 +60,11 @@ export const accountRoutes: Routes<{ windDown: WindDown }> = async (app, { conte
     { schema: { body: notifyPrefs.partial(), response: { 200: notifyPrefs } } },
     ({ recruiterId, body }) => saveNotifyPrefs(db, recruiterId, body),
   );
+
+  app.put('/me/mail-digest', { schema: { body: mailDigestInput, response: done } }, async ({ recruiterId, body }) => {
+    await saveMailDigest(db, recruiterId, body.enabled);
+    return OK;
+  });
 
   app.put(
     '/me/push-token',

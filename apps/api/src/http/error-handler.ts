@@ -1,10 +1,13 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { databaseFault, DISK_FULL, metLock, type DatabaseFault } from '../db/database';
 import { fieldsOf, HttpError, invalid, tooLarge, UNREADABLE } from './errors';
+import { quotaReached } from './limit-error';
 import { sentenceFor } from './refusals';
 
 /** Triggers refuse with this SQLSTATE, the reason as the message, and the error code as the hint. */
 const REFUSED_BY_TRIGGER = 'CB409';
+/** The message is a `Shortfall` as JSON. */
+const OVER_QUOTA = 'CB429';
 /** Lost connections, shutdowns, time limits and exhausted resources: all worth a retry. */
 const PASSING_FAULT =
   /^(08|53|57|25P03|40001|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/;
@@ -35,6 +38,7 @@ function toRefusal(error: FastifyError): HttpError {
   if (fault.code === REFUSED_BY_TRIGGER) {
     return new HttpError(409, fault.hint ?? 'wrong_state', sentenceFor(fault.message));
   }
+  if (fault.code === OVER_QUOTA) return quotaReached(JSON.parse(fault.message));
   if (DATE_OUT_OF_RANGE.test(fault.code ?? '')) return invalid({ body: 'A date is out of range.' });
   if (NO_ROOM.includes(fault.code ?? '')) {
     return new HttpError(

@@ -19,7 +19,7 @@ function inWords(seconds: number) {
 export class LimitError extends HttpError {
   constructor(code: string, sentence: (when: string) => string, reset: Reset, quota?: Quota) {
     super(429, code, sentence(inWords(reset.waitSeconds)));
-    this.details = quota && { quota, resetsAt: reset.resetsAt };
+    this.details = quota && { quota, resetsAt: new Date(reset.resetsAt).toISOString() };
     this.headers = { 'retry-after': reset.waitSeconds };
   }
 }

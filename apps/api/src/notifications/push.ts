@@ -16,7 +16,7 @@ import { EVERYTHING, toRefreshes } from './refresh';
 /** A device that missed more gets the newest; the list has them all. */
 const MAX_MISSED = { page: 1, pageSize: 100 };
 
-const TOGGLES: Record<Notification['kind'], keyof NotifyPrefs> = {
+export const TOGGLES: Record<Notification['kind'], keyof NotifyPrefs> = {
   application: 'applications',
   invite_response: 'responses',
   slot_response: 'responses',

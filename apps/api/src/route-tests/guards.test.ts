@@ -54,10 +54,12 @@ describe('access', () => {
         "GET /health",
         "GET /media/:name",
         "GET /openapi.json",
+        "GET /unsubscribe",
         "POST /auth/login",
         "POST /auth/register",
         "POST /auth/reset",
         "POST /auth/reset/confirm",
+        "POST /unsubscribe",
       ]
     `);
   });

@@ -27,6 +27,12 @@ export const recruiters = pgTable('recruiters', {
     .$type<NotifyPrefs>()
     .notNull()
     .default({ applications: true, responses: true, messages: true }),
+  mailDigest: boolean().notNull().default(true),
+  /** In each digest's link. It can only turn the digest off. */
+  unsubscribeKey: key()
+    .notNull()
+    .unique('recruiters_unsubscribe_key')
+    .default(sql`gen_random_uuid()::text`),
   status: text({ enum: ['active', 'deleted'] })
     .notNull()
     .default('active'),
@@ -87,6 +93,27 @@ export type CodeTable = ReturnType<typeof codeTable>;
 
 export const passwordResets = codeTable('password_resets');
 export const emailConfirmations = codeTable('email_confirmations');
+
+/** Every artist whom a recruiter has approached. It outlasts the records that did so. */
+export const contacts = pgTable(
+  'contacts',
+  {
+    recruiterId: recruiterRef(),
+    artistId: key().notNull(),
+    /** Null when the first approach took nothing from the quota. */
+    countedAt: instant(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.recruiterId, table.artistId] }),
+    index('contacts_counted').on(table.recruiterId, table.countedAt),
+  ],
+);
+
+/** The settings that triggers read, as the server that started last had them. */
+export const sharedSettings = pgTable('shared_settings', {
+  name: key().primaryKey(),
+  value: integer().notNull(),
+});
 
 /** Attempts in a window, under a hash of what is counted. */
 export const throttles = pgTable('throttles', {

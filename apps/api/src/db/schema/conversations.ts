@@ -7,6 +7,7 @@ import {
 } from '@callboard/contract';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   bigserial,
   boolean,
   check,
@@ -104,3 +105,10 @@ export const notifications = pgTable(
       .where(sql`not read`),
   ],
 );
+
+export const digests = pgTable('digests', {
+  recruiterId: recruiterRef().primaryKey(),
+  /** The sequence of the last notification that was mailed. */
+  mailedThrough: bigint({ mode: 'number' }).notNull(),
+  nextAt: instant().notNull(),
+});
