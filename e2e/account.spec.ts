@@ -23,6 +23,12 @@ async function chooseLogo(page, buffer) {
   await (await chooser).setFiles({ name: 'logo.jpg', mimeType: 'image/jpeg', buffer });
 }
 
+/** The API acts on the next such request, and the app never hears. */
+const loseReply = (page, route) =>
+  page.route(`**/api${route}`, (request) => request.fetch().then(() => request.abort()), {
+    times: 1,
+  });
+
 const storedOnDevice = (page) => page.evaluate(() => Object.values(localStorage).join());
 
 test('check 1: a first sign-in opens the profile setup, and Publish waits for it', async ({
@@ -85,33 +91,55 @@ test('check 12: a deleted account is signed out and cannot sign in again', async
   await expect(page.getByText('The e-mail address or password is wrong.')).toBeVisible();
 });
 
-test('registering survives an unreachable API, and a mailed code resets the password', async ({
+test('lost replies and a restart break neither registering, confirming, resetting nor deleting', async ({
   page,
   api,
 }) => {
+  const mailed = async (kind) =>
+    (await mailedCodes(api.context.settings.dataDir, 'priya@example.com', kind))[0];
   await page.goto('/sign-in');
   await button(page, 'Register').click();
   await field(page, 'E-mail').fill(' Priya@Example.com');
   await field(page, 'Password').fill('first password');
-  await page.route('**/api/auth/register', (route) => route.abort(), { times: 1 });
+  await loseReply(page, '/auth/register');
   await button(page, 'Create account').click();
   await button(page, 'Retry').click();
   await button(page, 'Skip for now').click();
-  await button(page, 'Account menu').click();
+  await page.goto('/settings');
+  await button(page, /^Confirm your e-mail address/).click();
+  await field(page, 'Code').fill(await mailed('confirmation'));
+  await expectAccessible(page);
+  await button(page, 'Confirm').click();
+  await expect(page.getByText('Your address is confirmed.')).toBeVisible();
   await button(page, 'Sign out').click();
 
   await button(page, 'Forgot password?').click();
   await field(page, 'E-mail').fill('priya@example.com');
   await button(page, 'Send code').click();
+  await expect(field(page, 'Code')).toBeVisible();
+  await page.goto('/');
+  await button(page, 'Enter code').click();
   await field(page, 'New password').fill('second password');
   await expectAccessible(page);
-  const [code] = await mailedCodes(api.context.settings.dataDir, 'priya@example.com', 'reset');
+  const code = await mailed('reset');
   await field(page, 'Code').fill(`${code.slice(0, 4)} ${code.slice(4)}`);
+  await loseReply(page, '/auth/reset/confirm');
   await button(page, 'Change password').click();
+  await button(page, 'Retry').click();
 
   await expect(button(page, 'Skip for now')).toBeVisible();
   const login = { email: 'priya@example.com', password: 'second password' };
   expect((await api.anonymous.post('/auth/login', login)).status).toBe(200);
+
+  // The event stream would bring the news of the deletion before Retry could.
+  await page.route('**/api/me/events', (route) => route.abort());
+  await page.goto('/settings');
+  await loseReply(page, '/account');
+  await button(page, 'Delete account').click();
+  await button(page, 'Delete for good').click();
+  await button(page, 'Retry').click();
+  await expect(page.getByText('Your account is deleted.')).toBeVisible();
+  await expect(page).toHaveURL('/sign-in');
 });
 
 test('a cut-off HEIC logo is refused, and a sideways photo is saved upright and bare', async ({

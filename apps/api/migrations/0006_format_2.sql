@@ -1,4 +1,4 @@
--- Made by `npm run generate`, from routines d5b6857434a68138a714eace24d01736c6cdbc2e.
+-- Made by `npm run generate`, from routines b6cdf70ee460e3bd0a3ffd496e0cf437e599a07a.
 SET LOCAL check_function_bodies = off;
 --> statement-breakpoint
 DROP FUNCTION IF EXISTS note_first_visible CASCADE;
@@ -113,6 +113,21 @@ CREATE TABLE "candidates" (
 );
 
 --> statement-breakpoint
+CREATE TABLE "contacts" (
+	"recruiter_id" text COLLATE "C" NOT NULL,
+	"artist_id" text COLLATE "C" NOT NULL,
+	"counted_at" timestamp with time zone,
+	CONSTRAINT "contacts_recruiter_id_artist_id_pk" PRIMARY KEY("recruiter_id","artist_id")
+);
+
+--> statement-breakpoint
+CREATE TABLE "digests" (
+	"recruiter_id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"mailed_through" bigint NOT NULL,
+	"next_at" timestamp with time zone NOT NULL
+);
+
+--> statement-breakpoint
 CREATE TABLE "email_confirmations" (
 	"recruiter_id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
@@ -150,6 +165,12 @@ CREATE TABLE "known_clients" (
 );
 
 --> statement-breakpoint
+CREATE TABLE "shared_settings" (
+	"name" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"value" integer NOT NULL
+);
+
+--> statement-breakpoint
 CREATE TABLE "sort_keys" (
 	"candidate_id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"recruiter_id" text COLLATE "C" NOT NULL,
@@ -162,6 +183,10 @@ CREATE TABLE "sort_keys" (
 
 --> statement-breakpoint
 ALTER TABLE "recruiters" ADD COLUMN "email_confirmed" boolean DEFAULT false NOT NULL;
+--> statement-breakpoint
+ALTER TABLE "recruiters" ADD COLUMN "mail_digest" boolean DEFAULT true NOT NULL;
+--> statement-breakpoint
+ALTER TABLE "recruiters" ADD COLUMN "unsubscribe_key" text COLLATE "C" DEFAULT gen_random_uuid()::text NOT NULL;
 --> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "notice" jsonb;
 --> statement-breakpoint
@@ -209,6 +234,10 @@ ALTER TABLE "candidates" ADD CONSTRAINT "candidates_project_id_projects_id_fk" F
 --> statement-breakpoint
 ALTER TABLE "candidates" ADD CONSTRAINT "candidates_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "digests" ADD CONSTRAINT "digests_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
 ALTER TABLE "email_confirmations" ADD CONSTRAINT "email_confirmations_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
@@ -242,6 +271,8 @@ CREATE INDEX "candidates_call_activity" ON "candidates" USING btree ("call_id","
 CREATE INDEX "candidates_dropouts" ON "candidates" USING btree ("recruiter_id") WHERE dropped_out;
 --> statement-breakpoint
 CREATE INDEX "candidates_backups" ON "candidates" USING btree ("call_id") WHERE backup;
+--> statement-breakpoint
+CREATE INDEX "contacts_counted" ON "contacts" USING btree ("recruiter_id","counted_at");
 --> statement-breakpoint
 CREATE INDEX "events_candidate" ON "events" USING btree ("call_id","artist_id");
 --> statement-breakpoint
@@ -841,6 +872,54 @@ AS $$ SELECT date_trunc('day', app_now(), 'UTC') + interval '24 hours' $$;
 CREATE FUNCTION daily_limit(setting integer, email_confirmed boolean) RETURNS integer LANGUAGE sql IMMUTABLE
 AS $$ SELECT CASE WHEN email_confirmed THEN setting ELSE ceil(setting / 10.0)::integer END $$;
 --> statement-breakpoint
+-- Remembers that a recruiter has approached these artists, and refuses the whole change if the
+-- new ones pass today's quota. The recruiter's applicants are free.
+CREATE FUNCTION count_contacts(recruiter text, artist_ids text[]) RETURNS void LANGUAGE plpgsql AS $$
+DECLARE
+  confirmed boolean;
+  allowed integer;
+  earlier integer;
+  fresh integer;
+BEGIN
+  SELECT email_confirmed INTO confirmed FROM recruiters WHERE id = recruiter FOR NO KEY UPDATE;
+  WITH added AS (
+    INSERT INTO contacts (recruiter_id, artist_id, counted_at)
+    SELECT recruiter, artist, CASE WHEN NOT EXISTS (
+      SELECT FROM applications WHERE artist_id = artist COLLATE "C" AND recruiter_id = recruiter
+    ) THEN app_now() END
+    FROM unnest(artist_ids) artist
+    ON CONFLICT DO NOTHING RETURNING counted_at
+  ) SELECT count(counted_at) INTO fresh FROM added;
+  IF fresh = 0 THEN RETURN; END IF;
+
+  SELECT daily_limit(value, confirmed) INTO allowed FROM shared_settings WHERE name = 'NEW_CONTACTS_PER_DAY';
+  SELECT count(*) - fresh INTO earlier FROM contacts
+  WHERE recruiter_id = recruiter AND counted_at >= next_quota_reset() - interval '24 hours';
+  IF earlier + fresh > allowed THEN
+    RAISE EXCEPTION USING ERRCODE = 'CB429', MESSAGE = json_build_object(
+      'quota', 'new_contacts', 'limit', allowed, 'left', greatest(0, allowed - earlier),
+      'emailConfirmed', confirmed, 'resetsAt', next_quota_reset(),
+      'waitSeconds', ceil(extract(epoch FROM next_quota_reset() - app_now())));
+  END IF;
+END $$;
+--> statement-breakpoint
+-- Every kind of record that an artist receives from a recruiter takes this trigger.
+CREATE FUNCTION count_approaches() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM count_contacts(recruiter_id, array_agg(artist_id)) FROM added GROUP BY recruiter_id;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+-- An automatic notice follows a slot, so it is never a first approach.
+CREATE FUNCTION count_messages() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM count_contacts(threads.recruiter_id, array_agg(threads.artist_id))
+  FROM added JOIN threads ON threads.id = added.thread_id
+  WHERE added.sender_role = 'recruiter' AND added.notice IS NULL
+  GROUP BY threads.recruiter_id;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
 -- The API answers 409 with the code, and words the reason in http/refusals.ts.
 CREATE FUNCTION refuse(code text, reason text DEFAULT NULL) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
@@ -1216,6 +1295,13 @@ SELECT call_id, artist_id, CASE
   WHEN status = 'confirmed' OR (status = 'proposed' AND NOT missed AND NOT slot_awaits_invite(id)) THEN 'scheduled' END
 FROM slots;
 --> statement-breakpoint
+-- Artists who were approached before there was a quota are not new contacts.
+INSERT INTO contacts (recruiter_id, artist_id)
+SELECT recruiter_id, artist_id FROM invites
+UNION SELECT recruiter_id, artist_id FROM slots
+UNION SELECT recruiter_id, artist_id FROM threads
+WHERE EXISTS (SELECT FROM messages WHERE thread_id = threads.id AND sender_role = 'recruiter');
+--> statement-breakpoint
 -- Columns that are new in format 2.
 UPDATE projects SET archived_from = CASE
   WHEN EXISTS (SELECT FROM calls WHERE project_id = projects.id AND status <> 'draft') THEN 'active' ELSE 'draft' END
@@ -1342,6 +1428,8 @@ CREATE INDEX "slots_unanswered" ON "slots" USING btree ("start") WHERE status = 
 CREATE INDEX "slots_awaiting" ON "slots" USING btree ("recruiter_id") WHERE awaits_new_time;
 --> statement-breakpoint
 ALTER TABLE "notifications" DROP COLUMN "deed";
+--> statement-breakpoint
+ALTER TABLE "recruiters" ADD CONSTRAINT "recruiters_unsubscribe_key" UNIQUE("unsubscribe_key");
 --> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_content" CHECK ((body is null) <> (notice is null));
 --> statement-breakpoint
@@ -1532,6 +1620,15 @@ CREATE TRIGGER messages_admit BEFORE INSERT ON messages FOR EACH ROW EXECUTE FUN
 --> statement-breakpoint
 CREATE TRIGGER messages_follow AFTER INSERT ON messages REFERENCING NEW TABLE AS added
 FOR EACH STATEMENT EXECUTE FUNCTION follow_messages();
+--> statement-breakpoint
+CREATE TRIGGER invites_count_approaches AFTER INSERT ON invites REFERENCING NEW TABLE AS added
+FOR EACH STATEMENT EXECUTE FUNCTION count_approaches();
+--> statement-breakpoint
+CREATE TRIGGER slots_count_approaches AFTER INSERT ON slots REFERENCING NEW TABLE AS added
+FOR EACH STATEMENT EXECUTE FUNCTION count_approaches();
+--> statement-breakpoint
+CREATE TRIGGER messages_count_approaches AFTER INSERT ON messages REFERENCING NEW TABLE AS added
+FOR EACH STATEMENT EXECUTE FUNCTION count_messages();
 --> statement-breakpoint
 CREATE TRIGGER shortlist_calls_admit BEFORE INSERT ON shortlist_calls FOR EACH ROW EXECUTE FUNCTION admit_link();
 --> statement-breakpoint

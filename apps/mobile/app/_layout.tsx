@@ -6,6 +6,7 @@ import { useFonts } from 'expo-font';
 import { DarkTheme, Slot, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { Platform } from 'react-native';
+import { useFinishSignOuts } from '@/hooks/useFinishSignOuts';
 import { colors } from '@/theme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -13,6 +14,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
 
 export default function RootLayout() {
+  useFinishSignOuts();
   const [loaded, failed] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold });
   // A browser swaps the font in when it arrives; a phone would keep the fallback.
   if (!loaded && !failed && Platform.OS !== 'web') return null;

@@ -6,6 +6,7 @@ export const colors = {
   sheet: '#18181B',
   raised: '#27272A',
   track: '#52525B',
+  plate: '#B4B4BB',
   line: 'rgba(255, 255, 255, 0.1)',
   ink: '#FFFFFF',
   muted: '#A1A1AA',

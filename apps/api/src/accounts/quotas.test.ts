@@ -5,7 +5,11 @@ import { apiForFile } from '../testing/api-for-file';
 import { artistActions, aSlot, inviteArtist, publishCall } from '../testing/workflow';
 import { startCardQuota } from './card-quota';
 
-const api = await apiForFile({ CARDS_PER_DAY: '450', NEW_CONTACTS_PER_DAY: '50', RATE_LIMIT_PER_MINUTE: '100' });
+const api = await apiForFile({
+  CARDS_PER_DAY: '450',
+  NEW_CONTACTS_PER_DAY: '50',
+  RATE_LIMIT_PER_MINUTE: '100',
+});
 const EVENING = Date.parse('2031-05-05T19:00:00Z');
 const MIDNIGHT = '2031-05-06T00:00:00.000Z';
 beforeEach(() => api.setTime(EVENING));
@@ -83,7 +87,8 @@ describe('cards', () => {
 });
 
 describe('new contacts', () => {
-  const message = (recruiter, ids) => recruiter.post('/messages/bulk', { artistIds: ids, body: 'Hi' });
+  const message = (recruiter, ids) =>
+    recruiter.post('/messages/bulk', { artistIds: ids, body: 'Hi' });
 
   test('an artist counts once by whichever route, and an applicant never', async () => {
     const recruiter = await api.signUp();
@@ -96,7 +101,9 @@ describe('new contacts', () => {
     expect((await message(recruiter, others.slice(0, 4))).body).toMatchObject({
       quota: 'new_contacts',
       resetsAt: MIDNIGHT,
-      message: expect.stringContaining('limit of 5 new contacts, with 3 left. It resets in 5 hours.'),
+      message: expect.stringContaining(
+        'limit of 5 new contacts, with 3 left. It resets in 5 hours.',
+      ),
     });
     expect((await recruiter.get('/threads')).body.total).toBe(0);
     expect((await message(recruiter, [applicant, ...others.slice(0, 3)])).status).toBe(200);

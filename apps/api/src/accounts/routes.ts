@@ -14,7 +14,14 @@ import type { Routes } from '../http/routes';
 import { tidyMedia } from '../media/sweep';
 import { authRoutes } from './auth-routes';
 import { deleteAccount, type WindDown } from './deletion';
-import { addPushToken, changeProfile, readMe, saveMailDigest, saveNotifyPrefs, saveProfile } from './profile';
+import {
+  addPushToken,
+  changeProfile,
+  readMe,
+  saveMailDigest,
+  saveNotifyPrefs,
+  saveProfile,
+} from './profile';
 
 export const accountRoutes: Routes<{ windDown: WindDown }> = async (app, { context }) => {
   const { db } = context;
@@ -61,10 +68,14 @@ export const accountRoutes: Routes<{ windDown: WindDown }> = async (app, { conte
     ({ recruiterId, body }) => saveNotifyPrefs(db, recruiterId, body),
   );
 
-  app.put('/me/mail-digest', { schema: { body: mailDigestInput, response: done } }, async ({ recruiterId, body }) => {
-    await saveMailDigest(db, recruiterId, body.enabled);
-    return OK;
-  });
+  app.put(
+    '/me/mail-digest',
+    { schema: { body: mailDigestInput, response: done } },
+    async ({ recruiterId, body }) => {
+      await saveMailDigest(db, recruiterId, body.enabled);
+      return OK;
+    },
+  );
 
   app.put(
     '/me/push-token',

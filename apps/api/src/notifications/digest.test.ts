@@ -14,7 +14,8 @@ const atMinute = (minute) => api.setTime(START + minute * 60_000);
 beforeEach(() => atMinute(0));
 afterEach(() => api.db.execute('update notifications set read = true'));
 
-const mailsTo = ({ email }) => smtp.received.filter(({ to }) => to === email).map(({ mail }) => mail);
+const mailsTo = ({ email }) =>
+  smtp.received.filter(({ to }) => to === email).map(({ mail }) => mail);
 
 /** The digests that a sweep at this minute sends them, with wrapped lines joined again. */
 async function digestsAt(minute, recruiter, processes = 1) {
@@ -23,13 +24,19 @@ async function digestsAt(minute, recruiter, processes = 1) {
   await Promise.all(Array.from({ length: processes }, () => sendDigests(api.context)));
   return mailsTo(recruiter)
     .slice(before)
-    .map((mail) => mail.replace(/=\r\n/g, '').replaceAll('=3D', '=').replace(/\r\n(?=[ \t])/g, ''));
+    .map((mail) =>
+      mail
+        .replace(/=\r\n/g, '')
+        .replaceAll('=3D', '=')
+        .replace(/\r\n(?=[ \t])/g, ''),
+    );
 }
 
 async function withApplicant({ confirmed = true } = {}) {
   const recruiter = await api.signUp();
   await expect.poll(() => mailsTo(recruiter), { timeout: 10_000 }).toHaveLength(1);
-  if (confirmed) await recruiter.post('/auth/confirm', { code: codeIn(mailsTo(recruiter)[0], 'confirmation') });
+  if (confirmed)
+    await recruiter.post('/auth/confirm', { code: codeIn(mailsTo(recruiter)[0], 'confirmation') });
   const call = await publishCall(recruiter);
   async function addApplicant(stageName) {
     const [id] = await api.addArtists({ stageName });
@@ -41,7 +48,10 @@ async function withApplicant({ confirmed = true } = {}) {
 
 test('what stays unread for ten minutes is mailed once, hourly at most, without message text', async () => {
   const recruiter = await withApplicant();
-  await artist.reply((await messageArtist(recruiter, recruiter.artistId)).threadId, 'A private word');
+  await artist.reply(
+    (await messageArtist(recruiter, recruiter.artistId)).threadId,
+    'A private word',
+  );
   expect(await digestsAt(9, recruiter)).toEqual([]);
   await recruiter.addApplicant('Kabir Sen');
 
@@ -86,7 +96,8 @@ test("a mail app's one click unsubscribes, and a scanner's visit does not", asyn
   expect(digest).toContain('List-Unsubscribe-Post: List-Unsubscribe=One-Click');
   const link = /List-Unsubscribe: *<(.+)>/.exec(digest)[1].replace(PUBLIC_URL, api.origin);
   const digestSetting = async () => (await recruiter.get('/me')).body.mailDigest;
-  const click = (url) => fetch(url, { method: 'POST', body: new URLSearchParams('List-Unsubscribe=One-Click') });
+  const click = (url) =>
+    fetch(url, { method: 'POST', body: new URLSearchParams('List-Unsubscribe=One-Click') });
 
   expect(await (await fetch(link)).text()).toContain('<form method="post">');
   expect((await click(link.slice(0, -1))).status).toBe(404);

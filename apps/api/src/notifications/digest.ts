@@ -26,7 +26,8 @@ const isWaiting = and(
 const isWanted = (prefs: unknown) =>
   or(
     ...Object.entries(TOGGLES).map(
-      ([kind, toggle]) => sql`${notifications.kind} = ${kind} and (${prefs} ->> ${toggle}::text)::boolean`,
+      ([kind, toggle]) =>
+        sql`${notifications.kind} = ${kind} and (${prefs} ->> ${toggle}::text)::boolean`,
     ),
   );
 

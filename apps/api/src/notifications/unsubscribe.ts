@@ -21,8 +21,8 @@ const page = (body: string) => `<!doctype html>
 </style>
 <main>${body}</main>`;
 
-const ASKING = page(`<h1>Stop Callboard’s e-mails?</h1>
-<p>You will get no more digests of unread notifications.</p>
+const ASKING = page(`<h1>Stop the digest?</h1>
+<p>Callboard will no longer mail you your unread notifications.</p>
 <form method="post"><button>Unsubscribe</button></form>`);
 const DONE = page(`<h1>You are unsubscribed.</h1>
 <p>You can turn the digest on again in Callboard’s Settings.</p>`);

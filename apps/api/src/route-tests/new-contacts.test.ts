@@ -21,7 +21,14 @@ test('with no new contacts left, no route reaches an artist', async () => {
     }
   }
   expect([...refused]).toEqual(
-    expect.arrayContaining(['/invites', '/invites/bulk', '/slots', '/audition-days', '/messages', '/messages/bulk']),
+    expect.arrayContaining([
+      '/invites',
+      '/invites/bulk',
+      '/slots',
+      '/audition-days',
+      '/messages',
+      '/messages/bulk',
+    ]),
   );
   const inbox = await api.artistApp.get(`/artist-app/artists/${studio.newArtistId}/inbox`);
   expect(inbox.status).toBe(200);

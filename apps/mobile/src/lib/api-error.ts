@@ -3,6 +3,7 @@ import type { ErrorBody } from '@callboard/contract';
 export class ApiError extends Error {
   readonly code: string;
   readonly fields: Record<string, string>;
+  readonly reason: ErrorBody['reason'];
 
   /** `status` is 0 when no reply came. */
   constructor(
@@ -12,6 +13,7 @@ export class ApiError extends Error {
     super(body.message);
     this.code = body.code;
     this.fields = body.fields ?? {};
+    this.reason = body.reason;
   }
 
   /** Whether the same request might succeed later, as opposed to having been refused. */

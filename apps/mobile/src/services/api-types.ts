@@ -320,6 +320,10 @@ export interface paths {
                 responses: boolean;
                 messages: boolean;
               };
+              mailDigest: {
+                enabled: boolean;
+                available: boolean;
+              };
               /** @enum {string} */
               status: "active" | "deleted";
               profile: {
@@ -479,6 +483,35 @@ export interface paths {
       };
     };
   };
+  "/me/mail-digest": {
+    parameters: {
+    };
+    put: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            enabled: boolean;
+          };
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "application/json": {
+              /** @enum {boolean} */
+              ok: true;
+            };
+          };
+        };
+      };
+    };
+  };
   "/me/push-token": {
     parameters: {
     };
@@ -503,6 +536,46 @@ export interface paths {
               /** @enum {boolean} */
               ok: true;
             };
+          };
+        };
+      };
+    };
+  };
+  "/unsubscribe": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        query: {
+          key: string;
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "text/html": string;
+          };
+        };
+      };
+    };
+    post: {
+      parameters: {
+        query: {
+          key: string;
+        };
+      };
+      responses: {
+        /** @description Default Response */
+        200: {
+          headers: {
+            [name: string]: unknown;
+          };
+          content: {
+            "text/html": string;
           };
         };
       };

@@ -23,6 +23,7 @@ function toApiError(error: unknown) {
     code: response?.data?.code ?? 'unreachable',
     message: response?.data?.message ?? `Callboard ${noReply}.`,
     fields: response?.data?.fields,
+    reason: response?.data?.reason,
   });
 }
 
@@ -45,7 +46,7 @@ interface Sending {
   /** The `Idempotency-Key` of a request that creates something. */
   key?: string;
   signal?: AbortSignal;
-  /** For a session that the app has not started yet. */
+  /** For a session that the app has not started yet, or has left. */
   as?: string;
   /** Files, for a multipart route. */
   form?: FormData;
@@ -79,8 +80,9 @@ async function request(method: Method, route: string, parts: AnyParts = {}) {
     const error = toApiError(cause);
     if (isUnanswered(error)) void checkReach();
     // A late 401 for an earlier session must not end the current one.
-    const isCurrent = token !== null && token === useSession.getState().token;
-    if (isCurrent && error instanceof ApiError && error.status === 401) await endSession('expired');
+    const isCurrent = bearer !== null && bearer === useSession.getState().token;
+    if (isCurrent && error instanceof ApiError && error.status === 401)
+      await endSession(error.message);
     throw error;
   }
 }

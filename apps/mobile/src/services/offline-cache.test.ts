@@ -52,7 +52,7 @@ test('another session reads nothing, and a reply after signing out is not stored
   expect(await storedValues()).toEqual([]);
 
   await restartAfter(async (load) => {
-    await endSession('left');
+    await endSession();
     await load(['projects'], 'lists', () => 'private');
   });
   expect(await storedValues()).toEqual([]);

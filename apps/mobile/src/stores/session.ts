@@ -1,5 +1,22 @@
 import { create } from 'zustand';
-import { readToken, watchToken, writeToken } from './token-storage';
+import { secret } from './secrets';
+
+/** A keychain value should stay under 2 KB. */
+const MAX_ABANDONED = 30;
+const storedToken = secret('token');
+const abandoned = secret('signed-out');
+
+/** The tokens of sessions that were left here, which the API has not ended yet. */
+export const abandonedTokens = () => abandoned.read()?.split(' ') ?? [];
+
+export const setAbandonedTokens = (tokens: string[]) =>
+  abandoned.write(tokens.slice(-MAX_ABANDONED).join(' ') || null);
+
+/** A token that the keychain failed to delete must not sign its owner back in. */
+function readToken() {
+  const token = storedToken.read();
+  return token && !abandonedTokens().includes(token) ? token : null;
+}
 
 interface Session {
   token: string | null;
@@ -7,8 +24,10 @@ interface Session {
   returnTo: string | null;
   /** Whether signing in leads to the business profile first. */
   needsSetup: boolean;
-  /** True after signing out on purpose: the next person must not land on this one's screen. */
+  /** True once a session has ended: the next person must not land on this one's screen. */
   left: boolean;
+  /** Why the session ended, when nobody here asked for it. */
+  notice?: string;
 }
 
 export const useSession = create<Session>(() => ({
@@ -18,16 +37,21 @@ export const useSession = create<Session>(() => ({
   left: false,
 }));
 
-watchToken((token) => useSession.setState({ token, left: token === null }));
+storedToken.watch(() => {
+  const token = readToken();
+  useSession.setState({ token, left: token === null });
+});
 
+/** Resolves to whether the device will remember it. */
 export async function startSession(token: string, needsSetup: boolean) {
-  await writeToken(token);
-  useSession.setState({ token, needsSetup, left: false });
+  const isStored = await storedToken.write(token);
+  useSession.setState({ token, needsSetup, left: false, notice: undefined });
+  return isStored;
 }
 
-export async function endSession(reason: 'left' | 'expired') {
-  useSession.setState({ token: null, returnTo: null, needsSetup: false, left: reason === 'left' });
-  await writeToken(null);
+export async function endSession(notice?: string) {
+  useSession.setState({ token: null, returnTo: null, needsSetup: false, left: true, notice });
+  await storedToken.write(null);
 }
 
 /** Runs `forget` whenever a session ends; for state that belongs to one account. */

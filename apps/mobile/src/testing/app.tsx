@@ -26,7 +26,7 @@ export async function openApp(url: string, recruiter?: { token: string }) {
   Dimensions.set({ window: PHONE, screen: PHONE });
   onlineManager.setOnline(true);
   dismissToast();
-  await (recruiter ? startSession(recruiter.token, false) : endSession('left'));
+  await (recruiter ? startSession(recruiter.token, false) : endSession());
   render(<ExpoRoot context={routes} location={url} />);
   await act(async () => {});
 }

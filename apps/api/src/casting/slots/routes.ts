@@ -42,7 +42,10 @@ export const slotRoutes: Routes = async (app, { context }) => {
 
   app.post(
     '/audition-days',
-    { config: { isBulk: true }, schema: { body: auditionDayInput, response: { 201: auditionDayPlan } } },
+    {
+      config: { isBulk: true },
+      schema: { body: auditionDayInput, response: { 201: auditionDayPlan } },
+    },
     async (request, reply) => {
       const { recruiterId, body } = request;
       const plan = await createOnce(context.db, request, (tx) =>

@@ -2,6 +2,7 @@ import {
   businessProfileInput,
   COMPANY_TYPES,
   type BusinessProfile,
+  type BusinessProfileInput,
   type CompanyType,
 } from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -25,6 +26,7 @@ import { goBack } from '@/lib/navigation';
 import { finishSetup, useSession } from '@/stores/session';
 import { toast } from '@/stores/toast';
 import { LogoField, useLogo } from './LogoField';
+import { useProfileChanges } from './useProfileChanges';
 
 const TITLE = 'Business profile';
 const TYPE_LABELS: Record<CompanyType, string> = {
@@ -39,19 +41,21 @@ const CHANGED = { shouldDirty: true, shouldValidate: true };
 
 function ProfileForm({ profile }: { profile: BusinessProfile | null }) {
   const [welcoming] = useState(() => useSession.getState().needsSetup && !profile);
-  const form = useForm({
+  const defaultValues = {
+    companyName: profile?.companyName ?? '',
+    roleTitle: profile?.roleTitle ?? '',
+    companyType: profile?.companyType,
+    city: profile?.city ?? '',
+    geo: profile?.geo,
+    logoPath: profile?.logoPath ?? null,
+    website: profile?.website ?? '',
+    bio: profile?.bio ?? '',
+  };
+  const form = useForm<BusinessProfileInput>({
     resolver: zodResolver(businessProfileInput),
-    defaultValues: {
-      companyName: profile?.companyName ?? '',
-      roleTitle: profile?.roleTitle ?? '',
-      companyType: profile?.companyType,
-      city: profile?.city ?? '',
-      geo: profile?.geo,
-      logoPath: profile?.logoPath ?? null,
-      website: profile?.website ?? '',
-      bio: profile?.bio ?? '',
-    },
+    defaultValues,
   });
+  const changesIn = useProfileChanges(defaultValues);
   const { control, formState } = form;
   const city = useWatch({ control, name: 'city' });
   const logo = useLogo(profile?.logoUrl ?? null, (path) =>
@@ -61,7 +65,10 @@ function ProfileForm({ profile }: { profile: BusinessProfile | null }) {
   const leave = () => goBack(finishSetup());
   const save = useFormWrite(saveProfile, {
     form,
-    toInput: (values) => values,
+    toInput({ logoPath, website, bio, ...required }) {
+      const changes = changesIn({ ...required, logoPath, website, bio });
+      return profile ? { changes } : { created: { ...required, ...changes } };
+    },
     onSuccess: () => {
       toast('Profile saved.', { tone: 'success' });
       release();

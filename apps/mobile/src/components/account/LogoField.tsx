@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Linking, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { Headshot } from '@/components/ui/Headshot';
+import { Logo } from '@/components/ui/Headshot';
 import { Notice } from '@/components/ui/Notice';
 import { WriteButton } from '@/components/ui/WriteButton';
 import { pickLogo, uploadLogo } from '@/hooks/useAccount';
@@ -48,9 +48,9 @@ export function LogoField({ logo, error }: { logo: ReturnType<typeof useLogo>; e
   return (
     <Field label="Logo (optional)" error={logo.refusal ?? error}>
       <View className="flex-row flex-wrap items-center gap-3">
-        <Headshot testID="logo" name="" url={logo.url} className="h-16 w-16 rounded-2xl">
+        <Logo testID="logo" name="" url={logo.url} size={64}>
           {!logo.url && <ImagePlus size={24} color={colors.muted} />}
-        </Headshot>
+        </Logo>
         <WriteButton
           label={logo.url ? 'Change logo' : 'Choose logo'}
           variant="secondary"

@@ -1,17 +1,17 @@
 import { resetConfirmInput, resetInput } from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
-import { FormError, FormText } from '@/components/ui/form';
+import { FormError } from '@/components/ui/form';
 import { requestResetCode, resetPassword } from '@/hooks/useAccount';
 import { useFormWrite } from '@/hooks/useFormWrite';
 import { useWrite } from '@/hooks/useWrite';
 import { goBack } from '@/lib/navigation';
+import { forgetReset, pendingReset } from '@/stores/pending-reset';
 import { toast } from '@/stores/toast';
 import { AuthLayout } from './AuthLayout';
-import { EmailField, PasswordField } from './credential-fields';
+import { announceNewPassword, CodeField, EmailField, PasswordField } from './credential-fields';
 
 function RequestCode({ onSent }: { onSent: (email: string) => void }) {
   const form = useForm({ resolver: zodResolver(resetInput), defaultValues: { email: '' } });
@@ -25,6 +25,11 @@ function RequestCode({ onSent }: { onSent: (email: string) => void }) {
       <EmailField control={form.control} name="email" onSubmitEditing={submit} />
       <FormError control={form.control} />
       <Button label="Send code" loading={pending} onPress={submit} />
+      <Button
+        label="I already have a code"
+        variant="secondary"
+        onPress={form.handleSubmit(({ email }) => onSent(email))}
+      />
     </>
   );
 }
@@ -38,23 +43,14 @@ function ChoosePassword({ email }: { email: string }) {
   const { submit, pending } = useFormWrite(resetPassword, {
     form,
     toInput: (values) => values,
-    onSuccess: () =>
-      toast('Password changed. Your other devices are signed out.', { tone: 'success' }),
+    onSuccess: announceNewPassword,
   });
   const resend = useWrite(requestResetCode, {
     onSuccess: () => toast('Check your e-mail. Up to three codes are sent in an hour.'),
   });
   return (
     <>
-      <FormText
-        control={control}
-        name="code"
-        label="Code"
-        icon={KeyRound}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-      />
+      <CodeField control={control} name="code" onSubmitEditing={() => form.setFocus('password')} />
       <PasswordField
         control={control}
         name="password"
@@ -75,7 +71,11 @@ function ChoosePassword({ email }: { email: string }) {
 }
 
 export function ResetPasswordScreen() {
-  const [email, setEmail] = useState<string>();
+  const [email, setEmail] = useState(pendingReset);
+  function startAgain() {
+    void forgetReset();
+    setEmail(undefined);
+  }
   return (
     <AuthLayout
       eyebrow="Reset password"
@@ -87,6 +87,7 @@ export function ResetPasswordScreen() {
       }
     >
       {email ? <ChoosePassword email={email} /> : <RequestCode onSent={setEmail} />}
+      {email ? <Button label="Use another address" variant="ghost" onPress={startAgain} /> : null}
       <Button label="Back to sign in" variant="ghost" onPress={() => goBack('/sign-in')} />
     </AuthLayout>
   );

@@ -1,17 +1,20 @@
 import { loginInput, registerInput } from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/form';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { signIn } from '@/hooks/useAccount';
 import { useFormWrite } from '@/hooks/useFormWrite';
 import { useHealth } from '@/hooks/useReference';
 import { useWrite } from '@/hooks/useWrite';
+import { pendingReset } from '@/stores/pending-reset';
+import { useSession } from '@/stores/session';
 import { AuthLayout } from './AuthLayout';
 import { EmailField, PasswordField } from './credential-fields';
 
@@ -47,6 +50,23 @@ function DemoSignIn() {
   );
 }
 
+const openReset = () => router.push('/reset-password');
+
+/** Why they are here: a reset that is under way, or a session that ended. */
+function Arrival() {
+  const notice = useSession((session) => session.notice);
+  const [resetting, setResetting] = useState(pendingReset);
+  useFocusEffect(useCallback(() => setResetting(pendingReset()), []));
+  if (!resetting) return notice ? <Notice message={notice} /> : null;
+  return (
+    <Notice
+      tone="info"
+      message="You asked for a reset code."
+      action={<Button label="Enter code" variant="ghost" size="sm" onPress={openReset} />}
+    />
+  );
+}
+
 export function SignInScreen() {
   const [route, setRoute] = useState<keyof typeof MODES>('login');
   const mode = MODES[route];
@@ -69,6 +89,7 @@ export function SignInScreen() {
       title={mode.title}
       intro="Search artists, post calls and run your auditions from one place."
     >
+      <Arrival />
       <EmailField
         control={control}
         name="email"
@@ -86,7 +107,7 @@ export function SignInScreen() {
           variant="ghost"
           size="sm"
           className="-my-3 -mr-3 self-end"
-          onPress={() => router.push('/reset-password')}
+          onPress={openReset}
         />
       )}
       <FormError control={control} />

@@ -1,11 +1,13 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { FormText, type Bound } from '@/components/ui/form';
 import { IconButton } from '@/components/ui/IconButton';
+import { toast } from '@/stores/toast';
 import { colors } from '@/theme';
 
 type Props<V extends FieldValues, O> = Bound<V, O> & { onSubmitEditing: () => void };
@@ -25,6 +27,21 @@ export function EmailField<V extends FieldValues, O>(props: Props<V, O>) {
     />
   );
 }
+
+export function CodeField<V extends FieldValues, O>(props: Props<V, O>) {
+  return (
+    <FormText
+      label="Code"
+      icon={KeyRound}
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      {...props}
+    />
+  );
+}
+
+export const announceNewPassword = () =>
+  toast('Password changed. Your other devices are signed out.', { tone: 'success' });
 
 export function PasswordField<V extends FieldValues, O>({
   isNew,

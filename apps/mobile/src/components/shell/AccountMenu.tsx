@@ -4,7 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '@/components/ui/Headshot';
+import { Logo } from '@/components/ui/Headshot';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
@@ -26,7 +26,7 @@ export function AccountMenu() {
         className="h-11 w-11 items-center justify-center"
         onPress={() => setOpen(true)}
       >
-        <Avatar size={32} name={name} url={me?.profile?.logoUrl} className="border border-line" />
+        <Logo size={32} name={name} url={me?.profile?.logoUrl} className="border border-line" />
       </Touchable>
       <Sheet corner open={open} title={name || 'Account'} onClose={() => setOpen(false)}>
         <View>

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { cn } from '@/lib/cn';
-import { Photo } from './Photo';
+import { Photo, type PhotoProps } from './Photo';
 import { Text } from './Text';
 
 interface Props extends ViewProps {
   name: string;
   url: string | null | undefined;
   initialsSize?: number;
+  fit?: PhotoProps['fit'];
 }
 
 const initialsOf = (name: string) =>
@@ -19,15 +20,28 @@ const initialsOf = (name: string) =>
     .toUpperCase();
 
 /** A photo that fills its box, or initials. It is decorative: the name is shown beside it. */
-export function Headshot({ name, url, initialsSize = 32, className, children, ...props }: Props) {
+export function Headshot({
+  name,
+  url,
+  initialsSize = 32,
+  fit,
+  className,
+  children,
+  ...props
+}: Props) {
   const [brokenUrl, setBrokenUrl] = useState<string>();
+  const isShown = !!url && url !== brokenUrl;
   return (
     <View
-      className={cn('items-center justify-center overflow-hidden rounded-xl bg-raised', className)}
+      className={cn(
+        'items-center justify-center overflow-hidden rounded-xl bg-raised',
+        isShown && fit === 'contain' && 'bg-plate',
+        className,
+      )}
       {...props}
     >
-      {url && url !== brokenUrl ? (
-        <Photo url={url} onError={() => setBrokenUrl(url)} />
+      {isShown ? (
+        <Photo url={url} fit={fit} onError={() => setBrokenUrl(url)} />
       ) : (
         <Text
           aria-hidden
@@ -52,4 +66,9 @@ export function Avatar({ size = 44, className, ...props }: Props & { size?: numb
       {...props}
     />
   );
+}
+
+/** A company's logo, whole, on a grey against which both black and white artwork show. */
+export function Logo({ className, ...props }: Props & { size: number }) {
+  return <Avatar fit="contain" className={cn('rounded-lg', className)} {...props} />;
 }

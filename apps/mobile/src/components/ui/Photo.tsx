@@ -5,17 +5,24 @@ export interface PhotoProps {
   url: string;
   /** The part that a crop keeps. By default the top, where a headshot's face is. */
   position?: 'top' | 'center';
+  /** `contain` shows all of it, centred. */
+  fit?: 'cover' | 'contain';
   onError?: () => void;
 }
 
 /** Covers its parent. It is decorative. */
-export function Photo({ url, position = 'top', onError }: PhotoProps) {
+export function Photo({
+  url,
+  fit = 'cover',
+  position = fit === 'cover' ? 'top' : 'center',
+  onError,
+}: PhotoProps) {
   return (
     <Image
       source={{ uri: url }}
       recyclingKey={url}
       accessibilityLabel=""
-      contentFit="cover"
+      contentFit={fit}
       contentPosition={position}
       onError={onError}
       style={StyleSheet.absoluteFill}

@@ -1,7 +1,12 @@
 import type { PhotoProps } from './Photo';
 
 /** expo-image would add the picture only in a later render, and draw twice more as it loads. */
-export function Photo({ url, position = 'top', onError }: PhotoProps) {
+export function Photo({
+  url,
+  fit = 'cover',
+  position = fit === 'cover' ? 'top' : 'center',
+  onError,
+}: PhotoProps) {
   return (
     <img
       // A reused element would show the last face until the next had loaded.
@@ -11,7 +16,7 @@ export function Photo({ url, position = 'top', onError }: PhotoProps) {
       decoding="async"
       draggable={false}
       onError={onError}
-      className={`absolute inset-0 h-full w-full object-cover ${position === 'top' ? 'object-top' : ''}`}
+      className={`absolute inset-0 h-full w-full ${fit === 'cover' ? 'object-cover' : 'object-contain'} ${position === 'top' ? 'object-top' : ''}`}
     />
   );
 }
