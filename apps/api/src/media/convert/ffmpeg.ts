@@ -1,5 +1,6 @@
-import { writeFile } from 'node:fs/promises';
+import { createWriteStream } from 'node:fs';
 import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import * as z from 'zod';
 import { damaged, MediaRefusal } from '../formats';
 import { differsFromSrgb, PRIMARIES, srgbConverter, TRANSFERS, type ColourSpace } from './colour';
@@ -98,9 +99,8 @@ function* cube(space: ColourSpace) {
   const line = (colour: number[]) => `${colour.map((value) => value.toFixed(5)).join(' ')}\n`;
   yield `LUT_3D_SIZE ${CUBE.steps}\n`;
   for (const blue of signals) {
-    yield signals
-      .flatMap((green) => signals.map((red) => line(convert(red, green, blue))))
-      .join('');
+    for (const green of signals)
+      yield signals.map((red) => line(convert(red, green, blue))).join('');
   }
 }
 
@@ -117,7 +117,7 @@ async function pictureFilters({ folder }: Job, stream: Stream) {
   const isPlainHd = stream.color_space === 'unknown' && Math.min(stream.width, stream.height) > 576;
   let scale = `${FIT}:in_color_matrix=${isPlainHd ? 'bt709' : 'auto'}`;
   if (differsFromSrgb(space)) {
-    await writeFile(path.join(folder, CUBE.file), cube(space));
+    await pipeline(cube(space), createWriteStream(path.join(folder, CUBE.file)));
     scale += `,format=gbrp10le,lut3d=${CUBE.file},scale=w=iw:h=ih`;
   }
   return `yadif=deint=interlaced,${scale}:out_color_matrix=bt709:out_range=tv,format=yuv420p,setsar=1`;
