@@ -42,7 +42,7 @@ test('an applicant is shortlisted from their profile, and a rejection asks first
   await swipe(page, button(/^Asha Rao.*shortlisted$/), -140);
   const question = page.getByRole('dialog');
   await expect(question).toContainText(/the unanswered invite, the confirmed audition \(Tomorrow/);
-  await confirm('Cancel');
+  await confirm('Keep them');
   expect(await listed('/slots')).toMatchObject([{ status: 'confirmed' }]);
   await button('Reject Asha Rao').click();
   await confirm('Reject');

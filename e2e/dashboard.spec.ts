@@ -157,7 +157,7 @@ test('the pipeline sorts, rejects many, and has columns when wide', async ({ pag
   await expectAccessible(page);
   await button(page, 'Reject selected').click();
   await expect(page.getByRole('dialog')).toContainText('Mira Sen: the accepted invite');
-  await button(page, 'Cancel').click();
+  await button(page, 'Keep them').click();
   await page.getByRole('checkbox', { name: 'Select Mira Sen' }).click();
   await button(page, 'Reject selected').click();
   await button(page, 'Reject').click();

@@ -92,7 +92,8 @@ test('check 6: a swipe shortlists an applicant, and Undo takes back a rejection'
 
   await page.goto(`/projects/${call.projectId}`);
   await button(/^Shortlist/).click();
-  await expect(rows).toHaveText([/Asha Rao.*Lead actor/]);
+  await expect(rows).toHaveText([/Asha Rao/]);
+  await expect(page.getByRole('list', { name: 'Roles of Asha Rao' })).toContainText('Lead actor');
   await button('Edit note and roles for Asha Rao').click();
   await field('Private note').fill('Reads younger on camera');
   await button('Save').click();
@@ -265,7 +266,7 @@ test('calls, invites and projects can be changed afterwards', async ({ page, api
   await button('Save changes').click();
   for (const [action, status] of [
     ['Archive project', 'archived'],
-    ['Restore project', 'draft'],
+    ['Restore project', 'active'],
   ]) {
     await button('Project options').click();
     await button(action).click();

@@ -41,6 +41,6 @@ export function describeCancellations(people: Committed[]) {
     'This cancels:',
     ...lines.slice(0, MAX_LISTED),
     ...(more > 0 ? [`• and the same for ${formatCount(more)} more`] : []),
-    ...(told ? ['An artist who confirmed a slot is told in a message.'] : []),
+    ...(told ? ['', 'An artist who confirmed a slot is told in a message.'] : []),
   ].join('\n');
 }

@@ -14,6 +14,7 @@ export async function confirmEnding(stage: keyof typeof VERBS, people: Committed
     title: `${VERBS[stage]} ${who}?`,
     message: cancellations || 'They have no invite or slot to cancel.',
     action: VERBS[stage],
+    cancel: 'Keep them',
     destructive: true,
   });
 }

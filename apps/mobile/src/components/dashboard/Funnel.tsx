@@ -17,6 +17,7 @@ interface Part {
 /** A bar in parts, over a figure for each that opens its records. `of` names the whole. */
 export function Breakdown({ parts, of }: { parts: Part[]; of: string }) {
   const filled = parts.filter(({ count }) => count > 0);
+  const wraps = parts.length > 5;
   return (
     <View>
       <View
@@ -29,12 +30,12 @@ export function Breakdown({ parts, of }: { parts: Part[]; of: string }) {
           <View key={label} className={cn('min-w-1', fill)} style={{ flexGrow: count }} />
         ))}
       </View>
-      <View className="flex-row flex-wrap justify-between">
+      <View className={cn('flex-row flex-wrap', !wraps && 'justify-between')}>
         {parts.map(({ label, count, fill, href }) => (
           <Touchable
             key={label}
             label={`${label}, ${formatCount(count)}: ${of}`}
-            className="min-h-11 min-w-11 pt-2.5"
+            className={cn('min-h-11 min-w-11 pt-2.5', wraps && 'w-1/4')}
             onPress={() => router.push(href)}
           >
             <View className="flex-row items-center gap-1">
