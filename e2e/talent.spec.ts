@@ -314,10 +314,10 @@ test('the route restores the search, and never holds the device’s point', asyn
   await page.goto('/talent?ageMin=abc&brief=female%20dancers%20within%2020%20km%20of%20me');
   const expected = ['Dancers', 'Female', 'Within 20 km of me'];
   await expect(chips(page)).toHaveText(expected);
-  await expect(page).toHaveURL(/talent\?category=dancer&gender=female&radiusKm=20&near=me$/);
+  await expect(page).toHaveURL(/talent\?category=dancer&gender=female&radiusKm=20&from=me$/);
   await card(page, 'Meera Joshi').click();
   await expect(page.getByText('Pune · 2.2 km from you')).toBeVisible();
-  await expect(page).toHaveURL(/artists\/meera\?near=me$/);
+  await expect(page).toHaveURL(/artists\/meera\?from=me$/);
   await page.goBack();
   await expect(chips(page)).toHaveText(expected);
 

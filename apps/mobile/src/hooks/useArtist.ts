@@ -44,10 +44,10 @@ export function useArtist(id: string, from: Search, card?: ArtistCard | null) {
   const client = useQueryClient();
   const { origin, known } = useDistanceOrigin(from);
   const query = useQuery({ ...artistQuery(client, id, origin), enabled: known });
-  const { lat, lng, city, near } = origin;
+  const { lat, lng, city, from: device } = origin;
   const listed = useMemo(
-    () => card ?? findCard(client, id, { lat, lng, city, near }),
-    [card, client, id, lat, lng, city, near],
+    () => card ?? findCard(client, id, { lat, lng, city, from: device }),
+    [card, client, id, lat, lng, city, device],
   );
   const artist: ArtistCard | null | undefined = query.data === undefined ? listed : query.data;
   return { query, artist, origin };

@@ -2,12 +2,16 @@ import type { Page } from '@callboard/contract';
 import {
   infiniteQueryOptions,
   keepPreviousData,
+  onlineManager,
   useInfiniteQuery,
+  type InfiniteData,
   type QueryKey,
+  type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { OfflineShelf } from '@/services/query-client';
 import type { Subject } from '@/services/refresh';
+import { toast } from '@/stores/toast';
 
 export type AnyPage = Page<{ id: string }>;
 
@@ -51,4 +55,17 @@ export function usePagedQuery<P extends AnyPage>(options: PagedOptions<P>) {
     return [...new Map(rows.map((row) => [row.id, row])).values()];
   }, [pages]);
   return { query, items, first: pages?.[0] };
+}
+
+/** A list's first rows. It loads the pages that are missing, and says so if it cannot. */
+export async function firstRows<Row>(
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Row[] }>>,
+  count: number,
+): Promise<Row[]> {
+  const rows = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  if (rows.length >= count || !query.hasNextPage) return rows.slice(0, count);
+  const longer = onlineManager.isOnline() && (await query.fetchNextPage({ cancelRefetch: false }));
+  if (longer && !longer.isError) return firstRows(longer, count);
+  toast(`Only the first ${rows.length} could be loaded.`, { tone: 'danger' });
+  return rows;
 }

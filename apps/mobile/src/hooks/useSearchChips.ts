@@ -21,7 +21,7 @@ interface SearchChip {
 const labelIn = (labels: Record<string, string>) => (value: string) => labels[value];
 
 function placeLabel(search: Search) {
-  const place = search.near ? 'me' : originName(search);
+  const place = search.from ? 'me' : originName(search);
   return search.radiusKm
     ? `Within ${search.radiusKm} km of ${place}`
     : `Any distance from ${place}`;

@@ -45,7 +45,7 @@ export function useSearchPreload() {
   const client = useQueryClient();
   return (search: Search) => {
     // A guess is no reason to ask for the device's location.
-    if (!search.near || client.getQueryData(DEVICE_POINT_KEY)) void loadSearch(client, search);
+    if (!search.from || client.getQueryData(DEVICE_POINT_KEY)) void loadSearch(client, search);
   };
 }
 

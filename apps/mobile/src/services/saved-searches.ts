@@ -9,7 +9,7 @@ const withSearch = ({ id, name, newMatches, params, placeName, nearMe }: SavedSe
   id,
   name,
   newMatches,
-  search: fromApiParams(params, nearMe ? { near: 'me' } : { city: placeName ?? undefined }),
+  search: fromApiParams(params, nearMe ? { from: 'me' } : { city: placeName ?? undefined }),
 });
 export type NamedSearch = ReturnType<typeof withSearch>;
 
@@ -23,7 +23,7 @@ export const markSearchOpened = (id: string) =>
 
 export async function saveSearch(client: QueryClient, name: string, search: Search, key: string) {
   const params = await toApiParams(client, filtersOf(search));
-  const body = { name, params, placeName: search.city, nearMe: !!search.near };
+  const body = { name, params, placeName: search.city, nearMe: !!search.from };
   return api.post('/saved-searches', { body, key });
 }
 

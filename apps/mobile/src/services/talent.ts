@@ -19,9 +19,9 @@ const devicePoint = (client: QueryClient) =>
 /** A search as the API takes it, with "near me" turned into the device's point. */
 export async function toApiParams(
   client: QueryClient,
-  { city, near, callId, view, ...params }: Search,
+  { city, from, callId, view, ...params }: Search,
 ): Promise<SearchParams> {
-  return near ? { ...params, ...(await devicePoint(client)) } : params;
+  return from ? { ...params, ...(await devicePoint(client)) } : params;
 }
 
 export async function searchArtists(
@@ -33,7 +33,7 @@ export async function searchArtists(
   const facets = page === 1 ? 'true' : undefined;
   const query = { ...(await toApiParams(client, search)), page, facets };
   const { relax = [], ...results } = await api.get('/artists', { query, signal });
-  const origin = { city: search.city, near: search.near };
+  const origin = { city: search.city, from: search.from };
   const looser = relax.map(({ params, ...offer }) => ({
     ...offer,
     search: fromApiParams(params, origin),
@@ -69,7 +69,7 @@ export async function readBrief(text: string) {
   const reading = await api.post('/artists/interpret', { body: { text } });
   const { params, place, nearMeKm, ignored, corrections } = reading;
   const origin = nearMeKm === null ? place && atCity(place) : { ...NEAR_ME, radiusKm: nearMeKm };
-  return { search: tidy({ ...params, near: undefined, ...origin }), ignored, corrections };
+  return { search: tidy({ ...params, ...origin }), ignored, corrections };
 }
 export type Brief = Awaited<ReturnType<typeof readBrief>>;
 

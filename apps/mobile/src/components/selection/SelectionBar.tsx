@@ -8,6 +8,7 @@ import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { cn } from '@/lib/cn';
 import { CONTACT_ACTIONS, useContact, type Recipient } from '@/stores/contact';
 import { colors } from '@/theme';
+import { SelectMany, type SelectManyProps } from './SelectMany';
 
 interface ActionProps extends Omit<TouchableProps, 'children'> {
   icon: LucideIcon;
@@ -39,12 +40,14 @@ interface Props {
   onClear: () => void;
   /** The role being cast, which the sheets then open with. */
   callId?: string | null;
+  /** Offers to select the first 20, or all. */
+  many?: SelectManyProps;
   /** More SelectionActions. */
   children?: ReactNode;
 }
 
 /** Goes under a list, and shows while anyone in it is selected. */
-export function SelectionBar({ artists, onClear, callId, children }: Props) {
+export function SelectionBar({ artists, onClear, callId, many, children }: Props) {
   const contact = useContact();
   if (artists.length === 0) return null;
   return (
@@ -58,6 +61,7 @@ export function SelectionBar({ artists, onClear, callId, children }: Props) {
         <Text variant="strong" aria-live="polite" className="grow">
           {artists.length} selected
         </Text>
+        {many && <SelectMany {...many} />}
       </View>
       <View className="max-w-full flex-row flex-wrap gap-1.5 md:gap-2">
         {(['shortlist', 'invite', 'message'] as const).map((action) => (

@@ -34,7 +34,7 @@ test('the filter sheet takes a height in feet and a screen reader’s slider ste
 
 test('with location refused, a search near the device says to choose a city', async () => {
   jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ granted: false });
-  await openApp(`/talent?skills=${skill}&near=me&radiusKm=50`, recruiter);
+  await openApp(`/talent?skills=${skill}&from=me&radiusKm=50`, recruiter);
   await screen.findByText(/Location is off/);
   jest.mocked(Location.requestForegroundPermissionsAsync).mockClear();
   // A finger that lands on a chip to scroll.

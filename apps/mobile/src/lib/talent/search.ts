@@ -14,7 +14,7 @@ const searchSchema = searchParams.extend({
   /** The name of `lat` and `lng`, which are always a city's point. */
   city: text(1, 120).optional(),
   /** Stands for the device's point, which is looked up for each request and never kept. */
-  near: z.literal('me').optional(),
+  from: z.literal('me').optional(),
   /** The role being cast. */
   callId: id.optional(),
   /** Results are a grid of headshots unless this asks for the detailed list. */
@@ -23,7 +23,7 @@ const searchSchema = searchParams.extend({
 
 /** A search as routes, recent searches and cache keys hold it. */
 export type Search = z.infer<typeof searchSchema>;
-export type Origin = Pick<Search, 'lat' | 'lng' | 'city' | 'near'>;
+export type Origin = Pick<Search, 'lat' | 'lng' | 'city' | 'from'>;
 
 const SEARCH_FIELDS = searchSchema.keyof().options;
 const NUMERIC_FIELDS = ['ageMin', 'ageMax', 'heightMin', 'heightMax', 'lat', 'lng', 'radiusKm'];
@@ -32,18 +32,18 @@ export const ANYWHERE: Origin = {
   lat: undefined,
   lng: undefined,
   city: undefined,
-  near: undefined,
+  from: undefined,
 };
-export const NEAR_ME: Origin = { ...ANYWHERE, near: 'me' };
+export const NEAR_ME: Origin = { ...ANYWHERE, from: 'me' };
 export const atCity = ({ name, geo }: Pick<City, 'name' | 'geo'>): Origin => ({
   ...ANYWHERE,
   ...geo,
   city: name,
 });
 
-export const originOf = ({ lat, lng, city, near }: Search): Origin => ({ lat, lng, city, near });
-export const hasOrigin = ({ lat, near }: Origin) => near !== undefined || lat !== undefined;
-export const originName = ({ city, near }: Origin) => (near ? 'you' : (city ?? 'the chosen point'));
+export const originOf = ({ lat, lng, city, from }: Search): Origin => ({ lat, lng, city, from });
+export const hasOrigin = ({ lat, from }: Origin) => from !== undefined || lat !== undefined;
+export const originName = ({ city, from }: Origin) => (from ? 'you' : (city ?? 'the chosen point'));
 
 /** The role being cast and the layout, which outlast a change of every filter. */
 export const contextOf = ({ callId, notContactedFor, view }: Search): Search => ({
@@ -67,7 +67,7 @@ export function tidy(loose: Search): Search {
     gender: among(GENDERS, loose.gender),
     exp: among(EXPERIENCE_LEVELS, loose.exp),
   };
-  if (search.near) Object.assign(search, NEAR_ME);
+  if (search.from) Object.assign(search, NEAR_ME);
   else if (search.lat === undefined || search.lng === undefined) Object.assign(search, ANYWHERE);
   if (!hasOrigin(search)) {
     search.radiusKm = undefined;
@@ -105,8 +105,8 @@ export function readSearch(route: Record<string, string | string[] | undefined>)
 }
 
 /** Turns parameters that the API wrote back into a search, with its origin named as before. */
-export function fromApiParams(params: SearchParams, origin: Pick<Origin, 'city' | 'near'>): Search {
-  return tidy({ ...params, near: undefined, ...(params.lat !== undefined && origin) });
+export function fromApiParams(params: SearchParams, origin: Pick<Origin, 'city' | 'from'>): Search {
+  return tidy({ ...params, ...(params.lat !== undefined && origin) });
 }
 
 export const listOf = (commaList = '') =>

@@ -37,7 +37,7 @@ test('a mangled link keeps whatever still makes sense', () => {
     ageMin: 20,
     ageMax: 40,
   });
-  expect(readSearch({ near: 'me', lat: '19', lng: '72' })).toEqual({ near: 'me' });
+  expect(readSearch({ from: 'me', lat: '19', lng: '72' })).toEqual({ from: 'me' });
 });
 
 test('skills are added whole and removed one by one', () => {
@@ -47,7 +47,7 @@ test('skills are added whole and removed one by one', () => {
 });
 
 test('refining adds skills and languages, and replaces a range or place whole', () => {
-  const search = { skills: 'kathak', lang: 'mr', ageMin: 20, ageMax: 30, near: 'me' };
+  const search = { skills: 'kathak', lang: 'mr', ageMin: 20, ageMax: 30, from: 'me' };
   const more = { skills: 'odissi', lang: 'hi', ageMin: 40, lat: 1, lng: 2, city: 'Pune' };
   expect(refine(search, more)).toEqual({ ...more, skills: 'kathak, odissi', lang: 'mr,hi' });
 });

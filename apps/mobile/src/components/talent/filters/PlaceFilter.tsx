@@ -15,7 +15,7 @@ const STOPS_KM = [RADIUS_KM.min, 10, 15, 25, 35, 50, 75, 100, 150, 200, 300, RAD
 
 export function PlaceFilter({ search, onChange }: SearchControl) {
   const [choosing, setChoosing] = useState(false);
-  const { radiusKm, near } = search;
+  const { radiusKm, from } = search;
   const placed = hasOrigin(search);
   const reach = (km?: number) =>
     `${km ? `Within ${km} km of` : 'Any distance from'} ${originName(search)}`;
@@ -27,7 +27,7 @@ export function PlaceFilter({ search, onChange }: SearchControl) {
         hideLabel
         icon={MapPin}
         placeholder="Anywhere"
-        value={placed ? (near ? 'My location' : originName(search)) : undefined}
+        value={placed ? (from ? 'My location' : originName(search)) : undefined}
         onPress={() => setChoosing(true)}
       />
       {placed && (
