@@ -55,16 +55,12 @@ test('a swipe takes four requests at most, and a double tap decides one person',
   await page.setViewportSize(PHONE);
   await radio(/^New/).click();
   await expect(button(/^Applicant 43, /)).toBeHidden();
-  // The next row takes this one's place as the first tap lands, as it does on a fast connection.
-  await button('Reject Applicant 42').evaluate((first) => {
-    const { x, y } = first.getBoundingClientRect();
-    const next = document.querySelector('[aria-label="Reject Applicant 41"]')!;
-    for (const target of [first, next])
-      for (const type of ['pointerdown', 'click'])
-        target.dispatchEvent(
-          new MouseEvent(type, { bubbles: true, detail: 1, clientX: x, clientY: y }),
-        );
-  });
+  // With the clock stopped, the two taps are a double tap however slow the machine is.
+  await page.clock.setFixedTime(Date.now());
+  const spot = await button('Reject Applicant 42').boundingBox();
+  await button('Reject Applicant 42').click();
+  await expect.poll(() => button('Reject Applicant 41').boundingBox()).toEqual(spot);
+  await button('Reject Applicant 41').click();
   await expect(radio('Rejected, 1')).toBeVisible();
   await button('Back').click();
   await expect(button('New applications, 42')).toBeVisible();

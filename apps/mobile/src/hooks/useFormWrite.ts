@@ -32,17 +32,18 @@ export function useFormWrite<Values extends FieldValues, Checked, Input, Result>
   { form, toInput, onSuccess, onError }: Options<Values, Checked, Input, Result>,
 ) {
   const submitting = useRef(false);
-  const onScreen = useRef(true);
+  // Set only while the form is on screen.
+  const resubmit = useRef<() => void>(undefined);
 
   const write = useWrite(definition, {
     onSuccess,
     onError(error, input) {
       if (onError?.(error, input)) return true;
-      if (!onScreen.current || !isRefusal(error)) return false;
+      if (!resubmit.current || !isRefusal(error)) return false;
       showInForm(form, error);
       return true;
     },
-    retryWith: () => retry(),
+    retryWith: () => resubmit.current,
   });
 
   const submit: () => void = useStableHandler<void>(async () => {
@@ -51,12 +52,12 @@ export function useFormWrite<Values extends FieldValues, Checked, Input, Result>
     try {
       await form.handleSubmit(async (values) => {
         const input = await toInput(values);
-        if (input !== undefined && onScreen.current) await write.run(input);
+        if (input !== undefined && resubmit.current) await write.run(input);
       })();
     } catch (error) {
       // `toInput` may have had to ask the API.
       if (!(error instanceof ApiError)) throw error;
-      write.announce(error, retry());
+      write.announce(error, resubmit.current);
     } finally {
       submitting.current = false;
     }
@@ -79,16 +80,14 @@ export function useFormWrite<Values extends FieldValues, Checked, Input, Result>
     [subscribe, clearErrors, trigger],
   );
 
-  const retry = () => (onScreen.current ? submit : undefined);
-
   const withdrawRetry = useEffectEvent(write.withdrawRetry);
   useEffect(() => {
-    onScreen.current = true;
+    resubmit.current = submit;
     return () => {
-      onScreen.current = false;
+      resubmit.current = undefined;
       withdrawRetry();
     };
-  }, []);
+  }, [submit]);
 
   return { submit, pending: write.pending, input: write.input };
 }
