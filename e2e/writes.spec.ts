@@ -35,7 +35,9 @@ test('a swipe takes four requests at most, and a double tap decides one person',
   await openLive(page, '/talent');
   for (const name of ['Projects', 'Schedule', 'Messages', 'Dashboard'])
     await page.getByRole('tab', { name }).click();
-  await button('Review: Lead actor').click();
+  await button(/new applications$/i)
+    .first()
+    .click();
   await button(/^Applicant 44, /).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);

@@ -13,13 +13,13 @@ export async function publish(api: TestApi, ...changes: Record<string, unknown>[
   expect((await api.artistApp.put('/artist-app/artists', { artists })).status).toBe(200);
 }
 
-async function upload(api: TestApi, bytes: Buffer): Promise<string> {
+export async function upload(api: TestApi, bytes: Buffer): Promise<string> {
   const form = new FormData();
   form.set('file', new Blob([new Uint8Array(bytes)]), 'upload');
   return (await api.artistApp.post('/artist-app/media', form)).body.path;
 }
 
-const photo = (api: TestApi, background: string) =>
+export const photo = (api: TestApi, background: string) =>
   sharp({ create: { width: 400, height: 500, channels: 3, background } })
     .jpeg()
     .toBuffer()

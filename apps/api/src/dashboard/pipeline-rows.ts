@@ -7,6 +7,7 @@ import {
 } from '@callboard/contract';
 import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { withArtists } from '../artists/cards';
+import { shownCoverNote } from '../casting/applications/queries';
 import { COMMITMENTS, isoText, ofCandidate } from '../casting/candidates/summary';
 import { archivedProjects } from '../casting/status';
 import { catchUpWithTime } from '../casting/upkeep';
@@ -49,6 +50,7 @@ export async function readRows(core: Core, viewer: Viewer, ids: SQL) {
       note: candidates.note,
       backup: candidates.backup,
       applicationId: applications.id,
+      coverNote: applications.coverNote,
       applicationStatus: sql<ApplicationStatus | null>`${applications.status}`,
       roleCount: sql<number>`(select count(*)::int from candidates as other
         where other.artist_id = candidates.artist_id and other.recruiter_id = candidates.recruiter_id
@@ -65,7 +67,7 @@ export async function readRows(core: Core, viewer: Viewer, ids: SQL) {
     .leftJoin(businessProfiles, eq(businessProfiles.recruiterId, candidates.recruiterId))
     .orderBy(sql`chosen.turn`);
   const shown = await withArtists(core, viewer, rows, ({ place, business }) => place ?? business);
-  return shown.map((row) => ({ ...row, votes: [] }));
+  return shown.map((row) => ({ ...row, coverNote: shownCoverNote(row), votes: [] }));
 }
 
 async function readHistory(

@@ -4960,6 +4960,7 @@ export interface paths {
               activityAt: string;
               roleCount: number;
               applicationId: string | null;
+              coverNote: string;
               applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
               history: {
                 id: string;
@@ -5065,6 +5066,7 @@ export interface paths {
               activityAt: string;
               roleCount: number;
               applicationId: string | null;
+              coverNote: string;
               applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
               history: {
                 id: string;
@@ -5172,6 +5174,7 @@ export interface paths {
                 activityAt: string;
                 roleCount: number;
                 applicationId: string | null;
+                coverNote: string;
                 applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
               }[];
               total: number;
@@ -5318,6 +5321,7 @@ export interface paths {
                 activityAt: string;
                 roleCount: number;
                 applicationId: string | null;
+                coverNote: string;
                 applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
               }[];
               counts: {
@@ -5421,6 +5425,7 @@ export interface paths {
                   activityAt: string;
                   roleCount: number;
                   applicationId: string | null;
+                  coverNote: string;
                   applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
                 }[];
                 offered: {
@@ -5482,6 +5487,7 @@ export interface paths {
                   activityAt: string;
                   roleCount: number;
                   applicationId: string | null;
+                  coverNote: string;
                   applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
                 }[];
                 hold: {
@@ -5543,6 +5549,7 @@ export interface paths {
                   activityAt: string;
                   roleCount: number;
                   applicationId: string | null;
+                  coverNote: string;
                   applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
                 }[];
                 backups: {
@@ -5604,6 +5611,7 @@ export interface paths {
                   activityAt: string;
                   roleCount: number;
                   applicationId: string | null;
+                  coverNote: string;
                   applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
                 }[];
               }[];

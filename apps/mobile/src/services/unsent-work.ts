@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { queueOutgoing, setDraft, useChat, type Outgoing } from '@/stores/chat';
 import { setFormDraft, useFormDrafts } from '@/stores/form-drafts';
+import { setPass, useReviewPasses, type Pass } from '@/stores/review-passes';
 import { onSessionEnd, useSession } from '@/stores/session';
 import { eraseStored, ownerOf } from './account-storage';
 
@@ -13,6 +14,7 @@ onSessionEnd(() => void eraseStored(PREFIX));
 type Piece =
   | { kind: 'typed'; id: string; value: string }
   | { kind: 'form'; id: string; value: Record<string, unknown> }
+  | { kind: 'review'; id: string; value: Pass }
   | { kind: 'outgoing'; id: string; value: Outgoing };
 
 function currentPieces() {
@@ -23,6 +25,9 @@ function currentPieces() {
     ),
     ...Object.entries(useFormDrafts.getState()).flatMap(([id, value]): Piece[] =>
       value ? [{ kind: 'form', id, value }] : [],
+    ),
+    ...Object.entries(useReviewPasses.getState()).flatMap(([id, value]): Piece[] =>
+      value ? [{ kind: 'review', id, value }] : [],
     ),
     ...outbox.map((value): Piece => ({ kind: 'outgoing', id: value.id, value })),
   ];
@@ -40,6 +45,7 @@ export async function restoreUnsentWork(token: string) {
     const { kind, id, value }: Piece = JSON.parse(json);
     if (kind === 'typed') setDraft(id, value);
     else if (kind === 'form') setFormDraft(id, value);
+    else if (kind === 'review') setPass(id, value);
     else outbox.push(value);
   }
   // Nothing goes out unasked. Retry repeats the key, so a message that did arrive is not doubled.
@@ -63,6 +69,6 @@ export function storeUnsentWork(token: string) {
       ...gone.map((key) => AsyncStorage.removeItem(prefix + key)),
     ]);
   }
-  const stops = [useChat.subscribe(save), useFormDrafts.subscribe(save)];
+  const stops = [useChat, useFormDrafts, useReviewPasses].map((store) => store.subscribe(save));
   return () => stops.forEach((stop) => stop());
 }

@@ -65,6 +65,7 @@ export const pipelineRow = standing.extend({
   /** How many calls the artist is still up for. */
   roleCount: z.int(),
   applicationId: z.string().nullable(),
+  coverNote: z.string(),
   applicationStatus: z.enum(APPLICATION_STATUSES).nullable(),
 });
 export type PipelineRow = z.infer<typeof pipelineRow>;

@@ -51,11 +51,14 @@ async function readApplications(core: Core, viewer: Viewer, where: SQL | undefin
   );
   return shown.map((row) => ({
     ...row,
-    // A cover note is the artist's own text, so it goes with their profile.
-    coverNote: row.artist ? maskContacts(row.coverNote) : '',
+    coverNote: shownCoverNote(row),
     distanceKm: row.artist?.distanceKm ?? null,
   }));
 }
+
+/** A cover note is the artist's own text, so it goes with their profile. */
+export const shownCoverNote = (row: { artist: object | null; coverNote: string | null }) =>
+  row.artist && row.coverNote ? maskContacts(row.coverNote) : '';
 
 export async function readApplication(core: Core, viewer: Viewer, id: string) {
   await catchUpWithTime(core.db, viewer.recruiterId);

@@ -2,13 +2,13 @@ import type { Application } from '@callboard/contract';
 import { View } from 'react-native';
 import { ArtistRow } from '@/components/ui/ArtistRow';
 import { StatusBadge } from '@/components/ui/StatusBadge';
+import { Swipeable } from '@/components/ui/Swipeable';
 import { Text } from '@/components/ui/Text';
 import { useArtistSummary } from '@/hooks/useArtistSummary';
 import { formatAgo } from '@/lib/format';
-import { dotted, formatKm } from '@/lib/talent/labels';
+import { dotted, formatBuild, formatKm } from '@/lib/talent/labels';
 import { DecisionButtons } from './DecisionButtons';
 import { canDecide, DECISIONS, type Verdict } from './decisions';
-import { Swipeable } from './Swipeable';
 import type { useDecision } from './useDecision';
 
 interface Props {
@@ -22,19 +22,17 @@ interface Props {
 export function ApplicantRow({ application, withCall, decide, ...row }: Props) {
   const { artist, status, distanceKm, callTitle, createdAt, coverNote } = application;
   const summaryOf = useArtistSummary();
-  const offers = (verdict: Verdict) => status !== verdict && canDecide(application, verdict);
+  const sideFor = (verdict: Verdict) =>
+    status !== verdict && canDecide(application, verdict)
+      ? { ...DECISIONS[verdict], onSwipe: () => decide(application, verdict) }
+      : undefined;
   return (
-    <Swipeable
-      looks={DECISIONS}
-      canShortlist={offers('shortlisted')}
-      canReject={offers('rejected')}
-      onSwipe={(verdict) => decide(application, verdict)}
-    >
+    <Swipeable left={sideFor('rejected')} right={sideFor('shortlisted')}>
       <ArtistRow
         {...row}
         artist={artist}
         detail={summaryOf(artist, distanceKm === null ? undefined : formatKm(distanceKm))}
-        caption={dotted(formatAgo(createdAt), withCall && callTitle)}
+        caption={dotted(artist && formatBuild(artist), formatAgo(createdAt), withCall && callTitle)}
         trailing={<StatusBadge status={status} />}
         spoken={status}
       >

@@ -3,7 +3,9 @@ import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Inbox from 'lucide-react-native/icons/inbox';
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import { Suspense, useState } from 'react';
+import { applicantsReviewLink } from '@/components/stage/stages';
 import { Button } from '@/components/ui/Button';
 import { OptionSheet } from '@/components/ui/ChoiceField';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -88,6 +90,16 @@ export function ApplicationsScreen() {
         back={callId ? `/calls/${callId}` : '/dashboard'}
         scroll={false}
         actions={<SortButton sort={sort} />}
+        footer={
+          lastCounts &&
+          lastCounts.new + lastCounts.viewed > 0 && (
+            <Button
+              label="Review one at a time"
+              icon={ScanFace}
+              onPress={() => router.push(applicantsReviewLink(filters))}
+            />
+          )
+        }
       >
         <FilterChips
           label="Status"

@@ -7,7 +7,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { View } from 'react-native';
-import { pipelineLink } from '@/components/stage/stages';
+import { applicantsReviewLink, pipelineLink } from '@/components/stage/stages';
 import { nameOf } from '@/components/ui/ArtistRow';
 import { Button } from '@/components/ui/Button';
 import { Headshot } from '@/components/ui/Headshot';
@@ -88,7 +88,7 @@ export const NEEDS: Record<NeedKind, Look> = {
     icon: Inbox,
     tone: 'accent',
     action: 'Review',
-    record: (callId) => ({ pathname: '/applications', params: { callId, status: 'new' } }),
+    record: (callId) => applicantsReviewLink({ callId }),
     says: ({ count }) => plural(count, 'new application'),
   },
   expiring_invite: {

@@ -22,6 +22,7 @@ export { PipelineScreen } from '@/components/pipeline/PipelineScreen';
 export { ProjectDetail } from '@/components/projects/ProjectDetail';
 export { EditProject, ProjectEditor } from '@/components/projects/ProjectEditor';
 export { ProjectsScreen } from '@/components/projects/ProjectsScreen';
+export { ReviewScreen } from '@/components/review/ReviewScreen';
 export { SavedSearchesScreen } from '@/components/saved-searches/SavedSearchesScreen';
 export { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
 export { SlotDetail } from '@/components/schedule/SlotDetail';

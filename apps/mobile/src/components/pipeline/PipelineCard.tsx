@@ -12,7 +12,7 @@ import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { cn } from '@/lib/cn';
-import { dotted, formatKm } from '@/lib/talent/labels';
+import { dotted, formatBuild, formatKm } from '@/lib/talent/labels';
 import { artistLink } from '@/lib/talent/links';
 import { colors } from '@/theme';
 
@@ -88,6 +88,11 @@ export const PipelineCard = memo(function PipelineCard({
           <Text variant="caption" numberOfLines={1} className="text-ink/80">
             {role}
           </Text>
+          {artist && (
+            <Text variant="caption" numberOfLines={1}>
+              {formatBuild(artist)}
+            </Text>
+          )}
           <Text variant="caption" numberOfLines={1}>
             {dotted(standingTime(row), !(inColumn && row.slotStart) && distance)}
           </Text>

@@ -1,8 +1,9 @@
 import { pipelineQuery } from '@callboard/contract';
 import { router } from 'expo-router';
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
-import { stagesName } from '@/components/stage/stages';
+import { reviewLink, stagesName } from '@/components/stage/stages';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
@@ -58,16 +59,24 @@ export function PipelineScreen() {
       width="full"
       scroll={false}
       actions={
-        shown.some(({ id }) => !selection.has(id)) && (
+        <>
+          {shown.some(({ id }) => !selection.has(id)) && (
+            <Button
+              label={list.query.hasNextPage ? `Select ${shown.length}` : 'Select all'}
+              variant="ghost"
+              size="sm"
+              disabled={list.query.isPlaceholderData}
+              onPress={() => selection.add(shown)}
+            />
+          )}
           <Button
-            label={list.query.hasNextPage ? `Select ${shown.length}` : 'Select all'}
-            variant="ghost"
+            label="Review"
+            spoken="Review one at a time"
+            icon={ScanFace}
             size="sm"
-            className="-mr-3"
-            disabled={list.query.isPlaceholderData}
-            onPress={() => selection.add(shown)}
+            onPress={() => router.push(reviewLink(filters))}
           />
-        )
+        </>
       }
     >
       <PipelineControls

@@ -31,3 +31,18 @@ export const pipelineLink = (params: PipelineFilters = {}): Href => ({
   pathname: '/pipeline',
   params,
 });
+
+/** Any pipeline list, one face at a time. */
+export const reviewLink = (params: PipelineFilters): Href => ({ pathname: '/reviewing', params });
+
+/** The applicants who have no verdict yet, earliest first. */
+export const applicantsReviewLink = ({
+  callId,
+  projectId,
+}: Pick<PipelineFilters, 'callId' | 'projectId'>) =>
+  reviewLink({
+    ...(callId ? { callId } : projectId && { projectId }),
+    stage: 'applied',
+    rating: 'none',
+    sort: 'waiting',
+  });

@@ -1,4 +1,4 @@
-import type { Experience, Gender, SearchSort } from '@callboard/contract';
+import type { ArtistCard, Experience, Gender, SearchSort } from '@callboard/contract';
 import dayjs from 'dayjs';
 import { formatAgo, formatCount } from '@/lib/format';
 
@@ -39,6 +39,10 @@ export function formatFeet(cm: number) {
 }
 
 export const formatHeight = (cm: number) => `${cm} cm (${formatFeet(cm)})`;
+
+/** "Age 24 · 168 cm" */
+export const formatBuild = ({ age, heightCm }: Pick<ArtistCard, 'age' | 'heightCm'>) =>
+  dotted(`Age ${age}`, heightCm !== null && `${heightCm} cm`);
 
 /** Always relative, and so short enough to sit on a photo. */
 export function formatSince(instant: string) {

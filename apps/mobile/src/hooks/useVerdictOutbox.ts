@@ -1,0 +1,73 @@
+import { useEffect, useRef } from 'react';
+import { create } from 'zustand';
+import { isRefusal } from '@/lib/api-error';
+import type { Verdict } from '@/lib/verdicts';
+import { applications } from '@/services/applications';
+import { pipeline } from '@/services/pipeline';
+import { passOf, setPass, useReviewPasses } from '@/stores/review-passes';
+import { toast } from '@/stores/toast';
+import { inDecisionOrder } from './useCandidates';
+import { useWrite } from './useWrite';
+import { defineWrite, STANDING } from './write';
+
+const FRESH_MS = 10_000;
+
+async function sendVerdict({ candidateId, applicationId, rating, move, givenAt }: Verdict) {
+  // One that has waited must not overturn what was decided meanwhile.
+  const hasWaited = move && Date.now() - givenAt > FRESH_MS;
+  const isOvertaken = hasWaited && (await pipeline.get(candidateId)).stage !== move.from;
+  const stage = isOvertaken ? undefined : move?.to;
+  if (stage === 'applied' && applicationId) {
+    await applications.change(applicationId, { status: 'viewed' });
+    return pipeline.change(candidateId, { rating });
+  }
+  return pipeline.change(candidateId, { rating, stage });
+}
+
+const saveVerdict = defineWrite({
+  send: (verdict: Verdict) => inDecisionOrder(() => sendVerdict(verdict)),
+  touches: STANDING,
+});
+
+const useSending = create<Record<string, boolean>>(() => ({}));
+
+/** Saves a list's verdicts in order, behind the reviewer. After a failure the rest wait for a retry. */
+export function useVerdictOutbox(list: string) {
+  const waiting = useReviewPasses((passes) => passes[list]?.unsaved.length ?? 0);
+  const sending = useSending((lists) => lists[list]);
+  const isOnScreen = useRef(false);
+  useEffect(() => {
+    isOnScreen.current = true;
+    return () => void (isOnScreen.current = false);
+  }, []);
+
+  const drop = (done: Verdict) =>
+    setPass(list, { unsaved: passOf(list).unsaved.filter(({ id }) => id !== done.id) });
+
+  const { run } = useWrite(saveVerdict, {
+    onSuccess: (_saved, verdict) => drop(verdict),
+    onError(error, verdict) {
+      if (!isRefusal(error) || error.status === 429) return isOnScreen.current;
+      drop(verdict);
+      toast(`A verdict was not saved. ${error.message}`, { tone: 'danger' });
+      return true;
+    },
+    retryWith: () => retry,
+  });
+
+  async function retry() {
+    if (useSending.getState()[list]) return;
+    useSending.setState({ [list]: true });
+    let tried: Verdict | undefined;
+    for (let next; (next = passOf(list).unsaved[0]) && next !== tried; tried = next)
+      await run(next);
+    useSending.setState({ [list]: false });
+  }
+
+  function add(verdict: Verdict) {
+    setPass(list, { unsaved: [...passOf(list).unsaved, verdict] });
+    void retry();
+  }
+
+  return { add, retry, stuck: sending ? 0 : waiting };
+}
