@@ -97,8 +97,9 @@ BEGIN
   INSERT INTO events (kind, recruiter_id, call_id, artist_id, ref_id, detail, at)
   SELECT 'slot_proposed', recruiter_id, call_id, artist_id, id, slot_detail(added::slots), created_at FROM added;
   INSERT INTO events (kind, recruiter_id, call_id, artist_id, ref_id, detail, at, quiet)
-  SELECT 'slot_' || status, recruiter_id, call_id, artist_id, id, slot_detail(added::slots), updated_at, true FROM added
-  WHERE status <> 'proposed';
+  SELECT 'slot_' || status, recruiter_id, call_id, artist_id, id, slot_detail(added::slots),
+    CASE status WHEN 'done' THEN least(slot_end(added::slots), app_now()) ELSE updated_at END, true
+  FROM added WHERE status <> 'proposed';
   RETURN NULL;
 END $$;
 

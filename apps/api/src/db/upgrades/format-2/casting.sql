@@ -23,9 +23,7 @@ UPDATE slots SET was_confirmed = true, was_moved = status = 'proposed' WHERE id 
   UNION ALL
   SELECT slot_id FROM invites JOIN slots ON slots.id = slot_id WHERE invites.status = 'accepted' AND slots.status = 'proposed' AND updated_at > responded_at);
 
-UPDATE slots SET missed = true WHERE status = 'proposed' AND start <= app_now();
-
--- History, as far as the records tell it.
+-- History, as far as the records tell it. What time has done since is stored by the first read or sweep.
 INSERT INTO events (kind, recruiter_id, call_id, artist_id, ref_id, detail, at)
 SELECT kind, recruiter_id, call_id, artist_id, id, detail, at FROM (
   SELECT 1 AS turn, 'applied' AS kind, recruiter_id, call_id, artist_id, id, '{}'::jsonb AS detail, created_at AS at
@@ -36,9 +34,9 @@ SELECT kind, recruiter_id, call_id, artist_id, id, detail, at FROM (
   UNION ALL SELECT 5, 'invite_' || status, recruiter_id, call_id, artist_id, id, '{}',
     CASE status WHEN 'expired' THEN expires_at ELSE coalesce(responded_at, sent_at) END
   FROM invites WHERE status <> 'sent'
-  UNION ALL SELECT 6, CASE WHEN missed THEN 'slot_missed' ELSE 'slot_' || status END, recruiter_id, call_id, artist_id, id,
-    slot_detail(slots), CASE WHEN missed THEN start WHEN status = 'done' THEN least(slot_end(slots), app_now()) ELSE updated_at END
-  FROM slots WHERE status <> 'proposed' OR missed
+  UNION ALL SELECT 6, 'slot_' || status, recruiter_id, call_id, artist_id, id,
+    slot_detail(slots), CASE status WHEN 'done' THEN slot_end(slots) ELSE updated_at END
+  FROM slots WHERE status <> 'proposed'
   UNION ALL SELECT 7, CASE status WHEN 'withdrawn' THEN 'withdrew' ELSE status END, recruiter_id, call_id, artist_id, id, '{}', status_at
   FROM applications WHERE status IN ('withdrawn', 'rejected')
 ) AS past WHERE call_id IS NOT NULL ORDER BY at, turn, id;
@@ -53,8 +51,8 @@ WITH endings AS (
   UNION ALL SELECT call_id, artist_id, CASE status WHEN 'sent' THEN 'invited' ELSE status END, sent_at, coalesce(responded_at, sent_at)
   FROM invites WHERE status IN ('sent', 'accepted')
   UNION ALL SELECT call_id, artist_id, CASE status WHEN 'done' THEN 'auditioned' WHEN 'declined' THEN 'declined' ELSE 'scheduled' END,
-    created_at, CASE status WHEN 'done' THEN least(slot_end(slots), app_now()) WHEN 'declined' THEN updated_at ELSE created_at END
-  FROM slots WHERE status <> 'cancelled' AND NOT missed AND NOT (status = 'proposed' AND slot_awaits_invite(id))
+    created_at, CASE status WHEN 'done' THEN slot_end(slots) WHEN 'declined' THEN updated_at ELSE created_at END
+  FROM slots WHERE status <> 'cancelled' AND NOT (status = 'proposed' AND slot_awaits_invite(id))
 ), standings AS (
   SELECT DISTINCT ON (call_id, artist_id) * FROM (
     SELECT call_id, artist_id, steps.stage, since FROM steps LEFT JOIN endings USING (call_id, artist_id)
