@@ -1,4 +1,4 @@
--- Made by `npm run generate`, from routines b6cdf70ee460e3bd0a3ffd496e0cf437e599a07a.
+-- Made by `npm run generate`, from routines fe1acf087b5b4002a6156c51b7ecef8f84d7ea5f.
 SET LOCAL check_function_bodies = off;
 --> statement-breakpoint
 DROP FUNCTION IF EXISTS note_first_visible CASCADE;
@@ -267,6 +267,8 @@ CREATE INDEX "candidates_activity" ON "candidates" USING btree ("recruiter_id","
 CREATE INDEX "candidates_waiting" ON "candidates" USING btree ("recruiter_id",(stage in ('declined', 'rejected', 'released')),"since","id");
 --> statement-breakpoint
 CREATE INDEX "candidates_call_activity" ON "candidates" USING btree ("call_id","activity_at","id");
+--> statement-breakpoint
+CREATE INDEX "candidates_call_waiting" ON "candidates" USING btree ("call_id",(stage in ('declined', 'rejected', 'released')),"since","id");
 --> statement-breakpoint
 CREATE INDEX "candidates_dropouts" ON "candidates" USING btree ("recruiter_id") WHERE dropped_out;
 --> statement-breakpoint
@@ -1120,8 +1122,9 @@ BEGIN
   INSERT INTO events (kind, recruiter_id, call_id, artist_id, ref_id, detail, at)
   SELECT 'slot_proposed', recruiter_id, call_id, artist_id, id, slot_detail(added::slots), created_at FROM added;
   INSERT INTO events (kind, recruiter_id, call_id, artist_id, ref_id, detail, at, quiet)
-  SELECT 'slot_' || status, recruiter_id, call_id, artist_id, id, slot_detail(added::slots), updated_at, true FROM added
-  WHERE status <> 'proposed';
+  SELECT 'slot_' || status, recruiter_id, call_id, artist_id, id, slot_detail(added::slots),
+    CASE status WHEN 'done' THEN least(slot_end(added::slots), app_now()) ELSE updated_at END, true
+  FROM added WHERE status <> 'proposed';
   RETURN NULL;
 END $$;
 --> statement-breakpoint
@@ -1327,9 +1330,7 @@ UPDATE slots SET was_confirmed = true, was_moved = status = 'proposed' WHERE id 
   UNION ALL
   SELECT slot_id FROM invites JOIN slots ON slots.id = slot_id WHERE invites.status = 'accepted' AND slots.status = 'proposed' AND updated_at > responded_at);
 --> statement-breakpoint
-UPDATE slots SET missed = true WHERE status = 'proposed' AND start <= app_now();
---> statement-breakpoint
--- History, as far as the records tell it.
+-- History, as far as the records tell it. What time has done since is stored by the first read or sweep.
 INSERT INTO events (kind, recruiter_id, call_id, artist_id, ref_id, detail, at)
 SELECT kind, recruiter_id, call_id, artist_id, id, detail, at FROM (
   SELECT 1 AS turn, 'applied' AS kind, recruiter_id, call_id, artist_id, id, '{}'::jsonb AS detail, created_at AS at
@@ -1340,9 +1341,9 @@ SELECT kind, recruiter_id, call_id, artist_id, id, detail, at FROM (
   UNION ALL SELECT 5, 'invite_' || status, recruiter_id, call_id, artist_id, id, '{}',
     CASE status WHEN 'expired' THEN expires_at ELSE coalesce(responded_at, sent_at) END
   FROM invites WHERE status <> 'sent'
-  UNION ALL SELECT 6, CASE WHEN missed THEN 'slot_missed' ELSE 'slot_' || status END, recruiter_id, call_id, artist_id, id,
-    slot_detail(slots), CASE WHEN missed THEN start WHEN status = 'done' THEN least(slot_end(slots), app_now()) ELSE updated_at END
-  FROM slots WHERE status <> 'proposed' OR missed
+  UNION ALL SELECT 6, 'slot_' || status, recruiter_id, call_id, artist_id, id,
+    slot_detail(slots), CASE status WHEN 'done' THEN slot_end(slots) ELSE updated_at END
+  FROM slots WHERE status <> 'proposed'
   UNION ALL SELECT 7, CASE status WHEN 'withdrawn' THEN 'withdrew' ELSE status END, recruiter_id, call_id, artist_id, id, '{}', status_at
   FROM applications WHERE status IN ('withdrawn', 'rejected')
 ) AS past WHERE call_id IS NOT NULL ORDER BY at, turn, id;
@@ -1357,8 +1358,8 @@ WITH endings AS (
   UNION ALL SELECT call_id, artist_id, CASE status WHEN 'sent' THEN 'invited' ELSE status END, sent_at, coalesce(responded_at, sent_at)
   FROM invites WHERE status IN ('sent', 'accepted')
   UNION ALL SELECT call_id, artist_id, CASE status WHEN 'done' THEN 'auditioned' WHEN 'declined' THEN 'declined' ELSE 'scheduled' END,
-    created_at, CASE status WHEN 'done' THEN least(slot_end(slots), app_now()) WHEN 'declined' THEN updated_at ELSE created_at END
-  FROM slots WHERE status <> 'cancelled' AND NOT missed AND NOT (status = 'proposed' AND slot_awaits_invite(id))
+    created_at, CASE status WHEN 'done' THEN slot_end(slots) WHEN 'declined' THEN updated_at ELSE created_at END
+  FROM slots WHERE status <> 'cancelled' AND NOT (status = 'proposed' AND slot_awaits_invite(id))
 ), standings AS (
   SELECT DISTINCT ON (call_id, artist_id) * FROM (
     SELECT call_id, artist_id, steps.stage, since FROM steps LEFT JOIN endings USING (call_id, artist_id)

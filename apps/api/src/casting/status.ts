@@ -25,14 +25,18 @@ export const inviteIsPending = sql`invite_is_pending(invites)`;
 export const slotIsUpcoming = sql`(${slotIsToCome}
   and slots.start <= app_now() + interval '${sql.raw(`${UPCOMING_HOURS} hours`)}')`;
 
+/** A subquery. Compared with an array instead, the planner expects almost no row to remain. */
 export const archivedProjects = (recruiterId: string) =>
-  sql`array(select id from projects where recruiter_id = ${recruiterId} and status = 'archived')`;
+  sql`(select id from projects where recruiter_id = ${recruiterId} and status = 'archived')`;
+
+const archivedCalls = (recruiterId: string) =>
+  sql`(select id from calls where project_id in ${archivedProjects(recruiterId)})`;
 
 export const inArchive = (recruiterId: string, callId: SQLWrapper) =>
-  sql`${callId} = any(array(select id from calls where project_id = any(${archivedProjects(recruiterId)})))`;
+  sql`${callId} = any(array${archivedCalls(recruiterId)})`;
 
 export const outsideArchive = (recruiterId: string, callId: SQLWrapper) =>
-  sql`(${inArchive(recruiterId, callId)}) is not true`;
+  sql`(${callId} is null or ${callId} not in ${archivedCalls(recruiterId)})`;
 
 /** A record has its call's title, and keeps the last one when the call is deleted. */
 export const callTitleOf = (table: 'applications' | 'invites' | 'slots') =>

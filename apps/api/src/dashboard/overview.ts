@@ -1,6 +1,7 @@
 import { STAGES, type Dashboard, type DashboardCounts, type PageQuery } from '@callboard/contract';
 import { and, count, eq, sql, type Column, type SQL, type Table } from 'drizzle-orm';
 import { DateTime, IANAZone } from 'luxon';
+import { withArtists } from '../artists/cards';
 import type { Core } from '../core';
 import { queryRows, type Db } from '../db/database';
 import {
@@ -15,7 +16,7 @@ import {
 import { invalid } from '../http/errors';
 import { readNotifications } from '../notifications/queries';
 import { among, onePage, pageWith, type Viewer } from '../records';
-import { listSlots } from '../casting/slots/queries';
+import { selectSlots } from '../casting/slots/queries';
 import {
   applicationIsNew,
   callIsOpen,
@@ -33,16 +34,19 @@ const CHART_DAYS = 14;
 const FEW = { page: 1, pageSize: 5 };
 const CARDS = { page: 1, pageSize: 6 };
 
+/** The four counts, as one JSON value. */
+function countsOf(recruiterId: string) {
+  const countOf = (table: Table & { recruiterId: Column }, ...conditions: SQL[]) =>
+    sql`(select count(*) from ${table} where ${and(eq(table.recruiterId, recruiterId), ...conditions)})`;
+  return sql`json_build_object(
+    'openCalls', ${countOf(calls, callIsOpen)},
+    'newApplications', ${countOf(applications, applicationIsNew, outsideArchive(recruiterId, applications.callId))},
+    'pendingInvites', ${countOf(invites, inviteIsPending)},
+    'upcomingSlots', ${countOf(slots, slotIsUpcoming, outsideArchive(recruiterId, slots.callId))})`;
+}
+
 export async function readCounts(db: Db, recruiterId: string) {
-  const countOf = (table: Table & { recruiterId: Column }, condition: SQL) =>
-    sql`(select count(*) from ${table} where ${table.recruiterId} = ${recruiterId} and ${condition})`;
-  const [counts] = await queryRows<DashboardCounts>(
-    db,
-    sql`select ${countOf(calls, callIsOpen)} as "openCalls",
-      ${countOf(applications, sql`${applicationIsNew} and ${outsideArchive(recruiterId, applications.callId)}`)} as "newApplications",
-      ${countOf(invites, inviteIsPending)} as "pendingInvites",
-      ${countOf(slots, sql`${slotIsUpcoming} and ${outsideArchive(recruiterId, slots.callId)}`)} as "upcomingSlots"`,
-  );
+  const [{ counts }] = await queryRows<{ counts: DashboardCounts }>(db, sql`select ${countsOf(recruiterId)} as counts`);
   return counts;
 }
 
@@ -80,35 +84,48 @@ export async function listOpenCalls(core: Core, recruiterId: string, query: Page
   return pageWith(query, readOpenCalls(db, recruiterId, query), total);
 }
 
-async function countApplicationDays({ db, now }: Core, recruiterId: string, zone: string) {
+interface Figures {
+  hasProjects: boolean;
+  counts: DashboardCounts;
+  days: number[];
+  replies: { key: string; count: number }[];
+}
+
+/** The small figures share one round trip. */
+async function readFigures({ db, now }: Core, recruiterId: string, zone: string) {
   const today = DateTime.fromJSDate(now(), { zone });
   const midnights = Array.from({ length: CHART_DAYS + 1 }, (_, day) =>
     today.plus({ days: day + 1 - CHART_DAYS }).startOf('day'),
   );
   const bounds = midnights.map((midnight) => midnight.toJSDate().toISOString());
-  const rows = await queryRows<{ count: number }>(
+  const [{ days, replies, ...figures }] = await queryRows<Figures>(
     db,
-    sql`select (select count(*) from applications where recruiter_id = ${recruiterId}
-        and created_at >= bounds[day] and created_at < bounds[day + 1])
-      from (select ${sql.param(bounds)}::timestamptz[] as bounds) as chart,
-        generate_series(1, ${CHART_DAYS}::int) as day
-      order by day`,
+    sql`select exists (select from projects where recruiter_id = ${recruiterId}) as "hasProjects",
+        ${countsOf(recruiterId)} as counts,
+        (select json_agg((select count(*) from applications where recruiter_id = ${recruiterId}
+            and created_at >= bounds[day] and created_at < bounds[day + 1]) order by day)
+          from generate_series(1, ${CHART_DAYS}::int) as day) as days,
+        (select coalesce(json_agg(statuses), '[]') from (
+          select ${inviteStatus} as key, count(*) from invites where recruiter_id = ${recruiterId} group by 1
+        ) as statuses) as replies
+      from (select ${sql.param(bounds)}::timestamptz[] as bounds) as chart`,
   );
-  return rows.map((row, day) => ({
-    date: midnights[day].toFormat('yyyy-MM-dd'),
-    from: bounds[day],
-    to: bounds[day + 1],
-    count: row.count,
-  }));
+  return {
+    ...figures,
+    invites: tally(['accepted', 'declined', 'sent', 'expired'], replies),
+    applicationDays: days.map((total, day) => ({
+      date: midnights[day].toFormat('yyyy-MM-dd'),
+      from: bounds[day],
+      to: bounds[day + 1],
+      count: total,
+    })),
+  };
 }
 
-async function countInvites(db: Db, recruiterId: string) {
-  const rows = await db
-    .select({ key: inviteStatus, count: count() })
-    .from(invites)
-    .where(eq(invites.recruiterId, recruiterId))
-    .groupBy(inviteStatus);
-  return tally(['accepted', 'declined', 'sent', 'expired'], rows);
+async function readAgenda(core: Core, viewer: Viewer) {
+  const { recruiterId } = viewer;
+  const upcoming = and(eq(slots.recruiterId, recruiterId), slotIsUpcoming, outsideArchive(recruiterId, slots.callId));
+  return withArtists(core, viewer, await onePage(selectSlots(core.db, upcoming).orderBy(slots.start, slots.id), FEW));
 }
 
 export async function readDashboard(core: Core, viewer: Viewer, zone: string): Promise<Dashboard> {
@@ -118,27 +135,13 @@ export async function readDashboard(core: Core, viewer: Viewer, zone: string): P
   const { db } = core;
   const { recruiterId } = viewer;
   await catchUpWithTime(db, recruiterId);
-  const [projectCount, counts, needs, stages, open, applicationDays, replies, agenda, latest] =
-    await Promise.all([
-      db.$count(projects, eq(projects.recruiterId, recruiterId)),
-      readCounts(db, recruiterId),
-      listNeeds(core, viewer, FEW),
-      countStages(db, recruiterId),
-      readOpenCalls(db, recruiterId, CARDS),
-      countApplicationDays(core, recruiterId, zone),
-      countInvites(db, recruiterId),
-      listSlots(core, viewer, { ...FEW, when: 'upcoming' }),
-      readNotifications(db, eq(notifications.recruiterId, recruiterId), FEW),
-    ]);
-  return {
-    hasProjects: projectCount > 0,
-    counts,
-    needs,
-    stages,
-    calls: open,
-    applicationDays,
-    invites: replies,
-    agenda: agenda.items,
-    notifications: latest,
-  };
+  const [figures, needs, stages, open, agenda, latest] = await Promise.all([
+    readFigures(core, recruiterId, zone),
+    listNeeds(core, viewer, FEW),
+    countStages(db, recruiterId),
+    readOpenCalls(db, recruiterId, CARDS),
+    readAgenda(core, viewer),
+    readNotifications(db, eq(notifications.recruiterId, recruiterId), FEW),
+  ]);
+  return { ...figures, needs, stages, calls: open, agenda, notifications: latest };
 }

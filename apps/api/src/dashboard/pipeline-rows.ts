@@ -32,7 +32,7 @@ const STANDING = {
   slotStart: sql<string | null>`(
     select ${isoText(sql`coalesce(min(start) filter (where start > app_now()), max(start))`)} from slots
     where ${ofCandidate('slots')} and stage_rank(candidates.stage) >= stage_rank('scheduled')
-      and slots.status in ('proposed', 'confirmed', 'done') and not missed)`,
+      and (slot_is_held(slots) or slots.status = 'done') and not missed)`,
 };
 
 const ofProject = eq(projects.id, candidates.projectId);
@@ -55,7 +55,7 @@ export async function readRows(core: Core, viewer: Viewer, ids: SQL) {
       roleCount: sql<number>`(select count(*)::int from candidates as other
         where other.artist_id = candidates.artist_id and other.recruiter_id = candidates.recruiter_id
           and other.call_id is not null and stage_rank(other.stage) > 0
-          and other.project_id <> all(${archivedProjects(recruiterId)}))`,
+          and other.project_id not in ${archivedProjects(recruiterId)})`,
       place: CALL_PLACE,
       business: { lat: businessProfiles.lat, lng: businessProfiles.lng },
     })

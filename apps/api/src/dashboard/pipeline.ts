@@ -28,7 +28,7 @@ function within(recruiterId: string, { projectId, callId, artistId, rating }: Pi
   const inPlay = (table: typeof calls | typeof candidates) =>
     and(
       eq(table.recruiterId, recruiterId),
-      sql`${table.projectId} <> all(${archivedProjects(recruiterId)})`,
+      sql`${table.projectId} not in ${archivedProjects(recruiterId)}`,
       matching(table.projectId, projectId),
     );
   return and(

@@ -6,6 +6,9 @@ export const SLOT_TYPES = ['audition', 'interview'] as const;
 export const SLOT_STATUSES = ['proposed', 'confirmed', 'declined', 'cancelled', 'done'] as const;
 const status = z.enum(SLOT_STATUSES);
 export type SlotStatus = z.infer<typeof status>;
+/** Such a slot takes up the recruiter's time. */
+export const isHeld = (slot: { status: SlotStatus }) =>
+  slot.status === 'proposed' || slot.status === 'confirmed';
 export const UPCOMING_HOURS = 168;
 
 export const MAX_SLOT_MINUTES = 240;

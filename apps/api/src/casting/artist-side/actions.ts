@@ -1,4 +1,4 @@
-import type { ApplicationInput, InviteAnswer, ReplyInput, SlotAnswer } from '@callboard/contract';
+import { isHeld, type ApplicationInput, type InviteAnswer, type ReplyInput, type SlotAnswer } from '@callboard/contract';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { applications, calls, invites, messages, slots, threads } from '../../db/schema';
@@ -60,8 +60,7 @@ export async function answerSlot(tx: Db, id: string, status: SlotAnswer, seen?: 
   await lockOwnerOf(tx, 'slot', slots, id);
   const slot = found('slot', await selectSlots(tx, eq(slots.id, id)).for('no key update'));
   const isUnsure = status === 'confirmed' && slot.status === 'proposed' && slot.wasMoved;
-  const isOpen = slot.status === 'proposed' || slot.status === 'confirmed';
-  if (isOpen && (seen ? !isSameTime(seen, slot.start) : isUnsure)) throw slotMoved();
+  if (isHeld(slot) && (seen ? !isSameTime(seen, slot.start) : isUnsure)) throw slotMoved();
   await tx.update(slots).set({ status }).where(eq(slots.id, id));
 }
 

@@ -1,6 +1,7 @@
 import {
   fillTemplate,
   inviteInput,
+  isHeld,
   type InviteBulkInput,
   type InviteInput,
   type SlotDetails,
@@ -79,7 +80,7 @@ export async function sendInvite(tx: Db, recruiterId: string, { slotId, ...input
   if (slot.artistId !== input.artistId || slot.callId !== input.callId) {
     throw invalid({ slotId: 'Choose a slot for this artist and this call.' });
   }
-  if (slot.status !== 'proposed' && slot.status !== 'confirmed') {
+  if (!isHeld(slot)) {
     throw conflict(`slot_${slot.status}`, `This slot is ${slot.status}. Propose a new one.`);
   }
   await tx.update(invites).set({ slotId }).where(eq(invites.id, id));

@@ -1,4 +1,5 @@
 import {
+  isHeld,
   MAX_PAGE_SIZE,
   MAX_SLOT_MINUTES,
   type OverlapQuery,
@@ -99,7 +100,7 @@ export function listOverlaps(core: Core, viewer: Viewer, query: OverlapQuery) {
 export async function readSlot(core: Core, viewer: Viewer, id: string) {
   const rows = await selectSlots(core.db, owned(slots, viewer.recruiterId, id));
   const slot = found('slot', await withArtists(core, viewer, rows));
-  if (slot.status !== 'proposed' && slot.status !== 'confirmed') return { ...slot, overlaps: [] };
+  if (!isHeld(slot)) return { ...slot, overlaps: [] };
   const query = { ...slot, exceptId: id, page: 1, pageSize: MAX_PAGE_SIZE };
   return { ...slot, overlaps: (await listOverlaps(core, viewer, query)).items };
 }

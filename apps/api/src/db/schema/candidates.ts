@@ -54,6 +54,7 @@ export const candidates = pgTable(
     index('candidates_activity').on(table.recruiterId, table.activityAt, table.id),
     index('candidates_waiting').on(table.recruiterId, sql`(${hasEnded})`, table.since, table.id),
     index('candidates_call_activity').on(table.callId, table.activityAt, table.id),
+    index('candidates_call_waiting').on(table.callId, sql`(${hasEnded})`, table.since, table.id),
     index('candidates_dropouts')
       .on(table.recruiterId)
       .where(sql`dropped_out`),
