@@ -46,7 +46,10 @@ function countsOf(recruiterId: string) {
 }
 
 export async function readCounts(db: Db, recruiterId: string) {
-  const [{ counts }] = await queryRows<{ counts: DashboardCounts }>(db, sql`select ${countsOf(recruiterId)} as counts`);
+  const [{ counts }] = await queryRows<{ counts: DashboardCounts }>(
+    db,
+    sql`select ${countsOf(recruiterId)} as counts`,
+  );
   return counts;
 }
 
@@ -124,8 +127,16 @@ async function readFigures({ db, now }: Core, recruiterId: string, zone: string)
 
 async function readAgenda(core: Core, viewer: Viewer) {
   const { recruiterId } = viewer;
-  const upcoming = and(eq(slots.recruiterId, recruiterId), slotIsUpcoming, outsideArchive(recruiterId, slots.callId));
-  return withArtists(core, viewer, await onePage(selectSlots(core.db, upcoming).orderBy(slots.start, slots.id), FEW));
+  const upcoming = and(
+    eq(slots.recruiterId, recruiterId),
+    slotIsUpcoming,
+    outsideArchive(recruiterId, slots.callId),
+  );
+  return withArtists(
+    core,
+    viewer,
+    await onePage(selectSlots(core.db, upcoming).orderBy(slots.start, slots.id), FEW),
+  );
 }
 
 export async function readDashboard(core: Core, viewer: Viewer, zone: string): Promise<Dashboard> {

@@ -1,4 +1,10 @@
-import { STAGES, type CastBoard, type PipelineQuery, type PipelineSort } from '@callboard/contract';
+import {
+  isLive,
+  STAGES,
+  type CastBoard,
+  type PipelineQuery,
+  type PipelineSort,
+} from '@callboard/contract';
 import { and, count, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { requireProject } from '../casting/projects/queries';
 import { archivedProjects } from '../casting/status';
@@ -53,6 +59,9 @@ export async function countStages(db: Db, recruiterId: string, filters: Pipeline
   return tally(STAGES, rows);
 }
 
+const chosenStages = (query: PipelineQuery) =>
+  STAGES.filter((stage) => query.stage?.split(',').includes(stage) ?? true);
+
 /** The ids on one page, as an SQL array. */
 function pageIds(recruiterId: string, query: PipelineQuery) {
   const keys = query.callId
@@ -61,7 +70,12 @@ function pageIds(recruiterId: string, query: PipelineQuery) {
   const source = usesSortKeys(query.sort)
     ? sql`candidates join sort_keys on sort_keys.candidate_id = candidates.id and ${keys}`
     : sql`candidates`;
-  const stages = query.stage ? among(candidates.stage, query.stage.split(',')) : undefined;
+  const chosen = chosenStages(query);
+  const stages = and(
+    query.stage ? among(candidates.stage, chosen) : undefined,
+    // Lets the index for the longest waiting skip the live ones, who come first.
+    chosen.some(isLive) ? undefined : hasEnded,
+  );
   return sql`array(select candidates.id from ${source} where ${and(within(recruiterId, query), stages)}
     order by ${ORDERS[query.sort]} limit ${query.pageSize} offset ${offsetOf(query)})`;
 }
@@ -77,8 +91,7 @@ export async function listPipeline(core: Core, viewer: Viewer, query: PipelineQu
     readRows(core, viewer, pageIds(viewer.recruiterId, query)),
     countStages(core.db, viewer.recruiterId, query),
   ]);
-  const shown = STAGES.filter((stage) => query.stage?.split(',').includes(stage) ?? true);
-  const total = shown.reduce((sum, stage) => sum + counts[stage], 0);
+  const total = chosenStages(query).reduce((sum, stage) => sum + counts[stage], 0);
   return { items, total, page: query.page, pageSize: query.pageSize, counts };
 }
 

@@ -42,7 +42,9 @@ test('the demo week has work of every kind, in the order that it happened', asyn
   expect(Object.values((await get('/applications')).counts)).not.toContain(0);
   expect((await get('/threads')).unread).toBe(3);
   const { stages, needs } = await get('/dashboard');
-  expect(Object.entries({ ...stages, ...needs.counts }).filter(([, count]) => count === 0)).toEqual([]);
+  expect(Object.entries({ ...stages, ...needs.counts }).filter(([, count]) => count === 0)).toEqual(
+    [],
+  );
 
   const isSoon = (instant) => Date.parse(instant) - Date.now() < 3 * DAY;
   expect(

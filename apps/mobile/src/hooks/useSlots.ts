@@ -1,4 +1,10 @@
-import type { AuditionDayInput, Slot, SlotDetails, SlotQuery } from '@callboard/contract';
+import {
+  isHeld,
+  type AuditionDayInput,
+  type Slot,
+  type SlotDetails,
+  type SlotQuery,
+} from '@callboard/contract';
 import { keepPreviousData, skipToken, useQueryClient } from '@tanstack/react-query';
 import { auditionDays, slots } from '@/services/slots';
 import { keepRecord, keysOf, useRecord } from './records';
@@ -27,9 +33,6 @@ export function useSlotReader() {
       networkMode: 'always',
     });
 }
-
-export const isHeld = ({ status }: Pick<Slot, 'status'>) =>
-  status === 'proposed' || status === 'confirmed';
 
 /** The slots that an artist has ahead of them for a call. */
 export const useHeldSlots = (artistId: string, callId: string | undefined) =>

@@ -1,4 +1,10 @@
-import { isHeld, type ApplicationInput, type InviteAnswer, type ReplyInput, type SlotAnswer } from '@callboard/contract';
+import {
+  isHeld,
+  type ApplicationInput,
+  type InviteAnswer,
+  type ReplyInput,
+  type SlotAnswer,
+} from '@callboard/contract';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { applications, calls, invites, messages, slots, threads } from '../../db/schema';

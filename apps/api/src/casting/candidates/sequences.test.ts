@@ -68,7 +68,9 @@ function actionsFor(me, pair, random) {
         ['accepted', 'declined'],
         (status) => pair.setInvite(invite, status),
       ),
+    // Confirming a finished slot again changes nothing, but is refused only once a sweep has run.
     slot &&
+      slot.status !== 'done' &&
       setStatus(
         'slots',
         slot.id,

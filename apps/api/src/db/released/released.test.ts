@@ -67,51 +67,61 @@ test.skipIf(TEST_SERVER).each(formats)('data stored as %s opens whole', async (n
   }
 });
 
-test.skipIf(TEST_SERVER)('each format 1 story becomes a candidate, and no record changes', async () => {
-  const stored = JSON.parse(await readHere('format-1.json'));
-  const client = await asReleased(stored);
-  for (const step of (await readHere('format-1-stories.sql')).split(/^-- at /m).slice(1)) {
-    const [time, ...statements] = step.split('\n');
-    await client.exec(`create or replace function app_now() returns timestamptz language sql stable
+test.skipIf(TEST_SERVER)(
+  'each format 1 story becomes a candidate, and no record changes',
+  async () => {
+    const stored = JSON.parse(await readHere('format-1.json'));
+    const client = await asReleased(stored);
+    for (const step of (await readHere('format-1-stories.sql')).split(/^-- at /m).slice(1)) {
+      const [time, ...statements] = step.split('\n');
+      await client.exec(`create or replace function app_now() returns timestamptz language sql stable
       as $$ select '${time}'::timestamptz $$`);
-    await client.exec(statements.join('\n'));
-  }
-  const tables = 'projects calls applications shortlist_entries shortlist_calls invites slots threads messages';
-  const everyRow = `select json_build_object(${tables.split(' ').map((name) => `'${name}', (select json_agg(t order by t) from ${name} t)`)}) as rows`;
-  const [{ rows: before }] = (await client.query(everyRow)).rows;
-  const texts = await client.query(
-    `select stage_name || ' ' || deed as text from notifications join artists on artists.id = artist_id order by sequence desc`,
-  );
+      await client.exec(statements.join('\n'));
+    }
+    const tables =
+      'projects calls applications shortlist_entries shortlist_calls invites slots threads messages';
+    const everyRow = `select json_build_object(${tables.split(' ').map((name) => `'${name}', (select json_agg(t order by t) from ${name} t)`)}) as rows`;
+    const [{ rows: before }] = (await client.query(everyRow)).rows;
+    const texts = await client.query(
+      `select stage_name || ' ' || deed as text from notifications join artists on artists.id = artist_id order by sequence desc`,
+    );
 
-  const { api, recruiter } = await upgraded(client, stored);
-  const get = async (route) => (await recruiter.get(route)).body;
-  const rows = (await get('/pipeline?projectId=p&sort=name')).items;
-  const stories = rows.map(async ({ id, artistId, stage }) => {
-    const { history } = await get(`/pipeline/${id}`);
-    return `${artistId} is ${stage}: ${history.map(({ kind }) => kind).join(' ')}`;
-  });
-  expect(await Promise.all(stories)).toEqual([
-    'a is applied: applied',
-    'b is declined: applied slot_proposed slot_confirmed withdrew',
-    'c is rejected: applied invited rejected',
-    'd is invited: applied rejected invited',
-    'e is declined: invited invite_declined',
-    'f is declined: slot_proposed slot_declined',
-    'g is auditioned: invited slot_proposed invite_accepted slot_done',
-    'h is invited: invited slot_proposed',
-    'i is shortlisted: ',
-    'k is shortlisted: applied shortlisted slot_proposed slot_missed',
-    'l is scheduled: slot_proposed',
-  ]);
-  expect((await get('/dashboard/needs?kind=declined_slot')).items).toMatchObject([{ artistId: 'f' }]);
-  expect((await get('/notifications?pageSize=100')).items.map(({ text }) => ({ text }))).toEqual(texts.rows);
-  expect((await api.artistApp.get('/artist-app/events')).body.items).toEqual([]);
-  expect((await api.db.execute(everyRow)).rows[0].rows).toMatchObject(before);
+    const { api, recruiter } = await upgraded(client, stored);
+    const get = async (route) => (await recruiter.get(route)).body;
+    const rows = (await get('/pipeline?projectId=p&sort=name')).items;
+    const stories = rows.map(async ({ id, artistId, stage }) => {
+      const { history } = await get(`/pipeline/${id}`);
+      return `${artistId} is ${stage}: ${history.map(({ kind }) => kind).join(' ')}`;
+    });
+    expect(await Promise.all(stories)).toEqual([
+      'a is applied: applied',
+      'b is declined: applied slot_proposed slot_confirmed withdrew',
+      'c is rejected: applied invited rejected',
+      'd is invited: applied rejected invited',
+      'e is declined: invited invite_declined',
+      'f is declined: slot_proposed slot_declined',
+      'g is auditioned: invited slot_proposed invite_accepted slot_done',
+      'h is invited: invited slot_proposed',
+      'i is shortlisted: ',
+      'k is shortlisted: applied shortlisted slot_proposed slot_missed',
+      'l is scheduled: slot_proposed',
+    ]);
+    expect((await get('/dashboard/needs?kind=declined_slot')).items).toMatchObject([
+      { artistId: 'f' },
+    ]);
+    expect((await get('/notifications?pageSize=100')).items.map(({ text }) => ({ text }))).toEqual(
+      texts.rows,
+    );
+    expect((await api.artistApp.get('/artist-app/events')).body.items).toEqual([]);
+    expect((await api.db.execute(everyRow)).rows[0].rows).toMatchObject(before);
 
-  // What format 1 left implied still holds.
-  expect((await recruiter.patch('/projects/old', { status: 'active' })).body.status).toBe('draft');
-  const confirming = await api.artistApp.patch('/artist-app/slots/l', { status: 'confirmed' });
-  expect(confirming.body.code).toBe('slot_moved');
-  await recruiter.patch('/slots/l', { status: 'cancelled' });
-  expect((await get('/messages?artistId=l')).total).toBe(2);
-});
+    // What format 1 left implied still holds.
+    expect((await recruiter.patch('/projects/old', { status: 'active' })).body.status).toBe(
+      'draft',
+    );
+    const confirming = await api.artistApp.patch('/artist-app/slots/l', { status: 'confirmed' });
+    expect(confirming.body.code).toBe('slot_moved');
+    await recruiter.patch('/slots/l', { status: 'cancelled' });
+    expect((await get('/messages?artistId=l')).total).toBe(2);
+  },
+);

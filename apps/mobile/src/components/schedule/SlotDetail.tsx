@@ -1,4 +1,4 @@
-import type { Slot, SlotStatus } from '@callboard/contract';
+import { isHeld, type Slot, type SlotStatus } from '@callboard/contract';
 import dayjs from 'dayjs';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Video from 'lucide-react-native/icons/video';
@@ -16,7 +16,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { RecordArtist } from '@/components/ui/RecordArtist';
 import { useSeen } from '@/hooks/useNotifications';
-import { cancelSlot, isHeld, useSlot } from '@/hooks/useSlots';
+import { cancelSlot, useSlot } from '@/hooks/useSlots';
 import { useContact } from '@/stores/contact';
 
 const RESPONSES: Record<SlotStatus, string> = {
