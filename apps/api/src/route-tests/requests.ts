@@ -27,6 +27,7 @@ export function idNameOf({ path }: Operation) {
 const fieldValues = (studio: Studio): Record<string, unknown> => ({
   ...studio.ids,
   notContactedFor: studio.ids.callId,
+  refId: studio.ids.applicationId,
   exceptId: studio.ids.slotId,
   callIds: [studio.ids.callId],
   ids: [studio.ids.candidateId],
