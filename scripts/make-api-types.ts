@@ -1,7 +1,9 @@
 // Writes the app's request types from the OpenAPI document that the API's routes declare.
 import { writeFileSync } from 'node:fs';
+import * as contract from '@callboard/contract';
 import openapiTS, { astToString } from 'openapi-typescript';
 import { pino } from 'pino';
+import * as z from 'zod';
 import { buildApp } from '../apps/api/src/app';
 import type { Context } from '../apps/api/src/context';
 import { readSettings } from '../apps/api/src/settings';
@@ -25,6 +27,7 @@ const context = new Proxy(real, {
 }) as Context;
 
 interface Schema {
+  properties?: object;
   propertyNames?: { enum?: string[] };
   additionalProperties?: unknown;
 }
@@ -38,11 +41,28 @@ function forTheApp(key: string, value: Schema | null) {
   return { ...schema, properties: Object.fromEntries(keys.map((k) => [k, additionalProperties])) };
 }
 
+const fieldsOf = (shape: object) => Object.keys(shape).sort().join();
+const contractNames = new Map(
+  Object.entries(contract).flatMap(([name, schema]) =>
+    schema instanceof z.ZodObject ? [[fieldsOf(schema.shape), name] as const] : [],
+  ),
+);
+const schemas: Record<string, Schema> = {};
+
+/** Writes each of the contract's objects once, under its name. */
+function shared(_key: string, value: Schema | null) {
+  const name = value?.properties && contractNames.get(fieldsOf(value.properties));
+  if (!name || JSON.stringify((schemas[name] ??= value)) !== JSON.stringify(value)) return value;
+  return { $ref: `#/components/schemas/${name}` };
+}
+
 const app = await buildApp(context);
 await app.ready();
-const document = JSON.parse(JSON.stringify(app.swagger(), forTheApp));
+const document = JSON.parse(JSON.stringify(app.swagger(), forTheApp), shared);
+document.components = { schemas };
 const types = astToString(await openapiTS(document, { defaultNonNullable: false }));
-const withoutAbsentParts = types.replace(/^ *\w+\?: never;\n/gm, '').replaceAll('    ', '  ');
-writeFileSync(OUTPUT, HEADING + withoutAbsentParts);
+const UNUSED = [/^ *\w+\?: never;\n/gm, /^ *\/\*\*.*\*\/\n/gm, /^ *headers: \{\n.*\n *\};\n/gm];
+const trimmed = UNUSED.reduce((text, lines) => text.replace(lines, ''), types);
+writeFileSync(OUTPUT, HEADING + trimmed.replaceAll('    ', '  '));
 // Routes may have started timers.
 process.exit();

@@ -7,20 +7,9 @@ export interface paths {
       parameters: {
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {string} */
-              status: "ok";
-              demo: {
-                email: string;
-                password: string;
-              } | null;
-            };
+            "application/json": components["schemas"]["health"];
           };
         };
       };
@@ -42,15 +31,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         201: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              token: string;
-            };
+            "application/json": components["schemas"]["session"];
           };
         };
       };
@@ -72,15 +55,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              token: string;
-            };
+            "application/json": components["schemas"]["session"];
           };
         };
       };
@@ -93,16 +70,9 @@ export interface paths {
       parameters: {
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -115,16 +85,9 @@ export interface paths {
       parameters: {
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -146,16 +109,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -169,22 +125,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            email: string;
-          };
+          "application/json": components["schemas"]["resetInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -207,15 +154,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              token: string;
-            };
+            "application/json": components["schemas"]["session"];
           };
         };
       };
@@ -229,22 +170,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            code: string;
-          };
+          "application/json": components["schemas"]["confirmInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -257,16 +189,9 @@ export interface paths {
       parameters: {
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -279,16 +204,9 @@ export interface paths {
       parameters: {
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -301,49 +219,9 @@ export interface paths {
       parameters: {
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              authUid: string;
-              email: string;
-              emailConfirmed: boolean;
-              /** Format: date-time */
-              createdAt: string;
-              pushTokens: string[];
-              notifyPrefs: {
-                applications: boolean;
-                responses: boolean;
-                messages: boolean;
-              };
-              mailDigest: {
-                enabled: boolean;
-                available: boolean;
-              };
-              /** @enum {string} */
-              status: "active" | "deleted";
-              profile: {
-                recruiterId: string;
-                companyName: string;
-                roleTitle: string;
-                /** @enum {string} */
-                companyType: "production" | "agency" | "brand" | "independent" | "other";
-                city: string;
-                geo: {
-                  lat: number;
-                  lng: number;
-                };
-                logoPath: string | null;
-                logoUrl: string | null;
-                website: string | null;
-                bio: string;
-                complete: boolean;
-              } | null;
-            };
+            "application/json": components["schemas"]["me"];
           };
         };
       };
@@ -357,46 +235,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            companyName: string;
-            roleTitle: string;
-            /** @enum {string} */
-            companyType: "production" | "agency" | "brand" | "independent" | "other";
-            city: string;
-            geo: {
-              lat: number;
-              lng: number;
-            };
-            logoPath?: string | null;
-            website?: string | null;
-            bio?: string;
-          };
+          "application/json": components["schemas"]["businessProfileInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              recruiterId: string;
-              companyName: string;
-              roleTitle: string;
-              /** @enum {string} */
-              companyType: "production" | "agency" | "brand" | "independent" | "other";
-              city: string;
-              geo: {
-                lat: number;
-                lng: number;
-              };
-              logoPath: string | null;
-              logoUrl: string | null;
-              website: string | null;
-              bio: string;
-              complete: boolean;
-            } | null;
+            "application/json": components["schemas"]["businessProfile"] | null;
           };
         };
       };
@@ -409,7 +254,6 @@ export interface paths {
           "application/json": {
             companyName?: string;
             roleTitle?: string;
-            /** @enum {string} */
             companyType?: "production" | "agency" | "brand" | "independent" | "other";
             city?: string;
             geo?: {
@@ -423,29 +267,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              recruiterId: string;
-              companyName: string;
-              roleTitle: string;
-              /** @enum {string} */
-              companyType: "production" | "agency" | "brand" | "independent" | "other";
-              city: string;
-              geo: {
-                lat: number;
-                lng: number;
-              };
-              logoPath: string | null;
-              logoUrl: string | null;
-              website: string | null;
-              bio: string;
-              complete: boolean;
-            } | null;
+            "application/json": components["schemas"]["businessProfile"] | null;
           };
         };
       };
@@ -467,17 +291,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              applications: boolean;
-              responses: boolean;
-              messages: boolean;
-            };
+            "application/json": components["schemas"]["notifyPrefs"];
           };
         };
       };
@@ -491,22 +307,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            enabled: boolean;
-          };
+          "application/json": components["schemas"]["mailDigestInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -526,16 +333,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -551,11 +351,7 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "text/html": string;
           };
@@ -569,11 +365,7 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "text/html": string;
           };
@@ -588,22 +380,9 @@ export interface paths {
       parameters: {
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              items: {
-                id: string;
-                name: string;
-                order: number;
-              }[];
-              total: number;
-              page: number;
-              pageSize: number;
-            };
+            "application/json": components["schemas"]["openCallPage"];
           };
         };
       };
@@ -616,17 +395,10 @@ export interface paths {
       parameters: {
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                code: string;
-                name: string;
-              }[];
+              items: components["schemas"]["language"][];
               total: number;
               page: number;
               pageSize: number;
@@ -648,23 +420,10 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                name: string;
-                region: string;
-                country: string;
-                geo: {
-                  lat: number;
-                  lng: number;
-                };
-                timeZone: string;
-              }[];
+              items: components["schemas"]["city"][];
               total: number;
               page: number;
               pageSize: number;
@@ -685,22 +444,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              name: string;
-              region: string;
-              country: string;
-              geo: {
-                lat: number;
-                lng: number;
-              };
-              timeZone: string;
-            };
+            "application/json": components["schemas"]["city"];
           };
         };
       };
@@ -709,22 +455,13 @@ export interface paths {
   "/media": {
     parameters: {
     };
-    /** @description Takes one file, in the multipart field `file`. */
     post: {
       parameters: {
       };
       responses: {
-        /** @description Default Response */
         201: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              path: string;
-              url: string;
-              durationSec?: number;
-            };
+            "application/json": components["schemas"]["uploadedMedia"];
           };
         };
       };
@@ -733,7 +470,6 @@ export interface paths {
   "/media/{name}": {
     parameters: {
     };
-    /** @description A WebP image, or an MP4 reel with Range support. */
     get: {
       parameters: {
         query?: {
@@ -744,11 +480,7 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
         };
       };
     };
@@ -767,48 +499,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              stageName: string;
-              categories: string[];
-              /** @enum {string} */
-              gender: "female" | "male" | "non_binary" | "undisclosed";
-              age: number;
-              heightCm: number | null;
-              languages: string[];
-              skills: string[];
-              /** @enum {string} */
-              experience: "new" | "mid" | "pro";
-              city: string;
-              photoUrl: string | null;
-              hasReel: boolean;
-              /** Format: date-time */
-              lastActiveAt: string;
-              distanceKm: number | null;
-              birthYear: number;
-              photoFullUrl: string | null;
-              portfolio: {
-                url: string;
-                thumbUrl: string;
-                caption: string;
-              }[];
-              reels: {
-                url: string;
-                thumbUrl: string | null;
-                durationSec: number;
-              }[];
-              credits: {
-                title: string;
-                role: string;
-                year: number;
-              }[];
-            };
+            "application/json": components["schemas"]["artistProfile"];
           };
         };
       };
@@ -824,16 +517,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              tags: string[];
-              note: string;
-            };
+            "application/json": components["schemas"]["annotation"];
           };
         };
       };
@@ -846,24 +532,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            note?: string;
-            addTags?: string[];
-            removeTags?: string[];
-          };
+          "application/json": components["schemas"]["annotationChange"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              tags: string[];
-              note: string;
-            };
+            "application/json": components["schemas"]["annotation"];
           };
         };
       };
@@ -880,17 +555,10 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                value: string;
-                count: number;
-              }[];
+              items: components["schemas"]["tagCount"][];
               total: number;
               page: number;
               pageSize: number;
@@ -908,24 +576,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            addTags?: string[];
-            removeTags?: string[];
-            artistIds: string[];
-          };
+          "application/json": components["schemas"]["bulkTagging"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -969,172 +626,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              items: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-                matched: {
-                  skills: string[];
-                  languages: string[];
-                  wishes?: {
-                    skills: string[];
-                    languages: string[];
-                    met: number;
-                    of: number;
-                  };
-                  credits?: {
-                    title: string;
-                    role: string;
-                    year: number;
-                  }[];
-                };
-                tags?: string[];
-                isNew?: boolean;
-              }[];
-              total: number;
-              page: number;
-              pageSize: number;
-              next: string | null;
-              corrections: {
-                from: string;
-                to: string;
-              }[];
-              facets?: {
-                category: {
-                  value: string;
-                  count: number;
-                }[];
-                gender: {
-                  value: string;
-                  count: number;
-                }[];
-                exp: {
-                  value: string;
-                  count: number;
-                }[];
-                lang: {
-                  value: string;
-                  count: number;
-                }[];
-                skills: {
-                  value: string;
-                  count: number;
-                }[];
-                tag?: {
-                  value: string;
-                  count: number;
-                }[];
-                near?: {
-                  value: string;
-                  count: number;
-                }[];
-                prefer?: {
-                  value: string;
-                  count: number;
-                }[];
-                preferLang?: {
-                  value: string;
-                  count: number;
-                }[];
-              };
-              relax?: {
-                label: string;
-                params: {
-                  q?: string;
-                  category?: string;
-                  gender?: string;
-                  exp?: string;
-                  lang?: string;
-                  /** @enum {string} */
-                  langMode?: "any" | "all";
-                  skills?: string;
-                  ageMin?: number;
-                  ageMax?: number;
-                  heightMin?: number;
-                  heightMax?: number;
-                  lat?: number;
-                  lng?: number;
-                  radiusKm?: number;
-                  near?: string;
-                  prefer?: string;
-                  preferLang?: string;
-                  credit?: string;
-                  like?: string;
-                  tag?: string;
-                  /** @enum {string} */
-                  sort?: "relevance" | "distance" | "recent";
-                  notContactedFor?: string;
-                };
-                total: number;
-              }[];
-              nearMisses?: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-                matched: {
-                  skills: string[];
-                  languages: string[];
-                  wishes?: {
-                    skills: string[];
-                    languages: string[];
-                    met: number;
-                    of: number;
-                  };
-                  credits?: {
-                    title: string;
-                    role: string;
-                    year: number;
-                  }[];
-                };
-                tags?: string[];
-                isNew?: boolean;
-                lacks: {
-                  /** @enum {string} */
-                  filter: "radiusKm" | "height" | "age" | "exp" | "lang" | "credit" | "skills";
-                  label: string;
-                };
-              }[];
-              like?: {
-                id: string;
-                stageName: string;
-              };
-              newTotal?: number;
-            };
+            "application/json": components["schemas"]["searchResults"];
           };
         };
       };
@@ -1172,55 +666,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              artists: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              }[];
-              skills: {
-                value: string;
-                count: number;
-              }[];
-              categories: {
-                value: string;
-                count: number;
-              }[];
-              cities: {
-                name: string;
-                region: string;
-                country: string;
-                geo: {
-                  lat: number;
-                  lng: number;
-                };
-                timeZone: string;
-              }[];
-              corrections: {
-                from: string;
-                to: string;
-              }[];
-            };
+            "application/json": components["schemas"]["suggestions"];
           };
         };
       };
@@ -1234,21 +682,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            ids: string[];
-          };
+          "application/json": components["schemas"]["goneRequest"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              gone: string[];
-            };
+            "application/json": components["schemas"]["goneArtists"];
           };
         };
       };
@@ -1264,73 +704,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              params: {
-                q?: string;
-                category?: string;
-                gender?: string;
-                exp?: string;
-                lang?: string;
-                /** @enum {string} */
-                langMode?: "any" | "all";
-                skills?: string;
-                ageMin?: number;
-                ageMax?: number;
-                heightMin?: number;
-                heightMax?: number;
-                lat?: number;
-                lng?: number;
-                radiusKm?: number;
-                near?: string;
-                prefer?: string;
-                preferLang?: string;
-                credit?: string;
-                like?: string;
-                tag?: string;
-                /** @enum {string} */
-                sort?: "relevance" | "distance" | "recent";
-                notContactedFor?: string;
-              };
-              places: {
-                name: string;
-                region: string;
-                country: string;
-                geo: {
-                  lat: number;
-                  lng: number;
-                };
-                timeZone: string;
-              }[];
-              evidence: {
-                /** @enum {string} */
-                field: "category" | "gender" | "age" | "height" | "exp" | "lang" | "place" | "skills" | "q" | "credit" | "prefer" | "preferLang" | "sort";
-                value: string;
-                words: string;
-              }[];
-              place: {
-                name: string;
-                region: string;
-                country: string;
-                geo: {
-                  lat: number;
-                  lng: number;
-                };
-                timeZone: string;
-              } | null;
-              nearMeKm: number | null;
-              ignored: string[];
-              corrections: {
-                from: string;
-                to: string;
-              }[];
-              roleCount: number;
-            };
+            "application/json": components["schemas"]["briefReading"];
           };
         };
       };
@@ -1340,80 +716,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            /** @default  */
-            text?: string;
-          };
+          "application/json": components["schemas"]["briefRequest"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              params: {
-                q?: string;
-                category?: string;
-                gender?: string;
-                exp?: string;
-                lang?: string;
-                /** @enum {string} */
-                langMode?: "any" | "all";
-                skills?: string;
-                ageMin?: number;
-                ageMax?: number;
-                heightMin?: number;
-                heightMax?: number;
-                lat?: number;
-                lng?: number;
-                radiusKm?: number;
-                near?: string;
-                prefer?: string;
-                preferLang?: string;
-                credit?: string;
-                like?: string;
-                tag?: string;
-                /** @enum {string} */
-                sort?: "relevance" | "distance" | "recent";
-                notContactedFor?: string;
-              };
-              places: {
-                name: string;
-                region: string;
-                country: string;
-                geo: {
-                  lat: number;
-                  lng: number;
-                };
-                timeZone: string;
-              }[];
-              evidence: {
-                /** @enum {string} */
-                field: "category" | "gender" | "age" | "height" | "exp" | "lang" | "place" | "skills" | "q" | "credit" | "prefer" | "preferLang" | "sort";
-                value: string;
-                words: string;
-              }[];
-              place: {
-                name: string;
-                region: string;
-                country: string;
-                geo: {
-                  lat: number;
-                  lng: number;
-                };
-                timeZone: string;
-              } | null;
-              nearMeKm: number | null;
-              ignored: string[];
-              corrections: {
-                from: string;
-                to: string;
-              }[];
-              roleCount: number;
-            };
+            "application/json": components["schemas"]["briefReading"];
           };
         };
       };
@@ -1433,92 +742,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              title: string | null;
-              roles: {
-                params: {
-                  q?: string;
-                  category?: string;
-                  gender?: string;
-                  exp?: string;
-                  lang?: string;
-                  /** @enum {string} */
-                  langMode?: "any" | "all";
-                  skills?: string;
-                  ageMin?: number;
-                  ageMax?: number;
-                  heightMin?: number;
-                  heightMax?: number;
-                  lat?: number;
-                  lng?: number;
-                  radiusKm?: number;
-                  near?: string;
-                  prefer?: string;
-                  preferLang?: string;
-                  credit?: string;
-                  like?: string;
-                  tag?: string;
-                  /** @enum {string} */
-                  sort?: "relevance" | "distance" | "recent";
-                  notContactedFor?: string;
-                };
-                places: {
-                  name: string;
-                  region: string;
-                  country: string;
-                  geo: {
-                    lat: number;
-                    lng: number;
-                  };
-                  timeZone: string;
-                }[];
-                evidence: {
-                  /** @enum {string} */
-                  field: "category" | "gender" | "age" | "height" | "exp" | "lang" | "place" | "skills" | "q" | "credit" | "prefer" | "preferLang" | "sort";
-                  value: string;
-                  words: string;
-                }[];
-                title: string;
-                openings: number;
-                call: {
-                  title: string;
-                  categoryId?: string;
-                  description: string;
-                  /** @enum {string} */
-                  gender: "any" | "female" | "male" | "non_binary" | "undisclosed";
-                  ageMin: number;
-                  ageMax: number;
-                  heightMin?: number;
-                  heightMax?: number;
-                  languages: string[];
-                  /** @enum {string} */
-                  langMode: "any" | "all";
-                  skills: string[];
-                  niceSkills: string[];
-                  city?: string;
-                  geo?: {
-                    lat: number;
-                    lng: number;
-                  };
-                  /** @enum {string} */
-                  mode: "in_person" | "remote";
-                  payNote?: string;
-                  /** Format: date */
-                  deadline?: string;
-                  /** Format: date */
-                  workStart?: string;
-                  /** Format: date */
-                  workEnd?: string;
-                  openings: number;
-                };
-              }[];
-            };
+            "application/json": components["schemas"]["breakdownReading"];
           };
         };
       };
@@ -1535,52 +761,10 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                id: string;
-                name: string;
-                params: {
-                  q?: string;
-                  category?: string;
-                  gender?: string;
-                  exp?: string;
-                  lang?: string;
-                  /** @enum {string} */
-                  langMode?: "any" | "all";
-                  skills?: string;
-                  ageMin?: number;
-                  ageMax?: number;
-                  heightMin?: number;
-                  heightMax?: number;
-                  lat?: number;
-                  lng?: number;
-                  radiusKm?: number;
-                  near?: string;
-                  prefer?: string;
-                  preferLang?: string;
-                  credit?: string;
-                  like?: string;
-                  tag?: string;
-                  /** @enum {string} */
-                  sort?: "relevance" | "distance" | "recent";
-                  notContactedFor?: string;
-                };
-                placeName: string | null;
-                nearNames: string[];
-                callId: string | null;
-                nearMe: boolean;
-                /** Format: date-time */
-                createdAt: string;
-                /** Format: date-time */
-                lastOpenedAt: string;
-                newMatches: number;
-              }[];
+              items: components["schemas"]["savedSearch"][];
               total: number;
               page: number;
               pageSize: number;
@@ -1594,87 +778,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            name: string;
-            params: {
-              q?: string;
-              category?: string;
-              gender?: string;
-              exp?: string;
-              lang?: string;
-              /** @enum {string} */
-              langMode?: "any" | "all";
-              skills?: string;
-              ageMin?: number;
-              ageMax?: number;
-              heightMin?: number;
-              heightMax?: number;
-              lat?: number;
-              lng?: number;
-              radiusKm?: number;
-              near?: string;
-              prefer?: string;
-              preferLang?: string;
-              credit?: string;
-              like?: string;
-              tag?: string;
-              /** @enum {string} */
-              sort?: "relevance" | "distance" | "recent";
-              notContactedFor?: string;
-            };
-            placeName?: string | null;
-            nearNames?: string[];
-            callId?: string | null;
-            nearMe?: boolean;
-          };
+          "application/json": components["schemas"]["savedSearchInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         201: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              name: string;
-              params: {
-                q?: string;
-                category?: string;
-                gender?: string;
-                exp?: string;
-                lang?: string;
-                /** @enum {string} */
-                langMode?: "any" | "all";
-                skills?: string;
-                ageMin?: number;
-                ageMax?: number;
-                heightMin?: number;
-                heightMax?: number;
-                lat?: number;
-                lng?: number;
-                radiusKm?: number;
-                near?: string;
-                prefer?: string;
-                preferLang?: string;
-                credit?: string;
-                like?: string;
-                tag?: string;
-                /** @enum {string} */
-                sort?: "relevance" | "distance" | "recent";
-                notContactedFor?: string;
-              };
-              placeName: string | null;
-              nearNames: string[];
-              callId: string | null;
-              nearMe: boolean;
-              /** Format: date-time */
-              createdAt: string;
-              /** Format: date-time */
-              lastOpenedAt: string;
-              newMatches: number;
-            };
+            "application/json": components["schemas"]["savedSearch"];
           };
         };
       };
@@ -1690,51 +800,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              name: string;
-              params: {
-                q?: string;
-                category?: string;
-                gender?: string;
-                exp?: string;
-                lang?: string;
-                /** @enum {string} */
-                langMode?: "any" | "all";
-                skills?: string;
-                ageMin?: number;
-                ageMax?: number;
-                heightMin?: number;
-                heightMax?: number;
-                lat?: number;
-                lng?: number;
-                radiusKm?: number;
-                near?: string;
-                prefer?: string;
-                preferLang?: string;
-                credit?: string;
-                like?: string;
-                tag?: string;
-                /** @enum {string} */
-                sort?: "relevance" | "distance" | "recent";
-                notContactedFor?: string;
-              };
-              placeName: string | null;
-              nearNames: string[];
-              callId: string | null;
-              nearMe: boolean;
-              /** Format: date-time */
-              createdAt: string;
-              /** Format: date-time */
-              lastOpenedAt: string;
-              newMatches: number;
-            };
+            "application/json": components["schemas"]["savedSearch"];
           };
         };
       };
@@ -1746,16 +814,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -1768,59 +829,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            name?: string;
-            /** @enum {boolean} */
-            opened?: true;
-          };
+          "application/json": components["schemas"]["savedSearchChange"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              name: string;
-              params: {
-                q?: string;
-                category?: string;
-                gender?: string;
-                exp?: string;
-                lang?: string;
-                /** @enum {string} */
-                langMode?: "any" | "all";
-                skills?: string;
-                ageMin?: number;
-                ageMax?: number;
-                heightMin?: number;
-                heightMax?: number;
-                lat?: number;
-                lng?: number;
-                radiusKm?: number;
-                near?: string;
-                prefer?: string;
-                preferLang?: string;
-                credit?: string;
-                like?: string;
-                tag?: string;
-                /** @enum {string} */
-                sort?: "relevance" | "distance" | "recent";
-                notContactedFor?: string;
-              };
-              placeName: string | null;
-              nearNames: string[];
-              callId: string | null;
-              nearMe: boolean;
-              /** Format: date-time */
-              createdAt: string;
-              /** Format: date-time */
-              lastOpenedAt: string;
-              newMatches: number;
-            };
+            "application/json": components["schemas"]["savedSearch"];
           };
         };
       };
@@ -1836,25 +851,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              /** @enum {string} */
-              kind: "application" | "invite_response" | "slot_response" | "message";
-              /** @enum {string} */
-              refType: "application" | "invite" | "slot" | "thread";
-              refId: string;
-              text: string;
-              /** Format: date-time */
-              createdAt: string;
-              read: boolean;
-            };
+            "application/json": components["schemas"]["notification"];
           };
         };
       };
@@ -1867,32 +866,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            /** @enum {boolean} */
-            read: true;
-          };
+          "application/json": components["schemas"]["notificationChange"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              /** @enum {string} */
-              kind: "application" | "invite_response" | "slot_response" | "message";
-              /** @enum {string} */
-              refType: "application" | "invite" | "slot" | "thread";
-              refId: string;
-              text: string;
-              /** Format: date-time */
-              createdAt: string;
-              read: boolean;
-            };
+            "application/json": components["schemas"]["notification"];
           };
         };
       };
@@ -1909,31 +889,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              items: {
-                id: string;
-                recruiterId: string;
-                /** @enum {string} */
-                kind: "application" | "invite_response" | "slot_response" | "message";
-                /** @enum {string} */
-                refType: "application" | "invite" | "slot" | "thread";
-                refId: string;
-                text: string;
-                /** Format: date-time */
-                createdAt: string;
-                read: boolean;
-              }[];
-              total: number;
-              page: number;
-              pageSize: number;
-              unread: number;
-            };
+            "application/json": components["schemas"]["threadPage"];
           };
         };
       };
@@ -1943,24 +901,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            /** @enum {boolean} */
-            read: true;
-            refId?: string;
-          };
+          "application/json": components["schemas"]["notificationsChange"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -1969,16 +916,11 @@ export interface paths {
   "/me/events": {
     parameters: {
     };
-    /** @description Server-sent events. `push` carries a Notification; `refresh` names the `subjects` that changed, with their `ids` when they are few. Send the last id seen as `Last-Event-ID` to get the pushes missed since. */
     get: {
       parameters: {
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "text/event-stream": string;
           };
@@ -1996,49 +938,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              /** Format: date-time */
-              lastMessageAt: string;
-              lastMessage: {
-                id: string;
-                threadId: string;
-                /** @enum {string} */
-                senderRole: "recruiter" | "artist";
-                body: string;
-                /** Format: date-time */
-                sentAt: string;
-                readAt: string | null;
-              } | null;
-              unreadForRecruiter: number;
-            };
+            "application/json": components["schemas"]["thread"];
           };
         };
       };
@@ -2051,56 +953,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            /** @enum {number} */
-            unreadForRecruiter: 0;
-          };
+          "application/json": components["schemas"]["threadChange"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              /** Format: date-time */
-              lastMessageAt: string;
-              lastMessage: {
-                id: string;
-                threadId: string;
-                /** @enum {string} */
-                senderRole: "recruiter" | "artist";
-                body: string;
-                /** Format: date-time */
-                sentAt: string;
-                readAt: string | null;
-              } | null;
-              unreadForRecruiter: number;
-            };
+            "application/json": components["schemas"]["thread"];
           };
         };
       };
@@ -2118,50 +977,10 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                id: string;
-                recruiterId: string;
-                artistId: string;
-                artist: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                } | null;
-                /** Format: date-time */
-                lastMessageAt: string;
-                lastMessage: {
-                  id: string;
-                  threadId: string;
-                  /** @enum {string} */
-                  senderRole: "recruiter" | "artist";
-                  body: string;
-                  /** Format: date-time */
-                  sentAt: string;
-                  readAt: string | null;
-                } | null;
-                unreadForRecruiter: number;
-              }[];
+              items: components["schemas"]["thread"][];
               total: number;
               page: number;
               pageSize: number;
@@ -2176,55 +995,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            artistId: string;
-          };
+          "application/json": components["schemas"]["threadInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         201: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              /** Format: date-time */
-              lastMessageAt: string;
-              lastMessage: {
-                id: string;
-                threadId: string;
-                /** @enum {string} */
-                senderRole: "recruiter" | "artist";
-                body: string;
-                /** Format: date-time */
-                sentAt: string;
-                readAt: string | null;
-              } | null;
-              unreadForRecruiter: number;
-            };
+            "application/json": components["schemas"]["thread"];
           };
         };
       };
@@ -2240,22 +1017,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              threadId: string;
-              /** @enum {string} */
-              senderRole: "recruiter" | "artist";
-              body: string;
-              /** Format: date-time */
-              sentAt: string;
-              readAt: string | null;
-            };
+            "application/json": components["schemas"]["message"];
           };
         };
       };
@@ -2274,23 +1038,10 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                id: string;
-                threadId: string;
-                /** @enum {string} */
-                senderRole: "recruiter" | "artist";
-                body: string;
-                /** Format: date-time */
-                sentAt: string;
-                readAt: string | null;
-              }[];
+              items: components["schemas"]["message"][];
               total: number;
               page: number;
               pageSize: number;
@@ -2304,29 +1055,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            artistId: string;
-            body: string;
-          };
+          "application/json": components["schemas"]["messageInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         201: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              threadId: string;
-              /** @enum {string} */
-              senderRole: "recruiter" | "artist";
-              body: string;
-              /** Format: date-time */
-              sentAt: string;
-              readAt: string | null;
-            };
+            "application/json": components["schemas"]["message"];
           };
         };
       };
@@ -2340,27 +1075,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            artistIds: string[];
-            body: string;
-            callId?: string | null;
-          };
+          "application/json": components["schemas"]["messageBulkInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              results: {
-                artistId: string;
-                ok: boolean;
-                code?: string;
-              }[];
-            };
+            "application/json": components["schemas"]["candidateOutcomes"];
           };
         };
       };
@@ -2376,27 +1097,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              title: string;
-              description: string;
-              /** @enum {string} */
-              status: "draft" | "active" | "archived";
-              /** Format: date-time */
-              createdAt: string;
-              /** Format: date-time */
-              updatedAt: string;
-              callCount: number;
-              openCallCount: number;
-              shortlistCount: number;
-            };
+            "application/json": components["schemas"]["project"];
           };
         };
       };
@@ -2408,16 +1111,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -2430,36 +1126,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            title?: string;
-            description?: string;
-            /** @enum {string} */
-            status?: "draft" | "active" | "archived";
-          };
+          "application/json": components["schemas"]["projectChange"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              title: string;
-              description: string;
-              /** @enum {string} */
-              status: "draft" | "active" | "archived";
-              /** Format: date-time */
-              createdAt: string;
-              /** Format: date-time */
-              updatedAt: string;
-              callCount: number;
-              openCallCount: number;
-              shortlistCount: number;
-            };
+            "application/json": components["schemas"]["project"];
           };
         };
       };
@@ -2477,28 +1150,10 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                id: string;
-                recruiterId: string;
-                title: string;
-                description: string;
-                /** @enum {string} */
-                status: "draft" | "active" | "archived";
-                /** Format: date-time */
-                createdAt: string;
-                /** Format: date-time */
-                updatedAt: string;
-                callCount: number;
-                openCallCount: number;
-                shortlistCount: number;
-              }[];
+              items: components["schemas"]["project"][];
               total: number;
               page: number;
               pageSize: number;
@@ -2512,34 +1167,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            title: string;
-            description?: string;
-          };
+          "application/json": components["schemas"]["projectInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         201: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              title: string;
-              description: string;
-              /** @enum {string} */
-              status: "draft" | "active" | "archived";
-              /** Format: date-time */
-              createdAt: string;
-              /** Format: date-time */
-              updatedAt: string;
-              callCount: number;
-              openCallCount: number;
-              shortlistCount: number;
-            };
+            "application/json": components["schemas"]["project"];
           };
         };
       };
@@ -2555,45 +1189,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              projectId: string;
-              projectTitle: string;
-              recruiterId: string;
-              title: string;
-              categoryId: string;
-              description: string;
-              /** @enum {string} */
-              gender: "any" | "female" | "male" | "non_binary" | "undisclosed";
-              ageMin: number;
-              ageMax: number;
-              languages: string[];
-              geo: {
-                lat: number;
-                lng: number;
-              };
-              city: string;
-              /** @enum {string} */
-              mode: "in_person" | "remote";
-              payNote: string | null;
-              /** Format: date */
-              deadline: string;
-              timeZone: string;
-              /** Format: date-time */
-              closesAt: string;
-              openings: number;
-              /** @enum {string} */
-              status: "draft" | "published" | "closed";
-              applicationCount: number;
-              /** Format: date-time */
-              createdAt: string;
-            };
+            "application/json": components["schemas"]["castingCall"];
           };
         };
       };
@@ -2605,16 +1203,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -2627,71 +1218,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            title?: string;
-            categoryId?: string;
-            description?: string;
-            /** @enum {string} */
-            gender?: "any" | "female" | "male" | "non_binary" | "undisclosed";
-            ageMin?: number;
-            ageMax?: number;
-            languages?: string[];
-            geo?: {
-              lat: number;
-              lng: number;
-            };
-            city?: string;
-            /** @enum {string} */
-            mode?: "in_person" | "remote";
-            payNote?: string | null;
-            /** Format: date */
-            deadline?: string;
-            openings?: number;
-            /** @enum {string} */
-            status?: "draft" | "published" | "closed";
-          };
+          "application/json": components["schemas"]["callChange"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              projectId: string;
-              projectTitle: string;
-              recruiterId: string;
-              title: string;
-              categoryId: string;
-              description: string;
-              /** @enum {string} */
-              gender: "any" | "female" | "male" | "non_binary" | "undisclosed";
-              ageMin: number;
-              ageMax: number;
-              languages: string[];
-              geo: {
-                lat: number;
-                lng: number;
-              };
-              city: string;
-              /** @enum {string} */
-              mode: "in_person" | "remote";
-              payNote: string | null;
-              /** Format: date */
-              deadline: string;
-              timeZone: string;
-              /** Format: date-time */
-              closesAt: string;
-              openings: number;
-              /** @enum {string} */
-              status: "draft" | "published" | "closed";
-              applicationCount: number;
-              /** Format: date-time */
-              createdAt: string;
-            };
+            "application/json": components["schemas"]["castingCall"];
           };
         };
       };
@@ -2710,46 +1243,10 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                id: string;
-                projectId: string;
-                projectTitle: string;
-                recruiterId: string;
-                title: string;
-                categoryId: string;
-                description: string;
-                /** @enum {string} */
-                gender: "any" | "female" | "male" | "non_binary" | "undisclosed";
-                ageMin: number;
-                ageMax: number;
-                languages: string[];
-                geo: {
-                  lat: number;
-                  lng: number;
-                };
-                city: string;
-                /** @enum {string} */
-                mode: "in_person" | "remote";
-                payNote: string | null;
-                /** Format: date */
-                deadline: string;
-                timeZone: string;
-                /** Format: date-time */
-                closesAt: string;
-                openings: number;
-                /** @enum {string} */
-                status: "draft" | "published" | "closed";
-                applicationCount: number;
-                /** Format: date-time */
-                createdAt: string;
-              }[];
+              items: components["schemas"]["castingCall"][];
               total: number;
               page: number;
               pageSize: number;
@@ -2763,71 +1260,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            projectId: string;
-            title: string;
-            categoryId: string;
-            description?: string;
-            /** @enum {string} */
-            gender: "any" | "female" | "male" | "non_binary" | "undisclosed";
-            ageMin: number;
-            ageMax: number;
-            languages?: string[];
-            geo: {
-              lat: number;
-              lng: number;
-            };
-            city: string;
-            /** @enum {string} */
-            mode: "in_person" | "remote";
-            payNote?: string | null;
-            /** Format: date */
-            deadline: string;
-            openings: number;
-            publish?: boolean;
-          };
+          "application/json": components["schemas"]["newCall"];
         };
       };
       responses: {
-        /** @description Default Response */
         201: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              projectId: string;
-              projectTitle: string;
-              recruiterId: string;
-              title: string;
-              categoryId: string;
-              description: string;
-              /** @enum {string} */
-              gender: "any" | "female" | "male" | "non_binary" | "undisclosed";
-              ageMin: number;
-              ageMax: number;
-              languages: string[];
-              geo: {
-                lat: number;
-                lng: number;
-              };
-              city: string;
-              /** @enum {string} */
-              mode: "in_person" | "remote";
-              payNote: string | null;
-              /** Format: date */
-              deadline: string;
-              timeZone: string;
-              /** Format: date-time */
-              closesAt: string;
-              openings: number;
-              /** @enum {string} */
-              status: "draft" | "published" | "closed";
-              applicationCount: number;
-              /** Format: date-time */
-              createdAt: string;
-            };
+            "application/json": components["schemas"]["castingCall"];
           };
         };
       };
@@ -2843,63 +1282,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              callId: string | null;
-              callTitle: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              candidate: {
-                openInvite: {
-                  id: string;
-                  /** @enum {string} */
-                  status: "sent" | "accepted";
-                } | null;
-                futureSlots: {
-                  id: string;
-                  /** @enum {string} */
-                  type: "audition" | "interview";
-                  /** Format: date-time */
-                  start: string;
-                  durationMin: number;
-                  /** @enum {string} */
-                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-                }[];
-                id: string;
-                stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
-              } | null;
-              recruiterId: string;
-              coverNote: string;
-              /** Format: date-time */
-              createdAt: string;
-              /** @enum {string} */
-              status: "new" | "viewed" | "shortlisted" | "rejected" | "withdrawn";
-              distanceKm: number | null;
-            };
+            "application/json": components["schemas"]["application"];
           };
         };
       };
@@ -2912,70 +1297,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            /** @enum {string} */
-            status: "new" | "viewed" | "shortlisted" | "rejected" | "withdrawn";
-          };
+          "application/json": components["schemas"]["withdrawal"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              callId: string | null;
-              callTitle: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              candidate: {
-                openInvite: {
-                  id: string;
-                  /** @enum {string} */
-                  status: "sent" | "accepted";
-                } | null;
-                futureSlots: {
-                  id: string;
-                  /** @enum {string} */
-                  type: "audition" | "interview";
-                  /** Format: date-time */
-                  start: string;
-                  durationMin: number;
-                  /** @enum {string} */
-                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-                }[];
-                id: string;
-                stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
-              } | null;
-              recruiterId: string;
-              coverNote: string;
-              /** Format: date-time */
-              createdAt: string;
-              /** @enum {string} */
-              status: "new" | "viewed" | "shortlisted" | "rejected" | "withdrawn";
-              distanceKm: number | null;
-            };
+            "application/json": components["schemas"]["application"];
           };
         };
       };
@@ -2999,75 +1327,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              items: {
-                id: string;
-                callId: string | null;
-                callTitle: string;
-                artistId: string;
-                artist: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                } | null;
-                candidate: {
-                  openInvite: {
-                    id: string;
-                    /** @enum {string} */
-                    status: "sent" | "accepted";
-                  } | null;
-                  futureSlots: {
-                    id: string;
-                    /** @enum {string} */
-                    type: "audition" | "interview";
-                    /** Format: date-time */
-                    start: string;
-                    durationMin: number;
-                    /** @enum {string} */
-                    status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-                  }[];
-                  id: string;
-                  stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
-                } | null;
-                recruiterId: string;
-                coverNote: string;
-                /** Format: date-time */
-                createdAt: string;
-                /** @enum {string} */
-                status: "new" | "viewed" | "shortlisted" | "rejected" | "withdrawn";
-                distanceKm: number | null;
-              }[];
-              total: number;
-              page: number;
-              pageSize: number;
-              counts: {
-                new: number;
-                viewed: number;
-                shortlisted: number;
-                rejected: number;
-                withdrawn: number;
-              };
-            };
+            "application/json": components["schemas"]["pipelinePage"];
           };
         };
       };
@@ -3081,27 +1343,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            applicationIds: string[];
-            /** @enum {string} */
-            status: "rejected";
-          };
+          "application/json": components["schemas"]["applicationBulkChange"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              results: {
-                artistId: string;
-                ok: boolean;
-                code?: string;
-              }[];
-            };
+            "application/json": components["schemas"]["candidateOutcomes"];
           };
         };
       };
@@ -3117,47 +1365,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              projectId: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              callIds: string[];
-              candidates: {
-                id: string;
-                callId: string;
-                callTitle: string;
-                /** @enum {string} */
-                stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-              }[];
-              note: string;
-              /** Format: date-time */
-              addedAt: string;
-            };
+            "application/json": components["schemas"]["shortlistEntry"];
           };
         };
       };
@@ -3169,16 +1379,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -3191,54 +1394,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            note?: string;
-            callIds?: string[];
-          };
+          "application/json": components["schemas"]["shortlistChange"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              projectId: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              callIds: string[];
-              candidates: {
-                id: string;
-                callId: string;
-                callTitle: string;
-                /** @enum {string} */
-                stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-              }[];
-              note: string;
-              /** Format: date-time */
-              addedAt: string;
-            };
+            "application/json": components["schemas"]["shortlistEntry"];
           };
         };
       };
@@ -3258,48 +1420,10 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                id: string;
-                projectId: string;
-                artistId: string;
-                artist: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                } | null;
-                callIds: string[];
-                candidates: {
-                  id: string;
-                  callId: string;
-                  callTitle: string;
-                  /** @enum {string} */
-                  stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-                }[];
-                note: string;
-                /** Format: date-time */
-                addedAt: string;
-              }[];
+              items: components["schemas"]["shortlistEntry"][];
               total: number;
               page: number;
               pageSize: number;
@@ -3313,56 +1437,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            projectId: string;
-            artistId: string;
-            callId?: string | null;
-            note?: string;
-          };
+          "application/json": components["schemas"]["shortlistInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         201: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              projectId: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              callIds: string[];
-              candidates: {
-                id: string;
-                callId: string;
-                callTitle: string;
-                /** @enum {string} */
-                stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-              }[];
-              note: string;
-              /** Format: date-time */
-              addedAt: string;
-            };
+            "application/json": components["schemas"]["shortlistEntry"];
           };
         };
       };
@@ -3376,28 +1457,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            projectId: string;
-            callId?: string | null;
-            note?: string;
-            artistIds: string[];
-          };
+          "application/json": components["schemas"]["shortlistBulkInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              results: {
-                artistId: string;
-                ok: boolean;
-                code?: string;
-              }[];
-            };
+            "application/json": components["schemas"]["candidateOutcomes"];
           };
         };
       };
@@ -3413,83 +1479,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              callId: string | null;
-              callTitle: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              candidate: {
-                openInvite: {
-                  id: string;
-                  /** @enum {string} */
-                  status: "sent" | "accepted";
-                } | null;
-                futureSlots: {
-                  id: string;
-                  /** @enum {string} */
-                  type: "audition" | "interview";
-                  /** Format: date-time */
-                  start: string;
-                  durationMin: number;
-                  /** @enum {string} */
-                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-                }[];
-                id: string;
-                stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
-              } | null;
-              recruiterId: string;
-              message: string;
-              slotId: string | null;
-              slot: {
-                id: string;
-                recruiterId: string;
-                artistId: string;
-                callId: string | null;
-                callTitle: string;
-                /** @enum {string} */
-                type: "audition" | "interview";
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
-                place: string | null;
-                videoLink: string | null;
-                notes: string | null;
-                /** @enum {string} */
-                status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-              } | null;
-              /** @enum {string} */
-              status: "sent" | "accepted" | "declined" | "expired" | "cancelled";
-              /** Format: date-time */
-              sentAt: string;
-              /** Format: date-time */
-              expiresAt: string;
-              respondedAt: string | null;
-            };
+            "application/json": components["schemas"]["invite"];
           };
         };
       };
@@ -3501,16 +1493,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -3524,89 +1509,14 @@ export interface paths {
       requestBody: {
         content: {
           "application/json": {
-            /** @enum {string} */
             status: "cancelled";
           };
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              callId: string | null;
-              callTitle: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              candidate: {
-                openInvite: {
-                  id: string;
-                  /** @enum {string} */
-                  status: "sent" | "accepted";
-                } | null;
-                futureSlots: {
-                  id: string;
-                  /** @enum {string} */
-                  type: "audition" | "interview";
-                  /** Format: date-time */
-                  start: string;
-                  durationMin: number;
-                  /** @enum {string} */
-                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-                }[];
-                id: string;
-                stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
-              } | null;
-              recruiterId: string;
-              message: string;
-              slotId: string | null;
-              slot: {
-                id: string;
-                recruiterId: string;
-                artistId: string;
-                callId: string | null;
-                callTitle: string;
-                /** @enum {string} */
-                type: "audition" | "interview";
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
-                place: string | null;
-                videoLink: string | null;
-                notes: string | null;
-                /** @enum {string} */
-                status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-              } | null;
-              /** @enum {string} */
-              status: "sent" | "accepted" | "declined" | "expired" | "cancelled";
-              /** Format: date-time */
-              sentAt: string;
-              /** Format: date-time */
-              expiresAt: string;
-              respondedAt: string | null;
-            };
+            "application/json": components["schemas"]["invite"];
           };
         };
       };
@@ -3628,84 +1538,10 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                id: string;
-                callId: string | null;
-                callTitle: string;
-                artistId: string;
-                artist: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                } | null;
-                candidate: {
-                  openInvite: {
-                    id: string;
-                    /** @enum {string} */
-                    status: "sent" | "accepted";
-                  } | null;
-                  futureSlots: {
-                    id: string;
-                    /** @enum {string} */
-                    type: "audition" | "interview";
-                    /** Format: date-time */
-                    start: string;
-                    durationMin: number;
-                    /** @enum {string} */
-                    status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-                  }[];
-                  id: string;
-                  stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
-                } | null;
-                recruiterId: string;
-                message: string;
-                slotId: string | null;
-                slot: {
-                  id: string;
-                  recruiterId: string;
-                  artistId: string;
-                  callId: string | null;
-                  callTitle: string;
-                  /** @enum {string} */
-                  type: "audition" | "interview";
-                  /** Format: date-time */
-                  start: string;
-                  durationMin: number;
-                  place: string | null;
-                  videoLink: string | null;
-                  notes: string | null;
-                  /** @enum {string} */
-                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-                } | null;
-                /** @enum {string} */
-                status: "sent" | "accepted" | "declined" | "expired" | "cancelled";
-                /** Format: date-time */
-                sentAt: string;
-                /** Format: date-time */
-                expiresAt: string;
-                respondedAt: string | null;
-              }[];
+              items: components["schemas"]["invite"][];
               total: number;
               page: number;
               pageSize: number;
@@ -3719,102 +1555,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            callId: string;
-            artistId: string;
-            message?: string;
-            slotId?: string | null;
-            slot?: {
-              /** @enum {string} */
-              type: "audition" | "interview";
-              /** Format: date-time */
-              start: string;
-              durationMin: number;
-              place?: string | null;
-              videoLink?: string | null;
-              notes?: string | null;
-            } | null;
-          };
+          "application/json": components["schemas"]["inviteInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         201: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              callId: string | null;
-              callTitle: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              candidate: {
-                openInvite: {
-                  id: string;
-                  /** @enum {string} */
-                  status: "sent" | "accepted";
-                } | null;
-                futureSlots: {
-                  id: string;
-                  /** @enum {string} */
-                  type: "audition" | "interview";
-                  /** Format: date-time */
-                  start: string;
-                  durationMin: number;
-                  /** @enum {string} */
-                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-                }[];
-                id: string;
-                stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
-              } | null;
-              recruiterId: string;
-              message: string;
-              slotId: string | null;
-              slot: {
-                id: string;
-                recruiterId: string;
-                artistId: string;
-                callId: string | null;
-                callTitle: string;
-                /** @enum {string} */
-                type: "audition" | "interview";
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
-                place: string | null;
-                videoLink: string | null;
-                notes: string | null;
-                /** @enum {string} */
-                status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-              } | null;
-              /** @enum {string} */
-              status: "sent" | "accepted" | "declined" | "expired" | "cancelled";
-              /** Format: date-time */
-              sentAt: string;
-              /** Format: date-time */
-              expiresAt: string;
-              respondedAt: string | null;
-            };
+            "application/json": components["schemas"]["invite"];
           };
         };
       };
@@ -3828,37 +1575,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            callId: string;
-            message?: string;
-            slot?: {
-              /** @enum {string} */
-              type: "audition" | "interview";
-              /** Format: date-time */
-              start: string;
-              durationMin: number;
-              place?: string | null;
-              videoLink?: string | null;
-              notes?: string | null;
-            } | null;
-            artistIds: string[];
-          };
+          "application/json": components["schemas"]["inviteBulkInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              results: {
-                artistId: string;
-                ok: boolean;
-                code?: string;
-              }[];
-            };
+            "application/json": components["schemas"]["candidateOutcomes"];
           };
         };
       };
@@ -3874,84 +1597,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              callId: string | null;
-              callTitle: string;
-              /** @enum {string} */
-              type: "audition" | "interview";
-              /** Format: date-time */
-              start: string;
-              durationMin: number;
-              place: string | null;
-              videoLink: string | null;
-              notes: string | null;
-              /** @enum {string} */
-              status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-              overlaps: {
-                id: string;
-                recruiterId: string;
-                artistId: string;
-                artist: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                } | null;
-                callId: string | null;
-                callTitle: string;
-                /** @enum {string} */
-                type: "audition" | "interview";
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
-                place: string | null;
-                videoLink: string | null;
-                notes: string | null;
-                /** @enum {string} */
-                status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-              }[];
-            };
+            "application/json": components["schemas"]["slotWithOverlaps"];
           };
         };
       };
@@ -3963,16 +1611,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              /** @enum {boolean} */
-              ok: true;
-            };
+            "application/json": components["schemas"]["acknowledged"];
           };
         };
       };
@@ -3985,99 +1626,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            /** @enum {string} */
-            type?: "audition" | "interview";
-            /** Format: date-time */
-            start?: string;
-            durationMin?: number;
-            place?: string | null;
-            videoLink?: string | null;
-            notes?: string | null;
-            /** @enum {string} */
-            status?: "cancelled";
-          };
+          "application/json": components["schemas"]["slotChange"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              callId: string | null;
-              callTitle: string;
-              /** @enum {string} */
-              type: "audition" | "interview";
-              /** Format: date-time */
-              start: string;
-              durationMin: number;
-              place: string | null;
-              videoLink: string | null;
-              notes: string | null;
-              /** @enum {string} */
-              status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-              overlaps: {
-                id: string;
-                recruiterId: string;
-                artistId: string;
-                artist: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                } | null;
-                callId: string | null;
-                callTitle: string;
-                /** @enum {string} */
-                type: "audition" | "interview";
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
-                place: string | null;
-                videoLink: string | null;
-                notes: string | null;
-                /** @enum {string} */
-                status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-              }[];
-            };
+            "application/json": components["schemas"]["slotWithOverlaps"];
           };
         };
       };
@@ -4099,49 +1654,10 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                id: string;
-                recruiterId: string;
-                artistId: string;
-                artist: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                } | null;
-                callId: string | null;
-                callTitle: string;
-                /** @enum {string} */
-                type: "audition" | "interview";
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
-                place: string | null;
-                videoLink: string | null;
-                notes: string | null;
-                /** @enum {string} */
-                status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-              }[];
+              items: components["schemas"]["slot"][];
               total: number;
               page: number;
               pageSize: number;
@@ -4155,99 +1671,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            /** @enum {string} */
-            type: "audition" | "interview";
-            /** Format: date-time */
-            start: string;
-            durationMin: number;
-            place?: string | null;
-            videoLink?: string | null;
-            notes?: string | null;
-            artistId: string;
-            callId: string;
-          };
+          "application/json": components["schemas"]["slotInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         201: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              recruiterId: string;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              callId: string | null;
-              callTitle: string;
-              /** @enum {string} */
-              type: "audition" | "interview";
-              /** Format: date-time */
-              start: string;
-              durationMin: number;
-              place: string | null;
-              videoLink: string | null;
-              notes: string | null;
-              /** @enum {string} */
-              status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-              overlaps: {
-                id: string;
-                recruiterId: string;
-                artistId: string;
-                artist: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                } | null;
-                callId: string | null;
-                callTitle: string;
-                /** @enum {string} */
-                type: "audition" | "interview";
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
-                place: string | null;
-                videoLink: string | null;
-                notes: string | null;
-                /** @enum {string} */
-                status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-              }[];
-            };
+            "application/json": components["schemas"]["slotWithOverlaps"];
           };
         };
       };
@@ -4267,49 +1697,10 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                id: string;
-                recruiterId: string;
-                artistId: string;
-                artist: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                } | null;
-                callId: string | null;
-                callTitle: string;
-                /** @enum {string} */
-                type: "audition" | "interview";
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
-                place: string | null;
-                videoLink: string | null;
-                notes: string | null;
-                /** @enum {string} */
-                status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-              }[];
+              items: components["schemas"]["slot"][];
               total: number;
               page: number;
               pageSize: number;
@@ -4327,43 +1718,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            /** @enum {string} */
-            type: "audition" | "interview";
-            /** Format: date-time */
-            start: string;
-            durationMin: number;
-            place?: string | null;
-            videoLink?: string | null;
-            notes?: string | null;
-            callId: string;
-            artistIds: string[];
-            gapMin: number;
-            expectedStarts?: string[];
-          };
+          "application/json": components["schemas"]["auditionDayInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              results: {
-                artistId: string;
-                ok: boolean;
-                code?: string;
-                /** Format: date-time */
-                start?: string;
-              }[];
-              busy: {
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
-              }[];
-            };
+            "application/json": components["schemas"]["auditionDayPlan"];
           };
         };
       };
@@ -4377,43 +1738,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            /** @enum {string} */
-            type: "audition" | "interview";
-            /** Format: date-time */
-            start: string;
-            durationMin: number;
-            place?: string | null;
-            videoLink?: string | null;
-            notes?: string | null;
-            callId: string;
-            artistIds: string[];
-            gapMin: number;
-            expectedStarts?: string[];
-          };
+          "application/json": components["schemas"]["auditionDayInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         201: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              results: {
-                artistId: string;
-                ok: boolean;
-                code?: string;
-                /** Format: date-time */
-                start?: string;
-              }[];
-              busy: {
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
-              }[];
-            };
+            "application/json": components["schemas"]["auditionDayPlan"];
           };
         };
       };
@@ -4429,194 +1760,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              hasProjects: boolean;
-              counts: {
-                openCalls: number;
-                newApplications: number;
-                pendingInvites: number;
-                upcomingSlots: number;
-              };
-              needs: {
-                items: {
-                  id: string;
-                  /** @enum {string} */
-                  kind: "dropout" | "unread_reply" | "accepted_invite" | "declined_slot" | "new_applications" | "undecided" | "standing_decision" | "expiring_invite" | "closing_call";
-                  refId: string;
-                  /** Format: date-time */
-                  at: string;
-                  artistId: string | null;
-                  artist: {
-                    id: string;
-                    stageName: string;
-                    categories: string[];
-                    /** @enum {string} */
-                    gender: "female" | "male" | "non_binary" | "undisclosed";
-                    age: number;
-                    heightCm: number | null;
-                    languages: string[];
-                    skills: string[];
-                    /** @enum {string} */
-                    experience: "new" | "mid" | "pro";
-                    city: string;
-                    photoUrl: string | null;
-                    hasReel: boolean;
-                    /** Format: date-time */
-                    lastActiveAt: string;
-                    distanceKm: number | null;
-                  } | null;
-                  candidateId: string | null;
-                  stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
-                  backups: {
-                    id: string;
-                    stageName: string;
-                    categories: string[];
-                    /** @enum {string} */
-                    gender: "female" | "male" | "non_binary" | "undisclosed";
-                    age: number;
-                    heightCm: number | null;
-                    languages: string[];
-                    skills: string[];
-                    /** @enum {string} */
-                    experience: "new" | "mid" | "pro";
-                    city: string;
-                    photoUrl: string | null;
-                    hasReel: boolean;
-                    /** Format: date-time */
-                    lastActiveAt: string;
-                    distanceKm: number | null;
-                  }[];
-                  callId: string | null;
-                  callTitle: string | null;
-                  openings: number | null;
-                  count: number;
-                  excerpt: string | null;
-                }[];
-                total: number;
-                page: number;
-                pageSize: number;
-                counts: {
-                  dropout: number;
-                  unread_reply: number;
-                  accepted_invite: number;
-                  declined_slot: number;
-                  new_applications: number;
-                  undecided: number;
-                  standing_decision: number;
-                  expiring_invite: number;
-                  closing_call: number;
-                };
-              };
-              stages: {
-                applied: number;
-                shortlisted: number;
-                invited: number;
-                accepted: number;
-                scheduled: number;
-                auditioned: number;
-                callback: number;
-                hold: number;
-                offered: number;
-                booked: number;
-                declined: number;
-                rejected: number;
-                released: number;
-              };
-              calls: {
-                id: string;
-                title: string;
-                projectTitle: string;
-                categoryId: string;
-                openings: number;
-                /** Format: date-time */
-                closesAt: string;
-                funnel: {
-                  applied: number;
-                  shortlisted: number;
-                  invited: number;
-                  accepted: number;
-                  scheduled: number;
-                  auditioned: number;
-                  callback: number;
-                  hold: number;
-                  offered: number;
-                  booked: number;
-                  declined: number;
-                  rejected: number;
-                  released: number;
-                };
-              }[];
-              applicationDays: {
-                /** Format: date */
-                date: string;
-                /** Format: date-time */
-                from: string;
-                /** Format: date-time */
-                to: string;
-                count: number;
-              }[];
-              invites: {
-                accepted: number;
-                declined: number;
-                sent: number;
-                expired: number;
-              };
-              agenda: {
-                id: string;
-                recruiterId: string;
-                artistId: string;
-                artist: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                } | null;
-                callId: string | null;
-                callTitle: string;
-                /** @enum {string} */
-                type: "audition" | "interview";
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
-                place: string | null;
-                videoLink: string | null;
-                notes: string | null;
-                /** @enum {string} */
-                status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-              }[];
-              notifications: {
-                id: string;
-                recruiterId: string;
-                /** @enum {string} */
-                kind: "application" | "invite_response" | "slot_response" | "message";
-                /** @enum {string} */
-                refType: "application" | "invite" | "slot" | "thread";
-                refId: string;
-                text: string;
-                /** Format: date-time */
-                createdAt: string;
-                read: boolean;
-              }[];
-            };
+            "application/json": components["schemas"]["dashboard"];
           };
         };
       };
@@ -4629,18 +1775,9 @@ export interface paths {
       parameters: {
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              openCalls: number;
-              newApplications: number;
-              pendingInvites: number;
-              upcomingSlots: number;
-            };
+            "application/json": components["schemas"]["dashboardCounts"];
           };
         };
       };
@@ -4657,37 +1794,10 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                id: string;
-                title: string;
-                projectTitle: string;
-                categoryId: string;
-                openings: number;
-                /** Format: date-time */
-                closesAt: string;
-                funnel: {
-                  applied: number;
-                  shortlisted: number;
-                  invited: number;
-                  accepted: number;
-                  scheduled: number;
-                  auditioned: number;
-                  callback: number;
-                  hold: number;
-                  offered: number;
-                  booked: number;
-                  declined: number;
-                  rejected: number;
-                  released: number;
-                };
-              }[];
+              items: components["schemas"]["openCall"][];
               total: number;
               page: number;
               pageSize: number;
@@ -4709,67 +1819,10 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                id: string;
-                /** @enum {string} */
-                kind: "dropout" | "unread_reply" | "accepted_invite" | "declined_slot" | "new_applications" | "undecided" | "standing_decision" | "expiring_invite" | "closing_call";
-                refId: string;
-                /** Format: date-time */
-                at: string;
-                artistId: string | null;
-                artist: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                } | null;
-                candidateId: string | null;
-                stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
-                backups: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                }[];
-                callId: string | null;
-                callTitle: string | null;
-                openings: number | null;
-                count: number;
-                excerpt: string | null;
-              }[];
+              items: components["schemas"]["need"][];
               total: number;
               page: number;
               pageSize: number;
@@ -4801,43 +1854,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              groups: {
-                /** @enum {string} */
-                kind: "person" | "call" | "project" | "note" | "thread";
-                hits: {
-                  refId: string;
-                  artist: {
-                    id: string;
-                    stageName: string;
-                    categories: string[];
-                    /** @enum {string} */
-                    gender: "female" | "male" | "non_binary" | "undisclosed";
-                    age: number;
-                    heightCm: number | null;
-                    languages: string[];
-                    skills: string[];
-                    /** @enum {string} */
-                    experience: "new" | "mid" | "pro";
-                    city: string;
-                    photoUrl: string | null;
-                    hasReel: boolean;
-                    /** Format: date-time */
-                    lastActiveAt: string;
-                    distanceKm: number | null;
-                  } | null;
-                  title: string | null;
-                  excerpt: string | null;
-                }[];
-                more: boolean;
-              }[];
-            };
+            "application/json": components["schemas"]["finderResults"];
           };
         };
       };
@@ -4851,35 +1870,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            artistIds: string[];
-          };
+          "application/json": components["schemas"]["historyInput"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              items: {
-                artistId: string;
-                standings: {
-                  id: string;
-                  projectId: string;
-                  projectTitle: string;
-                  callId: string | null;
-                  callTitle: string | null;
-                  /** @enum {string} */
-                  stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-                  /** Format: date-time */
-                  since: string;
-                  slotStart: string | null;
-                }[];
-              }[];
-            };
+            "application/json": components["schemas"]["artistHistories"];
           };
         };
       };
@@ -4895,89 +1892,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              projectId: string;
-              projectTitle: string;
-              callId: string | null;
-              callTitle: string | null;
-              /** @enum {string} */
-              stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-              /** Format: date-time */
-              since: string;
-              slotStart: string | null;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              openInvite: {
-                id: string;
-                /** @enum {string} */
-                status: "sent" | "accepted";
-              } | null;
-              futureSlots: {
-                id: string;
-                /** @enum {string} */
-                type: "audition" | "interview";
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
-                /** @enum {string} */
-                status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-              }[];
-              rating: ("yes" | "maybe" | "no") | null;
-              note: string;
-              backup: boolean;
-              votes: {
-                reviewer: string;
-                /** @enum {string} */
-                vote: "yes" | "maybe" | "no";
-                comment: string;
-              }[];
-              /** Format: date-time */
-              activityAt: string;
-              roleCount: number;
-              applicationId: string | null;
-              coverNote: string;
-              applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
-              history: {
-                id: string;
-                /** @enum {string} */
-                kind: "applied" | "withdrew" | "application_removed" | "reconsidered" | "shortlisted" | "unshortlisted" | "rated" | "invited" | "invite_accepted" | "invite_declined" | "invite_cancelled" | "invite_expired" | "slot_proposed" | "slot_moved" | "slot_relocated" | "slot_confirmed" | "slot_declined" | "slot_cancelled" | "slot_missed" | "slot_done" | "callback" | "hold" | "offered" | "booked" | "taken_back" | "rejected" | "released";
-                /** Format: date-time */
-                at: string;
-                refId: string | null;
-                detail: {
-                  /** @enum {string} */
-                  type?: "audition" | "interview";
-                  /** Format: date-time */
-                  start?: string;
-                  rating?: ("yes" | "maybe" | "no") | null;
-                };
-              }[];
-            };
+            "application/json": components["schemas"]["candidateDetail"];
           };
         };
       };
@@ -4990,100 +1907,13 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            /** @enum {string} */
-            stage?: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-            rating?: ("yes" | "maybe" | "no") | null;
-            note?: string;
-            backup?: boolean;
-            message?: string;
-          };
+          "application/json": components["schemas"]["candidateChange"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              id: string;
-              projectId: string;
-              projectTitle: string;
-              callId: string | null;
-              callTitle: string | null;
-              /** @enum {string} */
-              stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-              /** Format: date-time */
-              since: string;
-              slotStart: string | null;
-              artistId: string;
-              artist: {
-                id: string;
-                stageName: string;
-                categories: string[];
-                /** @enum {string} */
-                gender: "female" | "male" | "non_binary" | "undisclosed";
-                age: number;
-                heightCm: number | null;
-                languages: string[];
-                skills: string[];
-                /** @enum {string} */
-                experience: "new" | "mid" | "pro";
-                city: string;
-                photoUrl: string | null;
-                hasReel: boolean;
-                /** Format: date-time */
-                lastActiveAt: string;
-                distanceKm: number | null;
-              } | null;
-              openInvite: {
-                id: string;
-                /** @enum {string} */
-                status: "sent" | "accepted";
-              } | null;
-              futureSlots: {
-                id: string;
-                /** @enum {string} */
-                type: "audition" | "interview";
-                /** Format: date-time */
-                start: string;
-                durationMin: number;
-                /** @enum {string} */
-                status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-              }[];
-              rating: ("yes" | "maybe" | "no") | null;
-              note: string;
-              backup: boolean;
-              votes: {
-                reviewer: string;
-                /** @enum {string} */
-                vote: "yes" | "maybe" | "no";
-                comment: string;
-              }[];
-              /** Format: date-time */
-              activityAt: string;
-              roleCount: number;
-              applicationId: string | null;
-              coverNote: string;
-              applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
-              history: {
-                id: string;
-                /** @enum {string} */
-                kind: "applied" | "withdrew" | "application_removed" | "reconsidered" | "shortlisted" | "unshortlisted" | "rated" | "invited" | "invite_accepted" | "invite_declined" | "invite_cancelled" | "invite_expired" | "slot_proposed" | "slot_moved" | "slot_relocated" | "slot_confirmed" | "slot_declined" | "slot_cancelled" | "slot_missed" | "slot_done" | "callback" | "hold" | "offered" | "booked" | "taken_back" | "rejected" | "released";
-                /** Format: date-time */
-                at: string;
-                refId: string | null;
-                detail: {
-                  /** @enum {string} */
-                  type?: "audition" | "interview";
-                  /** Format: date-time */
-                  start?: string;
-                  rating?: ("yes" | "maybe" | "no") | null;
-                };
-              }[];
-            };
+            "application/json": components["schemas"]["candidateDetail"];
           };
         };
       };
@@ -5100,83 +1930,16 @@ export interface paths {
           projectId?: string;
           callId?: string;
           artistId?: string;
-          /** @example applied */
           stage?: string;
-          /** @example yes */
           rating?: string;
           sort?: "activity" | "waiting" | "distance" | "name";
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
-              items: {
-                id: string;
-                projectId: string;
-                projectTitle: string;
-                callId: string | null;
-                callTitle: string | null;
-                /** @enum {string} */
-                stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-                /** Format: date-time */
-                since: string;
-                slotStart: string | null;
-                artistId: string;
-                artist: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                } | null;
-                openInvite: {
-                  id: string;
-                  /** @enum {string} */
-                  status: "sent" | "accepted";
-                } | null;
-                futureSlots: {
-                  id: string;
-                  /** @enum {string} */
-                  type: "audition" | "interview";
-                  /** Format: date-time */
-                  start: string;
-                  durationMin: number;
-                  /** @enum {string} */
-                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-                }[];
-                rating: ("yes" | "maybe" | "no") | null;
-                note: string;
-                backup: boolean;
-                votes: {
-                  reviewer: string;
-                  /** @enum {string} */
-                  vote: "yes" | "maybe" | "no";
-                  comment: string;
-                }[];
-                /** Format: date-time */
-                activityAt: string;
-                roleCount: number;
-                applicationId: string | null;
-                coverNote: string;
-                applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
-              }[];
+              items: components["schemas"]["pipelineRow"][];
               total: number;
               page: number;
               pageSize: number;
@@ -5209,23 +1972,11 @@ export interface paths {
       };
       requestBody: {
         content: {
-          "application/json": {
-            /** @enum {string} */
-            stage?: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-            rating?: ("yes" | "maybe" | "no") | null;
-            note?: string;
-            backup?: boolean;
-            message?: string;
-            ids: string[];
-          };
+          "application/json": components["schemas"]["candidateBulkChange"];
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
             "application/json": {
               results: {
@@ -5249,97 +2000,14 @@ export interface paths {
           projectId?: string;
           callId?: string;
           artistId?: string;
-          /** @example yes */
           rating?: string;
           sort?: "activity" | "waiting" | "distance" | "name";
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              items: {
-                id: string;
-                projectId: string;
-                projectTitle: string;
-                callId: string | null;
-                callTitle: string | null;
-                /** @enum {string} */
-                stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-                /** Format: date-time */
-                since: string;
-                slotStart: string | null;
-                artistId: string;
-                artist: {
-                  id: string;
-                  stageName: string;
-                  categories: string[];
-                  /** @enum {string} */
-                  gender: "female" | "male" | "non_binary" | "undisclosed";
-                  age: number;
-                  heightCm: number | null;
-                  languages: string[];
-                  skills: string[];
-                  /** @enum {string} */
-                  experience: "new" | "mid" | "pro";
-                  city: string;
-                  photoUrl: string | null;
-                  hasReel: boolean;
-                  /** Format: date-time */
-                  lastActiveAt: string;
-                  distanceKm: number | null;
-                } | null;
-                openInvite: {
-                  id: string;
-                  /** @enum {string} */
-                  status: "sent" | "accepted";
-                } | null;
-                futureSlots: {
-                  id: string;
-                  /** @enum {string} */
-                  type: "audition" | "interview";
-                  /** Format: date-time */
-                  start: string;
-                  durationMin: number;
-                  /** @enum {string} */
-                  status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-                }[];
-                rating: ("yes" | "maybe" | "no") | null;
-                note: string;
-                backup: boolean;
-                votes: {
-                  reviewer: string;
-                  /** @enum {string} */
-                  vote: "yes" | "maybe" | "no";
-                  comment: string;
-                }[];
-                /** Format: date-time */
-                activityAt: string;
-                roleCount: number;
-                applicationId: string | null;
-                coverNote: string;
-                applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
-              }[];
-              counts: {
-                applied: number;
-                shortlisted: number;
-                invited: number;
-                accepted: number;
-                scheduled: number;
-                auditioned: number;
-                callback: number;
-                hold: number;
-                offered: number;
-                booked: number;
-                declined: number;
-                rejected: number;
-                released: number;
-              };
-            };
+            "application/json": components["schemas"]["pipelineBoard"];
           };
         };
       };
@@ -5355,267 +2023,9 @@ export interface paths {
         };
       };
       responses: {
-        /** @description Default Response */
         200: {
-          headers: {
-            [name: string]: unknown;
-          };
           content: {
-            "application/json": {
-              roles: {
-                callId: string;
-                title: string;
-                openings: number;
-                booked: {
-                  id: string;
-                  projectId: string;
-                  projectTitle: string;
-                  callId: string | null;
-                  callTitle: string | null;
-                  /** @enum {string} */
-                  stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-                  /** Format: date-time */
-                  since: string;
-                  slotStart: string | null;
-                  artistId: string;
-                  artist: {
-                    id: string;
-                    stageName: string;
-                    categories: string[];
-                    /** @enum {string} */
-                    gender: "female" | "male" | "non_binary" | "undisclosed";
-                    age: number;
-                    heightCm: number | null;
-                    languages: string[];
-                    skills: string[];
-                    /** @enum {string} */
-                    experience: "new" | "mid" | "pro";
-                    city: string;
-                    photoUrl: string | null;
-                    hasReel: boolean;
-                    /** Format: date-time */
-                    lastActiveAt: string;
-                    distanceKm: number | null;
-                  } | null;
-                  openInvite: {
-                    id: string;
-                    /** @enum {string} */
-                    status: "sent" | "accepted";
-                  } | null;
-                  futureSlots: {
-                    id: string;
-                    /** @enum {string} */
-                    type: "audition" | "interview";
-                    /** Format: date-time */
-                    start: string;
-                    durationMin: number;
-                    /** @enum {string} */
-                    status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-                  }[];
-                  rating: ("yes" | "maybe" | "no") | null;
-                  note: string;
-                  backup: boolean;
-                  votes: {
-                    reviewer: string;
-                    /** @enum {string} */
-                    vote: "yes" | "maybe" | "no";
-                    comment: string;
-                  }[];
-                  /** Format: date-time */
-                  activityAt: string;
-                  roleCount: number;
-                  applicationId: string | null;
-                  coverNote: string;
-                  applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
-                }[];
-                offered: {
-                  id: string;
-                  projectId: string;
-                  projectTitle: string;
-                  callId: string | null;
-                  callTitle: string | null;
-                  /** @enum {string} */
-                  stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-                  /** Format: date-time */
-                  since: string;
-                  slotStart: string | null;
-                  artistId: string;
-                  artist: {
-                    id: string;
-                    stageName: string;
-                    categories: string[];
-                    /** @enum {string} */
-                    gender: "female" | "male" | "non_binary" | "undisclosed";
-                    age: number;
-                    heightCm: number | null;
-                    languages: string[];
-                    skills: string[];
-                    /** @enum {string} */
-                    experience: "new" | "mid" | "pro";
-                    city: string;
-                    photoUrl: string | null;
-                    hasReel: boolean;
-                    /** Format: date-time */
-                    lastActiveAt: string;
-                    distanceKm: number | null;
-                  } | null;
-                  openInvite: {
-                    id: string;
-                    /** @enum {string} */
-                    status: "sent" | "accepted";
-                  } | null;
-                  futureSlots: {
-                    id: string;
-                    /** @enum {string} */
-                    type: "audition" | "interview";
-                    /** Format: date-time */
-                    start: string;
-                    durationMin: number;
-                    /** @enum {string} */
-                    status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-                  }[];
-                  rating: ("yes" | "maybe" | "no") | null;
-                  note: string;
-                  backup: boolean;
-                  votes: {
-                    reviewer: string;
-                    /** @enum {string} */
-                    vote: "yes" | "maybe" | "no";
-                    comment: string;
-                  }[];
-                  /** Format: date-time */
-                  activityAt: string;
-                  roleCount: number;
-                  applicationId: string | null;
-                  coverNote: string;
-                  applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
-                }[];
-                hold: {
-                  id: string;
-                  projectId: string;
-                  projectTitle: string;
-                  callId: string | null;
-                  callTitle: string | null;
-                  /** @enum {string} */
-                  stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-                  /** Format: date-time */
-                  since: string;
-                  slotStart: string | null;
-                  artistId: string;
-                  artist: {
-                    id: string;
-                    stageName: string;
-                    categories: string[];
-                    /** @enum {string} */
-                    gender: "female" | "male" | "non_binary" | "undisclosed";
-                    age: number;
-                    heightCm: number | null;
-                    languages: string[];
-                    skills: string[];
-                    /** @enum {string} */
-                    experience: "new" | "mid" | "pro";
-                    city: string;
-                    photoUrl: string | null;
-                    hasReel: boolean;
-                    /** Format: date-time */
-                    lastActiveAt: string;
-                    distanceKm: number | null;
-                  } | null;
-                  openInvite: {
-                    id: string;
-                    /** @enum {string} */
-                    status: "sent" | "accepted";
-                  } | null;
-                  futureSlots: {
-                    id: string;
-                    /** @enum {string} */
-                    type: "audition" | "interview";
-                    /** Format: date-time */
-                    start: string;
-                    durationMin: number;
-                    /** @enum {string} */
-                    status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-                  }[];
-                  rating: ("yes" | "maybe" | "no") | null;
-                  note: string;
-                  backup: boolean;
-                  votes: {
-                    reviewer: string;
-                    /** @enum {string} */
-                    vote: "yes" | "maybe" | "no";
-                    comment: string;
-                  }[];
-                  /** Format: date-time */
-                  activityAt: string;
-                  roleCount: number;
-                  applicationId: string | null;
-                  coverNote: string;
-                  applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
-                }[];
-                backups: {
-                  id: string;
-                  projectId: string;
-                  projectTitle: string;
-                  callId: string | null;
-                  callTitle: string | null;
-                  /** @enum {string} */
-                  stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-                  /** Format: date-time */
-                  since: string;
-                  slotStart: string | null;
-                  artistId: string;
-                  artist: {
-                    id: string;
-                    stageName: string;
-                    categories: string[];
-                    /** @enum {string} */
-                    gender: "female" | "male" | "non_binary" | "undisclosed";
-                    age: number;
-                    heightCm: number | null;
-                    languages: string[];
-                    skills: string[];
-                    /** @enum {string} */
-                    experience: "new" | "mid" | "pro";
-                    city: string;
-                    photoUrl: string | null;
-                    hasReel: boolean;
-                    /** Format: date-time */
-                    lastActiveAt: string;
-                    distanceKm: number | null;
-                  } | null;
-                  openInvite: {
-                    id: string;
-                    /** @enum {string} */
-                    status: "sent" | "accepted";
-                  } | null;
-                  futureSlots: {
-                    id: string;
-                    /** @enum {string} */
-                    type: "audition" | "interview";
-                    /** Format: date-time */
-                    start: string;
-                    durationMin: number;
-                    /** @enum {string} */
-                    status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-                  }[];
-                  rating: ("yes" | "maybe" | "no") | null;
-                  note: string;
-                  backup: boolean;
-                  votes: {
-                    reviewer: string;
-                    /** @enum {string} */
-                    vote: "yes" | "maybe" | "no";
-                    comment: string;
-                  }[];
-                  /** Format: date-time */
-                  activityAt: string;
-                  roleCount: number;
-                  applicationId: string | null;
-                  coverNote: string;
-                  applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
-                }[];
-              }[];
-            };
+            "application/json": components["schemas"]["castBoard"];
           };
         };
       };
@@ -5624,7 +2034,1029 @@ export interface paths {
 }
 export type webhooks = Record<string, never>;
 export interface components {
-  schemas: never;
+  schemas: {
+    registerInput: {
+      email: string;
+      password: string;
+    };
+    health: {
+      status: "ok";
+      demo: components["schemas"]["registerInput"] | null;
+    };
+    session: {
+      token: string;
+    };
+    acknowledged: {
+      ok: true;
+    };
+    resetInput: {
+      email: string;
+    };
+    confirmInput: {
+      code: string;
+    };
+    notifyPrefs: {
+      applications: boolean;
+      responses: boolean;
+      messages: boolean;
+    };
+    geo: {
+      lat: number;
+      lng: number;
+    };
+    businessProfile: {
+      recruiterId: string;
+      companyName: string;
+      roleTitle: string;
+      companyType: "production" | "agency" | "brand" | "independent" | "other";
+      city: string;
+      geo: components["schemas"]["geo"];
+      logoPath: string | null;
+      logoUrl: string | null;
+      website: string | null;
+      bio: string;
+      complete: boolean;
+    };
+    me: {
+      id: string;
+      authUid: string;
+      email: string;
+      emailConfirmed: boolean;
+      createdAt: string;
+      pushTokens: string[];
+      notifyPrefs: components["schemas"]["notifyPrefs"];
+      mailDigest: {
+        enabled: boolean;
+        available: boolean;
+      };
+      status: "active" | "deleted";
+      profile: components["schemas"]["businessProfile"] | null;
+    };
+    businessProfileInput: {
+      companyName: string;
+      roleTitle: string;
+      companyType: "production" | "agency" | "brand" | "independent" | "other";
+      city: string;
+      geo: {
+        lat: number;
+        lng: number;
+      };
+      logoPath?: string | null;
+      website?: string | null;
+      bio?: string;
+    };
+    mailDigestInput: {
+      enabled: boolean;
+    };
+    category: {
+      id: string;
+      name: string;
+      order: number;
+    };
+    openCallPage: {
+      items: components["schemas"]["category"][];
+      total: number;
+      page: number;
+      pageSize: number;
+    };
+    language: {
+      code: string;
+      name: string;
+    };
+    city: {
+      name: string;
+      region: string;
+      country: string;
+      geo: components["schemas"]["geo"];
+      timeZone: string;
+    };
+    uploadedMedia: {
+      path: string;
+      url: string;
+      durationSec?: number;
+    };
+    credit: {
+      title: string;
+      role: string;
+      year: number;
+    };
+    artistProfile: {
+      id: string;
+      stageName: string;
+      categories: string[];
+      gender: "female" | "male" | "non_binary" | "undisclosed";
+      age: number;
+      heightCm: number | null;
+      languages: string[];
+      skills: string[];
+      experience: "new" | "mid" | "pro";
+      city: string;
+      photoUrl: string | null;
+      hasReel: boolean;
+      lastActiveAt: string;
+      distanceKm: number | null;
+      birthYear: number;
+      photoFullUrl: string | null;
+      portfolio: {
+        url: string;
+        thumbUrl: string;
+        caption: string;
+      }[];
+      reels: {
+        url: string;
+        thumbUrl: string | null;
+        durationSec: number;
+      }[];
+      credits: components["schemas"]["credit"][];
+    };
+    annotation: {
+      tags: string[];
+      note: string;
+    };
+    annotationChange: {
+      note?: string;
+      addTags?: string[];
+      removeTags?: string[];
+    };
+    tagCount: {
+      value: string;
+      count: number;
+    };
+    bulkTagging: {
+      addTags?: string[];
+      removeTags?: string[];
+      artistIds: string[];
+    };
+    searchHit: {
+      id: string;
+      stageName: string;
+      categories: string[];
+      gender: "female" | "male" | "non_binary" | "undisclosed";
+      age: number;
+      heightCm: number | null;
+      languages: string[];
+      skills: string[];
+      experience: "new" | "mid" | "pro";
+      city: string;
+      photoUrl: string | null;
+      hasReel: boolean;
+      lastActiveAt: string;
+      distanceKm: number | null;
+      matched: {
+        skills: string[];
+        languages: string[];
+        wishes?: {
+          skills: string[];
+          languages: string[];
+          met: number;
+          of: number;
+        };
+        credits?: components["schemas"]["credit"][];
+      };
+      tags?: string[];
+      isNew?: boolean;
+    };
+    correction: {
+      from: string;
+      to: string;
+    };
+    searchFacets: {
+      category: components["schemas"]["tagCount"][];
+      gender: components["schemas"]["tagCount"][];
+      exp: components["schemas"]["tagCount"][];
+      lang: components["schemas"]["tagCount"][];
+      skills: components["schemas"]["tagCount"][];
+      tag?: components["schemas"]["tagCount"][];
+      near?: components["schemas"]["tagCount"][];
+      prefer?: components["schemas"]["tagCount"][];
+      preferLang?: components["schemas"]["tagCount"][];
+    };
+    searchParams: {
+      q?: string;
+      category?: string;
+      gender?: string;
+      exp?: string;
+      lang?: string;
+      langMode?: "any" | "all";
+      skills?: string;
+      ageMin?: number;
+      ageMax?: number;
+      heightMin?: number;
+      heightMax?: number;
+      lat?: number;
+      lng?: number;
+      radiusKm?: number;
+      near?: string;
+      prefer?: string;
+      preferLang?: string;
+      credit?: string;
+      like?: string;
+      tag?: string;
+      sort?: "relevance" | "distance" | "recent";
+      notContactedFor?: string;
+    };
+    relaxation: {
+      label: string;
+      params: components["schemas"]["searchParams"];
+      total: number;
+    };
+    nearMiss: {
+      id: string;
+      stageName: string;
+      categories: string[];
+      gender: "female" | "male" | "non_binary" | "undisclosed";
+      age: number;
+      heightCm: number | null;
+      languages: string[];
+      skills: string[];
+      experience: "new" | "mid" | "pro";
+      city: string;
+      photoUrl: string | null;
+      hasReel: boolean;
+      lastActiveAt: string;
+      distanceKm: number | null;
+      matched: {
+        skills: string[];
+        languages: string[];
+        wishes?: {
+          skills: string[];
+          languages: string[];
+          met: number;
+          of: number;
+        };
+        credits?: components["schemas"]["credit"][];
+      };
+      tags?: string[];
+      isNew?: boolean;
+      lacks: {
+        filter: "radiusKm" | "height" | "age" | "exp" | "lang" | "credit" | "skills";
+        label: string;
+      };
+    };
+    searchResults: {
+      items: components["schemas"]["searchHit"][];
+      total: number;
+      page: number;
+      pageSize: number;
+      next: string | null;
+      corrections: components["schemas"]["correction"][];
+      facets?: components["schemas"]["searchFacets"];
+      relax?: components["schemas"]["relaxation"][];
+      nearMisses?: components["schemas"]["nearMiss"][];
+      like?: {
+        id: string;
+        stageName: string;
+      };
+      newTotal?: number;
+    };
+    artistCard: {
+      id: string;
+      stageName: string;
+      categories: string[];
+      gender: "female" | "male" | "non_binary" | "undisclosed";
+      age: number;
+      heightCm: number | null;
+      languages: string[];
+      skills: string[];
+      experience: "new" | "mid" | "pro";
+      city: string;
+      photoUrl: string | null;
+      hasReel: boolean;
+      lastActiveAt: string;
+      distanceKm: number | null;
+    };
+    suggestions: {
+      artists: components["schemas"]["artistCard"][];
+      skills: components["schemas"]["tagCount"][];
+      categories: components["schemas"]["tagCount"][];
+      cities: components["schemas"]["city"][];
+      corrections: components["schemas"]["correction"][];
+    };
+    goneRequest: {
+      ids: string[];
+    };
+    goneArtists: {
+      gone: string[];
+    };
+    evidence: {
+      field: "category" | "gender" | "age" | "height" | "exp" | "lang" | "place" | "skills" | "q" | "credit" | "prefer" | "preferLang" | "sort";
+      value: string;
+      words: string;
+    };
+    briefReading: {
+      params: components["schemas"]["searchParams"];
+      places: components["schemas"]["city"][];
+      evidence: components["schemas"]["evidence"][];
+      place: components["schemas"]["city"] | null;
+      nearMeKm: number | null;
+      ignored: string[];
+      corrections: components["schemas"]["correction"][];
+      roleCount: number;
+    };
+    briefRequest: {
+      text?: string;
+    };
+    callFromNotice: {
+      title: string;
+      categoryId?: string;
+      description: string;
+      gender: "any" | "female" | "male" | "non_binary" | "undisclosed";
+      ageMin: number;
+      ageMax: number;
+      heightMin?: number;
+      heightMax?: number;
+      languages: string[];
+      langMode: "any" | "all";
+      skills: string[];
+      niceSkills: string[];
+      city?: string;
+      geo?: components["schemas"]["geo"];
+      mode: "in_person" | "remote";
+      payNote?: string;
+      deadline?: string;
+      workStart?: string;
+      workEnd?: string;
+      openings: number;
+    };
+    breakdownRole: {
+      params: components["schemas"]["searchParams"];
+      places: components["schemas"]["city"][];
+      evidence: components["schemas"]["evidence"][];
+      title: string;
+      openings: number;
+      call: components["schemas"]["callFromNotice"];
+    };
+    breakdownReading: {
+      title: string | null;
+      roles: components["schemas"]["breakdownRole"][];
+    };
+    savedSearch: {
+      id: string;
+      name: string;
+      params: components["schemas"]["searchParams"];
+      placeName: string | null;
+      nearNames: string[];
+      callId: string | null;
+      nearMe: boolean;
+      createdAt: string;
+      lastOpenedAt: string;
+      newMatches: number;
+    };
+    savedSearchInput: {
+      name: string;
+      params: {
+        q?: string;
+        category?: string;
+        gender?: string;
+        exp?: string;
+        lang?: string;
+        langMode?: "any" | "all";
+        skills?: string;
+        ageMin?: number;
+        ageMax?: number;
+        heightMin?: number;
+        heightMax?: number;
+        lat?: number;
+        lng?: number;
+        radiusKm?: number;
+        near?: string;
+        prefer?: string;
+        preferLang?: string;
+        credit?: string;
+        like?: string;
+        tag?: string;
+        sort?: "relevance" | "distance" | "recent";
+        notContactedFor?: string;
+      };
+      placeName?: string | null;
+      nearNames?: string[];
+      callId?: string | null;
+      nearMe?: boolean;
+    };
+    savedSearchChange: {
+      name?: string;
+      opened?: true;
+    };
+    notification: {
+      id: string;
+      recruiterId: string;
+      kind: "application" | "invite_response" | "slot_response" | "message";
+      refType: "application" | "invite" | "slot" | "thread";
+      refId: string;
+      text: string;
+      createdAt: string;
+      read: boolean;
+    };
+    notificationChange: {
+      read: true;
+    };
+    threadPage: {
+      items: components["schemas"]["notification"][];
+      total: number;
+      page: number;
+      pageSize: number;
+      unread: number;
+    };
+    notificationsChange: {
+      read: true;
+      refId?: string;
+    };
+    message: {
+      id: string;
+      threadId: string;
+      senderRole: "recruiter" | "artist";
+      body: string;
+      sentAt: string;
+      readAt: string | null;
+    };
+    thread: {
+      id: string;
+      recruiterId: string;
+      artistId: string;
+      artist: components["schemas"]["artistCard"] | null;
+      lastMessageAt: string;
+      lastMessage: components["schemas"]["message"] | null;
+      unreadForRecruiter: number;
+    };
+    threadChange: {
+      unreadForRecruiter: 0;
+    };
+    threadInput: {
+      artistId: string;
+    };
+    messageInput: {
+      artistId: string;
+      body: string;
+    };
+    messageBulkInput: {
+      artistIds: string[];
+      body: string;
+      callId?: string | null;
+    };
+    candidateOutcomes: {
+      results: {
+        artistId: string;
+        ok: boolean;
+        code?: string;
+      }[];
+    };
+    project: {
+      id: string;
+      recruiterId: string;
+      title: string;
+      description: string;
+      status: "draft" | "active" | "archived";
+      createdAt: string;
+      updatedAt: string;
+      callCount: number;
+      openCallCount: number;
+      shortlistCount: number;
+    };
+    projectChange: {
+      title?: string;
+      description?: string;
+      status?: "draft" | "active" | "archived";
+    };
+    projectInput: {
+      title: string;
+      description?: string;
+    };
+    castingCall: {
+      id: string;
+      projectId: string;
+      projectTitle: string;
+      recruiterId: string;
+      title: string;
+      categoryId: string;
+      description: string;
+      gender: "any" | "female" | "male" | "non_binary" | "undisclosed";
+      ageMin: number;
+      ageMax: number;
+      languages: string[];
+      geo: components["schemas"]["geo"];
+      city: string;
+      mode: "in_person" | "remote";
+      payNote: string | null;
+      deadline: string;
+      timeZone: string;
+      closesAt: string;
+      openings: number;
+      status: "draft" | "published" | "closed";
+      applicationCount: number;
+      createdAt: string;
+    };
+    callChange: {
+      title?: string;
+      categoryId?: string;
+      description?: string;
+      gender?: "any" | "female" | "male" | "non_binary" | "undisclosed";
+      ageMin?: number;
+      ageMax?: number;
+      languages?: string[];
+      geo?: {
+        lat: number;
+        lng: number;
+      };
+      city?: string;
+      mode?: "in_person" | "remote";
+      payNote?: string | null;
+      deadline?: string;
+      openings?: number;
+      status?: "draft" | "published" | "closed";
+    };
+    newCall: {
+      projectId: string;
+      title: string;
+      categoryId: string;
+      description?: string;
+      gender: "any" | "female" | "male" | "non_binary" | "undisclosed";
+      ageMin: number;
+      ageMax: number;
+      languages?: string[];
+      geo: {
+        lat: number;
+        lng: number;
+      };
+      city: string;
+      mode: "in_person" | "remote";
+      payNote?: string | null;
+      deadline: string;
+      openings: number;
+      publish?: boolean;
+    };
+    application: {
+      id: string;
+      callId: string | null;
+      callTitle: string;
+      artistId: string;
+      artist: components["schemas"]["artistCard"] | null;
+      candidate: {
+        openInvite: {
+          id: string;
+          status: "sent" | "accepted";
+        } | null;
+        futureSlots: {
+          id: string;
+          type: "audition" | "interview";
+          start: string;
+          durationMin: number;
+          status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+        }[];
+        id: string;
+        stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
+      } | null;
+      recruiterId: string;
+      coverNote: string;
+      createdAt: string;
+      status: "new" | "viewed" | "shortlisted" | "rejected" | "withdrawn";
+      distanceKm: number | null;
+    };
+    withdrawal: {
+      status: "new" | "viewed" | "shortlisted" | "rejected" | "withdrawn";
+    };
+    pipelinePage: {
+      items: components["schemas"]["application"][];
+      total: number;
+      page: number;
+      pageSize: number;
+      counts: {
+        new: number;
+        viewed: number;
+        shortlisted: number;
+        rejected: number;
+        withdrawn: number;
+      };
+    };
+    applicationBulkChange: {
+      applicationIds: string[];
+      status: "rejected";
+    };
+    shortlistEntry: {
+      id: string;
+      projectId: string;
+      artistId: string;
+      artist: components["schemas"]["artistCard"] | null;
+      callIds: string[];
+      candidates: {
+        id: string;
+        callId: string;
+        callTitle: string;
+        stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+      }[];
+      note: string;
+      addedAt: string;
+    };
+    shortlistChange: {
+      note?: string;
+      callIds?: string[];
+    };
+    shortlistInput: {
+      projectId: string;
+      artistId: string;
+      callId?: string | null;
+      note?: string;
+    };
+    shortlistBulkInput: {
+      projectId: string;
+      callId?: string | null;
+      note?: string;
+      artistIds: string[];
+    };
+    invite: {
+      id: string;
+      callId: string | null;
+      callTitle: string;
+      artistId: string;
+      artist: components["schemas"]["artistCard"] | null;
+      candidate: {
+        openInvite: {
+          id: string;
+          status: "sent" | "accepted";
+        } | null;
+        futureSlots: {
+          id: string;
+          type: "audition" | "interview";
+          start: string;
+          durationMin: number;
+          status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+        }[];
+        id: string;
+        stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
+      } | null;
+      recruiterId: string;
+      message: string;
+      slotId: string | null;
+      slot: {
+        id: string;
+        recruiterId: string;
+        artistId: string;
+        callId: string | null;
+        callTitle: string;
+        type: "audition" | "interview";
+        start: string;
+        durationMin: number;
+        place: string | null;
+        videoLink: string | null;
+        notes: string | null;
+        status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+      } | null;
+      status: "sent" | "accepted" | "declined" | "expired" | "cancelled";
+      sentAt: string;
+      expiresAt: string;
+      respondedAt: string | null;
+    };
+    slotDetails: {
+      type: "audition" | "interview";
+      start: string;
+      durationMin: number;
+      place?: string | null;
+      videoLink?: string | null;
+      notes?: string | null;
+    };
+    inviteInput: {
+      callId: string;
+      artistId: string;
+      message?: string;
+      slotId?: string | null;
+      slot?: components["schemas"]["slotDetails"] | null;
+    };
+    inviteBulkInput: {
+      callId: string;
+      message?: string;
+      slot?: components["schemas"]["slotDetails"] | null;
+      artistIds: string[];
+    };
+    slot: {
+      id: string;
+      recruiterId: string;
+      artistId: string;
+      artist: components["schemas"]["artistCard"] | null;
+      callId: string | null;
+      callTitle: string;
+      type: "audition" | "interview";
+      start: string;
+      durationMin: number;
+      place: string | null;
+      videoLink: string | null;
+      notes: string | null;
+      status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+    };
+    slotWithOverlaps: {
+      id: string;
+      recruiterId: string;
+      artistId: string;
+      artist: components["schemas"]["artistCard"] | null;
+      callId: string | null;
+      callTitle: string;
+      type: "audition" | "interview";
+      start: string;
+      durationMin: number;
+      place: string | null;
+      videoLink: string | null;
+      notes: string | null;
+      status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+      overlaps: components["schemas"]["slot"][];
+    };
+    slotChange: {
+      type?: "audition" | "interview";
+      start?: string;
+      durationMin?: number;
+      place?: string | null;
+      videoLink?: string | null;
+      notes?: string | null;
+      status?: "cancelled";
+    };
+    slotInput: {
+      type: "audition" | "interview";
+      start: string;
+      durationMin: number;
+      place?: string | null;
+      videoLink?: string | null;
+      notes?: string | null;
+      artistId: string;
+      callId: string;
+    };
+    auditionDayInput: {
+      type: "audition" | "interview";
+      start: string;
+      durationMin: number;
+      place?: string | null;
+      videoLink?: string | null;
+      notes?: string | null;
+      callId: string;
+      artistIds: string[];
+      gapMin: number;
+      expectedStarts?: string[];
+    };
+    auditionDayPlan: {
+      results: {
+        artistId: string;
+        ok: boolean;
+        code?: string;
+        start?: string;
+      }[];
+      busy: {
+        start: string;
+        durationMin: number;
+      }[];
+    };
+    dashboardCounts: {
+      openCalls: number;
+      newApplications: number;
+      pendingInvites: number;
+      upcomingSlots: number;
+    };
+    need: {
+      id: string;
+      kind: "dropout" | "unread_reply" | "accepted_invite" | "declined_slot" | "new_applications" | "undecided" | "standing_decision" | "expiring_invite" | "closing_call";
+      refId: string;
+      at: string;
+      artistId: string | null;
+      artist: components["schemas"]["artistCard"] | null;
+      candidateId: string | null;
+      stage: ("applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released") | null;
+      backups: components["schemas"]["artistCard"][];
+      callId: string | null;
+      callTitle: string | null;
+      openings: number | null;
+      count: number;
+      excerpt: string | null;
+    };
+    openCall: {
+      id: string;
+      title: string;
+      projectTitle: string;
+      categoryId: string;
+      openings: number;
+      closesAt: string;
+      funnel: {
+        applied: number;
+        shortlisted: number;
+        invited: number;
+        accepted: number;
+        scheduled: number;
+        auditioned: number;
+        callback: number;
+        hold: number;
+        offered: number;
+        booked: number;
+        declined: number;
+        rejected: number;
+        released: number;
+      };
+    };
+    dashboard: {
+      hasProjects: boolean;
+      counts: components["schemas"]["dashboardCounts"];
+      needs: {
+        items: components["schemas"]["need"][];
+        total: number;
+        page: number;
+        pageSize: number;
+        counts: {
+          dropout: number;
+          unread_reply: number;
+          accepted_invite: number;
+          declined_slot: number;
+          new_applications: number;
+          undecided: number;
+          standing_decision: number;
+          expiring_invite: number;
+          closing_call: number;
+        };
+      };
+      stages: {
+        applied: number;
+        shortlisted: number;
+        invited: number;
+        accepted: number;
+        scheduled: number;
+        auditioned: number;
+        callback: number;
+        hold: number;
+        offered: number;
+        booked: number;
+        declined: number;
+        rejected: number;
+        released: number;
+      };
+      calls: components["schemas"]["openCall"][];
+      applicationDays: {
+        date: string;
+        from: string;
+        to: string;
+        count: number;
+      }[];
+      invites: {
+        accepted: number;
+        declined: number;
+        sent: number;
+        expired: number;
+      };
+      agenda: components["schemas"]["slot"][];
+      notifications: components["schemas"]["notification"][];
+    };
+    finderHit: {
+      refId: string;
+      artist: components["schemas"]["artistCard"] | null;
+      title: string | null;
+      excerpt: string | null;
+    };
+    finderResults: {
+      groups: {
+        kind: "person" | "call" | "project" | "note" | "thread";
+        hits: components["schemas"]["finderHit"][];
+        more: boolean;
+      }[];
+    };
+    historyInput: {
+      artistIds: string[];
+    };
+    artistHistories: {
+      items: {
+        artistId: string;
+        standings: {
+          id: string;
+          projectId: string;
+          projectTitle: string;
+          callId: string | null;
+          callTitle: string | null;
+          stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+          since: string;
+          slotStart: string | null;
+        }[];
+      }[];
+    };
+    eventDetail: {
+      type?: "audition" | "interview";
+      start?: string;
+      rating?: ("yes" | "maybe" | "no") | null;
+    };
+    historyEvent: {
+      id: string;
+      kind: "applied" | "withdrew" | "application_removed" | "reconsidered" | "shortlisted" | "unshortlisted" | "rated" | "invited" | "invite_accepted" | "invite_declined" | "invite_cancelled" | "invite_expired" | "slot_proposed" | "slot_moved" | "slot_relocated" | "slot_confirmed" | "slot_declined" | "slot_cancelled" | "slot_missed" | "slot_done" | "callback" | "hold" | "offered" | "booked" | "taken_back" | "rejected" | "released";
+      at: string;
+      refId: string | null;
+      detail: components["schemas"]["eventDetail"];
+    };
+    candidateDetail: {
+      id: string;
+      projectId: string;
+      projectTitle: string;
+      callId: string | null;
+      callTitle: string | null;
+      stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+      since: string;
+      slotStart: string | null;
+      artistId: string;
+      artist: components["schemas"]["artistCard"] | null;
+      openInvite: {
+        id: string;
+        status: "sent" | "accepted";
+      } | null;
+      futureSlots: {
+        id: string;
+        type: "audition" | "interview";
+        start: string;
+        durationMin: number;
+        status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+      }[];
+      rating: ("yes" | "maybe" | "no") | null;
+      note: string;
+      backup: boolean;
+      votes: {
+        reviewer: string;
+        vote: "yes" | "maybe" | "no";
+        comment: string;
+      }[];
+      activityAt: string;
+      roleCount: number;
+      applicationId: string | null;
+      coverNote: string;
+      applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
+      history: components["schemas"]["historyEvent"][];
+    };
+    candidateChange: {
+      stage?: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+      rating?: ("yes" | "maybe" | "no") | null;
+      note?: string;
+      backup?: boolean;
+      message?: string;
+    };
+    pipelineRow: {
+      id: string;
+      projectId: string;
+      projectTitle: string;
+      callId: string | null;
+      callTitle: string | null;
+      stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+      since: string;
+      slotStart: string | null;
+      artistId: string;
+      artist: components["schemas"]["artistCard"] | null;
+      openInvite: {
+        id: string;
+        status: "sent" | "accepted";
+      } | null;
+      futureSlots: {
+        id: string;
+        type: "audition" | "interview";
+        start: string;
+        durationMin: number;
+        status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+      }[];
+      rating: ("yes" | "maybe" | "no") | null;
+      note: string;
+      backup: boolean;
+      votes: {
+        reviewer: string;
+        vote: "yes" | "maybe" | "no";
+        comment: string;
+      }[];
+      activityAt: string;
+      roleCount: number;
+      applicationId: string | null;
+      coverNote: string;
+      applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
+    };
+    candidateBulkChange: {
+      stage?: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+      rating?: ("yes" | "maybe" | "no") | null;
+      note?: string;
+      backup?: boolean;
+      message?: string;
+      ids: string[];
+    };
+    pipelineBoard: {
+      items: components["schemas"]["pipelineRow"][];
+      counts: {
+        applied: number;
+        shortlisted: number;
+        invited: number;
+        accepted: number;
+        scheduled: number;
+        auditioned: number;
+        callback: number;
+        hold: number;
+        offered: number;
+        booked: number;
+        declined: number;
+        rejected: number;
+        released: number;
+      };
+    };
+    castBoard: {
+      roles: {
+        callId: string;
+        title: string;
+        openings: number;
+        booked: components["schemas"]["pipelineRow"][];
+        offered: components["schemas"]["pipelineRow"][];
+        hold: components["schemas"]["pipelineRow"][];
+        backups: components["schemas"]["pipelineRow"][];
+      }[];
+    };
+  };
   responses: never;
   parameters: never;
   requestBodies: never;
