@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { createLog } from '../../log';
 import { startSearch } from '../../search/service';
 import { createServerDatabase, runSql, TEST_SERVER } from '../../testing/databases';
 import { openEventStream } from '../../testing/event-stream';
@@ -119,6 +120,11 @@ describe.runIf(TEST_SERVER)('a PostgreSQL server', () => {
     api.context.listen(woken);
     const notify = () => api.db.execute(sql`select log_change('test', '{a}')`);
     await expect.poll(() => notify().then(() => woken.mock.calls)).toContainEqual(['test']);
+  });
+
+  test('refuses a database that cannot hold every script', async () => {
+    const { url } = await newDatabase(`template0 encoding 'LATIN1' locale 'C'`);
+    await expect(openServer(url, createLog('silent'))).rejects.toThrow('encoding is LATIN1');
   });
 
   test.each(['direct', 'session', 'transaction'])(
