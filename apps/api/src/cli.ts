@@ -30,7 +30,7 @@ program
 
 program
   .command('backup')
-  .description('write the embedded database and its media to a new file')
+  .description('write the database and the media to a new file, also while the server runs')
   .argument('<file>')
   .action(async (file: string) => (await import('./cli/backup')).backUp(settings(), file));
 

@@ -1,3 +1,6 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { apiClient } from '../testing/client';
@@ -5,7 +8,7 @@ import { createServerDatabase, runSql, TEST_SERVER } from '../testing/databases'
 import { openEventStream } from '../testing/event-stream';
 import { anArtist, PROFILE } from '../testing/fixtures';
 import { statusOf, upload } from '../testing/media-files';
-import { startCli } from '../testing/processes';
+import { runCli, startCli } from '../testing/processes';
 import { signUpAt } from '../testing/recruiter';
 import { relayTo } from '../testing/relay';
 import { scratchFolder, scratchServer } from '../testing/scratch';
@@ -82,6 +85,22 @@ describe.runIf(TEST_SERVER)('the command line on PostgreSQL', () => {
     await onOne.post('/auth/logout');
     expect((await onTwo.get('/me')).status).toBe(401);
     await stream.ended;
+  });
+
+  test('a backup holds a dump and the media that it uses', async () => {
+    const [env, copy] = [await emptyDeployment(), await emptyDeployment()];
+    const recruiter = await signUpAt((await scratchServer(env)).url);
+    const logo = await upload(recruiter, '/media');
+    await recruiter.put('/me/profile', { ...PROFILE, logoPath: logo.path });
+    const file = path.join(scratchFolder(), 'backup.tgz');
+    expect((await runCli(['backup', file], { ...env, PATH: process.env.PATH })).code).toBe(0);
+    expect(readdirSync(path.dirname(file))).toEqual(['backup.tgz']);
+
+    execFileSync('tar', ['-xzf', file, '-C', copy.DATA_DIR]);
+    const dump = path.join(copy.DATA_DIR, 'dump/callboard.dump');
+    execFileSync('pg_restore', ['--single-transaction', '--dbname', copy.DATABASE_URL, dump]);
+    const { body } = await apiClient((await scratchServer(copy)).url, recruiter.token).get('/me');
+    expect(await statusOf(body.profile.logoUrl)).toBe(200);
   });
 
   test('losing the database gives 503s, then search and event streams catch up', async () => {

@@ -8,10 +8,11 @@ import { flushFolder } from '../flush';
 import { OperatorError } from '../operator-error';
 import { DATABASE_FOLDER, MEDIA_FOLDER } from '../paths';
 import type { Settings } from '../settings';
-import { requireEmbedded } from './backup';
 
 // The database comes last: until it is in place, the folder does not look restored.
 const FOLDERS = [MEDIA_FOLDER, DATABASE_FOLDER];
+
+const BY_HAND = 'Unpack the backup with tar, and use pg_restore.';
 
 const discard = (folder: string) => rm(folder, { recursive: true, force: true, maxRetries: 3 });
 
@@ -27,13 +28,13 @@ async function unpack(file: string, folder: string) {
       filter: (_name, entry) => 'type' in entry && ['File', 'Directory'].includes(entry.type),
     })
     .catch((error: NodeJS.ErrnoException) => Promise.reject(error.syscall ? error : damaged));
+  if (existsSync(path.join(folder, 'dump'))) throw new OperatorError(`${file} is a server's backup. ${BY_HAND}`);
   if (!holdsDatabase(folder) || !existsSync(path.join(folder, MEDIA_FOLDER))) throw damaged;
   await flushFolder(folder);
 }
 
-export async function restore(settings: Settings, file: string) {
-  const { dataDir } = settings;
-  requireEmbedded(settings);
+export async function restore({ dataDir, databaseUrl }: Settings, file: string) {
+  if (databaseUrl) throw new OperatorError(`DATABASE_URL is set. ${BY_HAND}`);
   const marker = restoringFolder(dataDir);
   const [unpacking, whole] = ['unpacking', 'whole'].map((name) => path.join(marker, name));
 

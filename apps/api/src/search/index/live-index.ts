@@ -1,14 +1,28 @@
+import { setImmediate as breathe } from 'node:timers/promises';
 import type { Core } from '../../core';
 import { followChanges } from '../../db/change-log';
 import { patient } from '../../db/database';
 import { ActivityHistory } from './activity';
 import { ArtistIndex } from './artist-index';
 import { readAllVisible, readVisible } from './load';
-import { ArtistTable } from './table';
+import { ArtistTable, type ArtistRow } from './table';
 
 const RENEWAL_CHECK_MS = 100;
 const RENEWAL_RETRY_MS = 1000;
-const IDS_PER_READ = 2000;
+const IDS_PER_READ = 200;
+/** An artist with a hundred new skills takes milliseconds, so searches get a turn this often. */
+const TURN_MS = 10;
+
+async function updateInTurns(index: ArtistIndex, ids: string[], visible: ArtistRow[]) {
+  const rows = new Map(visible.map((row) => [row.id, [row]]));
+  let turnEnds = performance.now() + TURN_MS;
+  for (const id of ids) {
+    index.update([id], rows.get(id) ?? []);
+    if (performance.now() < turnEnds) continue;
+    await breathe();
+    turnEnds = performance.now() + TURN_MS;
+  }
+}
 
 /** One loading of the artists, kept current until the change log asks for a reload, and after. */
 async function loadAndFollow(core: Core, activity: ActivityHistory) {
@@ -24,7 +38,7 @@ async function loadAndFollow(core: Core, activity: ActivityHistory) {
         const ids = changed.slice(from, from + IDS_PER_READ);
         const visible = await readVisible(core, ids);
         activity.note(state.index.table, ids);
-        state.index.update(ids, visible);
+        await updateInTurns(state.index, ids, visible);
       }
       if (state.index.needsSorting) state.index = await ArtistIndex.of(state.index.table);
     },
