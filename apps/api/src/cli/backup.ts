@@ -37,13 +37,14 @@ async function* serverDatabase(databaseUrl: string, scratch: string) {
   await mkdir(path.join(scratch, 'dump'), { recursive: true, mode: 0o700 });
   const file = path.join(scratch, 'dump/callboard.dump');
   // Other users of the machine can read a command's arguments.
-  const [, before = databaseUrl, password, after = ''] = /^(\w+:\/\/[^:/@]*):([^/]*)(@.*)$/.exec(databaseUrl) ?? [];
+  const [, before = databaseUrl, password, after = ''] =
+    /^(\w+:\/\/[^:/@]*):([^/]*)(@.*)$/.exec(databaseUrl) ?? [];
   const env = { ...process.env, ...(password && { PGPASSWORD: decodeURIComponent(password) }) };
-  await promisify(execFile)('pg_dump', ['--format=custom', '--file', file, before + after], { env }).catch(
-    ({ stderr }: { stderr?: string }) => {
-      throw new OperatorError(stderr?.trim() || "Put PostgreSQL's pg_dump on the PATH.");
-    },
-  );
+  await promisify(execFile)('pg_dump', ['--format=custom', '--file', file, before + after], {
+    env,
+  }).catch(({ stderr }: { stderr?: string }) => {
+    throw new OperatorError(stderr?.trim() || "Put PostgreSQL's pg_dump on the PATH.");
+  });
   yield* archiveFolder(scratch, 'dump');
 }
 
@@ -85,7 +86,9 @@ export async function backUp(settings: Settings, file: string) {
   if (databaseUrl) await mkdir(dataDir, { recursive: true, mode: 0o700 });
   else if (!holdsDatabase(dataDir)) throw new OperatorError(`There is no database in ${dataDir}.`);
 
-  const [partial, scratch] = ['partial', 'partial-dump'].map((end) => `${path.resolve(file)}.${end}`);
+  const [partial, scratch] = ['partial', 'partial-dump'].map(
+    (end) => `${path.resolve(file)}.${end}`,
+  );
   const unlock = await lockForBackup(dataDir);
   const dismissJanitor = deleteIfKilled(partial, scratch, backupLockPath(dataDir));
   try {

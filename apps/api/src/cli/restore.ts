@@ -28,7 +28,8 @@ async function unpack(file: string, folder: string) {
       filter: (_name, entry) => 'type' in entry && ['File', 'Directory'].includes(entry.type),
     })
     .catch((error: NodeJS.ErrnoException) => Promise.reject(error.syscall ? error : damaged));
-  if (existsSync(path.join(folder, 'dump'))) throw new OperatorError(`${file} is a server's backup. ${BY_HAND}`);
+  if (existsSync(path.join(folder, 'dump')))
+    throw new OperatorError(`${file} is a server's backup. ${BY_HAND}`);
   if (!holdsDatabase(folder) || !existsSync(path.join(folder, MEDIA_FOLDER))) throw damaged;
   await flushFolder(folder);
 }

@@ -13,13 +13,22 @@ export const MAX_BODY_BYTES = 1024 * 1024;
 const MAX_VALUES = 5000;
 const MAX_NESTING = 64;
 
+/** The next quote that an even number of backslashes comes before. */
+function endOfString(text: string, start: number) {
+  for (let at = text.indexOf('"', start + 1); at >= 0; at = text.indexOf('"', at + 1)) {
+    let escapes = 0;
+    while (text[at - escapes - 1] === '\\') escapes++;
+    if (escapes % 2 === 0) return at;
+  }
+  return text.length;
+}
+
 /** Counts what JSON text holds without parsing it, and stops as soon as that is too much. */
 export function refuseCrowdedJson(text: string, maxValues = MAX_VALUES) {
-  let [values, nesting, isInString] = [0, 0, false];
+  let [values, nesting] = [0, 0];
   for (let at = 0; at < text.length; at++) {
     const character = text[at];
-    if (character === '"') isInString = !isInString;
-    else if (isInString) at += character === '\\' ? 1 : 0;
+    if (character === '"') at = endOfString(text, at);
     else if (character === ']' || character === '}') nesting--;
     else if (character === '[' || character === '{' || character === ',') {
       if (character !== ',' && ++nesting > MAX_NESTING) {

@@ -12,6 +12,11 @@ const mounting = (megabytes: number, folder: string, then: string) => [
   folder,
 ];
 
+/** Another writer may take the last of the room first. */
+function unlessFull(error: NodeJS.ErrnoException) {
+  if (error.code !== 'ENOSPC') throw error;
+}
+
 /** Linux lets anyone mount in a namespace of their own, unless a container forbids it. */
 export const canMountDisk = () => spawnSync('unshare', mounting(1, tmpdir(), 'true')).status === 0;
 
@@ -26,7 +31,7 @@ export async function smallDisk(megabytes: number, emptyFolder: string) {
     async leaveFree(free: number) {
       const { bavail, bsize } = await statfs(root);
       for (let left = bavail * bsize - free * MEGABYTE; left > 0; left -= MEGABYTE) {
-        await appendFile(filler, Buffer.alloc(Math.min(left, MEGABYTE)));
+        await appendFile(filler, Buffer.alloc(Math.min(left, MEGABYTE))).catch(unlessFull);
       }
     },
     makeRoom: () => rm(filler, { force: true }),

@@ -9,7 +9,7 @@ import { ArtistTable, type ArtistRow } from './table';
 
 const RENEWAL_CHECK_MS = 100;
 const RENEWAL_RETRY_MS = 1000;
-const IDS_PER_READ = 200;
+const IDS_PER_READ = 100;
 /** An artist with a hundred new skills takes milliseconds, so searches get a turn this often. */
 const TURN_MS = 10;
 
