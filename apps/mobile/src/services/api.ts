@@ -72,7 +72,8 @@ async function request(method: Method, route: string, parts: AnyParts = {}) {
       headers: {
         Authorization: bearer ? `Bearer ${bearer}` : undefined,
         'Idempotency-Key': key,
-        ...(form && { 'Content-Type': 'multipart/form-data' }),
+        // Left to itself, axios may call a POST with no body a form, which the API refuses.
+        'Content-Type': form ? 'multipart/form-data' : 'application/json',
       },
     });
     return reply.data;

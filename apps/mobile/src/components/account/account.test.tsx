@@ -79,7 +79,6 @@ describe('a keychain that throws', () => {
   function tokenAtLaunch() {
     let token;
     jest.isolateModules(() => {
-      jest.doMock('expo-secure-store', () => SecureStore);
       token = jest.requireActual('@/stores/session').useSession.getState().token;
     });
     return token;
@@ -87,7 +86,7 @@ describe('a keychain that throws', () => {
 
   test('on reading starts the app signed out, and loses nothing', async () => {
     await SecureStore.setItemAsync('callboard.token', 'kept');
-    jest.spyOn(SecureStore, 'getItem').mockImplementationOnce(fail);
+    jest.spyOn(jest.requireMock('expo-secure-store'), 'getItem').mockImplementationOnce(fail);
     expect([tokenAtLaunch(), tokenAtLaunch()]).toEqual([null, 'kept']);
   });
 

@@ -1,11 +1,8 @@
-import {
-  notification as notificationSchema,
-  REFRESH_SUBJECTS,
-  STREAM_EVENTS,
-} from '@callboard/contract';
+import { notification as notificationSchema, STREAM_EVENTS } from '@callboard/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { randomId } from '@/lib/random-id';
+import { fetchMe } from '../account';
 import { alertFor } from './alert-for';
 import { alerts } from './alerts';
 import { createEventStream } from './event-stream';
@@ -24,8 +21,8 @@ export const streamPush: PushService = {
 
   onReceive(handler) {
     const stream = createEventStream({
-      // The refetch meets the same 401, which ends the session.
-      onSignedOut: () => handler({ subjects: [...REFRESH_SUBJECTS] }),
+      // This meets the same 401, which ends the session and says why.
+      onSignedOut: () => void fetchMe().catch(() => undefined),
       onEvent({ event, data }) {
         if (event === STREAM_EVENTS.refresh) handler(JSON.parse(data));
         if (event !== STREAM_EVENTS.push) return;
