@@ -1,71 +1,34 @@
-import { MAX_SEARCH_TEXT, type BriefReading } from '@callboard/contract';
-import { readAge, readStageOfLife } from './age';
-import { findPurposes, ignoreAsides, ignoreReferences } from './asides';
-import { readCategory } from './category';
-import type { Draft, Knowledge } from './draft';
-import { isGlue } from './english';
-import { describesRole, readGender } from './gender';
-import { readHeight } from './height';
-import { readLanguages } from './language';
-import { readLevel, readYearsOfExperience } from './level';
-import { correctBriefWords } from './misspellings';
-import { readDistance, readPlace } from './place';
-import { readFullNames, readLeftoverWords, readLongSkills, readQuotes } from './search-words';
-import { Sentence } from './sentence';
+import { MAX_BREAKDOWN_ROLES, printTerm, type BriefReading } from '@callboard/contract';
+import { ignoredOf } from './evidence';
+import { readLines } from './findings';
+import type { Knowledge } from './knowledge';
+import { needsOf } from './needs';
+import { rolesOf } from './roles/split';
+import { searchOf } from './search-of';
+import { plainText } from './text/tokens';
 
-function joinWithinLimit(terms: string[], separator: string) {
-  const kept = [...new Set(terms)];
-  while (kept.join(separator).length > MAX_SEARCH_TEXT) kept.pop();
-  return kept.join(separator) || undefined;
-}
+const MAX_NAME = { words: 4, length: 120 };
 
-const ignoredWords = (sentence: Sentence) =>
-  sentence
-    .unread()
-    .filter((span) => !sentence.keys(span).split(' ').every(isGlue))
-    .map((span) => sentence.text(span).replace(/ ([-/+]) /g, '$1'));
-
-/** Turns a typed brief into a valid search. The least ambiguous readings take their words first. */
+/** Turns a typed brief or a pasted notice into a valid search. */
 export async function readBrief(text: string, knowledge: Knowledge): Promise<BriefReading> {
-  const sentence = new Sentence(text);
-  const draft: Draft = {
-    ...knowledge,
-    sentence,
-    params: {},
-    place: null,
-    nearMeKm: null,
-    corrections: [],
-    skills: [],
-    names: [],
+  const lines = await readLines(plainText(text), knowledge);
+  const roles = rolesOf(lines, MAX_BREAKDOWN_ROLES);
+  const needs = needsOf(roles[0], knowledge);
+  const { used, ...search } = searchOf(needs);
+  const statements = roles[0].own.map(({ statement }) => statement);
+  const reading = {
+    ...search,
+    place: search.places.at(0) ?? null,
+    nearMeKm: needs.places.nearMe?.value ?? null,
+    ignored: ignoredOf(statements, used),
+    corrections: roles[0].own.flatMap(({ corrections }) => corrections),
+    roleCount: roles.length,
   };
 
-  correctBriefWords(draft);
-  await readQuotes(draft);
-  const purposes = findPurposes(draft);
-  ignoreAsides(draft);
-  ignoreReferences(draft);
-
-  const distance = readDistance(draft);
-  readYearsOfExperience(draft);
-  readHeight(draft);
-  readAge(draft);
-
-  await readFullNames(draft);
-  const skillSpans = readLongSkills(draft, purposes);
-  readPlace(draft, distance);
-  readLanguages(draft, purposes);
-  const impliedGender = await readCategory(draft, purposes);
-
-  for (const purpose of purposes) if (!describesRole(draft, purpose)) sentence.ignore(purpose);
-  readGender(draft, impliedGender, purposes);
-  readStageOfLife(draft);
-  for (const purpose of purposes) sentence.ignore(purpose);
-  readLevel(draft);
-  await readLeftoverWords(draft, skillSpans);
-
-  const { params, place, nearMeKm, corrections, skills, names } = draft;
-  params.skills = joinWithinLimit(skills, ', ');
-  params.q = joinWithinLimit(names, ' ');
-  const [places, ignored] = [place ? [place] : [], ignoredWords(sentence)];
-  return { params, place, places, evidence: [], nearMeKm, corrections, ignored, roleCount: 1 };
+  // A few words that say nothing else are a name, and a name that nobody has finds nobody.
+  const words = text.split(/\s+/).map((word) => printTerm({ text: word, whole: false })).filter(Boolean);
+  const isOnlyAName = search.evidence.every(({ field }) => field === 'q') && !search.params.q?.startsWith('"');
+  if (!isOnlyAName || words.length === 0 || words.length > MAX_NAME.words || text.length > MAX_NAME.length) return reading;
+  const evidence = words.map((word) => ({ field: 'q' as const, value: word, words: word }));
+  return { ...reading, params: { q: words.join(' ') }, evidence, ignored: [] };
 }

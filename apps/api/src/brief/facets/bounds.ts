@@ -1,4 +1,4 @@
-import { phrase, type Sentence, type Span } from './sentence';
+import { phrase, type Sentence, type Span } from '../text/sentence';
 
 export interface Bounds {
   min?: number;
@@ -20,7 +20,7 @@ const BEFORE: [Comparison, string][] = [
 const AFTER: [Comparison, string][] = [
   [
     'atLeast',
-    String.raw`\+|plus(?! size)|onwards|(?:and|or) (?:${MORE}|over|above|up)(?! \d)|(?:min|minimum)(?! (?:age |height )?\d)`,
+    String.raw`\+|plus(?! size)|onwards|upwards|(?:above|over)(?! \d)|(?:and|or) (?:${MORE}|over|above|up)(?! \d)|(?:min|minimum)(?! (?:age |height )?\d)`,
   ],
   [
     'atMost',
@@ -37,18 +37,18 @@ export interface Measure extends Span {
   first: string;
   /** The far end of a range. */
   second: string | undefined;
-  /** The label or unit says what is measured. */
   isLabelled: boolean;
+  hasUnit: boolean;
 }
 
 /** Finds "25", "25 to 35", "under 25" or "25 and over", for any kind of value, label and unit. */
 export function measureFinder(value: string, label: string, unit: string) {
-  const labelled = (name: string) => `(?:(?<${name}>${label})(?: (?:of|is|should be|must be))? )?`;
+  const labelled = (name: string) => `(?:(?<${name}>${label})(?: (?:of|is|should be|must be|limit|[:-]))? )?`;
   const units = (name: string) => `(?: (?<${name}>${unit}))?`;
   const pattern = phrase(
     `${labelled('label1')}(?:(?:${named('before', BEFORE)}) )?${labelled('label2')}` +
       `(?:(?<between>between|from) )?(?<first>${value})${units('unit1')}` +
-      `(?: (?<joiner>-|to|till|through|and|or|/) (?<second>${value})${units('unit2')})?` +
+      `(?: (?:-|to|till|se|through|and|or|/) (?<second>${value})${units('unit2')})?` +
       `(?: (?:${named('after', AFTER)})${units('unit3')})?`,
   );
   return (sentence: Sentence): Measure[] =>
@@ -62,7 +62,8 @@ export function measureFinder(value: string, label: string, unit: string) {
         comparison: groups.second ? 'range' : (stated?.[0] ?? 'exactly'),
         first: groups.first ?? '',
         second: groups.second,
-        isLabelled: ['label1', 'label2', 'unit1', 'unit2', 'unit3'].some((name) => groups[name]),
+        isLabelled: Boolean(groups.label1 ?? groups.label2),
+        hasUnit: Boolean(groups.unit1 ?? groups.unit2 ?? groups.unit3),
       };
     });
 }
@@ -72,11 +73,15 @@ export const between = (...values: number[]): Bounds => ({
   max: Math.max(...values),
 });
 
-/** Both bounds together, or nothing if the later one repeats or contradicts the earlier. */
-export function combined(earlier: Bounds, later: Bounds): Bounds | undefined {
-  const repeats = (['min', 'max'] as const).some(
-    (end) => earlier[end] !== undefined && later[end] !== undefined,
-  );
+const isClosed = ({ min, max }: Bounds) => min !== undefined && max !== undefined;
+
+/** "over 21 and under 30" narrow each other. "women 20-30, men 30-40" must leave out neither. */
+export function combined(earlier: Bounds, later: Bounds): Bounds {
+  const ends = [earlier.min, earlier.max, later.min, later.max].filter((end) => end !== undefined);
+  if (isClosed(earlier) && isClosed(later)) return between(...ends);
+  if (ends.length > 2) return earlier;
   const [min, max] = [earlier.min ?? later.min, earlier.max ?? later.max];
-  return repeats || (min ?? 0) > (max ?? Infinity) ? undefined : { min, max };
+  if (max === undefined) return { min: Math.min(...ends) };
+  if (min === undefined) return { max: Math.max(...ends) };
+  return min <= max ? { min, max } : earlier;
 }

@@ -1,4 +1,4 @@
-import scowl from './ordinary-words.json' with { type: 'json' };
+import scowl from '../ordinary-words.json' with { type: 'json' };
 
 const words = (list: string) => list.trim().split(/\s+/);
 
@@ -30,39 +30,10 @@ const ORDINARY = new Set([
   ...words(`online offline email app promo indie freelance freelancer showreel onscreen unisex
   monday tuesday wednesday thursday friday saturday sunday january february march april may june july
   august september october november december indian american british asian african european
-  christmas diwali colour`),
+  christmas diwali colour theatre programme centre favour honour licence jewellery nonunion vibe vibes
+  recce whatsapp instagram youtube tiktok insta pic pics dm cv ott tvc`),
 ]);
 
 export const isGlue = (word: string) => GLUE.has(word);
 export const isFiller = (word: string) => GLUE.has(word) || FILLER.has(word);
 export const isOrdinary = (word: string) => isFiller(word) || ORDINARY.has(word);
-
-const IRREGULAR: Record<string, string[]> = {
-  comedy: ['comic'],
-  comic: ['comedy'],
-  bride: ['bridal'],
-  brides: ['bridal'],
-  licence: ['license'],
-  license: ['licence'],
-  color: ['colour'],
-  colour: ['color'],
-  theater: ['theatre'],
-  theatre: ['theater'],
-  improvisation: ['improv'],
-  improvise: ['improv'],
-  shakespearean: ['shakespeare'],
-  ramp: ['runway'],
-  catwalk: ['runway'],
-  horseback: ['horse'],
-};
-
-/** The word, then the forms in which a skill might have it: "swims" and "swimmer" give "swimming". */
-export function formsOf(word: string): string[] {
-  const singular = word.replace(/ies$/, 'y').replace(/(?<!s)s$/, '');
-  const stem = singular.replace(/(er|e)$/, '');
-  const forms = [word, singular, `${word}s`, `${stem}ing`, `${stem}${stem.slice(-1)}ing`];
-  if (singular === 'dancer' || word === 'dancing') forms.push('dance');
-  return [...new Set(stem.length < 3 ? [word] : forms)].concat(
-    Object.hasOwn(IRREGULAR, word) ? IRREGULAR[word] : [],
-  );
-}
