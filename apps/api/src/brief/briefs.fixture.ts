@@ -76,8 +76,8 @@ export const BRIEFS = {
     photography → photographer
     casting director looking for a singer → singer
     actor who can sing → actor · [singing]
-    singer and dancer → singer
-    actor/model → actor
+    singer and dancer → singer,dancer
+    actor/model → actor,model
     actor to play a singer → actor
     stylist for a female singer → stylist
     not models, actors → actor`),
@@ -85,7 +85,7 @@ export const BRIEFS = {
     women → female
     Men 30-40 → male · age 30..40
     non-binary performer → non_binary
-    male or female anchor → anchor · female,male
+    male or female anchor → anchor
     singer, any gender → singer
     model, no men → model · female,non_binary,undisclosed
     F/25-30 → female · age 25..30
@@ -121,7 +121,7 @@ export const BRIEFS = {
     middle-aged man → male · age 40..60
     models, no minors → model · age 18..
     need 20-30 dancers → dancer
-    women 20-30, men 30-40 → female,male · age 20..40
+    women 20-30, men 30-40 → age 20..40
     over 18s only → age 18..
     model 34-26-36 → model
     3 singers → singer
@@ -165,10 +165,10 @@ export const BRIEFS = {
     actor who knows ASL → actor · speaks ase
     actor for a Telugu film → actor · speaks te
     model for a French perfume brand → model
-    French horn → [french horn]
-    actor with a British accent → actor · [british accent]
+    French horn → [french-horn]
+    actor with a British accent → actor · [british-accent]
     actor with a German accent → actor
-    Irish dancer → dancer · [irish dance]
+    Irish dancer → dancer · [irish]
     Latin dancer → dancer · [latin]
     actor, speaks Hindi, Tamil is a plus → actor · speaks hi
     singer, does not need to speak English → singer`),
@@ -203,12 +203,12 @@ export const BRIEFS = {
     nice singer → singer
     singer in Nice → singer · 50 km of Nice, France
     model in nice clothes → model
-    actor good at reading → actor · [reading]
+    actor good at sight reading → actor · [sight-reading]
     actor near Reading → actor · 50 km of Reading, United Kingdom
     dancer trained in Kathak → dancer · [kathak]
     Paris Adams → named Paris Adams
     paris → named paris
-    Paris Hilton → named Paris
+    Paris Hilton → named Paris Hilton
     dancer in Paris → dancer · 50 km of Paris, France
     Paris dancers → dancer · 50 km of Paris, France
     actor London → actor · 50 km of London, United Kingdom
@@ -226,18 +226,18 @@ export const BRIEFS = {
     DÍAZ → named DÍAZ
     pri → named pri`),
   skills: table(`
-    hip hop dancer → dancer · [hip hop]
-    hiphop → [hip hop]
+    hip hop dancer → dancer · [hip-hop]
+    hiphop → [hip-hop]
     R&B singer → singer · [r&b]
     C++ → [c++]
-    % →
+    % → named %
     kath → [kath]
-    actor who swims and rides horses → actor · [swimming, riding, horse]
-    actor with a driver’s licence → actor · [drivers license]
-    hand model → model · [hand modelling]
-    stand-up comedian → comedian · [stand up]
+    actor who swims and rides horses → actor · [swimming horse-riding]
+    actor with a driver’s licence → actor · [drivers-license]
+    hand model → model · ["Hand modelling"]
+    stand-up comedian → comedian · [stand-up]
     tabla player → musician · [tabla]
-    SFX makeup artist → makeup-artist · [sfx makeup]
+    SFX makeup artist → makeup-artist · [sfx]
     singer for weddings → singer
     dancer, send reels to combat@opera.example → dancer
     "bass guitar" → ["Bass guitar"]
@@ -248,19 +248,19 @@ export const BRIEFS = {
     dancer for music video → dancer
     photographer willing to travel → photographer
     actor, must live in Pune → actor · 50 km of Pune, India
-    dancer, no ballet or salsa → dancer
-    kathak or ballet dancer → dancer · [kathak]`),
+    dancer, no ballet or salsa → dancer · [-ballet -salsa]
+    kathak or ballet dancer → dancer · [kathak|ballet]`),
   misspellings: table(`
     femal photgrapher → photographer · female
     choreografer in Banglore → choreographer · 50 km of Bengaluru, India
     telegu actres → actor · female · speaks te
     bharatnatyam → [bharatanatyam]
-    actor Singh → actor
-    finger →`),
+    actor Singh → actor · named Singh
+    finger → named finger`),
   'whole briefs': table(`
-    Looking for a female lead, 22-28, 5'4" to 5'8", fluent in Hindi and English, Mumbai based → female · age 22..28 · cm 163..173 · speaks hi+en · 50 km of Mumbai, India
+    Looking for a female lead, 22-28, 5'4" to 5'8", fluent in Hindi and English, Mumbai based → actor · female · age 22..28 · cm 163..173 · speaks hi+en · 50 km of Mumbai, India
     URGENT!! NEED MALE MODELS 20-26 IN DELHI FOR A FASHION SHOW → model · male · age 20..26 · 50 km of Delhi, India
     Role: Actor⏎Gender: Male⏎Age: 30-40⏎Height: 175cm+⏎Location: Kolkata⏎Language: Bengali → actor · male · age 30..40 · cm 175.. · speaks bn · 50 km of Kolkata, India
     For a travel documentary we need an experienced cinematographer near Jaipur → cinematographer · mid,pro · 50 km of Jaipur, India
-    stunt double, female, 165-170cm, wire work & parkour → stunt-performer · female · cm 165..170 · [wire work, parkour]`),
+    stunt double, female, 165-170cm, wire work & parkour → stunt-performer · female · cm 165..170 · [wire-work parkour]`),
 };

@@ -8,9 +8,11 @@ const MAX_IGNORED = 20;
 
 /** Words that say how a thing is wanted, and so belong with it. */
 const CUE = oneOf(
-  'must|should|needs?|needed|required|essential|only|no|not|able|knows?|speaks?|speaking|speakers?|fluent|fluently|native|either|any|trained|' +
+  'must|should|needed|required|essential|only|no|not|able|knows?|speaks?|speaking|speakers?|fluent|fluently|native|either|any|trained|' +
     'based|near|within|lives?|living|locals?|area|named|called|plays?|plus|bonus|advantage|preferred|preferably|ideally|desirable|helpful|useful|experience|years?',
 );
+
+const TRAILS = oneOf('based|speaking|speakers?|only|experience');
 
 function withCues(finding: Finding): Span {
   const { statement } = finding;
@@ -18,10 +20,10 @@ function withCues(finding: Finding): Span {
   const isCue = (at: number) => CUE.test(statement.keyAt(at));
   const isPassed = (at: number) => isCue(at) || isGlue(statement.keyAt(at));
   let { start, end } = finding;
-  for (let at = start - 1; at >= clause.start && isPassed(at); at--) if (isCue(at)) start = at;
+  for (let at = start - 1; at >= clause.start && isPassed(at) && !(at === finding.start - 1 && TRAILS.test(statement.keyAt(at))); at--) if (isCue(at)) start = at;
   for (let at = end; at < clause.end && isPassed(at); at++) {
     // A cue that has words after it belongs to them.
-    const isOwn = at + 1 === clause.end || /^(?:based|speaking|speakers?|only|experience)$/.test(statement.keyAt(at));
+    const isOwn = at + 1 === clause.end || TRAILS.test(statement.keyAt(at));
     if (isCue(at) && isOwn) end = at + 1;
   }
   return { start, end };

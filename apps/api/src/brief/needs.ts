@@ -22,7 +22,7 @@ export function needsOf({ own, shared, isCharacter }: Role, knowledge: Knowledge
   const categories = decideCategories(
     scoped(({ trades }) => trades),
     scoped(({ parts }) => parts.filter(({ category }) => knowledge.trades.has(category.replaceAll('-', ' ')))),
-    { isDescribed: own.some(describesSomebody), character: isCharacter ? at(own[0].statement, own[0].statement.clauseOf(wordAt(0))) : undefined },
+    { description: own.find(describesSomebody)?.statement, character: isCharacter ? at(own[0].statement, own[0].statement.clauseOf(wordAt(0))) : undefined },
   );
   const ids = categories.choices.map(({ value }) => value);
   return {

@@ -39,7 +39,7 @@ const BEFORE_PERSON = startsWith(`(?:[,/] )?(?:${PERSON})`);
 const OF_A_CHILD = holds(`${CHILD}|sons?|daughters?|school\\w*|grand(?:son|daughter)`);
 const COUNTS_THINGS = /^(?:(?![,:-]|(?:who|with|and|for|to|in|from) )\S+ ){0,2}?(?:(?!speaks|knows|looks|plays|lives|sings|needs|has|is|this|his|as|plus|fitness|glasses)[a-z]+[^s ]s|men|women|people|children)(?: |$)/;
 const NOT_AN_AGE = startsWith('ago|younger|older|later|earlier|of (?!age)\\S+|in (?:the|an?|prison|jail)|experience|exp|usage|buyout|rights|contract|licen[sc]e|term|all media|on|together|running|training|history|anniversary');
-const ERA_BEFORE = endsWith('the|early|late|from|in|of|§');
+const ERA_BEFORE = endsWith('the|early|late|from|in|of');
 const ERA_AFTER = startsWith(`(?:(?:,|and|/) (?:and )?\\d0s )*(?:${PRODUCTION}|music|hits|rock|pop|disco|bollywood|hip hop|style|styled|fashion|era|themed?|retro|period|set|vibe|covers?|clothes|costumes?|hair|classics|cut ?downs?|inspired|tribute|band)`);
 
 function boundsOf({ comparison, first, second }: Measure, isExact: boolean): Bounds {
@@ -70,7 +70,7 @@ function isAge(statement: Statement, measure: Measure) {
   }
   if (comparison !== 'exactly' || hasUnit) return !countsThings || (isOfPerson && !/\b(?:be|is)$/.test(before)) || (measure.start === 0 && statement.isTyped && comparison !== 'range');
   if (/^to (?:play|look)/.test(after)) return true;
-  if (countsThings || /(?:[^s]s|men|x)(?: ,)?$/.test(before)) return false;
+  if (countsThings || /(?:\w[^s ]s|men|\bx)(?: ,)?$/.test(before)) return false;
   const next = statement.keyAt(measure.end);
   const standsAlone = statement.endsClause(measure.end) || /^(?:and|who|with|from|in)$/.test(next) || !isOrdinary(next);
   return measure.start === 0 ? /^[mf]$/.test(next) : (isOfPerson || statement.endsClause(measure.start - 1) || statement.isTyped) && (standsAlone || BEFORE_PERSON.test(after) || statement.isTyped);

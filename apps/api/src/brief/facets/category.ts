@@ -23,10 +23,10 @@ export interface PartFinding extends Finding {
 const SEEKS_SOMEONE = startsWith(
   '(?:[^ ,]+ ){0,3}?(?:(?:is |are |am )?(?:looking|searching) for|seeks?|(?:is |are )?(?:seeking|hiring|auditioning)|(?:needs?|requires?|wants?) (?!to)\\S+)',
 );
-const SOMEBODY_ELSES = endsWith('(?:our|my|your|their|same|other|fellow|former|retired|ex|failed|famous|well known|popular|award winning|leading|top|renowned|acclaimed|national award)(?: [^ ,]+)?');
+const SOMEBODY_ELSES = endsWith('(?:our|my|your|their|same|other|fellow|former|retired|ex|failed|famous|well known|popular|award winning|leading|top|renowned|acclaimed|national award)(?: [^ ,]+)?(?: and)?');
 const THE_ONE = endsWith('the(?: [^ ,]+)?');
 const MUST_FOLLOWS = startsWith('(?:must|should|needs? to|will need|ha(?:s|ve) to|only|please|pls)');
-const ONLY_A_LOOK = startsWith('types?|looks?(?! \\d)|looking(?! for)|vibes?|material|like|role|character|timing|relief|books?|con|s');
+const ONLY_A_LOOK = startsWith('types?|looks?(?! \\d)|looking(?! for)|vibes?|material|role|character|timing|relief|books?|con|s');
 const JOINS = oneOf('|/|,|or|and|cum|\\+|, (?:or|and)|and / or|(?:, )?(?:or|and) an?');
 const CRAFT_IS_SOUGHT = startsWith('(?:artists?|talents?|performers?|needed|wanted|required|auditions?|casting|professionals?|experts?|specialists?)');
 const AS_ABILITY = endsWith('(?:(?:must|should|needs? to|has to|who|also) (?:also )?(?:be|is)(?: [^ ]+){0,4}|^(?:an? )?(?:very )?(?:strong|good|excellent|confident|trained|skilled|great))');
@@ -99,13 +99,17 @@ const PERFORMS_A_PART = ['actor', 'model', 'voice-artist', 'stunt-performer'];
 /** "Hero" and "Narrator" are parts, whoever is to play them. */
 const isOnlyAPart = (each: TradeFinding) => (each.isAbility && each.standing < STANDING.sought) || /^(?:hero|heroine|narrator)$/.test(each.statement.keys(each));
 
-function named(findings: TradeFinding[], isActed: boolean) {
+const WORKS_BEHIND = ['director', 'cinematographer', 'editor', 'writer', 'photographer', 'choreographer', 'makeup-artist', 'stylist'];
+
+function named(findings: TradeFinding[], isActed: boolean, description?: Statement) {
   const [first] = best(findings, (each) => {
     const { standing, trade, statement } = each;
     if (standing === STANDING.character || standing === STANDING.aside) return 0;
     // Beside "(Lead)" or "to play", a trade that nobody asks for is the character's job.
     const isPartsJob = isActed && standing < STANDING.sought && !IS_REAL.test(statement.before(each)) && !PERFORMS_A_PART.includes(trade.category) && !isPlural(each) && !(statement.isTyped && each.start < 3);
-    if (isPartsJob) return 0;
+    // Below "Male, 24-29", a line about the director is a boast or a signature.
+    const isAfterword = description && standing < STANDING.sought && statement.tokens[0].from > description.tokens[0].from && WORKS_BEHIND.includes(trade.category) && statement.label !== 'role';
+    if (isPartsJob || isAfterword) return 0;
     const isHeadline = statement.label === 'role' || (statement.opensLine && statement.length <= 6 && statement.label === 'roles');
     return (isHeadline ? STANDING.sought : standing) + (trade.isPerson ? 0.5 : 0) - (isOnlyAPart(each) ? 0.2 : 0);
   });
@@ -121,25 +125,25 @@ export interface Categories {
 }
 
 interface Context {
-  /** The role has a gender or an age. */
-  isDescribed: boolean;
+  /** Where the role's gender or age is given. */
+  description: Statement | undefined;
   /** Its title, where it is one of a list of characters. */
   character: Finding | undefined;
 }
 
-export function decideCategories(trades: Scoped<TradeFinding>, parts: Scoped<PartFinding>, { isDescribed, character }: Context): Categories {
+export function decideCategories(trades: Scoped<TradeFinding>, parts: Scoped<PartFinding>, { description, character }: Context): Categories {
   const ownParts = [...parts.own, ...(character ? [{ ...character, category: 'actor', isSure: true } as const] : [])];
   const allParts = [...ownParts, ...parts.shared];
   const isActed = ownParts.some(({ category, isSure }) => category === 'actor' && isSure);
-  let mentions = named(trades.own, isActed);
+  let mentions = named(trades.own, isActed, description);
   const ofProject = named(trades.shared, false);
   if (mentions.length === 0 || (mentions.every(isOnlyAPart) && ofProject.length > 0)) {
     const actors = ofProject.filter(({ trade }) => trade.category === 'actor');
-    mentions = ofProject.length > 1 && actors.length > 0 && isDescribed ? actors : ofProject;
+    mentions = ofProject.length > 1 && actors.length > 0 && description ? actors : ofProject;
   }
   const choices: Choice<string>[] = mentions.map((from) => ({ value: from.trade.category, from }));
   const voiced = allParts.find(({ category }) => category === 'voice-artist');
-  const acted = allParts.find(({ isSure }) => isSure) ?? (isDescribed ? allParts.at(0) : undefined);
+  const acted = allParts.find(({ isSure }) => isSure) ?? (description ? allParts.at(0) : undefined);
   const implied = voiced ?? acted;
   const isActorOnly = choices.every(({ value }) => value === 'actor');
   if (implied && (choices.length === 0 || (voiced && isActorOnly))) choices.unshift({ value: implied.category, from: implied });

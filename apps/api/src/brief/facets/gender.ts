@@ -86,8 +86,10 @@ function scoreOf(finding: GenderFinding, categories: string[]) {
   if (kind === 'pronoun') {
     if (standing === STANDING.character) return isActing ? 3 : 0;
     const isAsked = /^(?:should|must|needs to|has to|will need)/.test(after);
+    if (!SUBJECT.test(statement.keys(finding)) && !categories.includes('actor')) return 0;
     return isActing || isAsked ? (SUBJECT.test(statement.keys(finding)) ? (isAsked ? 2 : 1.5) : 1) : 0;
   }
+  if (kind === 'part' && of && standing >= STANDING.stated && /^\w+ ?(?:influencer|creator|blogger|vlogger|model|content)/.test(statement.keys({ start: finding.start, end: finding.end + 1 }))) return 5;
   if (kind === 'part') return !isActing ? 0 : standing === STANDING.passing ? 1.2 : /^[,:-]? ?(?:aged? )?\d\d/.test(statement.after(finding)) ? 2.7 : 2.5;
   if (standing < STANDING.stated) return !isActing && finding.genders !== GENDERS ? 0 : standing === STANDING.character ? 4 : 1.8;
   const isPlain = Boolean(of) || OF_PEOPLE.test(after) || statement.label === 'gender' || (!before && !after) || finding.genders === GENDERS;

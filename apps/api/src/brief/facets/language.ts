@@ -22,7 +22,7 @@ const SPOKEN_BEFORE = endsWith(
 );
 const SPOKEN_AFTER = startsWith(`${LIST}(?:language )?(?:speaking|speakers?|fluency|fluently|fluent|natives?|diction|pronunciation|proficiency|mother tongue|bilingual|bol\\w+|aa?n[ai])`);
 export const NOT_A_LANGUAGE = startsWith(
-  `${LIST}(?:accents?|accented|horn|guitar|dance|dancing|folk|classical|boxing|cuisine|cooking|food|braids?|manicure|looks?|looking|features|appearance|descent|origin|heritage|` +
+  `${LIST}(?:accents?|accented|horn|guitar|dance|dancers?|dancing|folk|classical|boxing|cuisine|cooking|food|braids?|manicure|looks?|looking|features|appearance|descent|origin|heritage|` +
     'background|ethnicity|passports?|citizens?|citizenship|nationals?|nationality|rose|nadu|massage|subtitles|market|brand|company|family|household|wedding|bridal|style|community|culture|audiences?|' +
     'american|british|canadian|australian|immigrants?|restaurant|village|countryside|coast|riviera|alps|teacher|tourist|work permit|visa|residen\\w+|rock|pop|opera|repertoire|cinema|industry)',
 );
@@ -31,7 +31,7 @@ const OF_PRODUCTION = startsWith(`${LIST}(?:(?:language|web|short|tv|music|perio
 const OF_WORDS = startsWith(`${LIST}(?:dialogues?|lines|scripts?|lyrics|voices?|vocals|copy|set|mix)`);
 const WORK_IS_IN = endsWith('(?:in|into)(?: (?:both|either|simple|pure|neutral|mostly))?|languages? (?:is|are|will be)');
 const OF_SPEECH = holds('dialogues?|lines|scenes?|speak\\w*|perform\\w*|sings?|sung|songs?|host\\w*|present\\w*|record\\w*|narrat\\w+|writ\\w+|scripts?|deliver\\w*|improvis\\w+|interview\\w*|content|posts?|dub\\w*|conducted|entirely|role|part|work\\w*');
-const NEEDS_THE_LANGUAGE = holds('fluent|fluency|native|pronunciation|diction|(?:speak|understand|know) (?:it|the language|both)');
+const NEEDS_THE_LANGUAGE = holds('fluent|fluency|native|pronunciation|diction|(?:speak|understand|know|read) (?:it|the language|both|them)|(?:must|should|need to|have to) (?:speak|understand|know|read|follow)(?= ,|$| well)');
 const JOINS = /^(?:,|and|or|\/|\+|, (?:and|or)|and either|and \/ or|as well as|plus|)$/;
 
 /** Languages whose names mean something else unless the notice says that they are spoken. */
@@ -78,8 +78,9 @@ export function findLanguages(statement: Statement, trades: TradeFinding[]): Lan
   }
   const found = lists.flatMap((list) => {
     const whole = { start: list[0].start, end: list[list.length - 1].end };
-    return list.flatMap((mention) => {
-      const stance = stanceOfLanguage(statement, mention, whole, trades);
+    const stances = list.map((mention) => stanceOfLanguage(statement, mention, whole, trades));
+    return list.flatMap((mention, place) => {
+      const stance = stances[place] === 'ofWork' && stances.includes('must') ? 'must' : stances[place];
       return stance ? { ...at(statement, mention), id: mention.found, stance } : [];
     });
   });

@@ -16,6 +16,7 @@ export interface WordFinding extends Finding {
 }
 
 const MIN_PREFIX = 3;
+const LARGE_CITY = 500_000;
 const FEW_WORDS = 4;
 const MAX_CORRECTIONS = 3;
 const QUOTED = phrase('"');
@@ -57,7 +58,7 @@ function mayBeFullName(statement: Statement, span: Span, { vocabulary, trades }:
   if (!last || !vocabulary.isNameWord(first) || everydayLanguageNamed(first)) return false;
   if (statement.zones[span.start] || LIKENESS.test(statement.after(span)) || cityNamed(statement.keys(span))?.isOwnName) return false;
   // "Will Young" and "Bryan Singer" are names when they are all that was typed.
-  if (statement.length === 2) return trades.has(last) ? vocabulary.isNameWord(last) && !isOrdinary(first) && !cityNamed(first)?.isOwnName : vocabulary.beginsNameWord(last);
+  if (statement.length === 2) return trades.has(last) ? vocabulary.isNameWord(last) && !isOrdinary(first) && (cityNamed(first)?.population ?? 0) < LARGE_CITY : vocabulary.beginsNameWord(last);
   const isProse = isOrdinary(first) || isFiller(last) || trades.has(last) || vocabulary.isSkillWord(first) || PLACE_CUE.test(statement.before(span));
   return !isProse && vocabulary.isNameWord(last) && !cityNamed(last)?.isOwnName && statement.length <= FEW_WORDS + 2 && !/\d/.test(statement.keys(statement.whole));
 }

@@ -66,7 +66,7 @@ function meansArea(name: string, town: { population: number; isOwnName: boolean 
 }
 
 function misspeltAt(statement: Statement, name: string, isCued: boolean, { vocabulary }: Knowledge) {
-  if (!(statement.isTyped || TAIL.test(statement.keys(statement.whole).split(`${name} `)[1] ?? '')) || name.includes(' ') || isOrdinary(name)) return undefined;
+  if (!(statement.isTyped || TAIL.test(statement.keys(statement.whole).split(`${name} `)[1] ?? '')) || name.includes(' ') || isOrdinary(name) || /(?:ian|ean|ese|ish|can)$/.test(name)) return undefined;
   const isKnown = vocabulary.beginsSkillWord(name) || (!isCued && vocabulary.beginsNameWord(name)) || isArea(name) || everydayLanguageNamed(name);
   const spelling = isKnown ? undefined : nearestSpelling(name, largeCityNames());
   return spelling ? cityNamed(spelling) : undefined;

@@ -40,8 +40,8 @@ const SIGNS = [
 const AREA = '(?: (?:the|greater|central|north|south|east|west|downtown|metro))*';
 const NEAR = '(?:in|at|near|around|out of|close to|outside)(?: (?:and|or|/) (?:around|near|close to|nearby))?';
 const HOME_BEFORE = endsWith(
-  `(?:(?:based|located|living|lives?|resid\\w+|stay(?:ing|s)?|settled|base|hires?|locals?|already|(?:must|should|need to|have to) be(?: available| present)?|(?:own )?(?:accommodation|housing|place to stay)) (?:locally )?${NEAR}|` +
-    `(?:local|close|closest|nearest|commutable|commute|native) to|(?:residents?|reach|distance|radius|hours?|minutes|mins|drive|commute|§) (?:of|from|to|around)|in (?:and|or) (?:around|near)|` +
+  `(?:(?:based|located|living|lives?|resid\\w+|stay(?:ing|s)?|settled|base|hires?|locals?|already|(?:must|should|needs? to|ha(?:s|ve) to)(?: already| currently| also)? be(?: available| present| already| currently| physically)?|(?:currently|presently)|(?:own )?(?:accommodation|housing|place to stay)) (?:locally )?${NEAR}|` +
+    `(?:local|close|closest|nearest|commutable|commute|native) to|(?:residents?|reach|distance|radius|hours?|minutes|mins|drive|commute) (?:of|from|to|around)|in (?:and|or) (?:around|near)|` +
     `(?:(?:${PEOPLE}|${GENDERED}|only|be|those|anyone|kids|children) )(?:only )?from)${AREA}`,
 );
 const HOME_AFTER = startsWith(`(?:[^ ,]+ )?based|(?:area )?(?:locals?|residents?)|(?:area |region |side )?(?:(?:${PEOPLE}|${GENDERED}|kids|[a-z]+(?:ers|ors|ists|els|ians)) )?(?:only|please|pls)|(?:ke|wale|se hi)`);
@@ -104,7 +104,7 @@ export function findPlaces(statement: Statement, knowledge: Knowledge, trades: T
       if (isMeant && !isOfACharacter && (kind !== 'nearMe' || statement.isTyped)) found.push({ ...at(statement, span), kind });
     }
   }
-  for (const name of lists.flat()) statement.take(name);
+  for (const span of [...lists.flat(), ...found.filter(({ kind }) => kind === 'distance')]) statement.take(span);
   return found;
 }
 

@@ -103,7 +103,7 @@ export function decideSkills({ own, shared }: Scoped<SkillFinding>, decided: Cat
   const idsOf = (...stances: SkillFinding['stance'][]) => new Set(own.filter(({ stance }) => stances.includes(stance)).map(({ id }) => id));
   const excused = idsOf('nice', 'waived', 'unwanted');
   const isSpeciality = (each: SkillFinding) =>
-    each.stance === 'ofWork' && hasSpecialities && each.statement.isTyped && each.statement.keyAt(each.start - 1) === 'for' && !KIND_OF_JOB.test(each.statement.keys(each));
+    each.stance === 'ofWork' && hasSpecialities && each.statement.keyAt(each.start - 1) === 'for' && (each.statement.isTyped || (each.skill.isWhole && decided.mentions.some(({ statement, end }) => statement === each.statement && each.start - end <= 2))) && !KIND_OF_JOB.test(each.statement.keys(each));
   const musts = all.filter((each) => (each.stance === 'must' || isSpeciality(each)) && (!excused.has(each.id) || (own.includes(each) && isDemanded(each.statement, each))));
   const refused = idsOf('waived', 'unwanted');
   const wishes = [

@@ -30,7 +30,9 @@ function countsOf<Key>(keys: Key[]) {
 function shapesOf(lines: ReadLine[]) {
   const [shapes, forms] = [lines.map(shapeOf), lines.map(formOf)];
   const namedWith = countsOf(forms.filter((form, at) => form && shapes[at] === 'named'));
-  return shapes.map((shape, at) => (namedWith(forms[at]) >= 2 ? 'named' : shape));
+  const first = shapes.findIndex((shape, at) => shape === 'named' && namedWith(forms[at]) >= 2);
+  const isInTheList = (at: number) => at > first || (at === first - 1 && !lines[first].opensParagraph && at > 0);
+  return shapes.map((shape, at) => (namedWith(forms[at]) >= 2 && isInTheList(at) ? 'named' : shape));
 }
 
 /** The first lines of the roles, where the writer has numbered or labelled them. */
@@ -73,7 +75,7 @@ function opensRole(page: Page, at: number, last: Block | undefined) {
     const followsARole = last && has(last.lines, hasAge) && (shapes[at + 1] === 'bare' || lines[at + 1]?.label) && last.shape === 'heading' && has(below, hasAge);
     return (!last || line.opensParagraph || isAnotherTrade || followsARole) && (namesATrade(line) || has([line, ...below], describesSomebody));
   }
-  if (!last || isListItem(page, at)) return true;
+  if (!last || isListItem(page, at) || (isAnotherTrade && line.marker)) return true;
   const repeats = (test: (findings: Findings) => boolean) => has([line], test) && has(last.lines, test);
   if (shape === 'labelled') return line.opensParagraph;
   if (last.shape === shape && last.lines[0].marker === line.marker && (last.lines.length === 1 || line.opensParagraph || isAnotherTrade)) return shape === 'named' || repeats(hasAge) || repeats(hasGender);

@@ -19,7 +19,8 @@ export const FOR_EVERYONE = holds(
   `every(?:one|body)|(?:all|both|each|every)(?: of)?(?: the| \\d+)? (?:\\w+ )?(?:roles?|parts?|characters?|positions?|actors?|models|dancers|singers|musicians|voices?|members|${PEOPLE})|(?:all|both) (?:must|should|need|are)|for (?:all|both)`,
 );
 const PROSE = holds('we|were|you|youll|our|is|are|will|must|should|please|pls|has|have|she|he|this|it|they|no|not|only');
-const STARTS_BARE = startsWith(`(?:\\d\\d? (?:x )?|an? )?(?:${GENDERED}|[mf](?= [,/\\d])|any gender|all genders)(?= [,:/-]| \\d| aged?| in | or | and | §|$)|\\d\\d (?:-|to|\\+)`);
+const STARTS_BARE = startsWith(`(?:\\d\\d? (?:x )?|an? )?(?:${GENDERED}|[mf](?= [,/\\d])|any gender|all genders)(?= [,:/-]| \\d| aged?| in | or | and |$)|\\d\\d (?:-|to|\\+)`);
+const ANNOUNCES = holds('casting|auditions?|call|job|project|breakdown|urgent|requirements?');
 const IS_BILLED = holds(BILLING);
 
 const isOfArtist = ({ standing }: { standing: number }) => standing >= STANDING.character;
@@ -62,6 +63,7 @@ export function shapeOf(line: ReadLine): Shape | undefined {
   if ([...first.heights, ...first.levels.filter(({ isInYears }) => isInYears)].some(({ start }) => start === 0)) return undefined;
   if (statement.zones[0] && statement.zones[0] !== 'character') return undefined;
   if (FOR_EVERYONE.test(title) && !/^all genders/.test(title)) return undefined;
+  if (ANNOUNCES.test(title) && !hasAge(first) && !namesATrade(line)) return undefined;
   if (STARTS_BARE.test(statement.keys(statement.whole))) return isDescribed ? 'bare' : undefined;
   const isListed = line.marker !== undefined;
   if (end === 0 || (PROSE.test(title) && !isListed)) return undefined;

@@ -7,11 +7,11 @@ export type Stance = 'must' | 'nice' | 'waived' | 'unwanted';
 const NEEDED = 'required|needed|necessary|essential|mandatory|compulsory|(?:a )?must|a requirement|vital|crucial|imperative|important|expected|non negotiable|key|zaroori|chahiye';
 const DEMANDS = 'must|should|needs?(?: to)?|ha(?:s|ve) to|required?s?(?: to)?|requiring|needed|essential|mandatory|compulsory|expected to|calls for|demands';
 const ABILITY =
-  'able to|ability to|can|knows?|knowing|knowledge|trained|training|skilled|skills|proficient|proficiency|fluent|fluency|native|speaks?|speaking|spoken|understands?|' +
+  'able to|ability to|can|knows?|knowing|knowledge|trained|certified|qualified|licensed|adept|capable|familiar|familiarity|training|skilled|skills|proficient|proficiency|fluent|fluency|native|speaks?|speaking|spoken|understands?|' +
   'experience|experienced|background|expert|expertise|specialis\\w+|specializ\\w+|versed|comfortable|confident|competent|command|mastery|grounding|' +
   'strong|excellent|solid|advanced|good|great|exceptional|impeccable|perfect|sharp|proven|plays?|bilingual|trilingual|portfolio|credits|track record|(?:own|valid|full|clean)(?= |$)|who|with';
 const BRIDGE = oneOf(
-  'an?|the|be|to|in|on|at|of|with|have|has|hold|do|is|are|how|both|either|also|very|really|well|fully|highly|real|genuine|some|basic|prior|previous|' +
+  'an?|the|be|to|in|on|at|of|with|from|off|fly|handle|handling|operating|flying|riding|reading|have|has|hold|do|is|are|how|both|either|also|very|really|well|fully|highly|real|genuine|some|basic|prior|previous|' +
     'professional|professionally|classical|classically|formal|formally|live|your|their|own|uk|least|level|high|read|write|and|or|/|use|using|shooting|doing|performing|working|' +
     'work|perform|sing|dance|shoot|edit|cut|operate|ride|drive|clear|clean|pure|proper|conversational|natural|authentic|neutral|adobe|years?|\\d+|\\+|(?:styles?|forms?)',
 );
@@ -53,7 +53,11 @@ const wordCount = (keys: string) => (keys ? keys.split(' ').length : 0);
 /** Whether nothing but small words and earlier items of a list lie between a cue and its object. */
 function reaches(gap: string, strays: number) {
   const item = gap.replace(/^.*(?:^| )(?:and|or|\/)(?: |$)/, '');
-  return wordCount(gap) <= 8 && item.split(' ').filter((word) => word && !BRIDGE.test(word)).length <= strays;
+  const words = item.split(' ').filter(Boolean);
+  const first = words.findIndex((word) => !BRIDGE.test(word));
+  // An adjective may stand between them, but "able to pull from showrooms" is about pulling.
+  const governs = first >= 0 && words.slice(first + 1).some((word) => /^(?:from|with|in|on|at|to|for|of|the|an?)$/.test(word));
+  return wordCount(gap) <= 8 && !governs && words.filter((word) => !BRIDGE.test(word)).length <= strays;
 }
 
 function leadOf(before: string, strays: number): Stance | undefined {

@@ -16,7 +16,7 @@ const RESUMES_CLAUSE = startsWith(
 );
 const DEMAND = startsWith('must|should|has to|needs to|fluent|based');
 const ENDS_JOB = startsWith(
-  `who|that|with|must|should|needs?|needed|wanted|required|(?:is |are )?looking|seek(?:s|ing)|speaks?|speaking|fluent|aged?|based|near|within|can|knows?|about|to play|\\d\\d (?:-|to|\\+) (?!\\d+ (?:sec|min))`,
+  `we|i|who|that|with|must|should|needs?|needed|wanted|required|(?:is |are )?looking|seek(?:s|ing)|speaks?|speaking|fluent|aged?|based|near|within|can|knows?|about|to play|\\d\\d (?:-|to|\\+) (?!\\d+ (?:sec|min))`,
 );
 const IS_PRODUCTION = oneOf(PRODUCTION);
 const NAMES_A_PART = holds(`roles?(?! play)|part|characters?|${BILLING}`);
@@ -125,7 +125,7 @@ const OPENERS: Opener[] = [
   { pattern: phrase(`for|(?:in|on|at)(?= (?:${ARTICLE}|upcoming) (?:[^ ,]+ ){0,4}(?:${PRODUCTION}) )`), open: purpose },
   {
     pattern: phrase(
-      `send|e?mail|dm|whatsapp|submit|share|drop|bring|carry|wear|prepare|register|attach|include|contact|tag|` +
+      `send|write (?:to|in to)|apply (?:to|at|by|with|via|on)|e?mail|dm|whatsapp|submit|share|drop|bring|carry|wear|prepare|register|attach|include|contact|tag|` +
         `budget|pay(?:s|ment|ing)?|fees?|salary|usage|buyout|${CURRENCY}|(?:we|will) (?:provide|cover|supply|offer)|` +
         `(?<=^ |, |we |will )(?:shoots?|shooting|filming|films|rehears\\w+|recording|callbacks?|recalls?|dates?|call time|runs|performances?)(?! (?:for|experience))`,
     ),
@@ -155,6 +155,6 @@ export function markZones(statement: Statement, people: Span[]) {
     if (within === 'story' || within === 'terms') continue;
     const [zone, end] = open(statement, span, people) ?? [];
     const isNarrower = !within || zone === 'story' || (zone === 'other' && within === 'character') || (zone === 'character' && within === 'job');
-    if (zone && isNarrower) zones.fill(zone, zone === 'other' ? span.end : span.start + (zone === 'character' ? 0 : 1), end);
+    if (zone && isNarrower) zones.fill(zone, zone === 'other' ? span.end : span.start + (zone === 'character' || zone === 'terms' ? 0 : 1), end);
   }
 }
