@@ -18,12 +18,12 @@ const BRIEF_WORDS = `female females woman women experienced experience professio
   speaking fluent between within teenager artist character height required preferred compulsory language`;
 
 export async function knowledgeOf(search: SearchService): Promise<Knowledge> {
-  const { categories, vocabulary, now } = await search.surroundingsOf({});
+  const { categories, now } = await search.surroundingsOf({});
   const trades = tradesFor(categories);
   const ownWords = [
     ...[...trades].filter(([, { isPerson }]) => isPerson).map(([noun]) => noun),
     ...BRIEF_WORDS.split(/\s+/),
     ...everydayLanguages().flatMap(({ code, name }) => (isPlainlyALanguage(code) ? name.toLowerCase() : [])),
   ].filter((word) => !word.includes(' '));
-  return { trades, skills: await skillIndexOf(search.index()), vocabulary, ownWords, now };
+  return { trades, skills: await skillIndexOf(search.index()), vocabulary: search.vocabulary, ownWords, now };
 }

@@ -60,7 +60,7 @@ function stanceOfLanguage(statement: Statement, span: Span, list: Span, trades: 
   if (stance) return stance;
   if (statement.isTyped) return OF_A_PERSON.test(after) ? 'ofTrade' : 'must';
   const isAlone = !statement.sidesOf(list).join('') && standingOf(statement, span) >= STANDING.stated;
-  return isAlone ? (statement.label === 'must' || list.end - list.start > 1 || statement.length === 1 ? 'must' : 'ofWork') : undefined;
+  return isAlone ? (statement.label === 'must' || list.end - list.start > 1 || statement.length === 1 ? 'must' : 'ofWork') : statement.endsClause(list.end) ? 'ofWork' : undefined;
 }
 
 export function findLanguages(statement: Statement, trades: TradeFinding[]): LanguageFinding[] {

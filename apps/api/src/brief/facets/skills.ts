@@ -45,10 +45,10 @@ function stanceOfSkill(statement: Statement, span: Span & { found: Skill }, trad
   const stance = stanceOf(statement, span, isEveryday ? 0 : Number(!isOrdinary(keys)) + Number(isDemanded(statement, span) || /\bable to\b/.test(before)));
   const isBackground = /\b(?:experience|background|credits?|portfolio|training|trained|speciali\w+)\b/.test(`${before} ${after}`);
   if (stance && stance !== 'must') return zone === 'terms' || (isEveryday && zone) ? undefined : stance;
-  if (zone === 'job') return 'ofWork';
+  if (zone === 'job') return KIND_OF_JOB.test(keys) ? undefined : 'ofWork';
   if (zone === 'terms' || zone === 'character') return stance && isDemanded(statement, span) && !isEveryday ? stance : undefined;
 
-  if (KIND_OF_JOB.test(keys)) return stance && isBackground ? stance : 'ofWork';
+  if (KIND_OF_JOB.test(keys)) return stance && isBackground ? stance : undefined;
   if (tradeAfter(statement, span, trades)) return 'must';
   const namesTheJob = isEveryday && !isBackground && /^(?:shoot|campaign|brand|ad|project|company|production|studio|channel|series|film|casting|audition)/.test(after);
   if (namesTheJob) return 'ofWork';
@@ -103,7 +103,7 @@ export function decideSkills({ own, shared }: Scoped<SkillFinding>, decided: Cat
   const idsOf = (...stances: SkillFinding['stance'][]) => new Set(own.filter(({ stance }) => stances.includes(stance)).map(({ id }) => id));
   const excused = idsOf('nice', 'waived', 'unwanted');
   const isSpeciality = (each: SkillFinding) =>
-    each.stance === 'ofWork' && hasSpecialities && each.statement.keyAt(each.start - 1) === 'for' && (each.statement.isTyped || (each.skill.isWhole && decided.mentions.some(({ statement, end }) => statement === each.statement && each.start - end <= 2))) && !KIND_OF_JOB.test(each.statement.keys(each));
+    each.stance === 'ofWork' && hasSpecialities && each.statement.keyAt(each.start - 1) === 'for' && (each.statement.isTyped || (each.skill.isWhole && decided.mentions.some(({ statement, end }) => statement === each.statement && each.start - end <= 2)));
   const musts = all.filter((each) => (each.stance === 'must' || isSpeciality(each)) && (!excused.has(each.id) || (own.includes(each) && isDemanded(each.statement, each))));
   const refused = idsOf('waived', 'unwanted');
   const wishes = [

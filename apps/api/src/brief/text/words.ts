@@ -5,10 +5,10 @@ export const MALE = 'males?|m[ae]n|guys?|boys?|gents?|gentlem[ae]n|lads?|blokes?
 export const GENDERED = `${FEMALE}|${MALE}|non ?binary`;
 
 export const FEMALE_PART =
-  '(?:grand|step|god)?(?:mother|daughter)s?|moms?|mums?|mummy|grandma|granny|nana|(?:house)?wi(?:fe|ves)|' +
+  '(?:grand|step|god)?(?:mother(?! tongue)|daughter)s?|moms?|mums?|mummy|grandma|granny|nana|(?:house)?wi(?:fe|ves)|' +
   'sisters?|aunt|aunt(?:y|ie|ies)|nieces?|brides?|bridesmaids?|widows?|girlfriends?|fiancee|matriarch|' +
-  'heroines?|queens?|princess(?:es)?|duchess|countess|goddess|waitress(?:es)?|landlady|barmaid|maids?|nuns?|' +
-  'headmistress|(?:business|police|sales)wom[ae]n|schoolgirls?|mrs|ms|miss|madam|' +
+  'heroines?|(?<!drag )queens?|princess(?:es)?|duchess|countess|goddess|waitress(?:es)?|landlady|barmaid|maids?|nuns?|' +
+  'headmistress|(?:business|police|sales)wom[ae]n|schoolgirls?|mrs|ms|(?<!dont |not )miss|madam|' +
   'dadi|nani|bhabhi|maa|amma|chachi|bua|mausi|saas|bahu|didi|abuela';
 export const MALE_PART =
   '(?:grand|step|god)?(?:father|son)s?|dads?|daddy|grandpa|grand?dad|husbands?|brothers?|uncles?|nephews?|' +
