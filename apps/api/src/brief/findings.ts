@@ -29,8 +29,14 @@ const SORTS: [SearchSort, RegExp][] = [
 /** All that one sentence may say of the person wanted. The least ambiguous readings take their words first. */
 function findingsOf(statement: Statement, knowledge: Knowledge) {
   const corrections: Correction[] = correctSpelling(statement, knowledge);
-  const people = statement.lookUp(MAX_TRADE_WORDS, (keys) => knowledge.trades.get(keys)?.isPerson || undefined);
-  markZones(statement, [...people, ...statement.find(SOMEBODY)].sort((a, b) => a.start - b.start));
+  const people = statement.lookUp(
+    MAX_TRADE_WORDS,
+    (keys) => knowledge.trades.get(keys)?.isPerson || undefined,
+  );
+  markZones(
+    statement,
+    [...people, ...statement.find(SOMEBODY)].sort((a, b) => a.start - b.start),
+  );
 
   const words = statement.isQuery ? findWholeNames(statement, knowledge) : [];
   const years = findYearsOfExperience(statement);
@@ -46,15 +52,42 @@ function findingsOf(statement: Statement, knowledge: Knowledge) {
   const levels = [...years, ...findLevels(statement, trades)];
   const skills = [...longSkills, ...findSkills(statement, knowledge, trades, false)];
   const sorts = SORTS.flatMap(([sort, pattern]) =>
-    statement.isTyped ? statement.find(pattern).map((span) => ({ ...at(statement, span), sort })) : [],
+    statement.isTyped
+      ? statement.find(pattern).map((span) => ({ ...at(statement, span), sort }))
+      : [],
   );
-  if (statement.isTyped) words.push(...findLeftovers(statement, knowledge, [...trades, ...parts, ...genders, ...ages, ...levels, ...places, ...sorts]));
+  if (statement.isTyped)
+    words.push(
+      ...findLeftovers(statement, knowledge, [
+        ...trades,
+        ...parts,
+        ...genders,
+        ...ages,
+        ...levels,
+        ...places,
+        ...sorts,
+      ]),
+    );
 
   for (const name of places.flatMap((each) => ('cities' in each ? each.cities : []))) {
     if (name.isMisspelt) corrections.push({ from: statement.text(name), to: name.city.name });
   }
   corrections.push(...words.flatMap(({ correction }) => correction ?? []));
-  return { statement, trades, parts, genders, ages, heights, levels, languages, skills, places, words, sorts, corrections };
+  return {
+    statement,
+    trades,
+    parts,
+    genders,
+    ages,
+    heights,
+    levels,
+    languages,
+    skills,
+    places,
+    words,
+    sorts,
+    corrections,
+  };
 }
 
 export type Findings = ReturnType<typeof findingsOf>;

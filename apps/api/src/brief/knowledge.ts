@@ -23,7 +23,15 @@ export async function knowledgeOf(search: SearchService): Promise<Knowledge> {
   const ownWords = [
     ...[...trades].filter(([, { isPerson }]) => isPerson).map(([noun]) => noun),
     ...BRIEF_WORDS.split(/\s+/),
-    ...everydayLanguages().flatMap(({ code, name }) => (isPlainlyALanguage(code) ? name.toLowerCase() : [])),
+    ...everydayLanguages().flatMap(({ code, name }) =>
+      isPlainlyALanguage(code) ? name.toLowerCase() : [],
+    ),
   ].filter((word) => !word.includes(' '));
-  return { trades, skills: await skillIndexOf(search.index()), vocabulary: search.vocabulary, ownWords, now };
+  return {
+    trades,
+    skills: await skillIndexOf(search.index()),
+    vocabulary: search.vocabulary,
+    ownWords,
+    now,
+  };
 }

@@ -21,18 +21,44 @@ export function needsOf({ own, shared, isCharacter }: Role, knowledge: Knowledge
   });
   const categories = decideCategories(
     scoped(({ trades }) => trades),
-    scoped(({ parts }) => parts.filter(({ category }) => knowledge.trades.has(category.replaceAll('-', ' ')))),
-    { description: own.find(describesSomebody)?.statement, character: isCharacter ? at(own[0].statement, own[0].statement.clauseOf(wordAt(0))) : undefined },
+    scoped(({ parts }) =>
+      parts.filter(({ category }) => knowledge.trades.has(category.replaceAll('-', ' '))),
+    ),
+    {
+      description: own.find(describesSomebody)?.statement,
+      character: isCharacter
+        ? at(own[0].statement, own[0].statement.clauseOf(wordAt(0)))
+        : undefined,
+    },
   );
   const ids = categories.choices.map(({ value }) => value);
   return {
     categories,
-    genders: decideGenders(scoped(({ genders }) => genders), categories),
-    age: decideAge(scoped(({ ages }) => ages), categories),
-    height: decideHeight(scoped(({ heights }) => heights)),
-    levels: decideLevels(scoped(({ levels }) => levels), ids),
-    languages: decideLanguages(scoped(({ languages }) => languages), ids),
-    skills: decideSkills(scoped(({ skills }) => skills), categories, knowledge),
+    genders: decideGenders(
+      scoped(({ genders }) => genders),
+      categories,
+    ),
+    age: decideAge(
+      scoped(({ ages }) => ages),
+      categories,
+    ),
+    height: decideHeight(
+      scoped(({ heights }) => heights),
+      categories,
+    ),
+    levels: decideLevels(
+      scoped(({ levels }) => levels),
+      ids,
+    ),
+    languages: decideLanguages(
+      scoped(({ languages }) => languages),
+      ids,
+    ),
+    skills: decideSkills(
+      scoped(({ skills }) => skills),
+      categories,
+      knowledge,
+    ),
     places: decidePlaces(scoped(({ places }) => places)),
     words: own.flatMap(({ words }) => words),
     sort: own.flatMap(({ sorts }) => sorts).at(0),

@@ -26,9 +26,19 @@ export async function readBrief(text: string, knowledge: Knowledge): Promise<Bri
   };
 
   // A few words that say nothing else are a name, and a name that nobody has finds nobody.
-  const words = text.split(/\s+/).map((word) => printTerm({ text: word, whole: false })).filter(Boolean);
-  const isOnlyAName = search.evidence.every(({ field }) => field === 'q') && !search.params.q?.startsWith('"');
-  if (!isOnlyAName || words.length === 0 || words.length > MAX_NAME.words || text.length > MAX_NAME.length) return reading;
+  const words = text
+    .split(/\s+/)
+    .map((word) => printTerm({ text: word, whole: false }))
+    .filter(Boolean);
+  const isOnlyAName =
+    search.evidence.every(({ field }) => field === 'q') && !search.params.q?.startsWith('"');
+  if (
+    !isOnlyAName ||
+    words.length === 0 ||
+    words.length > MAX_NAME.words ||
+    text.length > MAX_NAME.length
+  )
+    return reading;
   const evidence = words.map((word) => ({ field: 'q' as const, value: word, words: word }));
   return { ...reading, params: { q: words.join(' ') }, evidence, ignored: [] };
 }

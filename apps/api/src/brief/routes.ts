@@ -1,4 +1,9 @@
-import { breakdownReading, breakdownRequest, briefReading, briefRequest } from '@callboard/contract';
+import {
+  breakdownReading,
+  breakdownRequest,
+  briefReading,
+  briefRequest,
+} from '@callboard/contract';
 import type { Routes } from '../http/routes';
 import type { SearchContext } from '../search/service';
 import { knowledgeOf } from './knowledge';
@@ -6,11 +11,16 @@ import { readBreakdown } from './read-breakdown';
 import { readBrief } from './read-brief';
 
 export const briefRoutes: Routes<SearchContext> = async (app, { context: { search } }) => {
-  const interpret = async ({ text }: { text: string }) => readBrief(text, await knowledgeOf(search));
+  const interpret = async ({ text }: { text: string }) =>
+    readBrief(text, await knowledgeOf(search));
   const response = { 200: briefReading };
 
-  app.get('/artists/interpret', { schema: { querystring: briefRequest, response } }, ({ query }) => interpret(query));
-  app.post('/artists/interpret', { schema: { body: briefRequest, response } }, ({ body }) => interpret(body));
+  app.get('/artists/interpret', { schema: { querystring: briefRequest, response } }, ({ query }) =>
+    interpret(query),
+  );
+  app.post('/artists/interpret', { schema: { body: briefRequest, response } }, ({ body }) =>
+    interpret(body),
+  );
   app.post(
     '/breakdowns/read',
     { schema: { body: breakdownRequest, response: { 200: breakdownReading } } },

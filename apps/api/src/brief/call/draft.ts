@@ -18,7 +18,11 @@ export function draftOf(role: Role, needs: Needs, now: Date): CallFromNotice {
   return {
     title: roleTitle(role, needs),
     categoryId: categories.choices.at(0)?.value,
-    description: role.lines.map(({ text }) => text).join('\n').slice(0, MAX_DESCRIPTION).toWellFormed(),
+    description: role.lines
+      .map(({ text }) => text)
+      .join('\n')
+      .slice(0, MAX_DESCRIPTION)
+      .toWellFormed(),
     gender: genders.length === 1 ? genders[0].value : 'any',
     ageMin: Math.min(MAX_AGE, age?.value.min ?? 0),
     ageMax: Math.min(MAX_AGE, age?.value.max ?? MAX_AGE),

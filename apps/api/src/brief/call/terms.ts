@@ -19,7 +19,11 @@ export function payNoteOf(own: Findings[], shared: Findings[]): string | undefin
   const ofPay = (findings: Findings[]) =>
     findings
       .map(({ statement }) => statement)
-      .filter((each) => each.label === 'pay' || (!each.zones.includes('story') && PAYS.test(each.keys(each.whole))));
+      .filter(
+        (each) =>
+          each.label === 'pay' ||
+          (!each.zones.includes('story') && PAYS.test(each.keys(each.whole))),
+      );
   const statements = [ofPay(own), ofPay(shared)].find(({ length }) => length > 0) ?? [];
   const sentences = statements.map((each) => each.text(each.whole));
   return sentences.join('. ').slice(0, MAX_PAY_NOTE).toWellFormed() || undefined;
@@ -27,8 +31,10 @@ export function payNoteOf(own: Findings[], shared: Findings[]): string | undefin
 
 const DATED = holds(`${MONTH}|\\d\\d? / \\d\\d?|\\d{4} - \\d\\d - \\d\\d`);
 const CUES = {
-  deadline: /\b(?:deadline|last date|closing date|closes?|expires?|due|no later than|(?:apply|send|submi\w+|register|mail|email|tapes?|applications?|entries|dm|share|reply)\b.*\b(?:by|before|until|till))\b/gi,
-  other: /\b(?:auditions?|callbacks?|recalls?|casting|interviews?|posted|workshop|fitting|wardrobe)\b/gi,
+  deadline:
+    /\b(?:deadline|last date|closing date|closes?|expires?|due|no later than|(?:apply|send|submi\w+|register|mail|email|tapes?|applications?|entries|dm|share|reply)\b.*\b(?:by|before|until|till))\b/gi,
+  other:
+    /\b(?:auditions?|callbacks?|recalls?|casting|interviews?|posted|workshop|fitting|wardrobe)\b/gi,
   work: /\b(?:shoots?|shooting|film(?:s|ing)|rehears\w+|record\w+|perform\w*|runs?|contracts?|tour\w*|shows?|event|works?|dates?|season|opens|gig)\b/gi,
 };
 type Kind = keyof typeof CUES;
@@ -40,7 +46,9 @@ interface Dated {
 }
 
 const dayOf = (parts: ParsedComponents) =>
-  new Date(Date.UTC(parts.get('year') ?? 0, (parts.get('month') ?? 1) - 1, parts.get('day') ?? 1)).toISOString().slice(0, 10);
+  new Date(Date.UTC(parts.get('year') ?? 0, (parts.get('month') ?? 1) - 1, parts.get('day') ?? 1))
+    .toISOString()
+    .slice(0, 10);
 
 /** What the nearest cue before a date, or else its label, says that it is. */
 function kindOf(before: string, { label }: Statement): Kind | undefined {
@@ -56,7 +64,10 @@ function kindOf(before: string, { label }: Statement): Kind | undefined {
 const datedIn = new WeakMap<Statement, Dated[]>();
 
 function datesIn(statement: Statement, now: Date): Dated[] {
-  const text = statement.text(statement.whole).slice(0, MAX_DATED_LENGTH).replace(/(?<=\d(?:st|nd|rd|th)?) ?(?:&|and) ?(?=\d)/g, '-');
+  const text = statement
+    .text(statement.whole)
+    .slice(0, MAX_DATED_LENGTH)
+    .replace(/(?<=\d(?:st|nd|rd|th)?) ?(?:&|and) ?(?=\d)/g, '-');
   // 4/6 is April to some and June to others, so it is read only where another date settles it.
   const pairs = [...text.matchAll(/\b(\d\d?)\/(\d\d?)\b/g)];
   const isDayFirst = pairs.some(([, first]) => Number(first) > 12);
@@ -66,8 +77,19 @@ function datesIn(statement: Statement, now: Date): Dated[] {
   const since = new Date(now.getTime() - 30 * DAY_MS);
   return (isDayFirst || isNamedDayFirst ? en.GB : en.casual)
     .parse(text, since, { forwardDate: true })
-    .filter(({ start, text: words }) => start.isCertain('day') && start.isCertain('month') && /\d/.test(words) && (isSettled || !words.includes('/')) && !/today|tomorrow|\b(?:days?|weeks?|months?|years?|hours?)\b/i.test(words))
-    .map(({ start, end, index }) => ({ kind: kindOf(text.slice(0, index), statement), first: dayOf(start), last: dayOf(end ?? start) }));
+    .filter(
+      ({ start, text: words }) =>
+        start.isCertain('day') &&
+        start.isCertain('month') &&
+        /\d/.test(words) &&
+        (isSettled || !words.includes('/')) &&
+        !/today|tomorrow|\b(?:days?|weeks?|months?|years?|hours?)\b/i.test(words),
+    )
+    .map(({ start, end, index }) => ({
+      kind: kindOf(text.slice(0, index), statement),
+      first: dayOf(start),
+      last: dayOf(end ?? start),
+    }));
 }
 
 /** The deadline and the working dates, where the text gives them to the day. */
@@ -77,6 +99,13 @@ export function datesOf(findings: Findings[], now: Date) {
     .filter((each) => each.label !== 'story' && DATED.test(each.keys(each.whole)))
     .slice(0, MAX_DATED_SENTENCES)
     .flatMap((each) => datedIn.get(each) ?? datedIn.set(each, datesIn(each, now)).get(each) ?? []);
-  const days = dates.filter(({ kind }) => kind === 'work').flatMap(({ first, last }) => [first, last]).sort();
-  return { deadline: dates.find(({ kind }) => kind === 'deadline')?.last, workStart: days.at(0), workEnd: days.at(-1) };
+  const days = dates
+    .filter(({ kind }) => kind === 'work')
+    .flatMap(({ first, last }) => [first, last])
+    .sort();
+  return {
+    deadline: dates.find(({ kind }) => kind === 'deadline')?.last,
+    workStart: days.at(0),
+    workEnd: days.at(-1),
+  };
 }

@@ -9,18 +9,34 @@ import { BILLING, GENDERED, PRODUCTION, SEEKING } from '../text/words';
 
 const MAX_ROLE_TITLE = 120;
 const PROJECT_TITLE = { min: 2, max: 80 };
-const LEADS_IN = oneOf('\\d+|x|an?|needs?|needed|wanted|seeking|hiring|casting|required|urgent|urgently|also|we|are|looking|for|to|play|portray|role|part|character|of|name|is|and');
-const TRAILS_OFF = oneOf(`\\d+|x|needed|wanted|required|nos?|is|in|her|his|their|early|mid|late|an?|the|of|around|about|between|[mf]`);
+const LEADS_IN = oneOf(
+  '\\d+|x|an?|needs?|needed|wanted|seeking|hiring|casting|required|urgent|urgently|also|we|are|looking|for|to|play|portray|role|part|character|of|name|is|and',
+);
+const TRAILS_OFF = oneOf(
+  `\\d+|x|needed|wanted|required|nos?|is|in|her|his|their|early|mid|late|an?|the|of|around|about|between|[mf]`,
+);
 const ENDS_TITLE = oneOf('who|for|with|must|should|to|aged?');
-const ONLY_DESCRIBES = oneOf(`(?:(?:${GENDERED}|[mf]|any|all|genders?|or|and|/|aged?|years?|yrs?|old|early|mid|late|to|[\\d+-]\\S*|ft|cm)(?: |$))*`);
+const ONLY_DESCRIBES = oneOf(
+  `(?:(?:${GENDERED}|[mf]|any|all|genders?|or|and|/|aged?|years?|yrs?|old|early|mid|late|to|[\\d+-]\\S*|ft|cm)(?: |$))*`,
+);
 const ONLY_BILLS = oneOf(`(?:${BILLING})(?: role)?`);
 const ENDS_IN_GENDER = oneOf(GENDERED);
 
 function tidy(sentence: Sentence, { start, end }: Span) {
   while (start < end && LEADS_IN.test(sentence.keyAt(start))) start++;
   for (let at = start + 1; at < end; at++) if (ENDS_TITLE.test(sentence.keyAt(at))) end = at;
-  while (end > start && (TRAILS_OFF.test(sentence.keyAt(end - 1)) || !sentence.isWord(end - 1) && sentence.keyAt(end - 1) !== '"')) end--;
-  if (end - start > 1 && ENDS_IN_GENDER.test(sentence.keyAt(end - 1)) && /^(?:fe)?male$/.test(sentence.keyAt(end - 1))) end--;
+  while (
+    end > start &&
+    (TRAILS_OFF.test(sentence.keyAt(end - 1)) ||
+      (!sentence.isWord(end - 1) && sentence.keyAt(end - 1) !== '"'))
+  )
+    end--;
+  if (
+    end - start > 1 &&
+    ENDS_IN_GENDER.test(sentence.keyAt(end - 1)) &&
+    /^(?:fe)?male$/.test(sentence.keyAt(end - 1))
+  )
+    end--;
   return sentence.text({ start, end }).replace(/^["“'‘]|["”'’]$/g, '');
 }
 
@@ -32,9 +48,16 @@ function openingWords(findings: Findings[]) {
       if (statement.endsClause(at)) continue;
       const clause = statement.clauseOf(wordAt(at));
       let start = at;
-      if (/^\d\d|^(?:fe)?male$/.test(statement.keyAt(at)) && hasAge(each) && /\d/.test(statement.keys({ start, end: start + 2 }))) while (start < clause.end && ONLY_DESCRIBES.test(statement.keyAt(start))) start++;
+      if (
+        /^\d\d|^(?:fe)?male$/.test(statement.keyAt(at)) &&
+        hasAge(each) &&
+        /\d/.test(statement.keys({ start, end: start + 2 }))
+      )
+        while (start < clause.end && ONLY_DESCRIBES.test(statement.keyAt(start))) start++;
       const span = { start, end: start === 0 ? titleEnd(each) : clause.end };
-      const title = ONLY_DESCRIBES.test(statement.keys(span)) ? '' : tidy(statement, afterSeeking(statement, span));
+      const title = ONLY_DESCRIBES.test(statement.keys(span))
+        ? ''
+        : tidy(statement, afterSeeking(statement, span));
       if (title) return title;
       at = clause.end;
     }
@@ -55,16 +78,26 @@ function nameOfPart({ lines, own }: Role, { categories, genders, age }: Needs) {
   const [mention] = categories.mentions;
   const isActed = !mention || mention.trade.category === 'actor';
   const head = lines.find((line) => shapeOf(line) === 'named' && line.findings.some(hasAge));
-  const part = own.flatMap(({ parts }) => parts).find(({ statement, start, isSure }) => isSure && statement.zones[start] === 'character');
+  const part = own
+    .flatMap(({ parts }) => parts)
+    .find(({ statement, start, isSure }) => isSure && statement.zones[start] === 'character');
   const played = part && tidy(part.statement, part);
   if (isActed && (played || head)) return played || openingWords(head?.findings ?? []);
   if (!mention || mention.standing < STANDING.passing) {
     const from = (genders.at(0) ?? age)?.from;
-    return from && tidy(from.statement, afterSeeking(from.statement, from.statement.clauseOf(from)));
+    return (
+      from && tidy(from.statement, afterSeeking(from.statement, from.statement.clauseOf(from)))
+    );
   }
   let { start } = mention;
   const { statement } = mention;
-  while (mention.start - start < 3 && statement.isWord(start - 1) && !isFiller(statement.keyAt(start - 1)) && !/^\d/.test(statement.keyAt(start - 1))) start--;
+  while (
+    mention.start - start < 3 &&
+    statement.isWord(start - 1) &&
+    !isFiller(statement.keyAt(start - 1)) &&
+    !/^\d/.test(statement.keyAt(start - 1))
+  )
+    start--;
   return statement.text({ start, end: mention.end });
 }
 
@@ -74,13 +107,18 @@ export function roleTitle(role: Role, needs: Needs): string {
   const opening = openingWords(isBare && labelled ? labelled.findings : role.own);
   const named = role.hasHead ? opening : nameOfPart(role, needs);
   const isBilling = named && role.hasHead && ONLY_BILLS.test(named.toLowerCase());
-  const name = isBilling ? /^[^:(,]*[:–—-] +(\p{Lu}[\p{L}.]+(?: \p{Lu}\p{L}+)?) ?[,(]/u.exec(role.lines[0].text)?.[1] : undefined;
-  const title = (name && !ONLY_DESCRIBES.test(name.toLowerCase()) ? `${name} (${named})` : named) || (role.lines[0]?.text.split(/[.!?] /)[0] ?? '');
+  const name = isBilling
+    ? /^[^:(,]*[:–—-] +(\p{Lu}[\p{L}.]+(?: \p{Lu}\p{L}+)?) ?[,(]/u.exec(role.lines[0].text)?.[1]
+    : undefined;
+  const title =
+    (name && !ONLY_DESCRIBES.test(name.toLowerCase()) ? `${name} (${named})` : named) ||
+    (role.lines[0]?.text.split(/[.!?] /)[0] ?? '');
   return (title.charAt(0).toUpperCase() + title.slice(1)).slice(0, MAX_ROLE_TITLE).toWellFormed();
 }
 
 const QUOTED = phrase('"');
-const NOT_A_TITLE = /\b(?:casting|auditions?|call|required|requirements?|needed|wanted|urgent|hiring|looking|seeking|forwarded|hi|hello|dear|roles|breakdown)\b/;
+const NOT_A_TITLE =
+  /\b(?:casting|auditions?|call|required|requirements?|needed|wanted|urgent|hiring|looking|seeking|forwarded|hi|hello|dear|roles|breakdown)\b/;
 const IS_ONLY_A_KIND = oneOf(`(?:\\w+ ){0,2}(?:${PRODUCTION})`);
 
 /** From a "Title:" field, from quotes before the first role, or from a first line that is one. */
@@ -88,11 +126,28 @@ export function projectTitle(lines: ReadLine[], roles: Role[]): string | null {
   const firstRole = roles[0]?.hasHead ? lines.indexOf(roles[0].lines[0]) : lines.length;
   const opening = lines.slice(0, Math.min(firstRole, 8));
   const statements = opening.flatMap((line) => line.statements);
-  const quoted = statements.flatMap((statement) => statement.find(QUOTED).map((span) => statement.text(span).slice(1, -1)));
+  const quoted = statements.flatMap((statement) =>
+    statement.find(QUOTED).map((span) => statement.text(span).slice(1, -1)),
+  );
   const field = statements.find(({ label, opensLine }) => label === 'title' && opensLine);
   const first = opening.at(0)?.statements.at(0);
   const clause = first?.clauseOf(wordAt(0));
-  const isTitleLine = first && clause && !first.isTyped && !first.label && clause.end <= 6 && roles[0].hasHead && first.startsUpperCase(clause.end - 1) && !NOT_A_TITLE.test(first.keys(clause)) && !IS_ONLY_A_KIND.test(first.keys(clause));
-  const title = (quoted.find((text) => /^[\p{Lu}\d]/u.test(text)) ?? field?.text(field.clauseOf(wordAt(0))) ?? (isTitleLine ? first.text(clause) : '')).replace(/[,.]$/, '').trim();
+  const isTitleLine =
+    first &&
+    clause &&
+    !first.isTyped &&
+    !first.label &&
+    clause.end <= 6 &&
+    roles[0].hasHead &&
+    first.startsUpperCase(clause.end - 1) &&
+    !NOT_A_TITLE.test(first.keys(clause)) &&
+    !IS_ONLY_A_KIND.test(first.keys(clause));
+  const title = (
+    quoted.find((text) => /^[\p{Lu}\d]/u.test(text)) ??
+    field?.text(field.clauseOf(wordAt(0))) ??
+    (isTitleLine ? first.text(clause) : '')
+  )
+    .replace(/[,.]$/, '')
+    .trim();
   return title.length >= PROJECT_TITLE.min && title.length <= PROJECT_TITLE.max ? title : null;
 }

@@ -2,7 +2,8 @@ import { phrase } from '../text/sentence';
 import { between, type Bounds } from './bounds';
 
 const PART = 'early|mid|middle|late';
-const DECADE = '[2-9]0s|(?<=(?:early|mid|late|her|his|their) )teens|teens(?= (?:-|to|or|/) )|[2-9]0 somethings?';
+const DECADE =
+  '[2-9]0s|(?<=(?:early|mid|late|her|his|their) )teens|teens(?= (?:-|to|or|/) )|[2-9]0 somethings?';
 export const DECADES = phrase(
   `(?<cue>(?:in )?(?:her|his|their|your) |age[ds]? (?:[:-] )?)?(?:(?:${PART})(?: (?:-|to|or|/))? |\\d\\d (?:-|to) )*(?:${DECADE})` +
     `(?: (?:-|to|or|and|/|through) (?:(?:${PART}) )?(?:${DECADE}|\\d\\d))*(?<open> (?:\\+|plus|upwards|(?:and|or) (?:older|over|above|up)))?`,
@@ -23,7 +24,9 @@ export function decadeBounds(keys: string): Bounds {
     years.push(...(YEARS_INTO_DECADE.get(word) ?? []));
     if (word !== 'teens' && !/^\d/.test(word)) continue;
     if (years.length === 0) years = word.endsWith('s') ? [0, 9] : [0];
-    ages.push(...years.map((year) => (word === 'teens' ? Math.max(13, 10 + year) : parseInt(word) + year)));
+    ages.push(
+      ...years.map((year) => (word === 'teens' ? Math.max(13, 10 + year) : parseInt(word) + year)),
+    );
     years = [];
   }
   return between(...ages);

@@ -43,7 +43,8 @@ export interface Measure extends Span {
 
 /** Finds "25", "25 to 35", "under 25" or "25 and over", for any kind of value, label and unit. */
 export function measureFinder(value: string, label: string, unit: string) {
-  const labelled = (name: string) => `(?:(?<${name}>${label})(?: (?:of|is|should be|must be|limit|[:-]))? )?`;
+  const labelled = (name: string) =>
+    `(?:(?<${name}>${label})(?: (?:of|is|should be|must be|limit|[:-]))? )?`;
   const units = (name: string) => `(?: (?<${name}>${unit}))?`;
   const pattern = phrase(
     `${labelled('label1')}(?:(?:${named('before', BEFORE)}) )?${labelled('label2')}` +

@@ -6,7 +6,11 @@ export interface Finding extends Span {
   statement: Statement;
 }
 
-export const at = (statement: Statement, { start, end }: Span): Finding => ({ statement, start, end });
+export const at = (statement: Statement, { start, end }: Span): Finding => ({
+  statement,
+  start,
+  end,
+});
 
 /** A filter or a wish, and the words that it came from. */
 export interface Choice<Value> {
@@ -26,8 +30,3 @@ export function best<Found>(findings: Found[], scoreOf: (finding: Found) => numb
   const top = scores.reduce((most, score) => Math.max(most, score), 0);
   return top > 0 ? findings.filter((_, place) => scores[place] === top) : [];
 }
-
-const PLAYS_PARTS = ['actor', 'model', 'voice-artist'];
-/** A character's gender and age are these artists' own. A stylist's client's are not. */
-export const playsParts = (categories: string[]) =>
-  categories.length === 0 || categories.some((category) => PLAYS_PARTS.includes(category));

@@ -2,6 +2,8 @@ import { isWanted } from '../structure/stance';
 import { STANDING, standingOf } from '../structure/standing';
 import type { Statement } from '../structure/statement';
 import { between, combined, measureFinder, type Bounds, type Measure } from './bounds';
+import type { Categories } from './category';
+import { mayBeTheirs } from './subject';
 import { at, best, type Choice, type Finding, type Scoped } from './finding';
 
 export interface HeightFinding extends Finding {
@@ -49,23 +51,53 @@ function isHeight(statement: Statement, measure: Measure) {
   const { comparison, first, second = '', isLabelled, hasUnit } = measure;
   if (isLabelled || hasUnit || statement.label === 'height') return true;
   if (/^(?:falls?|drops?|stage|high|wide|long)/.test(statement.after(measure))) return false;
-  const inCentimetres = /^(1[4-9]|2[01])\d/.test(first) && comparison !== 'exactly' && statement.isTyped;
-  return inCentimetres || /[a-z]/.test(first + second) || (/^[4-6]\.\d/.test(first) && (comparison !== 'exactly' || statement.isTyped));
+  const inCentimetres =
+    /^(1[4-9]|2[01])\d/.test(first) && comparison !== 'exactly' && statement.isTyped;
+  return (
+    inCentimetres ||
+    /[a-z]/.test(first + second) ||
+    (/^[4-6]\.\d/.test(first) && (comparison !== 'exactly' || statement.isTyped))
+  );
 }
 
 export function findHeights(statement: Statement): HeightFinding[] {
   return findMeasures(statement).flatMap((measure) => {
     if (!isHeight(statement, measure)) return [];
     const bounds = boundsOf(measure);
-    if (!Object.values(bounds).every((cm) => cm >= PLAUSIBLE_CM.min && cm <= PLAUSIBLE_CM.max)) return [];
-    const isOfArtist = standingOf(statement, measure) > STANDING.aside || statement.zones[measure.start] === 'other' && (statement.label === 'look' || measure.isLabelled);
-    const found = isOfArtist && isWanted(statement, measure) ? [{ ...at(statement, measure), bounds, standing: standingOf(statement, measure), isExact: measure.comparison === 'exactly' }] : [];
+    if (!Object.values(bounds).every((cm) => cm >= PLAUSIBLE_CM.min && cm <= PLAUSIBLE_CM.max))
+      return [];
+    const isOfArtist =
+      standingOf(statement, measure) > STANDING.aside ||
+      (statement.zones[measure.start] === 'other' &&
+        (statement.label === 'look' || measure.isLabelled));
+    const found =
+      isOfArtist && isWanted(statement, measure)
+        ? [
+            {
+              ...at(statement, measure),
+              bounds,
+              standing: standingOf(statement, measure),
+              isExact: measure.comparison === 'exactly',
+            },
+          ]
+        : [];
     statement.take(measure);
     return found;
   });
 }
 
-export function decideHeight({ own, shared }: Scoped<HeightFinding>): Choice<Bounds> | undefined {
-  const [first, ...rest] = best(own.length > 0 ? own : shared, ({ standing, isExact }) => (standing >= STANDING.stated ? 3 : 1) + Number(!isExact));
-  return first && { value: rest.reduce((all, { bounds }) => combined(all, bounds), first.bounds), from: first };
+export function decideHeight(
+  { own, shared }: Scoped<HeightFinding>,
+  categories: Categories,
+): Choice<Bounds> | undefined {
+  const [first, ...rest] = best(
+    (own.length > 0 ? own : shared).filter((each) => mayBeTheirs(each, categories)),
+    ({ standing, isExact }) => (standing >= STANDING.stated ? 3 : 1) + Number(!isExact),
+  );
+  return (
+    first && {
+      value: rest.reduce((all, { bounds }) => combined(all, bounds), first.bounds),
+      from: first,
+    }
+  );
 }

@@ -16,7 +16,10 @@ export interface LevelFinding extends Finding {
 }
 
 const LEVELS: [words: string, Experience[]][] = [
-  ['semi (?:pro|professional)s?|mid (?:level|career|weight)|midweight|intermediate|some experience', ['mid']],
+  [
+    'semi (?:pro|professional)s?|mid (?:level|career|weight)|midweight|intermediate|some experience',
+    ['mid'],
+  ],
   [
     '(?:new|fresh) (?:faces?|talent)|new ?comers?|freshers?|beginners?|novices?|amateurs?|debutante?s?|first timers?|aspiring|' +
       'upcoming|up and coming|entry level|inexperienced|newbies?|junior(?! artist)|(?<=^ |, )new(?= ,| $)|new(?= (?:female|male|models?|actors?))',
@@ -30,7 +33,9 @@ const LEVELS: [words: string, Experience[]][] = [
   ['experienced(?! (?:in|with|at))', ['mid', 'pro']],
 ];
 const PHRASES = LEVELS.map(([words, levels]) => ({ pattern: phrase(words), levels }));
-const OPEN_TO_ALL = phrase('(?:any|all) (?:experience )?levels|no (?:[a-z]+ ){0,2}experience|experience (?:is )?not (?:needed|required|necessary)');
+const OPEN_TO_ALL = phrase(
+  '(?:any|all) (?:experience )?levels|no (?:[a-z]+ ){0,2}experience|experience (?:is )?not (?:needed|required|necessary)',
+);
 const HAS_WORKED = phrase('professional (?:[a-z]+ )?(?:experience|credits)');
 const IS_A_NOUN = /(?:s|face|talent|comer|fresher)$/;
 const OF_PEOPLE = startsWith(`(?:(?:${GENDERED}) )?(?:${PEOPLE}|only)`);
@@ -48,28 +53,51 @@ export function findYearsOfExperience(statement: Statement): LevelFinding[] {
   return findYears(statement).flatMap((measure) => {
     const { comparison, first, second, hasUnit, isLabelled } = measure;
     const after = statement.after(measure);
-    const isOld = /\bold|\bage/.test(`${statement.keys(measure)} ${statement.keyAt(measure.end)} ${statement.keyAt(measure.start - 1)}`);
+    const isOld = /\bold|\bage/.test(
+      `${statement.keys(measure)} ${statement.keyAt(measure.end)} ${statement.keyAt(measure.start - 1)}`,
+    );
     if (!hasUnit || isOld) return [];
     if (OF_TRAINING.test(after)) statement.take(measure);
     // In a notice for crew, "3+ years" with no more said is never an age.
-    const isTooFewForAnAge = comparison === 'atLeast' && Number(first) <= 10 && statement.zones[measure.start] === undefined && !/\b(?:kids?|child\w*|boys?|girls?)\b/.test(statement.keys(statement.whole));
-    const isExperience = isLabelled || statement.label === 'level' || OF_EXPERIENCE.test(after) || AFTER_EXPERIENCE.test(statement.before(measure)) || isTooFewForAnAge;
+    const isTooFewForAnAge =
+      comparison === 'atLeast' &&
+      Number(first) <= 10 &&
+      statement.zones[measure.start] === undefined &&
+      !/\b(?:kids?|child\w*|boys?|girls?)\b/.test(statement.keys(statement.whole));
+    const isExperience =
+      isLabelled ||
+      statement.label === 'level' ||
+      OF_EXPERIENCE.test(after) ||
+      AFTER_EXPERIENCE.test(statement.before(measure)) ||
+      isTooFewForAnAge;
     if (!isExperience || OF_TRAINING.test(after) || (Number(first) >= 18 && second)) return [];
-    const isOfArtist = standingOf(statement, measure) !== STANDING.character && statement.zones[measure.start] !== 'story' && !/\b(?:we|our) (?:have|has|are)\b/.test(statement.before(measure));
+    const isOfArtist =
+      standingOf(statement, measure) !== STANDING.character &&
+      statement.zones[measure.start] !== 'story' &&
+      !/\b(?:we|our) (?:have|has|are)\b/.test(statement.before(measure));
     const stance = stanceOf(statement, measure);
     statement.take(measure);
     const isCeiling = comparison === 'atMost' || comparison === 'below';
     const fewest = isCeiling ? 0 : Math.min(Number(first), Number(second ?? first));
     const ceiling = Number(first) - (comparison === 'below' ? 1 : 0);
     const most = second ? Math.max(Number(first), Number(second)) : isCeiling ? ceiling : Infinity;
-    const levels = (stance ?? 'must') === 'must' ? EXPERIENCE_LEVELS.slice(levelAfter(fewest), levelAfter(most) + 1) : EXPERIENCE_LEVELS;
+    const levels =
+      (stance ?? 'must') === 'must'
+        ? EXPERIENCE_LEVELS.slice(levelAfter(fewest), levelAfter(most) + 1)
+        : EXPERIENCE_LEVELS;
     return isOfArtist ? [{ ...at(statement, measure), levels, isInYears: true }] : [];
   });
 }
 
 export function findLevels(statement: Statement, trades: TradeFinding[]): LevelFinding[] {
-  const level = (span: Span, levels: readonly Experience[]) => ({ ...at(statement, span), levels, isInYears: false });
-  const found: LevelFinding[] = statement.find(OPEN_TO_ALL).map((span) => level(span, EXPERIENCE_LEVELS));
+  const level = (span: Span, levels: readonly Experience[]) => ({
+    ...at(statement, span),
+    levels,
+    isInYears: false,
+  });
+  const found: LevelFinding[] = statement
+    .find(OPEN_TO_ALL)
+    .map((span) => level(span, EXPERIENCE_LEVELS));
   for (const span of statement.find(HAS_WORKED)) {
     const isAsked = stanceOf(statement, span) === 'must' && !statement.zones[span.start];
     found.push(level(span, isAsked ? ['mid', 'pro'] : EXPERIENCE_LEVELS));
@@ -80,22 +108,48 @@ export function findLevels(statement: Statement, trades: TradeFinding[]): LevelF
       const [, after] = statement.sidesOf(span);
       const stance = stanceOf(statement, span);
       const standing = standingOf(statement, span);
-      const ofTrade = trades.find((each) => each.standing >= STANDING.stated && each.start >= span.end && each.start <= span.end + 3 && !/^(?:[,:-]|for|with|in) /.test(`${statement.keyAt(span.end)} `));
+      const ofTrade = trades.find(
+        (each) =>
+          each.standing >= STANDING.stated &&
+          each.start >= span.end &&
+          each.start <= span.end + 3 &&
+          !/^(?:[,:-]|for|with|in) /.test(`${statement.keyAt(span.end)} `),
+      );
       const isNoun = IS_A_NOUN.test(statement.keys(span));
-      const isOfArtist = ofTrade || OF_PEOPLE.test(after) || statement.label === 'level' || (statement.isTyped && (isNoun || !after)) || (isNoun && (standing === STANDING.sought || stance !== undefined));
-      if (!isOfArtist || statement.zones[span.start]) continue;
+      const isOfArtist =
+        ofTrade ||
+        OF_PEOPLE.test(after) ||
+        statement.label === 'level' ||
+        (statement.isTyped && (isNoun || !after)) ||
+        (isNoun && (standing === STANDING.sought || stance !== undefined));
+      const meansOld =
+        statement.keys(span) === 'senior' &&
+        /actor|model/.test(ofTrade?.trade.category ?? (/^(?:fe)?male/.test(after) ? 'actor' : ''));
+      if (!isOfArtist || meansOld || statement.zones[span.start]) continue;
       if (stance === 'nice' || stance === 'waived') found.push(level(span, EXPERIENCE_LEVELS));
-      else if (stance === 'unwanted') found.push(level(span, EXPERIENCE_LEVELS.filter((each) => !levels.includes(each))));
-      else if (standing >= STANDING.stated) found.push({ ...level(span, levels), of: ofTrade?.trade.category });
+      else if (stance === 'unwanted')
+        found.push(
+          level(
+            span,
+            EXPERIENCE_LEVELS.filter((each) => !levels.includes(each)),
+          ),
+        );
+      else if (standing >= STANDING.stated)
+        found.push({ ...level(span, levels), of: ofTrade?.trade.category });
     }
   }
   return found;
 }
 
-export function decideLevels({ own, shared }: Scoped<LevelFinding>, categories: string[]): Choice<Experience>[] {
+export function decideLevels(
+  { own, shared }: Scoped<LevelFinding>,
+  categories: string[],
+): Choice<Experience>[] {
   const isTheirs = ({ of }: LevelFinding) => !of || categories.includes(of);
   const all = (own.some(isTheirs) ? own : shared).filter(isTheirs);
-  const inYears = all.filter(({ isInYears, levels }) => isInYears && levels.length < EXPERIENCE_LEVELS.length);
+  const inYears = all.filter(
+    ({ isInYears, levels }) => isInYears && levels.length < EXPERIENCE_LEVELS.length,
+  );
   const findings = inYears.length > 0 ? inYears.slice(0, 1) : all;
   const choices = EXPERIENCE_LEVELS.flatMap((value) => {
     const from = findings.find(({ levels }) => levels.includes(value));

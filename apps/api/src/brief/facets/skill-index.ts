@@ -37,19 +37,29 @@ const SPELLINGS: Record<string, string> = {
 };
 
 function plain(word: string) {
-  const singular = /^(?:news|blues|.{1,3}|.*[su]s)$/.test(word) ? word : word.replace(/ies$/, 'y').replace(/s$/, '');
+  const singular = /^(?:news|blues|.{1,3}|.*[su]s)$/.test(word)
+    ? word
+    : word.replace(/ies$/, 'y').replace(/s$/, '');
   return Object.hasOwn(SPELLINGS, singular) ? SPELLINGS[singular] : singular;
 }
 
 /** What the spellings of one skill share. Long borrowed words vary in their later vowels. */
 function keyOf(words: string[]) {
-  const key = words.map(plain).join('').replace(/^drivinglicense$/, 'driverlicense');
-  const isBorrowed = key.length >= LETTERS_OF_LONG_WORD && words.length === 1 && /^[a-z]+am$|^[a-z]+u$/.test(key);
+  const key = words
+    .map(plain)
+    .join('')
+    .replace(/^drivinglicense$/, 'driverlicense');
+  const isBorrowed =
+    key.length >= LETTERS_OF_LONG_WORD && words.length === 1 && /^[a-z]+am$|^[a-z]+u$/.test(key);
   return isBorrowed ? key.slice(0, 4) + key.slice(4).replace(/[aeiouh]/g, '') : key;
 }
 
 function coreOf(words: string[]) {
-  const core = words.join(' ').replace('make up', 'makeup').split(' ').filter((word) => !KIND_WORDS.has(plain(word)));
+  const core = words
+    .join(' ')
+    .replace('make up', 'makeup')
+    .split(' ')
+    .filter((word) => !KIND_WORDS.has(plain(word)));
   return core.length > 0 ? core : words;
 }
 
@@ -73,9 +83,12 @@ export async function skillIndexOf({ table, fields }: ArtistIndex) {
 
   const holdersOf = (code: number) => fields.skills.totalOf(code);
   const wordsAt = (code: number) => lexicon.texts[code].split(' ');
-  const heldWith = (word: string) => [lexicon.words.get(word) ?? []].flat().filter((code) => holdersOf(code) > 0);
-  const commonest = (codes: number[]) => codes.sort((a, b) => holdersOf(b) - holdersOf(a)).slice(0, MAX_SPELLINGS);
-  const wholeTerms = (codes: number[]) => codes.map((code) => ({ text: lexicon.label(code), whole: true }));
+  const heldWith = (word: string) =>
+    [lexicon.words.get(word) ?? []].flat().filter((code) => holdersOf(code) > 0);
+  const commonest = (codes: number[]) =>
+    codes.sort((a, b) => holdersOf(b) - holdersOf(a)).slice(0, MAX_SPELLINGS);
+  const wholeTerms = (codes: number[]) =>
+    codes.map((code) => ({ text: lexicon.label(code), whole: true }));
 
   /** A bare word is matched as a prefix, so "kathak" would also find Kathakali. */
   function beginsAnother(word: string) {
@@ -92,15 +105,31 @@ export async function skillIndexOf({ table, fields }: ArtistIndex) {
       const id = keyOf(core);
       const codes = commonest((groups.byCore.get(id) ?? []).filter((code) => holdersOf(code) > 0));
       if (codes.length === 0) return undefined;
-      const standsAlone = codes.some((code) => keyOf(wordsAt(code)) === id) || core.length > 1 || !isOrdinary(core[0]);
-      const kind = words.filter((word) => !core.includes(word)).join('').slice(0, 4);
-      const alike = standsAlone ? codes : codes.filter((code) => (kind ? wordsAt(code).join('').includes(kind) : isCued));
+      const standsAlone =
+        codes.some((code) => keyOf(wordsAt(code)) === id) ||
+        core.length > 1 ||
+        !isOrdinary(core[0]);
+      const kind = words
+        .filter((word) => !core.includes(word))
+        .join('')
+        .slice(0, 4);
+      const alike = standsAlone
+        ? codes
+        : codes.filter((code) => (kind ? wordsAt(code).join('').includes(kind) : isCued));
       if (alike.length === 0) return undefined;
       const label = lexicon.label(alike.find((code) => keyOf(wordsAt(code)) === id) ?? alike[0]);
       const spellings = [...new Set(alike.map((code) => coreOf(wordsAt(code)).join(' ')))];
-      const isSafe = standsAlone && spellings.every((text) => text.includes(' ') || !beginsAnother(text));
-      const shortest = spellings.filter((text) => !spellings.some((other) => other !== text && text.startsWith(other)));
-      return { id, label, isWhole: true, terms: isSafe ? shortest.map((text) => ({ text, whole: false })) : wholeTerms(alike) };
+      const isSafe =
+        standsAlone && spellings.every((text) => text.includes(' ') || !beginsAnother(text));
+      const shortest = spellings.filter(
+        (text) => !spellings.some((other) => other !== text && text.startsWith(other)),
+      );
+      return {
+        id,
+        label,
+        isWhole: true,
+        terms: isSafe ? shortest.map((text) => ({ text, whole: false })) : wholeTerms(alike),
+      };
     },
 
     /** The skills that have this among their words: "aerial" for "Aerial silks". */

@@ -11,7 +11,10 @@ const MAX_SKILL_WORDS = 4;
 
 /** What else a skill is called, for when no artist has it in the notice's own words. */
 const OTHER_NAMES: [RegExp, string][] = [
-  [oneOf('rid(?:e|es|ing) (?:an? )?horses?|horse(?:back)? riders?|equestrians?|horsemanship'), 'horse riding'],
+  [
+    oneOf('rid(?:e|es|ing) (?:an? )?horses?|horse(?:back)? riders?|equestrians?|horsemanship'),
+    'horse riding',
+  ],
   [oneOf('ramp(?: walk)?|catwalk'), 'runway'],
   [oneOf('comedy timing|comedic timing'), 'comic timing'],
   [oneOf('mocap|mo cap|performance capture'), 'motion capture'],
@@ -38,22 +41,37 @@ const MEANS_NOTHING = oneOf(
     'session|solo|backing|wardrobe|script|content|event|social|media|show|ad|dialogue|english|indian|american|british|western|physical|natural|real|professional|full',
 );
 const DOES_IT = endsWith('can|to|must|should|who|and|or|also|will');
-const OF_A_KIND = startsWith('dance|dancing|dancers?|singing|singers?|vocal\\w*|music|musicians?|make ?up|photograph\\w+|models?|technique|training|trained|skills|experience|background');
+const OF_A_KIND = startsWith(
+  'dance|dancing|dancers?|singing|singers?|vocal\\w*|music|musicians?|make ?up|photograph\\w+|models?|technique|training|trained|skills|experience|background',
+);
 
 /** "swim", "swims" and "swimmer" give "swimming". */
 function activitiesOf(word: string) {
   const stem = word.replace(/(?<!s)s$/, '').replace(/(?:er|e)$/, '');
-  return stem.length < 3 ? [] : [`${stem}ing`, `${stem}${stem.slice(-1)}ing`, ...(/^danc/.test(word) ? ['dance'] : [])];
+  return stem.length < 3
+    ? []
+    : [`${stem}ing`, `${stem}${stem.slice(-1)}ing`, ...(/^danc/.test(word) ? ['dance'] : [])];
 }
 
 export const skillNamed = (skills: SkillIndex, name: string) =>
   skills.named(name.split(' '), true) ?? (name.includes(' ') ? undefined : skills.holding(name));
 
-function skillAt(statement: Statement, span: Span, keys: string, { skills, trades }: Knowledge): Skill | undefined {
+function skillAt(
+  statement: Statement,
+  span: Span,
+  keys: string,
+  { skills, trades }: Knowledge,
+): Skill | undefined {
   const words = keys.split(' ');
   const last = words[words.length - 1];
   if (everydayLanguageNamed(keys) && !statement.isTyped) return undefined;
-  if (words.length === 1 && (isFiller(keys) || /^(?:\d|.$)/.test(keys) || (MEANS_NOTHING.test(keys) && statement.length > 1))) return undefined;
+  if (
+    words.length === 1 &&
+    (isFiller(keys) ||
+      /^(?:\d|.$)/.test(keys) ||
+      (MEANS_NOTHING.test(keys) && statement.length > 1))
+  )
+    return undefined;
   if (trades.get(keys)?.isPerson) return undefined;
   const isOfAKind = OF_A_KIND.test(statement.after(span));
   const named = skills.named(words, false);
@@ -65,10 +83,26 @@ function skillAt(statement: Statement, span: Span, keys: string, { skills, trade
   for (const activity of isDone ? activitiesOf(last) : []) {
     const skill = skills.named([...words.slice(0, -1), activity], false);
     if (skill) return skill;
-    if (words.length === 1 && trades.has(activity)) return skills.holding(activity) ?? skills.holding(last);
+    if (words.length === 1 && trades.has(activity))
+      return skills.holding(activity) ?? skills.holding(last);
   }
-  if (words.length > 1 || isArea(keys) || NOT_A_LANGUAGE.test(statement.after(span)) && !isOfAKind) return undefined;
-  const standsOut = !isOrdinary(keys) || isOfAKind || /ing$/.test(keys) || !statement.sidesOf(span).join('') || statement.label === 'must' || trades.has(`${keys} player`) || trades.has(keys) || (span.start > 0 && statement.isCapitalised(span.start) && !statement.isCapitalised(span.start - 1));
+  if (
+    words.length > 1 ||
+    isArea(keys) ||
+    (NOT_A_LANGUAGE.test(statement.after(span)) && !isOfAKind)
+  )
+    return undefined;
+  const standsOut =
+    !isOrdinary(keys) ||
+    isOfAKind ||
+    /ing$/.test(keys) ||
+    !statement.sidesOf(span).join('') ||
+    statement.label === 'must' ||
+    trades.has(`${keys} player`) ||
+    trades.has(keys) ||
+    (span.start > 0 &&
+      statement.isCapitalised(span.start) &&
+      !statement.isCapitalised(span.start - 1));
   return standsOut ? skills.holding(keys) : undefined;
 }
 
@@ -77,9 +111,13 @@ export function skillMentions(statement: Statement, knowledge: Knowledge, onlyLo
   return statement.lookUp(MAX_SKILL_WORDS, (keys, span) => {
     const first = statement.keyAt(span.start);
     const isLong = span.end - span.start > 1;
-    if (isLong !== onlyLong || (isLong && /^(?:and|or|the|in|of|to|for|with)$/.test(first))) return undefined;
+    if (isLong !== onlyLong || (isLong && /^(?:and|or|the|in|of|to|for|with)$/.test(first)))
+      return undefined;
     // "Urdu diction" asks for the language, and "French horn" does not.
-    const isLanguage = isLong && (everydayLanguageNamed(keys) || (everydayLanguageNamed(first) && !NOT_A_LANGUAGE.test(keys.slice(first.length + 1))));
+    const isLanguage =
+      isLong &&
+      (everydayLanguageNamed(keys) ||
+        (everydayLanguageNamed(first) && !NOT_A_LANGUAGE.test(keys.slice(first.length + 1))));
     return isLanguage ? undefined : skillAt(statement, span, keys, knowledge);
   });
 }

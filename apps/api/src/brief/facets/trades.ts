@@ -57,10 +57,13 @@ const PEOPLE: Record<string, string> = {
     action director, fight director, stunt driver=precision driving|driving, stunt rider, stunt player`,
 };
 
-const INSTRUMENTS = `accordion, banjo, bansuri, bass, cajon, cello, clarinet, dhol, dholak, djembe, erhu,
+export const INSTRUMENTS =
+  `accordion, banjo, bansuri, bass, cajon, cello, clarinet, dhol, dholak, djembe, erhu,
   fiddle, flute, ghatam, guitar, harmonica, harmonium, harp, horn, keyboard, keys, kora, mandolin, mridangam,
   nadaswaram, oboe, oud, pedal steel, percussion, piano, santoor, sarangi, sarod, sax, saxophone, shehnai, sitar,
-  synth, tabla, trombone, trumpet, tuba, ukulele, veena, viola, violin, double bass, upright bass, bass guitar`;
+  synth, tabla, trombone, trumpet, tuba, ukulele, veena, viola, violin, double bass, upright bass, bass guitar`.split(
+    /,\s+/,
+  );
 
 const CRAFTS: Record<string, string> = {
   actor: 'acting, act, acts',
@@ -95,9 +98,10 @@ for (const [category, people] of Object.entries(PEOPLE)) {
     BUILT_IN.set(noun, trade).set(pluralOf(noun), trade);
   }
 }
-for (const instrument of INSTRUMENTS.split(/,\s+/)) {
+for (const instrument of INSTRUMENTS) {
   const trade = { category: 'musician', isPerson: true, skills: [instrument] };
-  for (const noun of ['player', 'players', 'artist', 'artists']) BUILT_IN.set(`${instrument} ${noun}`, trade);
+  for (const noun of ['player', 'players', 'artist', 'artists'])
+    BUILT_IN.set(`${instrument} ${noun}`, trade);
 }
 for (const [category, crafts] of Object.entries(CRAFTS)) {
   for (const craft of crafts.split(', ')) BUILT_IN.set(craft, { category, isPerson: false });

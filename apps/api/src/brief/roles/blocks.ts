@@ -1,5 +1,13 @@
 import type { Findings, ReadLine } from '../findings';
-import { describesSomebody, formOf, hasAge, hasGender, namesATrade, shapeOf, type Shape } from './heads';
+import {
+  describesSomebody,
+  formOf,
+  hasAge,
+  hasGender,
+  namesATrade,
+  shapeOf,
+  type Shape,
+} from './heads';
 
 /** The lines of one role. */
 export interface Block {
@@ -16,9 +24,20 @@ interface Page {
 
 /** How far below its first line a role says who it is for. */
 const LOOK_AHEAD = 4;
-const ENDS_ROLES = new Set<ReadLine['label']>(['roles', 'pay', 'deadline', 'dates', 'apply', 'story', 'company', 'note', 'place']);
+const ENDS_ROLES = new Set<ReadLine['label']>([
+  'roles',
+  'pay',
+  'deadline',
+  'dates',
+  'apply',
+  'story',
+  'company',
+  'note',
+  'place',
+]);
 
-export const has = (lines: ReadLine[], test: (findings: Findings) => boolean) => lines.some(({ findings }) => findings.some(test));
+export const has = (lines: ReadLine[], test: (findings: Findings) => boolean) =>
+  lines.some(({ findings }) => findings.some(test));
 
 function countsOf<Key>(keys: Key[]) {
   const counts = new Map<Key, number>();
@@ -31,24 +50,48 @@ function shapesOf(lines: ReadLine[]) {
   const [shapes, forms] = [lines.map(shapeOf), lines.map(formOf)];
   const namedWith = countsOf(forms.filter((form, at) => form && shapes[at] === 'named'));
   const first = shapes.findIndex((shape, at) => shape === 'named' && namedWith(forms[at]) >= 2);
-  const isInTheList = (at: number) => at > first || (at === first - 1 && !lines[first].opensParagraph && at > 0);
-  return shapes.map((shape, at) => (namedWith(forms[at]) >= 2 && isInTheList(at) ? 'named' : shape));
+  const isInTheList = (at: number) =>
+    at > first || (at === first - 1 && !lines[first].opensParagraph && at > 0);
+  return shapes.map((shape, at) =>
+    namedWith(forms[at]) >= 2 && isInTheList(at) ? 'named' : shape,
+  );
 }
 
 /** The first lines of the roles, where the writer has numbered or labelled them. */
 function markedHeads({ lines, shapes }: Page): Set<ReadLine> {
   const markOf = (line: ReadLine, at: number) =>
-    line.marker === 'number' && (!line.label || shapes[at]) ? 'number' : shapes[at] === 'labelled' ? line.text.slice(0, 4).toLowerCase() : undefined;
+    line.marker === 'number' && (!line.label || shapes[at])
+      ? 'number'
+      : shapes[at] === 'labelled'
+        ? line.text.slice(0, 4).toLowerCase()
+        : undefined;
   const marks = lines.map(markOf);
   for (const mark of [...new Set(marks)].slice(0, 6)) {
     const places = marks.flatMap((each, at) => (mark && each === mark ? at : []));
-    const isRole = (at: number, nth: number) => namesATrade(lines[at]) || has(lines.slice(at, Math.min(at + LOOK_AHEAD, places[nth + 1] ?? Infinity)), describesSomebody);
+    const isRole = (at: number, nth: number) =>
+      namesATrade(lines[at]) ||
+      has(
+        lines.slice(at, Math.min(at + LOOK_AHEAD, places[nth + 1] ?? Infinity)),
+        describesSomebody,
+      );
     // "Male, 30s" above each "Role: …" makes the label a detail.
-    const isDetail = mark !== 'number' && places.every((at) => !lines[at].opensParagraph && shapes[at - 1] === 'bare');
+    const isDetail =
+      mark !== 'number' &&
+      places.every((at) => !lines[at].opensParagraph && shapes[at - 1] === 'bare');
     const roles = places.filter(isRole);
     if (roles.length < 2 || isDetail) continue;
     // Numbered steps on how to apply may follow the roles.
-    return new Set(places.filter((at) => roles.includes(at) || (at < roles[roles.length - 1] && at > roles[0]) || shapes[at] === 'labelled' || (shapes[at] && at - roles[roles.length - 1] <= 2)).map((at) => lines[at]));
+    return new Set(
+      places
+        .filter(
+          (at) =>
+            roles.includes(at) ||
+            (at < roles[roles.length - 1] && at > roles[0]) ||
+            shapes[at] === 'labelled' ||
+            (shapes[at] && at - roles[roles.length - 1] <= 2),
+        )
+        .map((at) => lines[at]),
+    );
   }
   return new Set();
 }
@@ -57,28 +100,52 @@ function markedHeads({ lines, shapes }: Page): Set<ReadLine> {
 function detailsBelow({ lines, shapes }: Page, at: number) {
   const isTitle = !lines.slice(1, at + 1).some(({ opensParagraph }) => opensParagraph) && at < 3;
   const below = lines.slice(at + 1, at + LOOK_AHEAD);
-  const end = below.findIndex(({ opensParagraph }, place) => opensParagraph && (place > 0 || isTitle || shapes[at + 1] !== 'bare'));
+  const end = below.findIndex(
+    ({ opensParagraph }, place) =>
+      opensParagraph && (place > 0 || isTitle || shapes[at + 1] !== 'bare'),
+  );
   return end < 0 ? below : below.slice(0, end);
 }
 
 const isListItem = ({ lines, shapes }: Page, at: number) =>
-  (shapes[at] === 'named' || shapes[at] === 'bare') && shapes[at + 1] === shapes[at] && lines[at + 1].marker === lines[at].marker &&
-  ((has([lines[at]], hasAge) && has([lines[at + 1]], hasAge)) || (namesATrade(lines[at]) && namesATrade(lines[at + 1])) || (shapes[at] === 'named' && formOf(lines[at]) === formOf(lines[at + 1]) && formOf(lines[at]) !== undefined));
+  (shapes[at] === 'named' || shapes[at] === 'bare') &&
+  shapes[at + 1] === shapes[at] &&
+  lines[at + 1].marker === lines[at].marker &&
+  ((has([lines[at]], hasAge) && has([lines[at + 1]], hasAge)) ||
+    (namesATrade(lines[at]) && namesATrade(lines[at + 1])) ||
+    (shapes[at] === 'named' &&
+      formOf(lines[at]) === formOf(lines[at + 1]) &&
+      formOf(lines[at]) !== undefined));
 
 /** A line opens a new role when it says again what the last one has already said. */
 function opensRole(page: Page, at: number, last: Block | undefined) {
   const { lines, shapes } = page;
   const [line, shape] = [lines[at], shapes[at]];
-  const isAnotherTrade = last && namesATrade(line) && namesATrade(last.lines[0]) && line.marker === last.lines[0].marker;
+  const isAnotherTrade =
+    last && namesATrade(line) && namesATrade(last.lines[0]) && line.marker === last.lines[0].marker;
   if (shape === 'heading') {
     const below = detailsBelow(page, at);
-    const followsARole = last && has(last.lines, hasAge) && (shapes[at + 1] === 'bare' || lines[at + 1]?.label) && last.shape === 'heading' && has(below, hasAge);
-    return (!last || line.opensParagraph || isAnotherTrade || followsARole) && (namesATrade(line) || has([line, ...below], describesSomebody));
+    const followsARole =
+      last &&
+      has(last.lines, hasAge) &&
+      (shapes[at + 1] === 'bare' || lines[at + 1]?.label) &&
+      last.shape === 'heading' &&
+      has(below, hasAge);
+    return (
+      (!last || line.opensParagraph || isAnotherTrade || followsARole) &&
+      (namesATrade(line) || has([line, ...below], describesSomebody))
+    );
   }
   if (!last || isListItem(page, at) || (isAnotherTrade && line.marker)) return true;
-  const repeats = (test: (findings: Findings) => boolean) => has([line], test) && has(last.lines, test);
+  const repeats = (test: (findings: Findings) => boolean) =>
+    has([line], test) && has(last.lines, test);
   if (shape === 'labelled') return line.opensParagraph;
-  if (last.shape === shape && last.lines[0].marker === line.marker && (last.lines.length === 1 || line.opensParagraph || isAnotherTrade)) return shape === 'named' || repeats(hasAge) || repeats(hasGender);
+  if (
+    last.shape === shape &&
+    last.lines[0].marker === line.marker &&
+    (last.lines.length === 1 || line.opensParagraph || isAnotherTrade)
+  )
+    return shape === 'named' || repeats(hasAge) || repeats(hasGender);
   if (shape === 'bare') return repeats(hasAge) || (line.opensParagraph && last.lines.length > 1);
   return line.opensParagraph || repeats(hasAge);
 }
@@ -91,12 +158,27 @@ function blocksOf(page: Page, marked: Set<ReadLine>) {
     const shape = shapes[at];
     const standsApart = line.opensParagraph || line.text.endsWith(':');
     const isShort = shape === 'heading' || (!shape && !line.label && line.text.length < 30);
-    const headsAList = isShort && standsApart && !marked.has(line) && (marked.has(lines[at + 1]) || isListItem(page, at + 1));
-    const isAnExtra = blocks.length > 0 && line.opensParagraph && (shape === 'named' || shape === 'heading') && has([line, ...detailsBelow(page, at)], hasAge);
+    const headsAList =
+      isShort &&
+      standsApart &&
+      !marked.has(line) &&
+      (marked.has(lines[at + 1]) || isListItem(page, at + 1));
+    const isAnExtra =
+      blocks.length > 0 &&
+      line.opensParagraph &&
+      (shape === 'named' || shape === 'heading') &&
+      has([line, ...detailsBelow(page, at)], hasAge);
     if (marked.has(line)) blocks.push((open = { shape: shape ?? 'named', lines: [line], group }));
-    else if (headsAList) [open, group] = [undefined, at > 0 || has([line], hasGender) ? [line] : []];
-    else if (shape && (marked.size === 0 || isAnExtra) && opensRole(page, at, open)) blocks.push((open = { shape, lines: [line], group }));
-    else if (line.statements.length === 0 && ENDS_ROLES.has(line.label) && (line.opensParagraph || line.label === 'roles')) [open, group] = [undefined, []];
+    else if (headsAList)
+      [open, group] = [undefined, at > 0 || has([line], hasGender) ? [line] : []];
+    else if (shape && (marked.size === 0 || isAnExtra) && opensRole(page, at, open))
+      blocks.push((open = { shape, lines: [line], group }));
+    else if (
+      line.statements.length === 0 &&
+      ENDS_ROLES.has(line.label) &&
+      (line.opensParagraph || line.label === 'roles')
+    )
+      [open, group] = [undefined, []];
     else open?.lines.push(line);
   });
   return blocks;
@@ -104,18 +186,36 @@ function blocksOf(page: Page, marked: Set<ReadLine>) {
 
 /** A title or a signature can look like a role's first line, but seldom like the other roles'. */
 function realRoles(blocks: Block[], lines: ReadLine[]) {
-  const lookOf = ({ shape, lines: [head] }: Block) => `${head.marker} ${shape === 'bare'} ${namesATrade(head)}`;
-  const [lookingLike, formedLike] = [countsOf(blocks.map(lookOf)), countsOf(blocks.map(({ lines: [head] }) => formOf(head)))];
+  const lookOf = ({ shape, lines: [head] }: Block) =>
+    `${head.marker} ${shape === 'bare'} ${namesATrade(head)}`;
+  const [lookingLike, formedLike] = [
+    countsOf(blocks.map(lookOf)),
+    countsOf(blocks.map(({ lines: [head] }) => formOf(head))),
+  ];
   const isBulleted = blocks.filter(({ lines: [head] }) => head.marker).length >= 2;
   return blocks.filter((block, at) => {
     const [head] = block.lines;
     const own = block.lines.slice(0, LOOK_AHEAD);
     const isLikeOthers = lookingLike(lookOf(block)) > 1;
-    const hasTheirForm = formOf(head) !== undefined && formedLike(formOf(head)) > 1 && block.shape === 'named';
+    const hasTheirForm =
+      formOf(head) !== undefined && formedLike(formOf(head)) > 1 && block.shape === 'named';
     if (has([head], hasAge) && (head.marker || !isBulleted || at > 0)) return true;
     if (isBulleted && !head.marker) return at > 0 && has(own, hasAge);
-    if (head === lines[0] || head === lines[1] && !head.opensParagraph && at === 0 && block.shape === 'heading') return hasTheirForm || (has(own, hasAge) && isLikeOthers && !/\b(?:casting|required|needed|wanted|auditions?|requirement)\b/i.test(head.text));
-    return has(own, hasAge) || hasTheirForm || (isLikeOthers && (namesATrade(head) || has(own, hasGender)));
+    if (
+      head === lines[0] ||
+      (head === lines[1] && !head.opensParagraph && at === 0 && block.shape === 'heading')
+    )
+      return (
+        hasTheirForm ||
+        (has(own, hasAge) &&
+          isLikeOthers &&
+          !/\b(?:casting|required|needed|wanted|auditions?|requirement)\b/i.test(head.text))
+      );
+    return (
+      has(own, hasAge) ||
+      hasTheirForm ||
+      (isLikeOthers && (namesATrade(head) || has(own, hasGender)))
+    );
   });
 }
 

@@ -19,11 +19,15 @@ const MIN_WRAPPED_LINE = 50;
 
 const NUMBER = /^[^\p{L}\p{N}]{0,6}(?:\d\d?(?:[.)\]:](?!\d\d?\b)| ?[-–] (?=\p{L}))|[a-h]\))\s*/iu;
 const BULLET = /^\s*[^\p{L}\p{N}\s"“'‘([$£€₹]{1,6}\s*/u;
-const ABBREVIATION = oneOf('mrs?|ms|dr|st|mt|sgt|det|capt|lt|col|prof|rev|insp|jr|sr|approx|rs|min|max|no|vs|feat|incl|est|exp|[a-z]');
+const ABBREVIATION = oneOf(
+  'mrs?|ms|dr|st|mt|sgt|det|capt|lt|col|prof|rev|insp|jr|sr|approx|rs|min|max|no|vs|feat|incl|est|exp|[a-z]',
+);
 const MAY_END_SENTENCE = /^\s+[^\p{Ll}\d\s&+-]/u;
 const SHORTENED = oneOf('yrs?|ft|cms?|kms?|etc|hrs?|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec');
 /** These labels are also how a sentence may begin, so only a colon makes them one. */
-const NEEDS_COLON = oneOf('you.*|about|plus|ideally|send|apply|when|where|show|film|need|want|must|required');
+const NEEDS_COLON = oneOf(
+  'you.*|about|plus|ideally|send|apply|when|where|show|film|need|want|must|required',
+);
 
 /** The label at `start`, and where its value begins. */
 function labelAt(tokens: Token[], start: number) {
@@ -33,9 +37,13 @@ function labelAt(tokens: Token[], start: number) {
     words.push(tokens[at].key === '/' ? 'and' : tokens[at].key);
   }
   const [keys, mark] = [words.join(' '), tokens[at]?.key];
-  const isHeading = tokens.slice(at, at + 4).every(({ key }) => /^[,.:-]$/.test(key)) && tokens.length < at + 4;
+  const isHeading =
+    tokens.slice(at, at + 4).every(({ key }) => /^[,.:-]$/.test(key)) && tokens.length < at + 4;
   const isMarked = mark === ':' || (mark === '-' && !NEEDS_COLON.test(keys));
-  const label = isMarked || (isHeading && start === 0) ? (labelNamed(keys) ?? labelNamed(keys.replace(/ and .*/, ''))) : undefined;
+  const label =
+    isMarked || (isHeading && start === 0)
+      ? (labelNamed(keys) ?? labelNamed(keys.replace(/ and .*/, '')))
+      : undefined;
   return label && { label, end: isHeading ? tokens.length : at + 1 };
 }
 
@@ -56,7 +64,8 @@ function sentencesOf(source: string, tokens: Token[], section: Label | undefined
   let [label, current]: [Label | undefined, Token[] | undefined] = [section, undefined];
   for (let at = 0; at < tokens.length; at++) {
     const { key, from } = tokens[at];
-    const field: ReturnType<typeof labelAt> = !current || /^[,/]$/.test(tokens[at - 1].key) ? labelAt(tokens, at) : undefined;
+    const field: ReturnType<typeof labelAt> =
+      !current || /^[,/]$/.test(tokens[at - 1].key) ? labelAt(tokens, at) : undefined;
     if (field) [label, current, at] = [field.label, undefined, field.end - 1];
     else if (source[from] === '|') [label, current] = [section, undefined];
     else if (key === '.' || source[from] === ';') current = undefined;
@@ -71,11 +80,15 @@ function sentencesOf(source: string, tokens: Token[], section: Label | undefined
 /** Joins the lines that a mail program wrapped, and parts a list that was written in one line. */
 const relined = (text: string) =>
   text
-    .replace(new RegExp(`\\n(?<=[^\\n]{${MIN_WRAPPED_LINE}}[\\p{L},]\\n)(?=\\p{Ll}{2,}[ ,.])`, 'gu'), (end, at: number) =>
-      /^\p{Lu}/u.test(text.slice(text.lastIndexOf('\n', at - 1) + 1)) ? ' ' : end,
+    .replace(
+      new RegExp(`\\n(?<=[^\\n]{${MIN_WRAPPED_LINE}}[\\p{L},]\\n)(?=\\p{Ll}{2,}[ ,.])`, 'gu'),
+      (end, at: number) =>
+        /^\p{Lu}/u.test(text.slice(text.lastIndexOf('\n', at - 1) + 1)) ? ' ' : end,
     )
     .replace(/.+/g, (line) =>
-      /(?:^|[:,.!-] )\(?1[.)] /.test(line) && /\s\(?2[.)] /.test(line) ? line.replace(/ (?=\(?\d[.)] )/g, '\n') : line,
+      /(?:^|[:,.!-] )\(?1[.)] /.test(line) && /\s\(?2[.)] /.test(line)
+        ? line.replace(/ (?=\(?\d[.)] )/g, '\n')
+        : line,
     );
 
 function isTypedBrief(text: string) {
@@ -114,7 +127,13 @@ export function* linesOf(text: string): Generator<Line> {
       opensParagraph,
       label: field?.label,
       statements: statements.map(
-        ({ tokens: words, label }, at) => new Statement(source, words, { label, isTyped, isQuery: isTyped && whole.trim() === source.trim() && statements.length === 1, opensLine: at === 0 }),
+        ({ tokens: words, label }, at) =>
+          new Statement(source, words, {
+            label,
+            isTyped,
+            isQuery: isTyped && whole.trim() === source.trim() && statements.length === 1,
+            opensLine: at === 0,
+          }),
       ),
     };
     opensParagraph = false;

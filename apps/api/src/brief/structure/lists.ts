@@ -2,7 +2,9 @@ import { endsWith, holds, type Sentence, type Span } from '../text/sentence';
 
 const OR = holds('or|/|ya');
 const AND = holds('and|\\+|plus|with');
-const ANY_OF = endsWith('(?:either|(?:any|1|any 1) of(?: the following| these)?|any 1|at least 1(?: of)?)(?: [:,-])?');
+const ANY_OF = endsWith(
+  '(?:either|(?:any|1|any 1) of(?: the following| these)?|any 1|at least 1(?: of)?)(?: [:,-])?',
+);
 const ANY_WILL_DO = holds('either (?:is|will|language|1|works)|any 1|any of (?:these|them)');
 const MAX_GAP = 3;
 
@@ -15,7 +17,10 @@ export function alternativesOf<Item extends Span>(sentence: Sentence, items: Ite
     const [item, next] = [items[place], items.at(place + 1)];
     const gap = next && sentence.keys({ start: item.end, end: next.start });
     if (!next || gap === undefined || next.start - item.end > MAX_GAP) {
-      isOr = ANY_WILL_DO.test(sentence.after(item)) || ANY_OF.test(sentence.before(items[0])) || /^(?:, [^ ,]+ )*(?:, )?or /.test(sentence.after(item));
+      isOr =
+        ANY_WILL_DO.test(sentence.after(item)) ||
+        ANY_OF.test(sentence.before(items[0])) ||
+        /^(?:, [^ ,]+ )*(?:, )?or /.test(sentence.after(item));
       groups.unshift([item]);
       continue;
     }

@@ -26,5 +26,6 @@ const QUANTITIES = [
 ].map(phrase);
 
 export function hideQuantities(sentence: Sentence) {
-  for (const quantity of QUANTITIES) for (const span of sentence.find(quantity)) sentence.take(span);
+  for (const quantity of QUANTITIES)
+    for (const span of sentence.find(quantity)) sentence.take(span);
 }

@@ -4,8 +4,10 @@ import type { Statement } from './statement';
 /** Whether something is needed, wished for, not needed, or unwanted. */
 export type Stance = 'must' | 'nice' | 'waived' | 'unwanted';
 
-const NEEDED = 'required|needed|necessary|essential|mandatory|compulsory|(?:a )?must|a requirement|vital|crucial|imperative|important|expected|non negotiable|key|zaroori|chahiye';
-const DEMANDS = 'must|should|needs?(?: to)?|ha(?:s|ve) to|required?s?(?: to)?|requiring|needed|essential|mandatory|compulsory|expected to|calls for|demands';
+const NEEDED =
+  'required|needed|necessary|essential|mandatory|compulsory|(?:a )?must|a requirement|vital|crucial|imperative|important|expected|non negotiable|key|zaroori|chahiye';
+const DEMANDS =
+  'must|should|needs?(?: to)?|ha(?:s|ve) to|required?s?(?: to)?|requiring|needed|essential|mandatory|compulsory|expected to|calls for|demands';
 const ABILITY =
   'able to|ability to|can|knows?|knowing|knowledge|trained|certified|qualified|licensed|adept|capable|familiar|familiarity|training|skilled|skills|proficient|proficiency|fluent|fluency|native|speaks?|speaking|spoken|understands?|' +
   'experience|experienced|background|expert|expertise|specialis\\w+|specializ\\w+|versed|comfortable|confident|competent|command|mastery|grounding|' +
@@ -17,7 +19,7 @@ const BRIDGE = oneOf(
 );
 const OF_A_SKILL =
   'skills?|experience|exp|training|technique|background|knowledge|ability|abilities|fluency|proficiency|expertise|chops|credits?|portfolio|' +
-  'speaking|speakers?|language|diction|pronunciation|dance|dancing|singing|music|makeup|make up|styles?|work|playing|vocals|range';
+  'speaking|speakers?|language|diction|pronunciation|dance|dancing|singing|music|makeup|make up|styles?|work|vocals|range|[a-z]{4,}ing|[a-z]+graphy|direction';
 
 const DEMAND_LEAD = holds(DEMANDS);
 const MUST_LEAD = new RegExp(`^.*(?:^| )(?:${DEMANDS}|${ABILITY})(?: |$)`);
@@ -38,12 +40,16 @@ const NICE_TAIL = holds(
     '(?:nice|good|great) to have|(?:would|will|could) be (?:\\w+ )?(?:nice|great|good|lovely|wonderful|amazing|brilliant|fantastic|awesome|cool|considered)|' +
     '(?:can|may) (?:also )?apply|if possible|if you (?:have|can)|even better|wouldnt hurt|let us know|(?:ok|okay|fine)(?: too)?$|chalega|(?:or|/) (?:similar|equivalent|other|any)',
 );
-const WAIVED_TAIL = holds(`(?:not|isnt|arent|never) (?:\\w+ly |at all |be )?(?:${NEEDED}|a dealbreaker|an issue)|(?:doesnt|does not|dont) matter|no bar|(?:be|is|are) (?:provided|taught|supplied|given|dubbed)`);
+const WAIVED_TAIL = holds(
+  `(?:not|isnt|arent|never) (?:\\w+ly |at all |be )?(?:${NEEDED}|a dealbreaker|an issue)|(?:doesnt|does not|dont) matter|no bar|(?:be|is|are) (?:provided|taught|supplied|given|dubbed)`,
+);
 const MUST_TAIL = startsWith(
   `(?:(?:(?:and|or|/) [^ ]+(?: [^ ]+)?|${OF_A_SKILL}|well|fluently) )*(?:(?:(?:is|are|both|all|also|absolutely|strictly|very) )*(?:${NEEDED}|only)|(?:should|must|has to) be|aa?n[ai] chahiye)|` +
-    '(?:(?:and|or|/) [^ ]+(?: [^ ]+)? )*(?:(?:dance|makeup|singing|music) )?(?:experience|credits?|background|training|trained|technique|skills|fluency|fluent|fluently|speaking|speakers?|proficiency|experts?|specialists?)',
+    '(?:(?:and|or|/) [^ ]+(?: [^ ]+)? )*(?:(?:dance|makeup|music|[a-z]{4,}ing|[a-z]+graphy) )?(?:experience|credits?|background|training|trained|technique|skills|fluency|fluent|fluently|speaking|speakers?|proficiency|experts?|specialists?)',
 );
-const VERDICT = oneOf(`(?:(?:this|it|that|which|both|all|is|are|its|thats) )*(?:(?<must>${NEEDED})|(?<either>either(?: is| will)? \\w+))`);
+const VERDICT = oneOf(
+  `(?:(?:this|it|that|which|both|all|is|are|its|thats) )*(?:(?<must>${NEEDED})|(?<either>either(?: is| will)? \\w+))`,
+);
 const THIRD_PERSON = holds('she|he|her|his|shes|hes|we|our');
 const JOINED = holds('and|or|/');
 const MAX_ITEM_WORDS = 4;
@@ -56,8 +62,12 @@ function reaches(gap: string, strays: number) {
   const words = item.split(' ').filter(Boolean);
   const first = words.findIndex((word) => !BRIDGE.test(word));
   // An adjective may stand between them, but "able to pull from showrooms" is about pulling.
-  const governs = first >= 0 && words.slice(first + 1).some((word) => /^(?:from|with|in|on|at|to|for|of|the|an?)$/.test(word));
-  return wordCount(gap) <= 8 && !governs && words.filter((word) => !BRIDGE.test(word)).length <= strays;
+  const governs =
+    first >= 0 &&
+    words.slice(first + 1).some((word) => /^(?:from|with|in|on|at|to|for|of|the|an?)$/.test(word));
+  return (
+    wordCount(gap) <= 8 && !governs && words.filter((word) => !BRIDGE.test(word)).length <= strays
+  );
 }
 
 function leadOf(before: string, strays: number): Stance | undefined {
@@ -65,14 +75,22 @@ function leadOf(before: string, strays: number): Stance | undefined {
   if (WAIVED_LEAD.test(afterDemand)) return 'waived';
   if (NEGATED.test(before)) return 'unwanted';
   if (NICE_LEAD.test(afterDemand)) return 'nice';
-  if (THIRD_PERSON.test(before) && !DEMAND_LEAD.test(before) && !/ (?:looking for|seeking|want|after) /.test(before)) return undefined;
+  if (
+    THIRD_PERSON.test(before) &&
+    !DEMAND_LEAD.test(before) &&
+    !/ (?:looking for|seeking|want|after) /.test(before)
+  )
+    return undefined;
   const cue = MUST_LEAD.exec(before);
   return cue && reaches(before.slice(cue[0].length), strays) ? 'must' : undefined;
 }
 
 function tailOf(after: string): Stance | undefined {
   // In "Hindi is a must and Tamil a plus", the first verdict is Hindi's.
-  const own = after.replace(/ (?:and|with|as) (?=.+)(?<=(?:must|essential|required|needed|compulsory|mandatory) \w+ ).*/, '');
+  const own = after.replace(
+    / (?:and|with|as) (?=.+)(?<=(?:must|essential|required|needed|compulsory|mandatory) \w+ ).*/,
+    '',
+  );
   if (NICE_TAIL.test(own)) return 'nice';
   if (WAIVED_TAIL.test(own)) return 'waived';
   return MUST_TAIL.test(own) ? 'must' : undefined;
@@ -87,11 +105,29 @@ function fromWhatFollows(statement: Statement, clause: Span): Stance | undefined
     const keys = statement.keys(next);
     const tail = tailOf(keys);
     if (isNext && VERDICT.test(keys)) return 'must';
-    const isOnlyAVerdict = /^(?:(?:it|its|this|that|thats|is|are|would|will|be|an?|very|strongly|highly|much) )*(?:not|plus|bonus|prefer+ed|preferabl.|ideal(?:ly)?|optional|desirable|nice|good to|helpful|advantage|added|let us|if possible)\b/.test(keys) && wordCount(keys) <= 5;
-    if (isOnlyAVerdict && !/^(?:ideally|preferably) ./.test(keys)) return !isNext ? undefined : tail || /^(?:plus|ideally|preferably|advantage)$/.test(keys) ? 'nice' : undefined;
-    const closesList = JOINED.test(keys.split(' ').slice(0, MAX_ITEM_WORDS).join(' ')) || / (?:are|all) /.test(keys);
-    if (!isListed || statement.keyAt(at - 1) !== ',' || MUST_LEAD.test(keys.split(' ')[0]) || NICE_LEAD.test(keys.split(' ')[0])) return undefined;
-    if (closesList) return tail ?? tailOf(keys.replace(/^.*? (?=and |or )/, '')) ?? fromWhatFollows(statement, next);
+    const isOnlyAVerdict =
+      /^(?:(?:it|its|this|that|thats|is|are|would|will|be|an?|very|strongly|highly|much) )*(?:not|plus|bonus|prefer+ed|preferabl.|ideal(?:ly)?|optional|desirable|nice|good to|helpful|advantage|added|let us|if possible)\b/.test(
+        keys,
+      ) && wordCount(keys) <= 5;
+    if (isOnlyAVerdict && !/^(?:ideally|preferably) ./.test(keys))
+      return !isNext
+        ? undefined
+        : tail || /^(?:plus|ideally|preferably|advantage)$/.test(keys)
+          ? 'nice'
+          : undefined;
+    const closesList =
+      JOINED.test(keys.split(' ').slice(0, MAX_ITEM_WORDS).join(' ')) || / (?:are|all) /.test(keys);
+    if (
+      !isListed ||
+      statement.keyAt(at - 1) !== ',' ||
+      MUST_LEAD.test(keys.split(' ')[0]) ||
+      NICE_LEAD.test(keys.split(' ')[0])
+    )
+      return undefined;
+    if (closesList)
+      return (
+        tail ?? tailOf(keys.replace(/^.*? (?=and |or )/, '')) ?? fromWhatFollows(statement, next)
+      );
     isListed = !tail && wordCount(keys) < MAX_ITEM_WORDS;
     [at, isNext] = [next.end, false];
   }
@@ -104,7 +140,8 @@ function fromWhatPrecedes(statement: Statement, clause: Span): Stance | undefine
     if (statement.endsClause(at)) continue;
     const previous = statement.clauseOf(wordAt(at));
     const keys = statement.keys(previous);
-    if (/^(?:nice|waived)$/.test(tailOf(keys) ?? '')) return statement.keyAt(at + 1) === ':' ? 'nice' : undefined;
+    if (/^(?:nice|waived)$/.test(tailOf(keys) ?? ''))
+      return statement.keyAt(at + 1) === ':' ? 'nice' : undefined;
     const lead = leadOf(keys, 2);
     if (lead) return lead === 'unwanted' || lead === 'waived' ? undefined : lead;
     if (wordCount(keys) >= MAX_ITEM_WORDS) return undefined;
@@ -141,7 +178,8 @@ const VERDICT_WORD = holds(NEEDED);
 const holdsVerdict = (keys: string) => VERDICT_WORD.test(keys);
 
 /** Anything but a wish, a waiver or a refusal. */
-export const isWanted = (statement: Statement, span: Span) => (stanceOf(statement, span) ?? 'must') === 'must';
+export const isWanted = (statement: Statement, span: Span) =>
+  (stanceOf(statement, span) ?? 'must') === 'must';
 
 /** "must", "should" or "required" stands in the span's clause, rather than just "can" or "good". */
 export function isDemanded(statement: Statement, span: Span) {

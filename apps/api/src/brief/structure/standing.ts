@@ -18,8 +18,11 @@ export const STANDING = {
 
 const MAX_LEADING_WORDS = 7;
 const WORD = '[^ ]+';
-const NOT_A_DESCRIPTION = 'for|of|to|by|with|at|on|in|from|who|that|our|their|your|is|are|will|you|we';
-const AFTER_SEEKING = endsWith(`(?:${SEEKING})(?: [:-])?(?: (?!(?:${NOT_A_DESCRIPTION})(?: |$))${WORD}){0,9}`);
+const NOT_A_DESCRIPTION =
+  'for|of|to|by|with|at|on|in|from|who|that|our|their|your|is|are|will|you|we';
+const AFTER_SEEKING = endsWith(
+  `(?:${SEEKING})(?: [:-])?(?: (?!(?:${NOT_A_DESCRIPTION})(?: |$))${WORD}){0,9}`,
+);
 const BEFORE_SOUGHT = startsWith(
   `(?:(?!(?:${NOT_A_DESCRIPTION}|not|no|[,:]) )${WORD} ){0,6}(?:(?:is|are) )?(?:urgently |still |also )?(?:${SOUGHT})(?! (?:directors?|team|time))`,
 );
@@ -33,7 +36,15 @@ const NARRATES = holds(
 const VERB_FOLLOWS = startsWith(
   '(?:and \\w+ )?(?:is|are|was|were|has|have|had|will|would|(?:also |already )?(?:on board|attached|locked|provided|confirmed|booked|cast))(?! (?:an? )?(?:must|to|need|be (?:required|needed)))',
 );
-const DESCRIBING_LABELS = new Set<Statement['label']>(['role', 'roles', 'gender', 'age', 'height', 'must', 'level']);
+const DESCRIBING_LABELS = new Set<Statement['label']>([
+  'role',
+  'roles',
+  'gender',
+  'age',
+  'height',
+  'must',
+  'level',
+]);
 
 export function standingOf(statement: Statement, span: Span): number {
   const zone = statement.zones[span.start];
@@ -46,10 +57,15 @@ export function standingOf(statement: Statement, span: Span): number {
   if (statement.isTyped || DEMANDED.test(before)) return STANDING.stated;
 
   const isSeeking = holdsSeeking(statement.keys({ start: 0, end: span.start }));
-  if (VERB_FOLLOWS.test(after) || NARRATES.test(isSeeking ? inClause.replace(UP_TO_SEEKING, '') : inClause)) return STANDING.passing;
+  if (
+    VERB_FOLLOWS.test(after) ||
+    NARRATES.test(isSeeking ? inClause.replace(UP_TO_SEEKING, '') : inClause)
+  )
+    return STANDING.passing;
   if (!isSeeking && inClause.split(' ').length > MAX_LEADING_WORDS) return STANDING.passing;
   const isBare = `${inClause} ${after}`.trim().split(' ').length <= 3;
-  const isInAStory = !isSeeking && !isBare && NARRATES.test(statement.keys({ start: 0, end: span.start }));
+  const isInAStory =
+    !isSeeking && !isBare && NARRATES.test(statement.keys({ start: 0, end: span.start }));
   return isInAStory && !DESCRIBING_LABELS.has(statement.label) ? STANDING.passing : STANDING.stated;
 }
 

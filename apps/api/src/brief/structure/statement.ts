@@ -37,6 +37,11 @@ export class Statement extends Sentence {
   constructor(source: string, tokens: Token[], setting: Setting) {
     super(source, tokens);
     this.zones = tokens.map(() => undefined);
-    ({ label: this.label, isTyped: this.isTyped, isQuery: this.isQuery, opensLine: this.opensLine } = setting);
+    ({
+      label: this.label,
+      isTyped: this.isTyped,
+      isQuery: this.isQuery,
+      opensLine: this.opensLine,
+    } = setting);
   }
 }

@@ -1,6 +1,14 @@
 import { isOrdinary } from '../text/english';
 import { endsWith, holds, oneOf, phrase, startsWith, type Span } from '../text/sentence';
-import { BILLING, CURRENCY, FEMALE_PART, GENDERED, MALE_PART, PRODUCTION, SEEKING } from '../text/words';
+import {
+  BILLING,
+  CURRENCY,
+  FEMALE_PART,
+  GENDERED,
+  MALE_PART,
+  PRODUCTION,
+  SEEKING,
+} from '../text/words';
 import { isAboutTheJob } from './labels';
 import type { Statement, Zone } from './statement';
 
@@ -25,6 +33,9 @@ const ABOUT_ARTIST = startsWith(
     'reads?|speciali[sz]es?|ha(?:s|ve)|is|are)',
 );
 const SEEKS = holds(SEEKING);
+const OFFERS = holds(
+  'jobs?|gig|work|opportunity|opening|vacancy|position|role|part|contract|spot|slot|place|room',
+);
 const JUST_SOUGHT = endsWith(SEEKING);
 
 interface Opener {
@@ -37,14 +48,22 @@ function until(statement: Statement, from: number, ends: (at: number, rest: stri
   let at = from;
   for (; at < statement.length; at++) {
     const rest = statement.keys({ start: at, end: at + 5 });
-    if ((at > from && RESUMES.test(rest) && !/^(?:needs?|wants?|seeks?|requires?|to \w+) (?!an? |\d)/.test(rest)) || ends(at, rest)) break;
+    if (
+      (at > from &&
+        RESUMES.test(rest) &&
+        !/^(?:needs?|wants?|seeks?|requires?|to \w+) (?!an? |\d)/.test(rest)) ||
+      ends(at, rest)
+    )
+      break;
   }
   return at;
 }
 const toClauseEnd = (statement: Statement, from: number) =>
   until(statement, from, (at, rest) => statement.endsClause(at) || DEMAND.test(rest));
 const toSentenceEnd = (statement: Statement, from: number) =>
-  statement.isTyped ? toClauseEnd(statement, from) : until(statement, from, (_, rest) => RESUMES_CLAUSE.test(rest));
+  statement.isTyped
+    ? toClauseEnd(statement, from)
+    : until(statement, from, (_, rest) => RESUMES_CLAUSE.test(rest));
 
 /** "to play Bonti, a widow", but not the "25-30, fluent in Tamil" that may follow. */
 function toCharacterEnd(statement: Statement, from: number) {
@@ -55,17 +74,31 @@ function toCharacterEnd(statement: Statement, from: number) {
 }
 
 function purpose(statement: Statement, span: Span, people: Span[]): ReturnType<Opener['open']> {
-  let end = until(statement, span.end, (at, rest) => statement.endsClause(at) || ENDS_JOB.test(rest));
+  let end = until(
+    statement,
+    span.end,
+    (at, rest) => statement.endsClause(at) || ENDS_JOB.test(rest),
+  );
   let production = span.end;
   const isProduction = (at: number) => at < end && IS_PRODUCTION.test(statement.keyAt(at));
   while (production < end && !isProduction(production)) production++;
   const person = people.find(({ start }) => start >= span.end && start < end);
-  const isSought = JUST_SOUGHT.test(statement.keys({ start: span.start - 3, end: span.end }));
-  if (NAMES_A_PART.test(statement.keys({ start: span.end, end: production })) && !(isSought && person)) {
+  const isOffered =
+    person &&
+    person.start <= span.end + 3 &&
+    OFFERS.test(statement.before(span)) &&
+    !people.some(({ end }) => end <= span.start);
+  const isSought =
+    isOffered || JUST_SOUGHT.test(statement.keys({ start: span.start - 3, end: span.end }));
+  if (
+    NAMES_A_PART.test(statement.keys({ start: span.end, end: production })) &&
+    !(isSought && person)
+  ) {
     return isSought ? undefined : ['character', toCharacterEnd(statement, span.end)];
   }
   const isLookedFor = /^(?:look|search|hunt|scout)/.test(statement.keyAt(span.start - 1));
-  if (isSought && (isLookedFor || production === end || (person && person.start <= production + 2))) return undefined;
+  if (isSought && (isLookedFor || production === end || (person && person.start <= production + 2)))
+    return undefined;
   if (production < end) {
     while (isProduction(production + 1)) production++;
     end = production + 1;
@@ -83,7 +116,9 @@ const OPENERS: Opener[] = [
     open: (statement, { end }) => ['story', toSentenceEnd(statement, end)],
   },
   {
-    pattern: phrase('(?<!would |id |wed |d )like(?= (?:an?|the|[a-z]+ [a-z]+))|think|similar to|resembling|(?:directed|produced|written|created|led|choreographed) by|starring|dreams of|wants to (?:be|become)|used to be|was once'),
+    pattern: phrase(
+      '(?<!would |id |wed |d )like(?= (?:an?|the|[a-z]+ [a-z]+))|think|similar to|resembling|(?:directed|produced|written|created|led|choreographed) by|starring|dreams of|wants to (?:be|become)|used to be|was once',
+    ),
     open: (statement, { end }) => ['story', toClauseEnd(statement, end)],
   },
   {
@@ -92,10 +127,23 @@ const OPENERS: Opener[] = [
         `(?:role|part|character) of|voice (?:of|for)(?! an? | the | our |$)|as(?= (?:an?|the) (?!local|plus|bonus|must|team))|character(?: name| is)?(?! (?:voices?|actors?|artists?|faces?))`,
     ),
     open(statement, span, people) {
-      const next = statement.keyAt(span.end + (/^(?:the|an?)$/.test(statement.keyAt(span.end)) ? 1 : 0));
-      const playsMusic = people.some(({ end }) => end <= span.start && /(?:ist|ian|er)s?$/.test(statement.keyAt(end - 1)) && !/(?:art|perform)/.test(statement.keyAt(end - 1)));
-      const isBareThing = /play$/.test(statement.keys(span)) && next === statement.keyAt(span.end) && isOrdinary(next) && !statement.startsUpperCase(span.end);
-      const isPerson = new RegExp(`^(?:${GENDERED}|${RELATIVE}|${BILLING}|young(?:er)?|old(?:er)?|\\d.*)$`).test(next);
+      const next = statement.keyAt(
+        span.end + (/^(?:the|an?)$/.test(statement.keyAt(span.end)) ? 1 : 0),
+      );
+      const playsMusic = people.some(
+        ({ end }) =>
+          end <= span.start &&
+          /(?:ist|ian|er)s?$/.test(statement.keyAt(end - 1)) &&
+          !/(?:art|perform)/.test(statement.keyAt(end - 1)),
+      );
+      const isBareThing =
+        /play$/.test(statement.keys(span)) &&
+        next === statement.keyAt(span.end) &&
+        isOrdinary(next) &&
+        !statement.startsUpperCase(span.end);
+      const isPerson = new RegExp(
+        `^(?:${GENDERED}|${RELATIVE}|${BILLING}|young(?:er)?|old(?:er)?|\\d.*)$`,
+      ).test(next);
       if ((playsMusic || isBareThing) && !isPerson) return undefined;
       return ['character', toCharacterEnd(statement, span.end)];
     },
@@ -104,25 +152,47 @@ const OPENERS: Opener[] = [
     pattern: phrase('who|whose|whom|whos'),
     open(statement, span, people) {
       const isOfArtist =
+        statement.keyAt(span.start) !== 'whose' &&
         !statement.zones.slice(Math.max(0, span.start - 2), span.start).some(Boolean) &&
-        (statement.isTyped || SEEKS.test(statement.before(span)) || people.some(({ end }) => end <= span.start) || /^(?:can|must)/.test(statement.after(span)) || /^(?:someone|anyone|those|people|wom[ae]n|men|girls|boys|kids)\b/.test(statement.keys(statement.whole)));
-      if (isOfArtist && (statement.isTyped || ABOUT_ARTIST.test(statement.after(span)))) return undefined;
+        (statement.isTyped ||
+          SEEKS.test(statement.before(span)) ||
+          people.some(({ end }) => end <= span.start) ||
+          /^(?:can|must)/.test(statement.after(span)) ||
+          /^(?:someone|anyone|those|people|wom[ae]n|men|girls|boys|kids)\b/.test(
+            statement.keys(statement.whole),
+          ));
+      if (isOfArtist && (statement.isTyped || ABOUT_ARTIST.test(statement.after(span))))
+        return undefined;
       return ['story', toSentenceEnd(statement, span.end)];
     },
   },
   {
     pattern: phrase(
       `opposite|alongside|behind|accompany(?:ing)?|(?:${RELATIVE})(?= (?:of|to) (?!play|be ))|(?:with|under|by|join|joining|including|featuring)(?= (?:${ARTICLE}|\\d|${GENDERED}|children|kids) )|` +
-        `(?<!in |^ )(?:her|his|their)(?! (?:early|mid|late|teens|\\d0s|own|age))|audiences?|listeners|viewers|readers|guests|attendees|customers|doubling|aimed at|target(?:ed|ing|s)?|reach|suitable for|followers|teach(?:ing)?|married to|in love with`,
+        `(?<!in |^ )(?:her|his|their)(?! (?:early|mid|late|teens|\\d0s|own|age))|audiences?|listeners|viewers|readers|guests|attendees|customers|(?<!cast |ensemble |crew |company |new )members|patients|contributors|celebrity(?! (?:stylist|makeup|make|photo|styling))|doubling|aimed at|target(?:ed|ing|s)?|reach|suitable for|followers|teach(?:ing)?|married to|in love with`,
     ),
     open(statement, span) {
-      const end = toClauseEnd(statement, span.end);
+      const end = toClauseEnd(statement, span.end + Number(statement.keyAt(span.end) === ':'));
       // The bracket of "our lead (42)" is theirs too.
-      const hasBracket = statement.text({ start: end, end: end + 1 }) === '(' && /^(?:\d|age)/.test(statement.keyAt(end + 1)) && !/^(?:with|by|under|of|her|his)$/.test(statement.keyAt(span.start));
+      const hasBracket =
+        statement.text({ start: end, end: end + 1 }) === '(' &&
+        /^(?:\d|age)/.test(statement.keyAt(end + 1)) &&
+        !/^(?:with|by|under|of|her|his)$/.test(statement.keyAt(span.start));
       return ['other', hasBracket ? toClauseEnd(statement, end + 1) : end];
     },
   },
-  { pattern: phrase(`for|(?:in|on|at)(?= (?:${ARTICLE}|upcoming) (?:[^ ,]+ ){0,4}(?:${PRODUCTION}) )`), open: purpose },
+  {
+    pattern: phrase(
+      '(?<=^ )(?:our(?! ideal)|my|the(?= (?:client|star|brand|couple|band|director|producer|customer)))(?= (?:[^ ,]+ ){1,3}(?:is|are|has|have|was) (?!looking|seeking|casting|hiring|after|auditioning|in need|in search|an? (?:opening|vacancy)))',
+    ),
+    open: (statement, { end }) => ['other', toSentenceEnd(statement, end)],
+  },
+  {
+    pattern: phrase(
+      `for|(?:in|on|at)(?= (?:${ARTICLE}|upcoming) (?:[^ ,]+ ){0,4}(?:${PRODUCTION}) )`,
+    ),
+    open: purpose,
+  },
   {
     pattern: phrase(
       `send|write (?:to|in to)|apply (?:to|at|by|with|via|on)|e?mail|dm|whatsapp|submit|share|drop|bring|carry|wear|prepare|register|attach|include|contact|tag|` +
@@ -147,14 +217,33 @@ export function markZones(statement: Statement, people: Span[]) {
   const labelled = zoneOfLabel(statement);
   const startsAfresh = RESUMES.test(statement.keys({ start: 0, end: 5 })) && label !== 'story';
   if (labelled && !startsAfresh) {
-    zones.fill(labelled, 0, labelled === 'story' && statement.opensLine ? statement.length : until(statement, 0, (_, rest) => labelled !== 'story' && RESUMES_CLAUSE.test(rest)));
+    zones.fill(
+      labelled,
+      0,
+      labelled === 'story' && statement.opensLine
+        ? statement.length
+        : until(statement, 0, (_, rest) => labelled !== 'story' && RESUMES_CLAUSE.test(rest)),
+    );
   }
-  const openings = OPENERS.flatMap(({ pattern, open }) => statement.find(pattern).map((span) => ({ span, open })));
+  const openings = OPENERS.flatMap(({ pattern, open }) =>
+    statement.find(pattern).map((span) => ({ span, open })),
+  );
   for (const { span, open } of openings.sort((a, b) => a.span.start - b.span.start)) {
     const within = zones[span.start];
     if (within === 'story' || within === 'terms') continue;
     const [zone, end] = open(statement, span, people) ?? [];
-    const isNarrower = !within || zone === 'story' || (zone === 'other' && within === 'character') || (zone === 'character' && within === 'job');
-    if (zone && isNarrower) zones.fill(zone, zone === 'other' ? span.end : span.start + (zone === 'character' || zone === 'terms' ? 0 : 1), end);
+    const isNarrower =
+      !within ||
+      zone === 'story' ||
+      (zone === 'other' && within === 'character') ||
+      (zone === 'character' && within === 'job');
+    if (zone && isNarrower)
+      zones.fill(
+        zone,
+        zone === 'other'
+          ? span.end
+          : span.start + (zone === 'character' || zone === 'terms' ? 0 : 1),
+        end,
+      );
   }
 }

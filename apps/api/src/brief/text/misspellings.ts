@@ -21,7 +21,11 @@ export function correctSpelling(statement: Statement, { trades, vocabulary, ownW
       vocabulary.isNameWord(key) ||
       everydayLanguageNamed(key) ||
       isArea(key) ||
-      [0, 1].some((back) => [1, 2].some((on) => cityNamed(statement.keys({ start: at - back, end: at + on }))?.isOwnName));
+      [0, 1].some((back) =>
+        [1, 2].some(
+          (on) => cityNamed(statement.keys({ start: at - back, end: at + on }))?.isOwnName,
+        ),
+      );
     if (isKnown) return;
     corrections.push({ from: statement.text(wordAt(at)), to: spelling });
     statement.respell(at, spelling);

@@ -112,7 +112,8 @@ export class Sentence {
 
   /** Where a `phrase` occurs among the free words. */
   find(pattern: RegExp) {
-    const line = (this.#freeLine ??= ` ${this.#keys.map((key, at) => (this.#taken[at] ? TAKEN : key)).join(' ')} `);
+    const line =
+      (this.#freeLine ??= ` ${this.#keys.map((key, at) => (this.#taken[at] ? TAKEN : key)).join(' ')} `);
     const found = [];
     pattern.lastIndex = 0;
     for (let match = pattern.exec(line); match; match = pattern.exec(line)) {

@@ -52,13 +52,25 @@ const KINDS: [pattern: string, keys: (text: string) => string[]][] = [
   [String.raw`(?<=(?:over|under)[ -])\d[1-9]s\b`, (text) => digitsOf(text)],
   [String.raw`\d{1,3}0['’]?s\b|\d\d?(?:st|nd|rd|th)\b`, (text) => [lettersOf(text)]],
   [String.raw`\d\d?:\d\d\b`, (text) => [text]],
-  [String.raw`\d+(?:(?:,\d\d){0,3}(?:,\d{3})+(?!\d))?(?:\.\d+)?`, (text) => [text.replaceAll(',', '')]],
-  [String.raw`(?:${TENS.join('|')})(?:[ -](?:${ONES.slice(0, 9).join('|')})\b|(?=something|ish))`, (text) => [wordKey(text)]],
+  [
+    String.raw`\d+(?:(?:,\d\d){0,3}(?:,\d{3})+(?!\d))?(?:\.\d+)?`,
+    (text) => [text.replaceAll(',', '')],
+  ],
+  [
+    String.raw`(?:${TENS.join('|')})(?:[ -](?:${ONES.slice(0, 9).join('|')})\b|(?=something|ish))`,
+    (text) => [wordKey(text)],
+  ],
   [String.raw`y/o\b|\p{L}\.\p{L}(?!\p{L})\.?`, (text) => [lettersOf(text)]],
   [String.raw`w/(?!o)`, () => ['with']],
-  [String.raw`${LETTERS}(?:['’‘\x60&]${LETTERS}){0,3}(?:\+\+|#)?|\p{N}+`, (text) => [wordKey(text)]],
+  [
+    String.raw`${LETTERS}(?:['’‘\x60&]${LETTERS}){0,3}(?:\+\+|#)?|\p{N}+`,
+    (text) => [wordKey(text)],
+  ],
   // A hyphen inside a word only separates: "Hindi-speaking", "mid-30s", "25-year-old".
-  [String.raw`(?<=\p{L})(?<!\b(?:ft|yrs?|years?|teens)|\d ?(?:s|cm|m|in|k))[-‐‑](?=[\p{L}\d])|(?<=\d)[-‐‑](?=\p{L})(?!early|mid|late)`, () => []],
+  [
+    String.raw`(?<=\p{L})(?<!\b(?:ft|yrs?|years?|teens)|\d ?(?:s|cm|m|in|k))[-‐‑](?=[\p{L}\d])|(?<=\d)[-‐‑](?=\p{L})(?!early|mid|late)`,
+    () => [],
+  ],
   [String.raw`(?<=\d ?)~(?= ?\d)|:-|[\p{Pd}−]+`, (text) => [text === ':-' ? ':' : '-']],
   [String.raw`<=`, () => ['upto']],
   [String.raw`[.!?…]+|[。।:=/+<>≤≥~&$€£₹¥₦₱₩%×]`, (text) => [SAME_AS.get(text[0]) ?? text[0]]],

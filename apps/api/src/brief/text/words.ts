@@ -16,7 +16,8 @@ export const MALE_PART =
   '(?:business|police|sales|watch|post|bar|fisher|hench|milk)m[ae]n|schoolboys?|mr|sir|' +
   'papa|dada|dadaji|chacha|bhai|abuelo';
 
-export const CHILD = 'child|children|kids?|bab(?:y|ies)|toddlers?|infants?|teens?|teenagers?|boys?|girls?';
+export const CHILD =
+  'child|children|kids?|bab(?:y|ies)|toddlers?|infants?|teens?|teenagers?|boys?|girls?';
 export const PEOPLE =
   'artists?|talents?|performers?|candidates?|applicants?|people|persons?|folks|profiles?|faces?|' +
   'someone|somebody|anyone|crew|cast|freelancers?|professionals?';
@@ -51,4 +52,5 @@ export const SEEKING =
   'hiring|hire|recruiting|(?<!the )casting(?! (?:directors?|team|office|by|assistant|associate))|' +
   'auditioning|(?<=are |were |be )seeing|calling(?: all)?|invit(?:es|ing)|booking|to (?:cast|find|book|meet|see)|(?:are|were|is|am|im) after|' +
   'hear from|applications from|open (?:only )?to';
-export const SOUGHT = 'needed|wanted|required|sought|reqd?|requirements?|auditions?|casting|call|vacancy|chahiye';
+export const SOUGHT =
+  'needed|wanted|required|sought|reqd?|requirements?|auditions?|casting|call|vacancy|chahiye';
