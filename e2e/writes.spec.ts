@@ -35,9 +35,7 @@ test('a swipe takes four requests at most, and a double tap decides one person',
   await openLive(page, '/talent');
   for (const name of ['Projects', 'Schedule', 'Messages', 'Dashboard'])
     await page.getByRole('tab', { name }).click();
-  await button(/new applications$/i)
-    .first()
-    .click();
+  await button('New applications, 45').click();
   await button(/^Applicant 44, /).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);

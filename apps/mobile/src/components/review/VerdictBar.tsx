@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useKeys } from '@/hooks/useKeys';
 import type { Review } from '@/hooks/useReview';
 import { useWriteBlock } from '@/hooks/useWriteBlock';
@@ -20,6 +21,7 @@ const EFFECTS: Record<string, string> = { shortlisted: 'Shortlist', rejected: 'R
 export function VerdictBar({ review }: { review: Review }) {
   const { faces, steps, outbox, step, undo } = review;
   const blocked = useWriteBlock();
+  const { wide } = useBreakpoint();
   const rate = (rating: Rating) => blocked ?? (() => step(rating));
   useKeys({
     y: rate('yes'),
@@ -65,8 +67,8 @@ export function VerdictBar({ review }: { review: Review }) {
               )}
               onPress={() => step(rating)}
             >
-              <View className="flex-row flex-wrap items-center justify-center gap-x-1">
-                <Icon size={16} strokeWidth={2.5} color={tone.color} />
+              <View className="flex-row items-center gap-1">
+                {wide && <Icon size={16} strokeWidth={2.5} color={tone.color} />}
                 <Text variant="strong" maxFontSizeMultiplier={1.2} className={tone.text}>
                   {label}
                 </Text>
