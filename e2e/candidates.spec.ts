@@ -128,7 +128,8 @@ test('a selection holds only listed rows, and passes over those who are out', as
 
   await button('Select all').click();
   const leftOut = alert(/^Left out: (Zoya Khan and Mira Sen|Mira Sen and Zoya Khan)/);
-  await button('Book selected').click();
+  await button('More selected').click();
+  await button('Book an audition day').click();
   await expect(leftOut).toBeVisible();
   await expect(button('Propose 2 slots')).toBeVisible();
   await button('Close').click();

@@ -64,7 +64,8 @@ test('a role is cast from the dashboard, and inviting ten takes at most 15 taps'
 
   await button(page, 'Accepted, 3: Court dancer').click();
   await button(page, 'Select all').click();
-  await button(page, 'Book selected').click();
+  await button(page, 'More selected').click();
+  await button(page, 'Book an audition day').click();
   const order = page.getByRole('list', { name: 'Running order' });
   await expect(order.getByRole('listitem')).toContainText(['10:00 AM', '10:25 AM', '10:50 AM']);
   await expectAccessible(page);

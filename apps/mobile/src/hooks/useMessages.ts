@@ -18,7 +18,7 @@ export const useThreads = (filters: Filters<ThreadQuery>) =>
 
 export const useThread = (id: string) => useRecord(threadKeys, id, threads.get);
 
-const useMessages = (filters: Filters<MessageQuery>) =>
+export const useMessages = (filters: Filters<MessageQuery>) =>
   useList({
     queryKey: messagesKey(filters),
     fetch: (paging, signal) => messages.list({ ...filters, ...paging }, signal),

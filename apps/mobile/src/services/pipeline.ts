@@ -12,5 +12,7 @@ export const pipeline = {
   changeMany: (body: CandidateBulkChange, key: string) => api.post('/pipeline/bulk', { body, key }),
   board: ({ stage, page, ...filters }: Partial<PipelineQuery>, signal: AbortSignal) =>
     api.get('/pipeline/board', { query: { ...filters, pageSize: BOARD_ROWS }, signal }),
+  cast: (id: string, signal?: AbortSignal) =>
+    api.get('/projects/{id}/cast', { path: { id }, signal }),
   historiesOf: (artistIds: string[]) => api.post('/dashboard/history', { body: { artistIds } }),
 };

@@ -90,6 +90,9 @@ export const castBoard = z.object({
   ),
 });
 export type CastBoard = z.infer<typeof castBoard>;
+export type CastRole = CastBoard['roles'][number];
+
+export const isCast = ({ booked, openings }: CastRole) => booked.length >= openings;
 
 /** `counts` ignores the stage filter. */
 export const pipelinePage = pageOf(pipelineRow).extend({ counts: stageCounts });

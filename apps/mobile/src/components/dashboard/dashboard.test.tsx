@@ -20,7 +20,8 @@ test('a funnel’s figure opens its people, who can be booked for an audition da
   await openApp('/dashboard', me);
   await tap('Applied, 2: Lead actor');
   await tap('Select all');
-  await tap('Book selected');
+  await tap('More selected');
+  await tap('Book an audition day');
   await screen.findByText('10:25 AM');
   await tap('Propose 2 slots');
   await screen.findByText('2 booked');

@@ -8,6 +8,8 @@ export { ApplicationsScreen } from '@/components/applications/ApplicationsScreen
 export { CallDetail } from '@/components/calls/CallDetail';
 export { EditCall, NewCall } from '@/components/calls/CallEditor';
 export { CallsScreen } from '@/components/calls/CallsScreen';
+export { CandidateScreen } from '@/components/candidate/CandidateScreen';
+export { CastScreen } from '@/components/cast/CastScreen';
 export { CompareScreen } from '@/components/compare/CompareScreen';
 export { OpenContactSheet } from '@/components/contact/OpenContactSheet';
 export { NeedsScreen } from '@/components/dashboard/NeedsScreen';

@@ -4,17 +4,19 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { reviewLink, stagesName } from '@/components/stage/stages';
+import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useCall } from '@/hooks/useCalls';
 import { useBoard, usePipeline, type PipelineFilters } from '@/hooks/usePipeline';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
 import { useListedSelection } from '@/hooks/useSelection';
-import { talentLink, talentLinkForCall } from '@/lib/talent/links';
 import { Board } from './Board';
+import { findTalentFor, PIPELINE_ACTIONS } from './pipeline-actions';
 import { PipelineCard } from './PipelineCard';
 import { PipelineControls } from './PipelineControls';
 import { PipelineSelection } from './PipelineSelection';
@@ -30,10 +32,7 @@ function Nobody({ callId, stage }: PipelineFilters) {
       title={stage ? 'Nobody at this stage' : 'Nobody in play yet'}
       message="Artists appear here when they apply, or when you shortlist or invite them."
     >
-      <Button
-        label="Find talent"
-        onPress={() => router.navigate(callId ? talentLinkForCall(callId) : talentLink())}
-      />
+      <Button label="Find talent" onPress={() => findTalentFor({ callId })} />
     </EmptyState>
   );
 }
@@ -48,6 +47,7 @@ export function PipelineScreen() {
     (inColumns && board.data?.items) || list.items,
     JSON.stringify({ ...filters, sort: undefined }),
   );
+  const call = useCall(filters.callId).data;
   const shown = inColumns ? [] : list.items.filter(({ artist }) => artist);
   const columns = Math.max(1, Math.floor((width - 2 * gutter) / CARD_WIDTH));
 
@@ -75,6 +75,11 @@ export function PipelineScreen() {
             icon={ScanFace}
             size="sm"
             onPress={() => router.push(reviewLink(filters))}
+          />
+          <ActionMenu
+            title="Pipeline options"
+            actions={PIPELINE_ACTIONS}
+            subject={{ filters, projectId: filters.projectId ?? call?.projectId }}
           />
         </>
       }

@@ -4,8 +4,10 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { View } from 'react-native';
 import { CallCard } from '@/components/calls/CallCard';
+import { castLink } from '@/components/stage/stages';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -27,6 +29,12 @@ function Overview({ project }: { project: Project }) {
       <StatusBadge status={status} />
       {description ? <Text className="text-muted">{description}</Text> : null}
       <Card className="py-1">
+        <LinkRow
+          icon={Trophy}
+          label="Cast board"
+          detail="Who is booked, offered and held"
+          href={castLink(id)}
+        />
         <LinkRow
           icon={Star}
           label="Shortlist"

@@ -35,6 +35,8 @@ export function SelectionAction({ icon: Icon, label, primary, ...props }: Action
   );
 }
 
+const CONTACTS = ['shortlist', 'invite', 'message'] as const;
+
 interface Props {
   artists: Recipient[];
   onClear: () => void;
@@ -42,12 +44,14 @@ interface Props {
   callId?: string | null;
   /** Offers to select the first 20, or all. */
   many?: SelectManyProps;
+  /** The main action. It takes the place of Shortlist, and Invite steps back. */
+  main?: ReactNode;
   /** More SelectionActions. */
   children?: ReactNode;
 }
 
 /** Goes under a list, and shows while anyone in it is selected. */
-export function SelectionBar({ artists, onClear, callId, many, children }: Props) {
+export function SelectionBar({ artists, onClear, callId, many, main, children }: Props) {
   const contact = useContact();
   if (artists.length === 0) return null;
   return (
@@ -64,11 +68,12 @@ export function SelectionBar({ artists, onClear, callId, many, children }: Props
         {many && <SelectMany {...many} />}
       </View>
       <View className="max-w-full flex-row flex-wrap gap-1.5 md:gap-2">
-        {(['shortlist', 'invite', 'message'] as const).map((action) => (
+        {main}
+        {CONTACTS.slice(main ? 1 : 0).map((action) => (
           <SelectionAction
             key={action}
             {...CONTACT_ACTIONS[action]}
-            primary={action === 'invite'}
+            primary={!main && action === 'invite'}
             onPress={() => contact({ action, artists, callId, onDone: onClear })}
           />
         ))}

@@ -32,6 +32,13 @@ export const pipelineLink = (params: PipelineFilters = {}): Href => ({
   params,
 });
 
+export const candidateLink = (id: string): Href => ({
+  pathname: '/candidates/[id]',
+  params: { id },
+});
+
+export const castLink = (projectId: string): Href => `/projects/${projectId}/cast`;
+
 /** Any pipeline list, one face at a time. */
 export const reviewLink = (params: PipelineFilters): Href => ({ pathname: '/reviewing', params });
 

@@ -1,0 +1,20 @@
+import type { CastRole } from '@callboard/contract';
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { pipelineLink } from '@/components/stage/stages';
+import type { MenuAction } from '@/components/ui/ActionMenu';
+
+export interface Cast {
+  projectId: string;
+  projectTitle: string;
+  roles: CastRole[];
+}
+
+/** The menu in the cast board's header. */
+export const CAST_ACTIONS: MenuAction<Cast>[] = [
+  {
+    icon: Users,
+    label: 'Everyone in the pipeline',
+    run: ({ projectId }) => router.push(pipelineLink({ projectId })),
+  },
+];
