@@ -50,6 +50,7 @@ const fieldValues = (studio: Studio): Record<string, unknown> => ({
   ageMax: 40,
   radiusKm: 50,
   facets: true,
+  nearMisses: true,
   near: '18.52,73.86',
   preferLang: 'ta',
   like: studio.newArtistId,

@@ -1,8 +1,9 @@
 import { MAX_SAVED_SEARCHES } from '@callboard/contract';
 import { eq } from 'drizzle-orm';
 import { afterEach, expect, test } from 'vitest';
-import { artists, categories } from '../db/schema';
+import { artists, calls, categories } from '../db/schema';
 import { apiForFile } from '../testing/api-for-file';
+import { publishCall } from '../testing/workflow';
 
 const api = await apiForFile();
 afterEach(() => api.setTime());
@@ -54,12 +55,32 @@ test('new matches are the artists who first became visible since it was last ope
   expect(await newMatches()).toBe(1);
   await setVisible(unveiled, true);
   expect(await newMatches()).toBe(2);
+  const since = `/artists?category=singer&newSince=${body.lastOpenedAt}`;
+  const marked = (await recruiter.get(since)).body;
+  expect([marked.total, marked.newTotal]).toEqual([3, 2]);
+  expect(marked.items.filter(({ isNew }) => !isNew)).toMatchObject([{ id: known }]);
+  const listed = (await recruiter.get(`${since}&newOnly=true`)).body;
+  expect(listed.items.map(({ id }) => id)).toEqual([joined, unveiled].sort());
   await setVisible(known, false);
   await setVisible(known, true);
   expect(await newMatches()).toBe(2);
   await setVisible(joined, false);
   expect((await recruiter.patch(path, { name: 'Voices' })).body.newMatches).toBe(1);
   expect((await recruiter.patch(path, { opened: true })).body.newMatches).toBe(0);
+});
+
+test('a search keeps its role and its places, and outlives the role', async () => {
+  const [recruiter, stranger] = [await api.signUp(), await api.signUp()];
+  const call = await publishCall(recruiter, { deadline: '2099-01-01' });
+  const params = { near: '18.52,73.86', radiusKm: 50, skills: 'kathak|odissi -ballet', tag: 'Tall' };
+  const input = { name: 'Lead', params, nearNames: ['Pune'], callId: call.id };
+  const { body } = await recruiter.post('/saved-searches', input);
+  expect(body).toMatchObject(input);
+  expect((await stranger.post('/saved-searches', input)).status).toBe(404);
+
+  await api.db.update(calls).set({ status: 'closed' }).where(eq(calls.id, call.id));
+  await api.db.delete(calls).where(eq(calls.id, call.id));
+  expect((await recruiter.get(`/saved-searches/${body.id}`)).body).toEqual({ ...body, callId: null });
 });
 
 test("a device's point is kept to about a kilometre", async () => {

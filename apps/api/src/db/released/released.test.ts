@@ -125,3 +125,40 @@ test.skipIf(TEST_SERVER)(
     expect((await get('/messages?artistId=l')).total).toBe(2);
   },
 );
+
+test.skipIf(TEST_SERVER)('what was saved or folded in format 1 finds the same', async () => {
+  // Each with whom that release found.
+  const searches = [
+    [{ skills: 'kathak|ballet' }, ['both']],
+    [{ skills: 'kathak -ballet' }, ['both']],
+    [{ skills: '-ballet' }, ['ballet', 'both']],
+    [{ skills: 'kathak,--"ballet"' }, ['both']],
+    [{ skills: 'ballet　－kathak｜r&b' }, []],
+    [{ skills: '"hip|hop" hip-hop' }, ['ballet']],
+    [{ q: '|-soren' }, ['soren']],
+    [{ q: 'díaz|kathak' }, []],
+    [{ q: '-' }, ['asha', 'ballet', 'both', 'soren']],
+    [{ lang: 'British|Sign Language,ta', langMode: 'all' }, ['both']],
+    [{ category: 'mime,clown' }, ['ballet']],
+  ];
+  const stored = JSON.parse(await readHere('format-1.json'));
+  const { artists, categories, saved_searches, projects, finder_entries } = stored.tables;
+  const like = (id, changes) => ({ ...artists[0], photo_path: null, portfolio: [], id, ...changes });
+  artists.push(
+    like('both', { skills: ['Kathak', 'Ballet'], languages: ['bfi', 'ta'] }),
+    like('ballet', { skills: ['Ballet', 'Hip hop'], categories: ['mime,clown'] }),
+  );
+  categories.push({ id: 'mime,clown', name: 'Mimes and clowns', order: 99 });
+  saved_searches.push(...searches.map(([params], at) => ({ ...saved_searches[0], id: `${at}`, params })));
+  projects.push({ ...projects[0], id: 'arabic', title: 'أحلام' });
+  finder_entries.push({ ...finder_entries[0], kind: 'project', ref_id: 'arabic', words: ' أحلام' });
+
+  const { recruiter } = await upgraded(await asReleased(stored), stored);
+  for (const [at, [, expected]] of searches.entries()) {
+    const { params } = (await recruiter.get(`/saved-searches/${at}`)).body;
+    const { items } = (await recruiter.get(`/artists?${new URLSearchParams(params)}`)).body;
+    expect(items.map(({ id }) => id).sort(), JSON.stringify(params)).toEqual(expected);
+  }
+  const found = await recruiter.get(`/dashboard/find?${new URLSearchParams({ q: 'احلام' })}`);
+  expect(JSON.stringify(found.body)).toContain('أحلام');
+});
