@@ -10,6 +10,7 @@ import { MUMBAI } from '../testing/fixtures';
 import { failures, naiveSearch, wishesMet } from '../testing/naive-search';
 import { artist, LANGUAGES, NOW, searches, skewed, SKILLS, TAGS } from '../testing/random-searches';
 import { quote } from '../text/words';
+import { startSearch } from './service';
 
 const api = await apiForFile();
 const recruiter = await api.signUp();
@@ -222,6 +223,21 @@ test.each(['relevance', 'recent', 'distance'])(
     expect(seen).toEqual(expected.filter((id) => !hidden.has(id)));
   },
 );
+
+test('credits, which a starting process reads last, include the changes made meanwhile', async () => {
+  const [started] = await Promise.all([
+    startSearch(api.context, async () => []),
+    changeHideAndDelete(10).then(() => add(30)),
+  ]);
+  onTestFinished(started.stop);
+  await changeHideAndDelete(5);
+  await started.catchUp();
+  const { scan } = await snapshot();
+  for (const credit of ['ham', '"hamlet"', 'lead -return', '"night of the night"|nurse']) {
+    const total = await started.count({ credit }, { recruiterId: recruiter.id });
+    expect(total).toBe(scan({ credit }).length);
+  }
+});
 
 test.runIf(TEST_SERVER)('writers may commit in any order, or stay open', async () => {
   const writers = Array.from({ length: 4 }, () => new pg.Client(api.context.settings.databaseUrl));

@@ -19,7 +19,12 @@ export async function startSearch(core: Core, contactedArtistIds: ContactedLooku
   cityList();
   everydayLanguages();
   const live = await startLiveIndex(core);
-  const surroundingsOf = surroundingsReader(core, contactedArtistIds);
+  const readSurroundings = surroundingsReader(core, contactedArtistIds);
+
+  async function surroundingsOf(params: SearchParams, recruiterId?: string) {
+    if (params.credit) await live.credited();
+    return readSurroundings(params, recruiterId);
+  }
 
   return {
     vocabulary: vocabularyOf(live.current),

@@ -1,6 +1,7 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { Bounds } from './bounds';
 import { Field } from './field';
+import type { CodeLists } from './lists';
 import { RangeIndex } from './range';
 import { BLOCK_SLOTS, emptySet, REGION_SLOTS, Selection } from './selection';
 import { FIELDS, perField, type ArtistRow, type ArtistTable, type FieldName } from './table';
@@ -67,6 +68,21 @@ export class ArtistIndex {
     }
     this.changes += ids.length;
     this.currentSelection = undefined;
+  }
+
+  /** Takes the credits of the slots that were loaded without them. */
+  adoptCredits(lists: CodeLists) {
+    const { table } = this;
+    const field = new Field(lists, table.dictionaries.credit);
+    const own = table.lists.credit;
+    for (let slot = lists.size; slot < table.size; slot++) {
+      for (let at = own.startOf(slot); at < own.endOf(slot); at++) lists.push(own.codes[at]);
+      lists.endList();
+      field.add(slot);
+    }
+    for (let slot = 0; slot < table.size; slot++) if (!this.current.has(slot)) field.remove(slot);
+    table.lists.credit = lists;
+    this.fields.credit = field;
   }
 
   private addColumns(slot: number) {

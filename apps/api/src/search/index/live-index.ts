@@ -4,7 +4,7 @@ import { followChanges } from '../../db/change-log';
 import { patient } from '../../db/database';
 import { ActivityHistory } from './activity';
 import { ArtistIndex } from './artist-index';
-import { readAllVisible, readVisible } from './load';
+import { readAllCredits, readAllVisible, readVisible } from './load';
 import { ArtistTable, type ArtistRow } from './table';
 
 const RENEWAL_CHECK_MS = 100;
@@ -13,10 +13,11 @@ const IDS_PER_READ = 100;
 /** An artist with a hundred new skills takes milliseconds, so searches get a turn this often. */
 const TURN_MS = 10;
 
-async function updateInTurns(index: ArtistIndex, ids: string[], visible: ArtistRow[]) {
+async function updateInTurns(index: ArtistIndex, activity: ActivityHistory, ids: string[], visible: ArtistRow[]) {
   const rows = new Map(visible.map((row) => [row.id, [row]]));
   let turnEnds = performance.now() + TURN_MS;
   for (const id of ids) {
+    activity.note(index.table, [id]);
     index.update([id], rows.get(id) ?? []);
     if (performance.now() < turnEnds) continue;
     await breathe();
@@ -25,29 +26,54 @@ async function updateInTurns(index: ArtistIndex, ids: string[], visible: ArtistR
 }
 
 /** One loading of the artists, kept current until the change log asks for a reload, and after. */
-async function loadAndFollow(core: Core, activity: ActivityHistory) {
-  const state = { index: await ArtistIndex.of(new ArtistTable()), loads: 0 };
+async function loadAndFollow(core: Core, activity: ActivityHistory, { needsCredits = false } = {}) {
+  const source = { ...core, db: patient(core.db) };
+  const state = { index: await ArtistIndex.of(new ArtistTable()), loads: 0, uncredited: 0 };
+  const stopping = new AbortController();
+  let crediting: Promise<void> | undefined;
+
+  async function loadCredits() {
+    if (state.uncredited === 0) return;
+    const { index, uncredited } = state;
+    index.adoptCredits(await readAllCredits(source, index.table, uncredited, stopping.signal));
+    state.uncredited = 0;
+  }
+  /** After a failure, the next caller tries again. */
+  const credited = () => (crediting ??= loadCredits().finally(() => (crediting = undefined)));
+  const creditInBackground = () =>
+    void credited().catch((err) => {
+      if (!stopping.signal.aborted) core.log.warn({ err }, 'cannot load credits for search');
+    });
+
   const follower = await followChanges(core, {
     topic: 'artist',
     async reload() {
-      const source = { ...core, db: patient(core.db) };
-      if (state.loads++ === 0) state.index = await ArtistIndex.of(await readAllVisible(source));
+      if (state.loads++ > 0) return;
+      state.index = await ArtistIndex.of(await readAllVisible(source));
+      state.uncredited = state.index.table.size;
+      creditInBackground();
     },
     async apply(changed) {
       for (let from = 0; from < changed.length; from += IDS_PER_READ) {
         const ids = changed.slice(from, from + IDS_PER_READ);
         const visible = await readVisible(core, ids);
-        activity.note(state.index.table, ids);
-        await updateInTurns(state.index, ids, visible);
+        await updateInTurns(state.index, activity, ids, visible);
       }
-      if (state.index.needsSorting) state.index = await ArtistIndex.of(state.index.table);
+      if (!state.index.needsSorting) return;
+      // Sorting would move the slots that credits are being read for.
+      if (state.uncredited > 0) creditInBackground();
+      else state.index = await ArtistIndex.of(state.index.table);
     },
   });
-  await follower.catchUp().catch(async (error) => {
-    await follower.stop();
+  async function stop() {
+    stopping.abort();
+    await Promise.allSettled([crediting, follower.stop()]);
+  }
+  await follower.catchUp().then(() => (needsCredits ? credited() : undefined)).catch(async (error) => {
+    await stop();
     throw error;
   });
-  return { ...follower, index: () => state.index, isOutdated: () => state.loads > 1 };
+  return { ...follower, stop, credited, index: () => state.index, isOutdated: () => state.loads > 1 };
 }
 
 /** The index, kept current. During a reload the old one goes on answering and taking changes. */
@@ -58,7 +84,7 @@ export async function startLiveIndex(core: Core) {
   let retryAt = 0;
 
   async function replace() {
-    const [old, fresh] = [loaded, await loadAndFollow(core, activity)];
+    const [old, fresh] = [loaded, await loadAndFollow(core, activity, { needsCredits: true })];
     const moved = await activity.differing(old.index().table, fresh.index().table);
     activity.note(old.index().table, moved);
     loaded = fresh;
@@ -77,6 +103,8 @@ export async function startLiveIndex(core: Core) {
   return {
     activity,
     current: () => loaded.index(),
+    /** Resolves once credits are searchable, which at the start is after everything else. */
+    credited: () => loaded.credited(),
     /** Applies single changes, without waiting for a reload. */
     applyChanges: () => loaded.catchUp(),
     async catchUp() {

@@ -3,6 +3,7 @@ import { coarsePoint, type Credit } from '@callboard/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Core } from '../../core';
 import { queryRows } from '../../db/database';
+import { CodeLists } from './lists';
 import { ArtistTable, type ArtistRow } from './table';
 
 export type Source = Pick<Core, 'db' | 'settings'>;
@@ -12,7 +13,7 @@ const PAGES_PER_READ = 256;
 const READS_AHEAD = 3;
 
 type Columns = { [Name in keyof Omit<ArtistRow, 'point' | 'creditTexts'>]: ArtistRow[Name][] } & {
-  credits: Credit[][];
+  credits: Credit[][] | null;
   lat: number[];
   lng: number[];
 };
@@ -21,7 +22,7 @@ const milliseconds = (column: string) =>
   sql.raw(`array_agg(floor(date_part('epoch', ${column}) * 1000 + 0.0005)::int8)`);
 
 /** One JSON text of columns costs the database and the driver a fraction of what rows do. */
-async function readColumns({ db }: Source, which: SQL): Promise<string> {
+async function readColumns({ db }: Source, which: SQL, credits = sql`null`): Promise<string> {
   const [{ json }] = await queryRows<{ json: string }>(
     db,
     sql`select to_json(found)::text as json from (
@@ -29,7 +30,7 @@ async function readColumns({ db }: Source, which: SQL): Promise<string> {
             json_agg(categories) as categories, array_agg(gender) as gender,
             array_agg(birth_year) as "birthYear", array_agg(height_cm) as "heightCm",
             json_agg(languages) as languages, json_agg(skills) as skills,
-            json_agg(credits) as credits,
+            ${credits} as credits,
             array_agg(experience) as experience, array_agg(lat) as lat, array_agg(lng) as lng,
             array_agg(reels <> '[]') as "hasReel", array_agg(portfolio <> '[]') as "hasPortfolio",
             ${milliseconds('last_active_at')} as "lastActiveAt",
@@ -38,6 +39,8 @@ async function readColumns({ db }: Source, which: SQL): Promise<string> {
   );
   return json;
 }
+
+const textsOf = (credits: Credit[]) => credits.flatMap(({ title, role }) => [title, role]);
 
 function toRows({ settings }: Source, json: string): ArtistRow[] {
   const found: Columns | { id: null } = JSON.parse(json);
@@ -51,7 +54,7 @@ function toRows({ settings }: Source, json: string): ArtistRow[] {
     heightCm: found.heightCm[at],
     languages: found.languages[at],
     skills: found.skills[at],
-    creditTexts: found.credits[at].flatMap(({ title, role }) => [title, role]),
+    creditTexts: textsOf(found.credits?.[at] ?? []),
     experience: found.experience[at],
     point: coarsePoint({ lat: found.lat[at], lng: found.lng[at] }, settings.artistPointDecimals),
     hasReel: found.hasReel[at],
@@ -62,7 +65,7 @@ function toRows({ settings }: Source, json: string): ArtistRow[] {
 }
 
 export async function readVisible(source: Source, ids: string[]): Promise<ArtistRow[]> {
-  return toRows(source, await readColumns(source, sql`id = any(${sql.param(ids)})`));
+  return toRows(source, await readColumns(source, sql`id = any(${sql.param(ids)})`, sql`json_agg(credits)`));
 }
 
 async function describeFile({ db }: Source) {
@@ -76,20 +79,57 @@ async function describeFile({ db }: Source) {
 
 /**
  * Reads the table in disk order, with no transaction to hold open. A row that moves meanwhile was
- * changed, so the change log brings it; if the whole file is rewritten, the reading starts again.
+ * changed, so the change log brings it. False if the whole file was rewritten meanwhile.
  */
-export async function readAllVisible(source: Source): Promise<ArtistTable> {
-  const table = new ArtistTable();
+async function readInDiskOrder(source: Source, read: (which: SQL) => Promise<void>, readers: number) {
   const file = await describeFile(source);
   let nextPage = 0;
   async function readOn() {
     while (nextPage < file.pages) {
       const [from, to] = [nextPage, (nextPage += PAGES_PER_READ)].map((page) => `(${page},0)`);
-      const json = await readColumns(source, sql`ctid >= ${from}::tid and ctid < ${to}::tid`);
-      for (const row of toRows(source, json)) table.append(row);
+      await read(sql`ctid >= ${from}::tid and ctid < ${to}::tid`);
       await breathe();
     }
   }
-  await Promise.all(Array.from({ length: READS_AHEAD }, readOn));
-  return (await describeFile(source)).name === file.name ? table : readAllVisible(source);
+  await Promise.all(Array.from({ length: readers }, readOn));
+  return (await describeFile(source)).name === file.name;
+}
+
+/** Without their credits, which would double the time until the first search. */
+export async function readAllVisible(source: Source): Promise<ArtistTable> {
+  const table = new ArtistTable();
+  async function read(which: SQL) {
+    for (const row of toRows(source, await readColumns(source, which))) table.append(row);
+  }
+  return (await readInDiskOrder(source, read, READS_AHEAD)) ? table : readAllVisible(source);
+}
+
+/** The credits of the table's first slots. Artists who have changed since brought their own. */
+export async function readAllCredits(
+  source: Source,
+  table: ArtistTable,
+  slotCount: number,
+  signal: AbortSignal,
+): Promise<CodeLists> {
+  const lists = new CodeLists();
+  const listOf = new Uint32Array(slotCount);
+  // The first is empty, for those without credits.
+  lists.endList();
+  async function read(which: SQL) {
+    signal.throwIfAborted();
+    const [{ found }] = await queryRows<{ found: [string, Credit[]][] | null }>(
+      source.db,
+      sql`select json_agg(json_build_array(id, credits)) as found
+          from artists where visible and credits <> '[]' and ${which}`,
+    );
+    for (const [id, credits] of found ?? []) {
+      const slot = table.slotOf(id) ?? slotCount;
+      if (slot >= slotCount) continue;
+      listOf[slot] = lists.size;
+      table.appendCredits(textsOf(credits), lists);
+    }
+  }
+  // One read at a time leaves room for searches.
+  while (!(await readInDiskOrder(source, read, 1)));
+  return lists.pick(listOf);
 }

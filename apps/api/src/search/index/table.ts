@@ -197,10 +197,14 @@ export class ArtistTable {
       lists.name.push(dictionaries.name.add(word));
     }
     lists.name.endList();
-    for (const text of row.creditTexts) {
-      for (const code of dictionaries.credit.codesOf(text)) lists.credit.push(code);
+    this.appendCredits(row.creditTexts, lists.credit);
+  }
+
+  appendCredits(texts: readonly string[], lists: CodeLists) {
+    for (const text of texts) {
+      for (const code of this.dictionaries.credit.codesOf(text)) lists.push(code);
     }
-    lists.credit.endList();
+    lists.endList();
   }
 
   /** By place to about 5 km, then by main category and gender, so that matches share blocks. */
