@@ -7,6 +7,8 @@ import { offsetOf } from '../http/routes';
 import { fold } from '../text/words';
 
 const TAGS_COUNTED = 100;
+/** A search looks a tag's artists up in one go, so their number bounds how long it takes. */
+const MAX_TAGGINGS = 50_000;
 
 const foldedName = (name: string) => fold(name).replace(/\s+/g, ' ') || name;
 const ownedBy = (recruiterId: string) => eq(artistTags.recruiterId, recruiterId);
@@ -94,5 +96,9 @@ export async function changeTags(tx: Db, recruiterId: string, change: BulkTaggin
     .having(gt(count(), MAX_TAGS_PER_ARTIST));
   if (overfull.length > 0) {
     throw invalid({ addTags: `An artist can have ${MAX_TAGS_PER_ARTIST} tags. Remove one first.` });
+  }
+  if ((await tx.$count(artistTags, ownedBy(recruiterId))) > MAX_TAGGINGS) {
+    const most = MAX_TAGGINGS.toLocaleString('en');
+    throw invalid({ addTags: `You can give ${most} tags in all. Remove some first.` });
   }
 }

@@ -32,7 +32,7 @@ async function find(
   const { page, pageSize, after, newSince, newOnly, nearMisses, facets: _, ...params } = asked;
   const cursor = after === undefined ? undefined : readCursor(after, params.sort);
   const { begunAt, today } = cursor ?? { begunAt: preciseNow(), today: endOfDay(run.around.now) };
-  const earlierActivity = search.activity.asOf(begunAt, run.index.table);
+  const earlierActivity = await search.activity.asOf(begunAt, run.index.table);
   const onlySince = newOnly ? newSince : undefined;
 
   const query = await readSearch(run, params);

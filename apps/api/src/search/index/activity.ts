@@ -3,7 +3,7 @@ import type { ArtistTable } from './table';
 
 /** At the least; up to twice as many are held. */
 const CHANGES_KEPT = 50_000;
-const SLOTS_A_TURN = 8192;
+const ARTISTS_A_TURN = 8192;
 
 /** Finer than `Date.now()`, and comparable between processes. */
 export const preciseNow = () => performance.timeOrigin + performance.now();
@@ -35,17 +35,19 @@ export class ActivityHistory {
       const id = old.idAt(slot);
       const now = fresh.columns.lastActiveAt[fresh.slotOf(id) ?? -1];
       if (now !== old.columns.lastActiveAt[slot]) ids.push(id);
-      if (slot % SLOTS_A_TURN === 0) await breathe();
+      if (slot % ARTISTS_A_TURN === 0) await breathe();
     }
     return ids;
   }
 
   /** By slot: the activity, at that moment, of each artist who has changed since. */
-  asOf(moment: number, table: ArtistTable) {
+  async asOf(moment: number, table: ArtistTable) {
+    const { changes } = this;
     const activity = new Map<number, number>();
     // From the latest back, so that the earliest change has the last word.
-    for (let at = this.changes.length - 1; at >= 0 && this.changes[at].at > moment; at--) {
-      const { id, was } = this.changes[at];
+    for (let at = changes.length - 1; at >= 0 && changes[at].at > moment; at--) {
+      if ((changes.length - at) % ARTISTS_A_TURN === 0) await breathe();
+      const { id, was } = changes[at];
       const slot = table.slotOf(id);
       if (slot === undefined) continue;
       if (was === table.columns.lastActiveAt[slot]) activity.delete(slot);
