@@ -1396,6 +1396,10 @@ UPDATE saved_searches SET params = params || (
   FROM jsonb_each_text(params) WHERE key IN ('q', 'skills', 'lang'))
 WHERE params ?| ARRAY['q', 'skills', 'lang'];
 --> statement-breakpoint
+-- Words of other scripts now fold further, so the finder derives them again.
+INSERT INTO dashboard_backlog (recruiter_id, kind, ref_id)
+SELECT recruiter_id, kind, ref_id FROM finder_entries WHERE words ~ '[^ -~]';
+--> statement-breakpoint
 ALTER TABLE "pipeline" DISABLE ROW LEVEL SECURITY;
 --> statement-breakpoint
 DROP TABLE "pipeline" CASCADE;

@@ -72,7 +72,12 @@ test('new matches are the artists who first became visible since it was last ope
 test('a search keeps its role and its places, and outlives the role', async () => {
   const [recruiter, stranger] = [await api.signUp(), await api.signUp()];
   const call = await publishCall(recruiter, { deadline: '2099-01-01' });
-  const params = { near: '18.52,73.86', radiusKm: 50, skills: 'kathak|odissi -ballet', tag: 'Tall' };
+  const params = {
+    near: '18.52,73.86',
+    radiusKm: 50,
+    skills: 'kathak|odissi -ballet',
+    tag: 'Tall',
+  };
   const input = { name: 'Lead', params, nearNames: ['Pune'], callId: call.id };
   const { body } = await recruiter.post('/saved-searches', input);
   expect(body).toMatchObject(input);
@@ -80,7 +85,10 @@ test('a search keeps its role and its places, and outlives the role', async () =
 
   await api.db.update(calls).set({ status: 'closed' }).where(eq(calls.id, call.id));
   await api.db.delete(calls).where(eq(calls.id, call.id));
-  expect((await recruiter.get(`/saved-searches/${body.id}`)).body).toEqual({ ...body, callId: null });
+  expect((await recruiter.get(`/saved-searches/${body.id}`)).body).toEqual({
+    ...body,
+    callId: null,
+  });
 });
 
 test("a device's point is kept to about a kilometre", async () => {

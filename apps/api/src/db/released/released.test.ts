@@ -143,13 +143,21 @@ test.skipIf(TEST_SERVER)('what was saved or folded in format 1 finds the same', 
   ];
   const stored = JSON.parse(await readHere('format-1.json'));
   const { artists, categories, saved_searches, projects, finder_entries } = stored.tables;
-  const like = (id, changes) => ({ ...artists[0], photo_path: null, portfolio: [], id, ...changes });
+  const like = (id, changes) => ({
+    ...artists[0],
+    photo_path: null,
+    portfolio: [],
+    id,
+    ...changes,
+  });
   artists.push(
     like('both', { skills: ['Kathak', 'Ballet'], languages: ['bfi', 'ta'] }),
     like('ballet', { skills: ['Ballet', 'Hip hop'], categories: ['mime,clown'] }),
   );
   categories.push({ id: 'mime,clown', name: 'Mimes and clowns', order: 99 });
-  saved_searches.push(...searches.map(([params], at) => ({ ...saved_searches[0], id: `${at}`, params })));
+  saved_searches.push(
+    ...searches.map(([params], at) => ({ ...saved_searches[0], id: `${at}`, params })),
+  );
   projects.push({ ...projects[0], id: 'arabic', title: 'أحلام' });
   finder_entries.push({ ...finder_entries[0], kind: 'project', ref_id: 'arabic', words: ' أحلام' });
 

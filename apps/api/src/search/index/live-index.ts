@@ -13,7 +13,12 @@ const IDS_PER_READ = 100;
 /** An artist with a hundred new skills takes milliseconds, so searches get a turn this often. */
 const TURN_MS = 10;
 
-async function updateInTurns(index: ArtistIndex, activity: ActivityHistory, ids: string[], visible: ArtistRow[]) {
+async function updateInTurns(
+  index: ArtistIndex,
+  activity: ActivityHistory,
+  ids: string[],
+  visible: ArtistRow[],
+) {
   const rows = new Map(visible.map((row) => [row.id, [row]]));
   let turnEnds = performance.now() + TURN_MS;
   for (const id of ids) {
@@ -69,11 +74,20 @@ async function loadAndFollow(core: Core, activity: ActivityHistory, { needsCredi
     stopping.abort();
     await Promise.allSettled([crediting, follower.stop()]);
   }
-  await follower.catchUp().then(() => (needsCredits ? credited() : undefined)).catch(async (error) => {
-    await stop();
-    throw error;
-  });
-  return { ...follower, stop, credited, index: () => state.index, isOutdated: () => state.loads > 1 };
+  await follower
+    .catchUp()
+    .then(() => (needsCredits ? credited() : undefined))
+    .catch(async (error) => {
+      await stop();
+      throw error;
+    });
+  return {
+    ...follower,
+    stop,
+    credited,
+    index: () => state.index,
+    isOutdated: () => state.loads > 1,
+  };
 }
 
 /** The index, kept current. During a reload the old one goes on answering and taking changes. */

@@ -65,7 +65,10 @@ function toRows({ settings }: Source, json: string): ArtistRow[] {
 }
 
 export async function readVisible(source: Source, ids: string[]): Promise<ArtistRow[]> {
-  return toRows(source, await readColumns(source, sql`id = any(${sql.param(ids)})`, sql`json_agg(credits)`));
+  return toRows(
+    source,
+    await readColumns(source, sql`id = any(${sql.param(ids)})`, sql`json_agg(credits)`),
+  );
 }
 
 async function describeFile({ db }: Source) {
@@ -81,7 +84,11 @@ async function describeFile({ db }: Source) {
  * Reads the table in disk order, with no transaction to hold open. A row that moves meanwhile was
  * changed, so the change log brings it. False if the whole file was rewritten meanwhile.
  */
-async function readInDiskOrder(source: Source, read: (which: SQL) => Promise<void>, readers: number) {
+async function readInDiskOrder(
+  source: Source,
+  read: (which: SQL) => Promise<void>,
+  readers: number,
+) {
   const file = await describeFile(source);
   let nextPage = 0;
   async function readOn() {
