@@ -7,6 +7,7 @@ const executablePath =
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '*.spec.ts',
   globalSetup: './apps/api/src/testing/databases.ts',
   workers: process.env.CI ? 2 : 1,
   forbidOnly: Boolean(process.env.CI),

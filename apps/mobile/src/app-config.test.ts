@@ -1,11 +1,16 @@
 import { execFileSync } from 'node:child_process';
 import { Platform } from 'react-native';
 
-test('the native projects ask only for the permissions that the app uses', () => {
+test('the native projects turn, and ask only for the permissions that the app uses', () => {
   const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const { ios, android } = JSON.parse(execFileSync(process.execPath, command, { env }))._internal
     .modResults;
+  expect(ios.infoPlist.UISupportedInterfaceOrientations).toContain(
+    'UIInterfaceOrientationLandscapeLeft',
+  );
+  const [activity] = android.manifest.manifest.application[0].activity;
+  expect(activity.$['android:screenOrientation']).toBe('unspecified');
   const asked = Platform.select({
     ios: Object.keys(ios.infoPlist).filter((key) => /UsageDescription|BackgroundModes/.test(key)),
     android: android.manifest.manifest['uses-permission']

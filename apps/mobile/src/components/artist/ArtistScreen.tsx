@@ -22,46 +22,49 @@ export function ArtistScreen() {
   const lookup = useArtist(route.id, from);
   const actions = lookup.artist && <ArtistActions artist={lookup.artist} callId={from.callId} />;
 
-  if (wide || !lookup.artist) {
-    return (
-      <Screen back="/talent" eyebrow="Artist profile" width="page">
-        <ArtistProfile lookup={lookup} roomy={wide} actions={actions} />
-      </Screen>
-    );
-  }
+  // One tree for both layouts: a phone that is turned becomes wide, and its reel must play on.
+  const overPhoto = wide ? undefined : lookup.artist;
   return (
     <Screen
       scroll={false}
+      width="page"
+      {...(!overPhoto && { back: '/talent', eyebrow: 'Artist profile' })}
       footer={
-        <View className="min-h-12">
-          <Later>{actions}</Later>
-        </View>
+        overPhoto && (
+          <View className="min-h-12">
+            <Later>{actions}</Later>
+          </View>
+        )
       }
     >
       <ScrollView
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setPastPhoto(nativeEvent.contentOffset.y > width - 120)}
       >
-        <ArtistProfile lookup={lookup} />
+        <View className={overPhoto ? '' : 'px-5 pb-8 pt-2 md:px-10'}>
+          <ArtistProfile lookup={lookup} roomy={wide} actions={wide && actions} />
+        </View>
       </ScrollView>
-      <View
-        className={cn(
-          'absolute left-0 top-0 h-[60px] flex-row items-center gap-1 px-2',
-          pastPhoto && 'right-0 border-b border-line bg-bar',
-        )}
-      >
-        <IconButton
-          icon={ArrowLeft}
-          label="Back"
-          className={cn('rounded-full', !pastPhoto && 'bg-black/70')}
-          onPress={() => goBack('/talent')}
-        />
-        {pastPhoto && (
-          <Text variant="heading" role="none" numberOfLines={1} className="flex-1">
-            {lookup.artist.stageName}
-          </Text>
-        )}
-      </View>
+      {overPhoto && (
+        <View
+          className={cn(
+            'absolute left-0 top-0 h-[60px] flex-row items-center gap-1 px-2',
+            pastPhoto && 'right-0 border-b border-line bg-bar',
+          )}
+        >
+          <IconButton
+            icon={ArrowLeft}
+            label="Back"
+            className={cn('rounded-full', !pastPhoto && 'bg-black/70')}
+            onPress={() => goBack('/talent')}
+          />
+          {pastPhoto && (
+            <Text variant="heading" role="none" numberOfLines={1} className="flex-1">
+              {overPhoto.stageName}
+            </Text>
+          )}
+        </View>
+      )}
     </Screen>
   );
 }

@@ -37,9 +37,7 @@ export function DashboardScreen() {
           onPress={() => router.push('/find')}
         >
           <Search size={18} color={colors.muted} />
-          <Text numberOfLines={1} className="flex-1 text-muted">
-            {FINDER_PROMPT}
-          </Text>
+          <Text className="flex-1 py-1 text-muted">{FINDER_PROMPT}</Text>
         </Touchable>
       </View>
       <ProfileGate to="publish calls and contact artists" />

@@ -31,7 +31,12 @@ export function HistoryBadge({ standing }: { standing: Standing | undefined }) {
   return (
     <View className="max-w-[116px] self-start rounded-lg bg-bar">
       <View className={cn('rounded-lg px-2 py-1', tint)}>
-        <Text variant="eyebrow" numberOfLines={1} className={cn('tracking-[0.6px]', text)}>
+        <Text
+          variant="eyebrow"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.15}
+          className={cn('tracking-[0.6px]', text)}
+        >
           {statusLabel(standing.stage)}
         </Text>
         <Text numberOfLines={1} className="text-[11px] leading-[14px]">

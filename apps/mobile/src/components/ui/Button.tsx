@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useLargeText } from '@/hooks/useLargeText';
 import { cn } from '@/lib/cn';
 import { colors } from '@/theme';
 import { Glyph } from './Glyph';
@@ -35,6 +36,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { box, color } = VARIANTS[variant];
+  const largeText = useLargeText();
   return (
     <Touchable
       label={spoken}
@@ -43,6 +45,7 @@ export function Button({
       className={cn(
         'flex-row items-center justify-center gap-2 overflow-hidden rounded-xl py-1',
         size === 'sm' ? 'min-h-11 px-3.5' : 'min-h-12 px-5',
+        largeText && 'px-2',
         box,
         className,
       )}
@@ -59,10 +62,11 @@ export function Button({
       {loading ? (
         <ActivityIndicator aria-hidden size={18} color={color} />
       ) : (
-        icon && <Glyph icon={icon} size={18} color={color} />
+        icon && !largeText && <Glyph icon={icon} size={18} color={color} />
       )}
       <Text
         variant={size === 'sm' ? 'label' : 'strong'}
+        maxFontSizeMultiplier={1.4}
         className="shrink text-center"
         style={{ color }}
       >

@@ -1,17 +1,22 @@
 import { View } from 'react-native';
+import { useLargeText } from '@/hooks/useLargeText';
 import { cn } from '@/lib/cn';
 import { Card } from './Card';
 import { Text } from './Text';
 
 /** A record's fields as a table. Blank ones are left out. */
 export function Facts({ facts }: { facts: Record<string, string | null | undefined | false> }) {
+  const stacked = useLargeText();
   const shown = Object.entries(facts).filter(([, value]) => value);
   return (
     <Card className="py-1">
       {shown.map(([name, value], index) => (
-        <View key={name} className={cn('flex-row gap-4 py-3', index > 0 && 'border-t border-line')}>
-          <Text className="w-24 text-muted">{name}</Text>
-          <Text selectable className="flex-1">
+        <View
+          key={name}
+          className={cn('py-3', !stacked && 'flex-row gap-4', index > 0 && 'border-t border-line')}
+        >
+          <Text className={cn('text-muted', !stacked && 'w-24')}>{name}</Text>
+          <Text selectable className={cn(!stacked && 'flex-1')}>
             {value}
           </Text>
         </View>

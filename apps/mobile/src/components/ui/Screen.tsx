@@ -3,6 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, use, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLargeText } from '@/hooks/useLargeText';
 import { cn } from '@/lib/cn';
 import { goBack } from '@/lib/navigation';
 import { IconButton } from './IconButton';
@@ -46,6 +47,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottom = use(AboveTabBar) ? 0 : insets.bottom;
   const { scroller, content, onLayout } = useFocusInView();
+  const largeText = useLargeText();
   const column = cn('w-full self-center', WIDTHS[width]);
   return (
     <View className="flex-1 bg-page" style={{ paddingBottom: footer ? 0 : bottom }}>
@@ -56,6 +58,7 @@ export function Screen({
             column,
             GUTTERS,
             'min-h-16 flex-row items-center gap-2 py-2 md:pb-4 md:pt-6',
+            largeText && 'flex-wrap',
           )}
         >
           {back && (
@@ -66,7 +69,7 @@ export function Screen({
               onPress={() => goBack(back)}
             />
           )}
-          <View className="flex-1">
+          <View className={largeText ? 'grow basis-[220px]' : 'flex-1'}>
             {eyebrow ? (
               <Text variant="eyebrow" numberOfLines={1} className="text-accent">
                 {eyebrow}

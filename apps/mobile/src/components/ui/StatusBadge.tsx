@@ -53,6 +53,7 @@ export function StatusBadge({
       <Text
         variant="eyebrow"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
         className={cn('tracking-[0.6px]', tones[tone].text)}
       >
         {label}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useLargeText } from '@/hooks/useLargeText';
 import type { Brief } from '@/hooks/useSuggestions';
 import type { TalentResults } from '@/hooks/useTalentSearch';
 import { plural } from '@/lib/format';
@@ -29,13 +30,14 @@ export function ResultsHeader({ results: { query, first }, brief, gutter, ...con
   const settled = useDeferredValue(
     useMemo(() => ({ search, facets, stale }), [search, facets, stale]),
   );
+  const wraps = useLargeText();
   return (
     <View className="px-1.5 pt-1">
       <RoleBanner {...control} />
       <ActiveFilters {...control} />
       <ReadingNotes corrections={corrections} ignored={brief?.ignored} className="py-1" />
       <CategoryRail {...settled} onChange={onChange} gutter={gutter} />
-      <View className="-mr-2.5 flex-row items-center">
+      <View className={`-mr-2.5 flex-row items-center ${wraps ? 'flex-wrap' : ''}`}>
         <Text variant="label" role="status" testID="total" className="text-[14px]">
           {first ? plural(first.total, 'artist') : 'Artists'}
         </Text>
