@@ -1,4 +1,4 @@
--- Made by `npm run generate`, from routines 5adc837de33c096083f6d71c9577b570e3e6c198.
+-- Made by `npm run generate`, from routines c1d56000158d69f961a1f5afea326b45ff3f1370.
 SET LOCAL check_function_bodies = off;
 --> statement-breakpoint
 DROP FUNCTION IF EXISTS note_first_visible CASCADE;
@@ -202,6 +202,22 @@ ALTER TABLE "saved_searches" ADD COLUMN "near_names" text[] DEFAULT '{}' NOT NUL
 --> statement-breakpoint
 ALTER TABLE "saved_searches" ADD COLUMN "call_id" text COLLATE "C";
 --> statement-breakpoint
+ALTER TABLE "calls" ADD COLUMN "lang_mode" text DEFAULT 'any' NOT NULL;
+--> statement-breakpoint
+ALTER TABLE "calls" ADD COLUMN "skills" text[] DEFAULT '{}' NOT NULL;
+--> statement-breakpoint
+ALTER TABLE "calls" ADD COLUMN "nice_skills" text[] DEFAULT '{}' NOT NULL;
+--> statement-breakpoint
+ALTER TABLE "calls" ADD COLUMN "height_min" integer;
+--> statement-breakpoint
+ALTER TABLE "calls" ADD COLUMN "height_max" integer;
+--> statement-breakpoint
+ALTER TABLE "calls" ADD COLUMN "work_start" date;
+--> statement-breakpoint
+ALTER TABLE "calls" ADD COLUMN "work_end" date;
+--> statement-breakpoint
+ALTER TABLE "calls" ADD COLUMN "listed" boolean DEFAULT true NOT NULL;
+--> statement-breakpoint
 ALTER TABLE "projects" ADD COLUMN "archived_from" text;
 --> statement-breakpoint
 ALTER TABLE "shortlist_calls" ADD COLUMN "recruiter_id" text COLLATE "C";
@@ -294,6 +310,10 @@ CREATE FUNCTION admit_application() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   casting calls := lock_open_call(NEW.call_id);
 BEGIN
+  IF NOT casting.listed THEN
+    PERFORM refuse('invite_only') WHERE NOT EXISTS (SELECT FROM candidate_steps
+      WHERE (call_id, artist_id) = (NEW.call_id, NEW.artist_id) AND stage IN ('invited', 'accepted'));
+  END IF;
   NEW.recruiter_id := casting.recruiter_id;
   NEW.status_at := NEW.created_at;
   RETURN NEW;

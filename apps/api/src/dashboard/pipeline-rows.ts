@@ -8,6 +8,7 @@ import {
 import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { withArtists } from '../artists/cards';
 import { shownCoverNote } from '../casting/applications/queries';
+import { missesOf, ROLE_NEEDS } from '../casting/calls/misses';
 import { COMMITMENTS, isoText, ofCandidate } from '../casting/candidates/summary';
 import { archivedProjects } from '../casting/status';
 import { catchUpWithTime } from '../casting/upkeep';
@@ -56,6 +57,7 @@ export async function readRows(core: Core, viewer: Viewer, ids: SQL) {
         where other.artist_id = candidates.artist_id and other.recruiter_id = candidates.recruiter_id
           and other.call_id is not null and stage_rank(other.stage) > 0
           and other.project_id not in ${archivedProjects(recruiterId)})`,
+      needs: ROLE_NEEDS,
       place: CALL_PLACE,
       business: { lat: businessProfiles.lat, lng: businessProfiles.lng },
     })
@@ -67,7 +69,12 @@ export async function readRows(core: Core, viewer: Viewer, ids: SQL) {
     .leftJoin(businessProfiles, eq(businessProfiles.recruiterId, candidates.recruiterId))
     .orderBy(sql`chosen.turn`);
   const shown = await withArtists(core, viewer, rows, ({ place, business }) => place ?? business);
-  return shown.map((row) => ({ ...row, coverNote: shownCoverNote(row), votes: [] }));
+  return shown.map((row) => ({
+    ...row,
+    coverNote: shownCoverNote(row),
+    misses: missesOf(row),
+    votes: [],
+  }));
 }
 
 async function readHistory(

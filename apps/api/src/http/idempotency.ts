@@ -24,7 +24,9 @@ export function createOnce<Result>(
     throw invalid({ 'Idempotency-Key': `Use at most ${MAX_KEY_LENGTH} characters.` });
   }
   const caller = callerOf(request);
-  const requestHash = digest(JSON.stringify([request.routeOptions.url, request.body]));
+  const requestHash = digest(
+    JSON.stringify([request.routeOptions.url, request.body ?? request.params]),
+  );
   const sameKey = and(eq(idempotencyKeys.caller, caller), eq(idempotencyKeys.key, key));
 
   return db.transaction(async (tx) => {

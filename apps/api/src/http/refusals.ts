@@ -8,6 +8,7 @@ const SENTENCES: Record<string, string | undefined> = {
   call_published: 'This call is published. Close it first.',
   call_not_published: 'This call is not published yet.',
   call_closed: 'This call is closed.',
+  invite_only: 'This call takes applications only from artists who were invited.',
   call_deleted: 'The call for this slot was deleted.',
   openings_full: 'Every opening is booked. Release someone, or add an opening.',
   openings_below_booked: 'More people are booked than that. Release someone first.',

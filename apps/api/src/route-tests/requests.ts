@@ -48,6 +48,8 @@ const fieldValues = (studio: Studio): Record<string, unknown> => ({
   ...PROFILE.geo,
   ageMin: 20,
   ageMax: 40,
+  heightMin: 100,
+  heightMax: 220,
   radiusKm: 50,
   facets: true,
   nearMisses: true,

@@ -1272,6 +1272,44 @@ export interface paths {
       };
     };
   };
+  "/calls/{id}/copy": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+        path: {
+          id: string;
+        };
+      };
+      responses: {
+        201: {
+          content: {
+            "application/json": components["schemas"]["castingCall"];
+          };
+        };
+      };
+    };
+  };
+  "/calls/drafts": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["draftsInput"];
+        };
+      };
+      responses: {
+        201: {
+          content: {
+            "application/json": components["schemas"]["project"];
+          };
+        };
+      };
+    };
+  };
   "/applications/{id}": {
     parameters: {
     };
@@ -2533,6 +2571,14 @@ export interface components {
       ageMin: number;
       ageMax: number;
       languages: string[];
+      langMode: "any" | "all";
+      skills: string[];
+      niceSkills: string[];
+      heightMin: number | null;
+      heightMax: number | null;
+      workStart: string | null;
+      workEnd: string | null;
+      listed: boolean;
       geo: components["schemas"]["geo"];
       city: string;
       mode: "in_person" | "remote";
@@ -2553,6 +2599,14 @@ export interface components {
       ageMin?: number;
       ageMax?: number;
       languages?: string[];
+      langMode?: "any" | "all";
+      skills?: string[];
+      niceSkills?: string[];
+      heightMin?: number | null;
+      heightMax?: number | null;
+      workStart?: string | null;
+      workEnd?: string | null;
+      listed?: boolean;
       geo?: {
         lat: number;
         lng: number;
@@ -2573,6 +2627,14 @@ export interface components {
       ageMin: number;
       ageMax: number;
       languages?: string[];
+      langMode?: "any" | "all";
+      skills?: string[];
+      niceSkills?: string[];
+      heightMin?: number | null;
+      heightMax?: number | null;
+      workStart?: string | null;
+      workEnd?: string | null;
+      listed?: boolean;
       geo: {
         lat: number;
         lng: number;
@@ -2583,6 +2645,37 @@ export interface components {
       deadline: string;
       openings: number;
       publish?: boolean;
+    };
+    roleInput: {
+      title: string;
+      categoryId: string;
+      description?: string;
+      gender: "any" | "female" | "male" | "non_binary" | "undisclosed";
+      ageMin: number;
+      ageMax: number;
+      languages?: string[];
+      langMode?: "any" | "all";
+      skills?: string[];
+      niceSkills?: string[];
+      heightMin?: number | null;
+      heightMax?: number | null;
+      workStart?: string | null;
+      workEnd?: string | null;
+      listed?: boolean;
+      geo: {
+        lat: number;
+        lng: number;
+      };
+      city: string;
+      mode: "in_person" | "remote";
+      payNote?: string | null;
+      deadline: string;
+      openings: number;
+    };
+    draftsInput: {
+      projectId?: string;
+      projectTitle?: string;
+      calls: components["schemas"]["roleInput"][];
     };
     application: {
       id: string;
@@ -2607,6 +2700,7 @@ export interface components {
       } | null;
       recruiterId: string;
       coverNote: string;
+      misses: string[];
       createdAt: string;
       status: "new" | "viewed" | "shortlisted" | "rejected" | "withdrawn";
       distanceKm: number | null;
@@ -2973,6 +3067,7 @@ export interface components {
       roleCount: number;
       applicationId: string | null;
       coverNote: string;
+      misses: string[];
       applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
       history: components["schemas"]["historyEvent"][];
     };
@@ -3017,6 +3112,7 @@ export interface components {
       roleCount: number;
       applicationId: string | null;
       coverNote: string;
+      misses: string[];
       applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
     };
     candidateBulkChange: {

@@ -33,6 +33,8 @@ export const application = z.object({
   ...withCandidate,
   recruiterId: z.string(),
   coverNote: z.string(),
+  /** What the artist lacks of the role's needs, each fit to show. */
+  misses: z.array(z.string()),
   createdAt: instant,
   status,
   /** From the call's place, or the business's when the call is remote. */

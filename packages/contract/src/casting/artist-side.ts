@@ -32,10 +32,23 @@ export const applicationForArtist = application.omit({
   artist: true,
   candidate: true,
   distanceKm: true,
+  misses: true,
 });
+/** An invite carries it, since an invite-only call is in no list. */
+export const roleForArtist = castingCall.pick({
+  projectTitle: true,
+  description: true,
+  city: true,
+  mode: true,
+  payNote: true,
+  deadline: true,
+  workStart: true,
+  workEnd: true,
+});
+export type RoleForArtist = z.infer<typeof roleForArtist>;
 export const inviteForArtist = invite
   .omit({ artist: true, candidate: true, slot: true })
-  .extend(sender);
+  .extend({ ...sender, role: roleForArtist.nullable() });
 export const slotForArtist = slot.omit({ artist: true, notes: true }).extend(sender);
 export const messageForArtist = message.extend({ recruiterId: z.string(), ...sender });
 

@@ -66,6 +66,8 @@ export const pipelineRow = standing.extend({
   roleCount: z.int(),
   applicationId: z.string().nullable(),
   coverNote: z.string(),
+  /** What the artist lacks of the role's needs, each fit to show. */
+  misses: z.array(z.string()),
   applicationStatus: z.enum(APPLICATION_STATUSES).nullable(),
 });
 export type PipelineRow = z.infer<typeof pipelineRow>;

@@ -22,6 +22,7 @@ import {
 import { candidateOf } from '../candidates/summary';
 import { applicationIsNew, callTitleOf, inArchive, outsideArchive } from '../status';
 import { catchUpWithTime } from '../upkeep';
+import { missesOf, ROLE_NEEDS } from '../calls/misses';
 import { nearestApplications, ofBusiness, ofCall, originAxis } from './nearest';
 
 export const APPLICATION_COLUMNS = {
@@ -39,6 +40,7 @@ async function readApplications(core: Core, viewer: Viewer, where: SQL | undefin
     .select({
       ...APPLICATION_COLUMNS,
       candidate: candidateOf('applications'),
+      needs: ROLE_NEEDS,
       lat: originAxis('lat'),
       lng: originAxis('lng'),
     })
@@ -52,6 +54,7 @@ async function readApplications(core: Core, viewer: Viewer, where: SQL | undefin
   return shown.map((row) => ({
     ...row,
     coverNote: shownCoverNote(row),
+    misses: missesOf(row),
     distanceKm: row.artist?.distanceKm ?? null,
   }));
 }

@@ -1,5 +1,5 @@
-import { coarsePoint, type PageQuery } from '@callboard/contract';
-import { desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { coarsePoint, type PageQuery, type RoleForArtist } from '@callboard/contract';
+import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 import { withBody } from '../../conversations/notices';
 import type { Db } from '../../db/database';
@@ -29,17 +29,24 @@ const companyOf = (table: 'calls' | 'invites' | 'slots' | 'messages') => ({
     where business_profiles.recruiter_id = ${sql.raw(table)}.recruiter_id)`,
 });
 
+const ROLE_OF_INVITE = sql<RoleForArtist | null>`(
+  select json_build_object('projectTitle', projects.title, 'description', calls.description,
+    'city', calls.city, 'mode', calls.mode, 'payNote', calls.pay_note, 'deadline', calls.deadline,
+    'workStart', calls.work_start, 'workEnd', calls.work_end)
+  from calls join projects on projects.id = calls.project_id where calls.id = invites.call_id)`;
+
 export function listOpenCalls(db: Db, query: PageQuery) {
+  const isListed = and(callIsOpen, eq(calls.listed, true));
   const sorted = db
     .select({ ...CALL_COLUMNS, ...companyOf('calls') })
     .from(calls)
     .innerJoin(projects, eq(projects.id, calls.projectId))
-    .where(callIsOpen)
+    .where(isListed)
     .orderBy(desc(calls.createdAt), calls.id);
   const items = onePage(sorted.$dynamic(), query).then((rows) =>
     rows.map((call) => ({ ...call, geo: coarsePoint(call.geo, CALL_POINT_DECIMALS) })),
   );
-  return pageWith(query, items, db.$count(calls, callIsOpen));
+  return pageWith(query, items, db.$count(calls, isListed));
 }
 
 export const applicationsWhere = (db: Db, where: SQL) =>
@@ -52,7 +59,7 @@ export const applicationsWhere = (db: Db, where: SQL) =>
 
 export const invitesWhere = (db: Db, where: SQL) =>
   db
-    .select({ ...INVITE_COLUMNS, ...companyOf('invites') })
+    .select({ ...INVITE_COLUMNS, ...companyOf('invites'), role: ROLE_OF_INVITE })
     .from(invites)
     .where(where)
     .orderBy(desc(invites.sentAt), invites.id)

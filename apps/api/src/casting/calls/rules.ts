@@ -1,8 +1,10 @@
 import {
-  ageRangeProblems,
+  rangeProblems,
   type CallChange,
   type CallInput,
+  type DraftsInput,
   type NewCall,
+  type RoleInput,
 } from '@callboard/contract';
 import { eq } from 'drizzle-orm';
 import { DateTime } from 'luxon';
@@ -12,7 +14,9 @@ import { calls, categories } from '../../db/schema';
 import { conflict, invalid } from '../../http/errors';
 import { timeZoneAt } from '../../reference/cities';
 import { languageCode } from '../../reference/languages';
+import { phraseOf } from '../../text/words';
 import { requireProject } from '../projects/queries';
+import { createProject } from '../projects/rules';
 import { found, lockRecruiter, owned } from '../../records';
 import { readCall } from './queries';
 
@@ -34,24 +38,35 @@ function toLanguageCodes(languages: string[]) {
   return [...new Set(codes)];
 }
 
-async function toColumns(db: Db, { geo, languages = [], ...call }: Omit<CallInput, 'projectId'>) {
+/** Each skill once, however it is spelt. */
+const distinct = (skills: string[], taken: string[] = []) =>
+  skills.filter(
+    (skill, at) =>
+      phraseOf(skill) &&
+      ![...taken, ...skills.slice(0, at)].map(phraseOf).includes(phraseOf(skill)),
+  );
+
+async function toColumns(db: Db, { geo, languages = [], skills = [], ...call }: RoleInput) {
   if ((await db.$count(categories, eq(categories.id, call.categoryId))) === 0) {
     throw invalid({ categoryId: 'Choose one of the categories.' });
   }
   const { title, categoryId, description, gender, ageMin, ageMax, city, mode } = call;
-  const { deadline, openings } = call;
+  const { deadline, openings, langMode, heightMin, heightMax, workStart, workEnd, listed } = call;
   return {
     ...{ title, categoryId, description, gender, ageMin, ageMax, city, mode, deadline, openings },
+    ...{ langMode, heightMin, heightMax, workStart, workEnd, listed },
     ...geo,
+    skills: distinct(skills),
+    niceSkills: distinct(call.niceSkills ?? [], skills),
     ...closingOf({ geo, deadline }),
     languages: toLanguageCodes(languages),
     payNote: call.payNote || null,
   };
 }
 
-function checkPublishable(call: { ageMin: number; ageMax: number; closesAt: string }, now: Date) {
+function checkPublishable(call: Awaited<ReturnType<typeof toColumns>>, now: Date) {
   const problems = {
-    ...ageRangeProblems(call),
+    ...rangeProblems(call),
     ...(new Date(call.closesAt) <= now && { deadline: 'The deadline must be today or later.' }),
   };
   if (Object.keys(problems).length > 0) throw invalid(problems);
@@ -70,6 +85,28 @@ export async function createCall(
     .returning({ id: calls.id });
   if (publish) await changeCall(tx, recruiterId, id, { status: 'published' });
   return id;
+}
+
+/** All of the drafts or none. Returns their project's id. */
+export async function createDrafts(tx: Db, recruiterId: string, input: DraftsInput) {
+  const { projectTitle: title } = input;
+  const projectId = input.projectId ?? (title && (await createProject(tx, recruiterId, { title })));
+  if (!projectId) throw invalid({ projectTitle: 'Name the project.' });
+  const now = await lockRecruiter(tx, recruiterId);
+  await requireProject(tx, recruiterId, projectId);
+  const drafts = [];
+  for (const [place, role] of input.calls.entries()) {
+    // Lists show the newest call first, so each role is a moment older than the one before.
+    const createdAt = new Date(now.getTime() - place).toISOString();
+    drafts.push({ ...(await toColumns(tx, role)), projectId, recruiterId, createdAt });
+  }
+  await tx.insert(calls).values(drafts);
+  return projectId;
+}
+
+export async function copyCall(tx: Db, recruiterId: string, id: string) {
+  const call = await readCall(tx, recruiterId, id);
+  return createCall(tx, recruiterId, call);
 }
 
 /** Edits, publishes or closes. A trigger refuses any other change of status. */

@@ -2,6 +2,10 @@ CREATE FUNCTION admit_application() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   casting calls := lock_open_call(NEW.call_id);
 BEGIN
+  IF NOT casting.listed THEN
+    PERFORM refuse('invite_only') WHERE NOT EXISTS (SELECT FROM candidate_steps
+      WHERE (call_id, artist_id) = (NEW.call_id, NEW.artist_id) AND stage IN ('invited', 'accepted'));
+  END IF;
   NEW.recruiter_id := casting.recruiter_id;
   NEW.status_at := NEW.created_at;
   RETURN NEW;

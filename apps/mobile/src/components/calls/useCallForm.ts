@@ -1,5 +1,5 @@
 import {
-  ageRangeProblems,
+  rangeProblems,
   callInput,
   type BusinessProfile,
   type CallInput,
@@ -42,7 +42,7 @@ const blankCall = (
 
 /** A draft may hold a wrong range. */
 const publicCall = callInput.superRefine((input, context) => {
-  for (const [name, message] of Object.entries(ageRangeProblems(input)))
+  for (const [name, message] of Object.entries(rangeProblems(input)))
     context.addIssue({ code: 'custom', path: [name], message });
 });
 
