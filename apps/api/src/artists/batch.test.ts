@@ -51,6 +51,17 @@ test.each([
   expect((await api.app.inject({ method: 'PUT', url, headers, payload })).statusCode).toBe(status);
 });
 
+test('words that no artist has any more leave the search index', async () => {
+  const skillsOf = (artist) => Array.from({ length: 100 }, (_, place) => `w${artist}x${place}`);
+  const crowd = (fields) =>
+    Array.from({ length: 520 }, (_, place) => anArtist({ id: `w${place}`, ...fields(place) }));
+  const knownSkills = () => api.context.search.index().table.dictionaries.skills.texts.length;
+  await put(crowd((place) => ({ skills: skillsOf(place) })));
+  expect(knownSkills()).toBe(52_000);
+  await put(crowd(() => ({ skills: ['Kathak'] })));
+  expect(knownSkills()).toBe(1);
+});
+
 test.runIf(TEST_SERVER)('overlapping batches in different orders take turns', async () => {
   const [plain, tall] = [{}, { heightCm: 180 }];
   const batch = (a, z) => [anArtist({ id: 'a', ...a }), anArtist({ id: 'z', ...z })];

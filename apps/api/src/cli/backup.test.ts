@@ -1,6 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import * as tar from 'tar';
 import { expect, test, vi } from 'vitest';
 import { lockForBackup } from '../db/lock';
@@ -53,7 +54,7 @@ test.skipIf(TEST_SERVER)(
     await write();
     let outcome;
     void runCli(['backup', backup], original).then((ended) => (outcome = ended));
-    while (!outcome) await write();
+    while (!outcome) await write().then(() => sleep(250));
     expect(outcome.code).toBe(0);
     expect((await runCli(['backup', backup], original)).output).toContain('already exists');
     await server.signal('SIGTERM');

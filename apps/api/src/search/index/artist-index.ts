@@ -9,6 +9,7 @@ import { FIELDS, perField, type ArtistRow, type ArtistTable, type FieldName } fr
 /** Changed artists sit unsorted at the end. Past this share of them, the index is sorted again. */
 const MAX_UNSORTED_SHARE = 1 / 16;
 const MIN_UNSORTED_TO_SORT = 256;
+const MIN_UNUSED_TO_RELOAD = 50_000;
 
 /** Every visible artist, in the shapes that searches need. */
 export class ArtistIndex {
@@ -50,6 +51,17 @@ export class ArtistIndex {
 
   get needsSorting() {
     return this.changes > Math.max(MIN_UNSORTED_TO_SORT, this.table.size * MAX_UNSORTED_SHARE);
+  }
+
+  /** Words that no artist has any more stay in the dictionaries until a reload. */
+  get isMostlyUnused() {
+    let [unused, all] = [0, 0];
+    for (const field of Object.values(this.fields)) {
+      const { length } = field.dictionary.texts;
+      for (let code = 0; code < length; code++) if (field.totalOf(code) === 0) unused++;
+      all += length;
+    }
+    return unused > Math.max(MIN_UNUSED_TO_RELOAD, all / 2);
   }
 
   /** Replaces the artists with these ids by those of them who are still visible. */

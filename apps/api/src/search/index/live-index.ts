@@ -66,8 +66,9 @@ async function loadAndFollow(core: Core, activity: ActivityHistory, { needsCredi
       }
       if (!state.index.needsSorting) return;
       // Sorting would move the slots that credits are being read for.
-      if (state.uncredited > 0) creditInBackground();
-      else state.index = await ArtistIndex.of(state.index.table);
+      if (state.uncredited > 0) return creditInBackground();
+      state.index = await ArtistIndex.of(state.index.table);
+      if (state.index.isMostlyUnused) state.loads++;
     },
   });
   async function stop() {
