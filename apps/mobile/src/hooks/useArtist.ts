@@ -8,10 +8,12 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { atCity, hasOrigin, originOf, tidy, type Origin, type Search } from '@/lib/talent/search';
+import { forgetArtists } from '@/services/gone-artists';
 import { fetchArtist, toApiParams } from '@/services/talent';
 import { useCall } from './useCalls';
+import { useWatchArtists } from './useGoneArtists';
 import { useMe } from './useMe';
-import { ALL_SEARCHES, findCard } from './useTalentSearch';
+import { findCard } from './useTalentSearch';
 
 /** Distances are from the search's origin, else the role's place, else the business's. */
 export function useDistanceOrigin(from: Search) {
@@ -31,7 +33,7 @@ const artistQuery = (client: QueryClient, id: string, origin: Origin) =>
       // With location switched off, the profile still opens; it only lacks a distance.
       const point = await toApiParams(client, origin).catch(() => null);
       const profile = await fetchArtist(id, point ?? {}, signal);
-      if (!profile) void client.invalidateQueries(ALL_SEARCHES);
+      if (!profile) forgetArtists(client, [id]);
       return profile && (point ? profile : { ...profile, distanceKm: null });
     },
     // An artist may have left since, so a copy is shown but always checked.
@@ -44,13 +46,14 @@ export function useArtist(id: string, from: Search, card?: ArtistCard | null) {
   const client = useQueryClient();
   const { origin, known } = useDistanceOrigin(from);
   const query = useQuery({ ...artistQuery(client, id, origin), enabled: known });
+  useWatchArtists(() => (query.data ? [id] : []));
   const { lat, lng, city, from: device } = origin;
   const listed = useMemo(
     () => card ?? findCard(client, id, { lat, lng, city, from: device }),
     [card, client, id, lat, lng, city, device],
   );
   const artist: ArtistCard | null | undefined = query.data === undefined ? listed : query.data;
-  return { query, artist, origin };
+  return { query, artist, origin, callId: from.callId };
 }
 export type ArtistLookup = ReturnType<typeof useArtist>;
 
@@ -61,6 +64,7 @@ export function useArtists(ids: string[], from: Search) {
   const queries = useQueries({
     queries: ids.map((id) => ({ ...artistQuery(client, id, origin), enabled: known })),
   });
+  useWatchArtists(() => queries.flatMap(({ data }) => data?.id ?? []));
   const artists = queries.map((query, index) => ({
     id: ids[index],
     query,

@@ -28,7 +28,7 @@ export interface PagedOptions<P> {
   subscribed?: boolean;
 }
 
-export function pagedQuery<P extends AnyPage>({
+function pagedQuery<P extends AnyPage>({
   fetchPage,
   keepPrevious,
   offline = 'lists',
@@ -46,8 +46,10 @@ export function pagedQuery<P extends AnyPage>({
 }
 
 /** An endless list. `first` is page 1, for the total and whatever else the reply carries. */
-export function usePagedQuery<P extends AnyPage>(options: PagedOptions<P>) {
-  const query = useInfiniteQuery(pagedQuery(options));
+export const usePagedQuery = <P extends AnyPage>(options: PagedOptions<P>) =>
+  useRows(useInfiniteQuery(pagedQuery(options)));
+
+export function useRows<P extends AnyPage>(query: UseInfiniteQueryResult<InfiniteData<P>>) {
   const pages = query.data?.pages;
   // Rows shift between pages when records are added meanwhile, so one can arrive twice.
   const items = useMemo((): P['items'][number][] => {

@@ -1,9 +1,7 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { talentLink } from '@/lib/talent/links';
+import { useQuery } from '@tanstack/react-query';
+import { showSearch } from '@/lib/talent/links';
 import type { Search } from '@/lib/talent/search';
 import * as service from '@/services/saved-searches';
-import { ALL_SEARCHES } from './useTalentSearch';
 import { useQuietWrite } from './useWrite';
 import { defineWrite } from './write';
 
@@ -32,15 +30,11 @@ export const renameSearch = defineWrite({
 
 export const deleteSearch = defineWrite({ send: service.deleteSearch, touches });
 
-/** Shows a saved search's results, and starts its count of new matches again. */
+/** Shows a saved search's results with the new matches marked, and starts their count again. */
 export function useOpenSavedSearch() {
-  const client = useQueryClient();
   const markOpened = useQuietWrite({ send: service.markSearchOpened, touches });
-  return ({ id, search, newMatches }: NamedSearch) => {
-    // Cached results would lack the very artists that the count promised.
-    if (newMatches > 0) void client.invalidateQueries(ALL_SEARCHES);
+  return ({ id, search, newMatches, lastOpenedAt }: NamedSearch) => {
     markOpened(id);
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate(talentLink(search));
+    showSearch(newMatches > 0 ? { ...search, newSince: lastOpenedAt } : search);
   };
 }

@@ -19,17 +19,20 @@ function createSelection<Item extends { id: string }>() {
     else add([item]);
   }
 
-  return { store, add, toggle, clear: () => store.setState({ items: [] }) };
+  const remove = (ids: string[]) =>
+    store.setState(({ items }) => ({ items: items.filter(({ id }) => !ids.includes(id)) }));
+
+  return { store, add, toggle, remove, clear: () => store.setState({ items: [] }) };
 }
 
-/** Chosen rows, in the order of choosing. `add`, `toggle` and `clear` never change identity. */
+/** Chosen rows, in the order of choosing. Its actions never change identity. */
 export function useSelection<Item extends { id: string }>() {
-  const [{ store, add, toggle, clear }] = useState(createSelection<Item>);
+  const [{ store, add, toggle, remove, clear }] = useState(createSelection<Item>);
   const { items } = useStore(store);
   return useMemo(() => {
     const ids = new Set(items.map(({ id }) => id));
-    return { items, has: (id: string) => ids.has(id), add, toggle, clear };
-  }, [items, add, toggle, clear]);
+    return { items, has: (id: string) => ids.has(id), add, toggle, remove, clear };
+  }, [items, add, toggle, remove, clear]);
 }
 
 /**

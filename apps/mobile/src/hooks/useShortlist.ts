@@ -1,8 +1,9 @@
 import type { ShortlistChange, ShortlistInput, ShortlistQuery } from '@callboard/contract';
+import { projects } from '@/services/projects';
 import { shortlist } from '@/services/shortlist';
 import { keysOf } from './records';
 import { useList, type Filters } from './useList';
-import { CANDIDACY, contactWrite, defineWrite } from './write';
+import { CANDIDACY, contactWrite, defineWrite, type ContactWrite } from './write';
 
 const keys = keysOf('shortlist');
 
@@ -13,10 +14,18 @@ export const useShortlist = (filters: Filters<ShortlistQuery>) =>
     follows: ['candidates'],
   });
 
-export const shortlistArtists = contactWrite<Omit<ShortlistInput, 'artistId'>>(
-  shortlist.create,
-  shortlist.createMany,
-);
+type Entry = Omit<ShortlistInput, 'artistId'>;
+const toProject = contactWrite<Entry>(shortlist.create, shortlist.createMany);
+
+/** With `newProject`, a project of that title is made first, and takes the entries. */
+export const shortlistArtists: ContactWrite<Entry & { newProject?: string }> = {
+  async send({ fields: { newProject, ...fields }, artistIds }, key, client) {
+    const project = newProject && (await projects.create({ title: newProject }, `${key}-project`));
+    const projectId = project ? project.id : fields.projectId;
+    return toProject.send({ fields: { ...fields, projectId }, artistIds }, key, client);
+  },
+  touches: ['projects', ...CANDIDACY],
+};
 
 export const changeEntry = defineWrite({
   send: ({ id, ...change }: ShortlistChange & { id: string }) => shortlist.change(id, change),

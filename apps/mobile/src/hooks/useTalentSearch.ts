@@ -1,6 +1,9 @@
 import type { Geo, SearchHit } from '@callboard/contract';
 import {
+  infiniteQueryOptions,
+  keepPreviousData,
   skipToken,
+  useInfiniteQuery,
   useQuery,
   useQueryClient,
   type InfiniteData,
@@ -15,29 +18,33 @@ import {
   type ResultsPage,
 } from '@/services/talent';
 import { callKeys } from './useCalls';
-import { pagedQuery, usePagedQuery } from './usePagedQuery';
+import { useRows } from './usePagedQuery';
 import { CANDIDACY } from './write';
 
 export type { ResultsPage } from '@/services/talent';
 
 const SEARCHES = ['talent', 'artist-search'];
-export const ALL_SEARCHES: QueryFilters = { queryKey: SEARCHES };
+const ALL_SEARCHES: QueryFilters = { queryKey: SEARCHES };
 
 const keyOf = ({ callId, view, ...filters }: Search) => [...SEARCHES, tidy(filters)];
 
-const pagesOf = (client: QueryClient, search: Search) => ({
-  queryKey: keyOf(search),
-  fetchPage: (page: number, signal: AbortSignal) =>
-    searchArtists(client, tidy(search), page, signal),
-  offline: 'searches' as const,
-  // Who has been contacted depends on the recruiter's work.
-  follows: search.notContactedFor ? CANDIDACY : undefined,
-});
+const pagesOf = (client: QueryClient, search: Search) =>
+  infiniteQueryOptions({
+    queryKey: keyOf(search),
+    queryFn: ({ pageParam, signal }) => searchArtists(client, tidy(search), pageParam, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: ({ next }) => next,
+    // Tags, and who has been contacted, depend on the recruiter's work.
+    meta: {
+      offline: 'searches',
+      follows: ['annotations', ...(search.notContactedFor ? CANDIDACY : [])],
+    },
+  });
 
 /** Resolves once the search has results to show, or has failed, which `useTalentSearch` reports. */
 export const loadSearch = (client: QueryClient, search: Search) =>
   client
-    .infiniteQuery({ ...pagedQuery(pagesOf(client, search)), staleTime: 'static' })
+    .infiniteQuery({ ...pagesOf(client, search), staleTime: 'static' })
     .catch(() => undefined);
 
 /** Returns the function that starts loading a search that may be asked for next. */
@@ -73,7 +80,7 @@ export const useSearchForCall = (callId: string | undefined) =>
  */
 export function useTalentSearch(search: Search, enabled = true) {
   const client = useQueryClient();
-  const results = usePagedQuery({ ...pagesOf(client, search), enabled, keepPrevious: true });
+  const results = useRows(useInfiniteQuery({ ...pagesOf(client, search), enabled, placeholderData: keepPreviousData }));
   const { isPlaceholderData, isPaused } = results.query;
   if (!isPlaceholderData) return results;
   // Offline the next results will not come, and the last ones would pass for them.
@@ -87,9 +94,12 @@ export function findCard(client: QueryClient, id: string, from: Search): SearchH
   const cards = client
     .getQueriesData<InfiniteData<ResultsPage>>(ALL_SEARCHES)
     .flatMap(([[, , search], data]) => {
-      const card = data?.pages.flatMap(({ items }) => items).find((item) => item.id === id);
-      const origin = originOf(search as Search);
-      return card ? [{ card, measured: searchKey(origin) === searchKey(originOf(from)) }] : [];
+      const card = data?.pages
+        .flatMap(({ items, nearMisses = [] }) => [...items, ...nearMisses])
+        .find((item) => item.id === id);
+      // With several centres, a card's distance is from whichever is nearest.
+      const centres = { ...originOf(search as Search), near: (search as Search).near };
+      return card ? [{ card, measured: searchKey(centres) === searchKey(originOf(from)) }] : [];
     });
   const best = cards.findLast(({ measured }) => measured) ?? cards.at(-1);
   return best && (best.measured ? best.card : { ...best.card, distanceKm: null });

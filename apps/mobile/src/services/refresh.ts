@@ -2,7 +2,7 @@ import type { RefreshSubject } from '@callboard/contract';
 import type { Query, QueryClient } from '@tanstack/react-query';
 
 /** A kind of record that can change. A query's key begins with the one that it reads. */
-export type Subject = RefreshSubject | 'me' | 'saved-searches';
+export type Subject = RefreshSubject | 'me' | 'saved-searches' | 'annotations';
 
 /** The key of a write that is shown before the API has it. A read would briefly take it back. */
 export const SHOWN_EARLY = ['shown-early'];

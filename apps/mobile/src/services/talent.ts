@@ -1,8 +1,9 @@
-import { RADIUS_KM, type Geo, type SearchParams } from '@callboard/contract';
+import { printTerm, RADIUS_KM, type Geo, type SearchParams } from '@callboard/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { isNotFound } from '@/lib/api-error';
 import { NoLocation } from '@/lib/talent/no-location';
 import { atCity, fromApiParams, NEAR_ME, tidy, type Search } from '@/lib/talent/search';
+import { searchOfReading } from '@/lib/talent/places';
 import { api } from './api';
 import { calls } from './calls';
 import { locateDevice } from './location';
@@ -19,28 +20,35 @@ const devicePoint = (client: QueryClient) =>
 /** A search as the API takes it, with "near me" turned into the device's point. */
 export async function toApiParams(
   client: QueryClient,
-  { city, from, callId, view, ...params }: Search,
+  { city, from, nearNames, newSince, newOnly, callId, view, ...params }: Search,
 ): Promise<SearchParams> {
   return from ? { ...params, ...(await devicePoint(client)) } : params;
 }
 
+/** `after` is the `next` of the page before, or null for the first. */
 export async function searchArtists(
   client: QueryClient,
   search: Search,
-  page: number,
+  after: string | null,
   signal: AbortSignal,
 ) {
-  const facets = page === 1 ? 'true' : undefined;
-  const query = { ...(await toApiParams(client, search)), page, facets };
+  const { newSince, newOnly } = search;
+  const page = after === null ? { facets: 'true', nearMisses: 'true' } : { after };
+  const query = { ...(await toApiParams(client, search)), newSince, newOnly, ...page };
   const { relax = [], ...results } = await api.get('/artists', { query, signal });
-  const origin = { city: search.city, from: search.from };
   const looser = relax.map(({ params, ...offer }) => ({
     ...offer,
-    search: fromApiParams(params, origin),
+    search: fromApiParams(params, search),
   }));
   return { ...results, looser };
 }
 export type ResultsPage = Awaited<ReturnType<typeof searchArtists>>;
+
+/** How many of a search's results have each skill and language. */
+export async function countWithin(client: QueryClient, search: Search, signal: AbortSignal) {
+  const query = { ...(await toApiParams(client, search)), facets: 'true', pageSize: 1 };
+  return (await api.get('/artists', { query, signal })).facets ?? null;
+}
 
 /** Null once the artist is hidden or deleted, which also overwrites the copy on the device. */
 export async function fetchArtist(id: string, from: Partial<Geo>, signal: AbortSignal) {
@@ -65,11 +73,18 @@ export async function fetchSuggestions(
   return api.get('/artists/suggest', { query, signal });
 }
 
+const LONGEST_NAME = 80;
+
 export async function readBrief(text: string) {
   const reading = await api.post('/artists/interpret', { body: { text } });
-  const { params, place, nearMeKm, ignored, corrections } = reading;
-  const origin = nearMeKm === null ? place && atCity(place) : { ...NEAR_ME, radiusKm: nearMeKm };
-  return { search: tidy({ ...params, ...origin }), ignored, corrections };
+  const { nearMeKm, ignored, corrections, evidence, roleCount } = reading;
+  const nearMe = nearMeKm === null ? {} : { ...NEAR_ME, radiusKm: nearMeKm };
+  const search = tidy({ ...searchOfReading(reading), ...nearMe });
+  const brief = { text, search, ignored, corrections, evidence, roleCount };
+  if (Object.keys(search).length > 0) return brief;
+  // Words that make no filter must not find everybody.
+  const q = printTerm({ text: text.slice(0, LONGEST_NAME), whole: false });
+  return { ...brief, search: tidy({ q }), ignored: [] };
 }
 export type Brief = Awaited<ReturnType<typeof readBrief>>;
 

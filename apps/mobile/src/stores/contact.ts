@@ -1,4 +1,4 @@
-import type { ArtistCard, Slot } from '@callboard/contract';
+import type { Annotation, ArtistCard, Slot } from '@callboard/contract';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Send from 'lucide-react-native/icons/send';
@@ -33,6 +33,8 @@ interface Failure {
 
 export type OpenSheet =
   | ContactRequest
+  | { action: 'annotate'; artist: Recipient; current: Annotation }
+  | { action: 'tag'; artists: (Recipient & { tags?: string[] })[]; onDone: () => void }
   | { action: 'reschedule'; slot: Slot }
   | { action: 'outcome'; summary: string; failures: Failure[] };
 

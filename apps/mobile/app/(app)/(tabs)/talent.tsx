@@ -1,1 +1,1 @@
-export { TalentScreen as default } from '@/components/talent/TalentScreen';
+export { Talent as default } from '@/components/shell/Talent';

@@ -17,6 +17,7 @@ import { ArtistFacts } from './ArtistFacts';
 import { ArtistHero } from './ArtistHero';
 import { ArtistHistory } from './ArtistHistory';
 import { Credits } from './Credits';
+import { OwnNotes } from './OwnNotes';
 import { Portfolio } from './Portfolio';
 import { Reel } from './Reel';
 import { Section } from './Section';
@@ -24,18 +25,19 @@ import { Tags } from './Tags';
 
 function Abilities({ artist, matched }: { artist: ArtistCard; matched?: SearchHit['matched'] }) {
   const languageName = useLanguageName();
+  const lit = (kind: 'skills' | 'languages') => [...(matched?.[kind] ?? []), ...(matched?.wishes?.[kind] ?? [])];
   return (
     <>
       {artist.skills.length > 0 && (
         <Section title="Skills">
-          <Tags names={artist.skills} lit={matched?.skills} />
+          <Tags names={artist.skills} lit={lit('skills')} />
         </Section>
       )}
       {artist.languages.length > 0 && (
         <Section title="Languages">
           <Tags
             names={artist.languages.map(languageName)}
-            lit={matched?.languages.map(languageName)}
+            lit={lit('languages').map(languageName)}
           />
         </Section>
       )}
@@ -132,6 +134,7 @@ export function ArtistProfile({ lookup, matched, roomy, actions, children }: Pro
       <View className={cn('gap-6 px-5', roomy && 'flex-1 pr-0')}>
         {children}
         <Later>
+          <OwnNotes artist={artist} callId={lookup.callId} />
           <ArtistHistory artistId={artist.id} />
           <Abilities artist={artist} matched={matched} />
           <QueryState query={query} skeleton={<Skeleton className="h-40" />}>

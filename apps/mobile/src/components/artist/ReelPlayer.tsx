@@ -2,6 +2,7 @@ import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
 import { colors } from '@/theme';
+import { onPhotosOpened } from './viewings';
 
 interface Props {
   url: string;
@@ -14,6 +15,7 @@ export function ReelPlayer({ url, name, onError }: Props) {
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
   // In a browser the player can only start once its view is mounted.
   useEffect(() => player.play(), [player]);
+  useEffect(() => onPhotosOpened(() => player.pause()), [player]);
   return (
     <VideoView
       player={player}

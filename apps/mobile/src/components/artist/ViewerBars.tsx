@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncePhotos } from './viewings';
 
 export interface Photo {
   url: string;
@@ -25,6 +26,7 @@ interface HeaderProps {
 }
 
 export function ViewerHeader({ index, count, onTurn, onClose }: HeaderProps) {
+  useAnnouncePhotos();
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View

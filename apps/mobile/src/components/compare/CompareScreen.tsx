@@ -4,17 +4,17 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useArtists } from '@/hooks/useArtist';
-import { COMPARE } from '@/lib/talent/links';
-import { listOf, readSearch } from '@/lib/talent/search';
+import { COMPARE, COMPARED, comparing } from '@/lib/talent/links';
+import { readSearch } from '@/lib/talent/search';
 import { CompareTable } from './CompareTable';
 
 export function CompareScreen() {
-  const route = useLocalSearchParams<{ ids?: string }>();
+  const route = useLocalSearchParams<Record<string, string>>();
   const from = readSearch(route);
-  const ids = [...new Set(listOf(String(route.ids ?? '')))].slice(0, COMPARE.max);
+  const ids = [...new Set(COMPARED.map((name) => route[name]).filter(Boolean))];
   const { artists: columns, origin } = useArtists(ids, from);
   const remove = (id: string) =>
-    router.setParams({ ids: ids.filter((other) => other !== id).join() });
+    router.setParams(comparing(ids.filter((other) => other !== id)));
 
   return (
     <Screen title="Compare" back="/talent" scroll={false} width="page">

@@ -1,7 +1,8 @@
 import { mayBeUnder18, type ArtistCard } from '@callboard/contract';
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { ScrollView, View } from 'react-native';
+import { useState } from 'react';
+import { Animated, Platform, ScrollView, View } from 'react-native';
 import { newestFirst } from '@/components/artist/Credits';
 import { Portfolio } from '@/components/artist/Portfolio';
 import { Reel } from '@/components/artist/Reel';
@@ -55,7 +56,8 @@ export function CompareTable({ columns, origin, from, onRemove }: Props) {
   const room = Math.min(width, 1280, 420 * columns.length + gutter) - 2 * gutter;
   const columnWidth = (room - GAP * (across - 1)) / across;
   const cell = { width: columnWidth };
-  const table = { columns, cell };
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const table = { columns, cell, scrolled };
   const artists = columns.flatMap(({ artist }) => artist ?? []);
 
   const listRow = (title: string, namesOf: (artist: ArtistCard) => string[]) => {
@@ -84,7 +86,15 @@ export function CompareTable({ columns, origin, from, onRemove }: Props) {
   };
 
   return (
-    <ScrollView horizontal contentContainerStyle={{ flexGrow: 1 }}>
+    <Animated.ScrollView
+      horizontal
+      testID="comparison"
+      contentContainerStyle={{ flexGrow: 1 }}
+      scrollEventThrottle={1}
+      onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], {
+        useNativeDriver: Platform.OS !== 'web',
+      })}
+    >
       <ScrollView
         stickyHeaderIndices={[1]}
         contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: 32 }}
@@ -229,6 +239,6 @@ export function CompareTable({ columns, origin, from, onRemove }: Props) {
           }
         </CompareRow>
       </ScrollView>
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }

@@ -1,6 +1,6 @@
 import type { ArtistCard, ArtistProfile } from '@callboard/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { ArtistLookup } from '@/hooks/useArtist';
 
@@ -17,13 +17,15 @@ export function sharedBy(lists: string[][]) {
 interface Props {
   columns: Column[];
   cell: { width: number };
+  /** How far the table is scrolled sideways. Titles move with it, and so stay in view. */
+  scrolled: Animated.Value;
   title?: string;
   note?: string;
   /** Draws one artist's cell. The profile is missing until it has loaded. */
   children: (artist: ArtistCard, profile: ArtistProfile | undefined) => ReactNode;
 }
 
-export function CompareRow({ columns, cell, title, note, children }: Props) {
+export function CompareRow({ columns, cell, scrolled, title, note, children }: Props) {
   return (
     <View
       role="group"
@@ -31,12 +33,12 @@ export function CompareRow({ columns, cell, title, note, children }: Props) {
       className={title ? 'mt-5 gap-2.5 self-start border-t border-line pt-4' : 'pt-3'}
     >
       {title && (
-        <View className="gap-0.5" style={{ maxWidth: cell.width * 2 }}>
+        <Animated.View style={{ gap: 2, maxWidth: cell.width * 2, transform: [{ translateX: scrolled }] }}>
           <Text variant="eyebrow" role="heading" aria-level={2}>
             {title}
           </Text>
           {note && <Text variant="caption">{note}</Text>}
-        </View>
+        </Animated.View>
       )}
       <View className="flex-row gap-3">
         {columns.map(({ id, artist, query }) => (

@@ -1,6 +1,7 @@
 import { ArtistLine } from '@/components/ui/ArtistRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useContactSheet, type OpenSheet } from '@/stores/contact';
+import { AnnotationSheet, TagSheet } from './AnnotationSheets';
 import { InviteSheet } from './InviteSheet';
 import { MessageSheet } from './MessageSheet';
 import { ShortlistSheet } from './ShortlistSheet';
@@ -17,6 +18,8 @@ const FORMS = {
 export function OpenContactSheet({ current }: { current: OpenSheet }) {
   const close = useContactSheet((sheets) => sheets.close);
   if (current.action === 'reschedule') return <RescheduleSheet request={current} />;
+  if (current.action === 'annotate') return <AnnotationSheet request={current} />;
+  if (current.action === 'tag') return <TagSheet request={current} />;
   if (current.action === 'outcome') {
     return (
       <Sheet title={current.summary} onClose={() => close(current)}>

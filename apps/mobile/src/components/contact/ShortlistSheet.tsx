@@ -1,22 +1,20 @@
-import { shortlistInput, type ShortlistInput } from '@callboard/contract';
+import { projectInput, shortlistInput } from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useForm, useWatch } from 'react-hook-form';
-import { Button } from '@/components/ui/Button';
-import { FormError, FormSelect } from '@/components/ui/form';
-import { Notice } from '@/components/ui/Notice';
+import * as z from 'zod';
+import { FormError, FormSelect, FormText } from '@/components/ui/form';
 import { useAllCalls, useCall } from '@/hooks/useCalls';
 import { useAllProjects } from '@/hooks/useProjects';
 import { shortlistArtists } from '@/hooks/useShortlist';
-import { useContactSheet, type ContactRequest } from '@/stores/contact';
+import type { ContactRequest } from '@/stores/contact';
 import { ContactSheet } from './ContactSheet';
 import { NoteField } from './NoteField';
 import { useContactWrite } from './useContactWrite';
 
-const schema = shortlistInput.omit({ artistId: true });
-type Values = Omit<ShortlistInput, 'artistId'>;
+const toProject = shortlistInput.omit({ artistId: true }).extend({ newProject: z.string() });
+const toNewProject = toProject.extend({ projectId: z.string(), newProject: projectInput.shape.title });
 
 export function ShortlistSheet({ request }: { request: ContactRequest }) {
   const { artists } = request;
@@ -26,16 +24,19 @@ export function ShortlistSheet({ request }: { request: ContactRequest }) {
   const projects = (allProjects.data ?? []).filter(
     ({ id, status }) => status !== 'archived' || id === givenProjectId,
   );
-  const form = useForm<Values>({
-    resolver: zodResolver(schema),
+  const hasNone = allProjects.isSuccess && projects.length === 0;
+  const form = useForm({
+    resolver: zodResolver(hasNone ? toNewProject : toProject),
     values: {
       projectId: givenProjectId ?? (projects.length === 1 ? projects[0].id : ''),
       callId: request.callId ?? null,
       note: '',
+      newProject: '',
     },
     resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;
+  const { dirtyFields } = form.formState;
   const projectId = useWatch({ control, name: 'projectId' });
   const allCalls = useAllCalls().data ?? (givenCall ? [givenCall] : []);
   const roles = allCalls.filter((call) => call.projectId === projectId);
@@ -43,29 +44,26 @@ export function ShortlistSheet({ request }: { request: ContactRequest }) {
     request,
     form,
     // A role that was chosen under another project no longer applies.
-    toFields: (values) => ({ ...values, callId: roles.find(({ id }) => id === values.callId)?.id }),
+    toFields: (values) => ({ ...values, newProject: hasNone ? values.newProject : undefined, callId: roles.find(({ id }) => id === values.callId)?.id }),
     confirmation: `${artists[0].stageName} shortlisted`,
     done: 'shortlisted',
   });
-
-  const createProject = () => {
-    useContactSheet.getState().close(request);
-    router.push('/projects/new');
-  };
 
   return (
     <ContactSheet
       {...{ request, artists }}
       title="Shortlist"
-      dirty={form.formState.dirtyFields.note === true}
+      dirty={Boolean(dirtyFields.note || dirtyFields.newProject)}
       notices={<FormError control={control} />}
       submit={{ label: 'Add to shortlist', loading: write.pending, onPress: write.submit }}
     >
-      {allProjects.isSuccess && projects.length === 0 ? (
-        <Notice
-          tone="info"
-          message="A shortlist belongs to a project, and you have none open."
-          action={<Button label="New project" variant="ghost" size="sm" onPress={createProject} />}
+      {hasNone ? (
+        <FormText
+          control={control}
+          name="newProject"
+          label="New project’s title"
+          hint="A shortlist belongs to a project. You have none open, so this makes one."
+          icon={Clapperboard}
         />
       ) : (
         <FormSelect

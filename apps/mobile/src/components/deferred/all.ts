@@ -29,3 +29,4 @@ export { SavedSearchesScreen } from '@/components/saved-searches/SavedSearchesSc
 export { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
 export { SlotDetail } from '@/components/schedule/SlotDetail';
 export { ShortlistScreen } from '@/components/shortlist/ShortlistScreen';
+export * as talent from '@/components/talent/parts';

@@ -6,7 +6,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { WriteButton } from '@/components/ui/WriteButton';
 import { useFormWrite } from '@/hooks/useFormWrite';
 import { renameSearch, saveSearch, type NamedSearch } from '@/hooks/useSavedSearches';
-import { useSearchSummary } from '@/hooks/useSearchChips';
 import type { Write } from '@/hooks/write';
 import type { Search } from '@/lib/talent/search';
 import { toast } from '@/stores/toast';
@@ -58,8 +57,13 @@ function NameSheet<Input, Result>(props: Props<Input, Result>) {
   );
 }
 
-export function SaveSearchSheet({ search, onClose }: { search: Search; onClose: () => void }) {
-  const summary = useSearchSummary()(search);
+interface SaveProps {
+  search: Search;
+  summary: string;
+  onClose: () => void;
+}
+
+export function SaveSearchSheet({ search, summary, onClose }: SaveProps) {
   // As many whole filters as a name has room for.
   const name = summary.length <= 80 ? summary : summary.slice(0, 80).replace(/ ·[^·]*$/, '');
   return (

@@ -1,3 +1,4 @@
+import { parseList } from '@callboard/contract';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -13,6 +14,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useCall } from '@/hooks/useCalls';
 import {
   deleteSearch,
   useOpenSavedSearch,
@@ -39,7 +41,9 @@ function SavedSearchCard({ saved }: { saved: NamedSearch }) {
     const question = { title: 'Delete this saved search?', message: name, action: 'Delete search' };
     if (await confirm({ ...question, destructive: true })) await remove.run(id);
   };
-  const icon = search.category ? categoryIcon(search.category) : Bookmark;
+  const [category] = parseList(search.category);
+  const icon = category ? categoryIcon(category) : Bookmark;
+  const role = useCall(search.callId).data;
   const news = newMatches ? plural(newMatches, 'new match', 'new matches') : 'No new matches';
   return (
     <Card className="p-0">
@@ -53,6 +57,7 @@ function SavedSearchCard({ saved }: { saved: NamedSearch }) {
         </View>
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{name}</Text>
+          {role && <Text variant="label" className="text-accent-soft">For {role.title}</Text>}
           {summary !== name && <Text variant="caption">{summary}</Text>}
           <View className="mt-1.5 min-h-6 flex-row items-center">
             <NewMatches count={newMatches} />

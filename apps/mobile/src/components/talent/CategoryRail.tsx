@@ -6,8 +6,9 @@ import { categoryIcon } from '@/components/ui/category-icons';
 import { Chip } from '@/components/ui/Chip';
 import { useCategories } from '@/hooks/useReference';
 import { formatCount } from '@/lib/format';
-import { countIn, hasSkill, setting, withSkill } from '@/lib/talent/search';
-import { CategorySheet } from './CategorySheet';
+import { mentions, needing, whole } from '@/lib/talent/demands';
+import { countIn, setting } from '@/lib/talent/search';
+import { useParts } from './useParts';
 import type { SearchControl } from './useSearchRoute';
 import { useSearchTap } from './useSearchTap';
 
@@ -23,10 +24,11 @@ interface Props extends SearchControl {
 /** One line that drills down: the categories, and once one is chosen, its most common skills. */
 export const CategoryRail = memo(function CategoryRail(props: Props) {
   const { search, onChange, facets, stale, gutter } = props;
+  const { CategorySheet } = useParts();
   const [browsing, setBrowsing] = useState(false);
   const categories = useCategories().data ?? [];
   const skills = (stale ? [] : (facets?.skills ?? []))
-    .filter(({ value }) => !hasSkill(search.skills, value))
+    .filter(({ value }) => !mentions(search, 'skills', value))
     .slice(0, SKILLS_SHOWN);
   const tap = useSearchTap(props);
   return (
@@ -47,11 +49,12 @@ export const CategoryRail = memo(function CategoryRail(props: Props) {
         {search.category
           ? skills.map(({ value, count }, place) => (
               <Chip
+                once
                 key={place}
                 label={`+ ${value}`}
                 spoken={`Add ${value}, ${formatCount(count)}`}
                 count={count}
-                {...tap((latest) => ({ ...latest, skills: withSkill(latest.skills, value) }))}
+                {...tap(needing('skills', whole(value)))}
               />
             ))
           : categories

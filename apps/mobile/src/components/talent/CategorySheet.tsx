@@ -1,5 +1,5 @@
-import type { FacetCounts } from '@callboard/contract';
-import Users from 'lucide-react-native/icons/users';
+import { parseList, type FacetCounts } from '@callboard/contract';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { categoryIcon } from '@/components/ui/category-icons';
@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useCategories } from '@/hooks/useReference';
 import { cn } from '@/lib/cn';
 import { formatCount } from '@/lib/format';
-import { countIn } from '@/lib/talent/search';
+import { countIn, toggleInList } from '@/lib/talent/search';
 import { colors } from '@/theme';
 
 interface Props {
@@ -19,38 +19,42 @@ interface Props {
   onClose: () => void;
 }
 
-/** Every category at a glance, counted for the current place and filters. */
+/** Every category at a glance, counted for the current place and filters. Several can be chosen. */
 export function CategorySheet({ value, counts, onChange, onClose }: Props) {
   const categories = useCategories().data ?? [];
-  const choose = (category?: string) => {
-    onClose();
-    onChange(category);
+  // The search follows a moment later, and a quick second tap must build on the first.
+  const [list, setList] = useState(value);
+  const chosen = parseList(list);
+  const choose = (next?: string) => {
+    setList(next);
+    onChange(next);
   };
   return (
     <Sheet
       title="Browse by category"
       onClose={onClose}
       footer={
-        value && (
-          <Button label="Any category" icon={Users} variant="secondary" onPress={() => choose()} />
-        )
+        <View className="flex-row gap-2">
+          {chosen.length > 0 && <Button label="Any category" variant="secondary" onPress={() => choose()} />}
+          <Button label="Done" className="flex-1" onPress={onClose} />
+        </View>
       }
     >
-      <View role="radiogroup" aria-label="Category" className="-m-1 flex-row flex-wrap">
+      <View role="group" aria-label="Category" className="-m-1 flex-row flex-wrap">
         {categories.map(({ id, name }) => {
           const Icon = categoryIcon(id);
           const count = countIn(counts, id);
           return (
             <View key={id} className="w-1/2 p-1 md:w-[33.3%]">
               <Touchable
-                role="radio"
-                aria-checked={id === value}
+                role="checkbox"
+                aria-checked={chosen.includes(id)}
                 label={count === undefined ? name : `${name}, ${formatCount(count)}`}
                 className={cn(
                   'grow gap-1 rounded-xl border px-3 py-2 web:hover:border-white/25',
-                  id === value ? 'border-accent/60 bg-accent/15' : 'border-line bg-white/5',
+                  chosen.includes(id) ? 'border-accent/60 bg-accent/15' : 'border-line bg-white/5',
                 )}
-                onPress={() => choose(id)}
+                onPress={() => choose(toggleInList(list, id))}
               >
                 <View className="flex-row items-center justify-between">
                   <Icon size={20} color={count === 0 ? colors.muted : colors['accent-soft']} />

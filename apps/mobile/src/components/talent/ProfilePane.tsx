@@ -17,7 +17,7 @@ export const ProfilePane = memo(function ProfilePane({
   hit: SearchHit;
   search: Search;
 }) {
-  const lookup = useArtist(hit.id, search, hit);
+  const lookup = useArtist(hit.id, search);
   return (
     <>
       <ScrollView key={hit.id}>

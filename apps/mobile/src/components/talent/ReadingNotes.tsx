@@ -12,7 +12,7 @@ export function ReadingNotes({ corrections, ignored = [], className }: Props) {
   const corrected = new Map(corrections.map(({ from, to }) => [from.toLowerCase(), to]));
   if (corrected.size + ignored.length === 0) return null;
   return (
-    <Text variant="caption" role="status" className={className}>
+    <Text variant="caption" role="status" numberOfLines={2} className={className}>
       {[...corrected].map(([from, to]) => (
         <Text key={from} variant="caption">
           Corrected “{from}” to <Text variant="label">{to}</Text>.{' '}

@@ -1,11 +1,9 @@
 import type { SearchHit } from '@callboard/contract';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Columns2 from 'lucide-react-native/icons/columns-2';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
-import { SelectionAction, SelectionBar } from '@/components/selection/SelectionBar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -17,13 +15,13 @@ import { useSearchChips } from '@/hooks/useSearchChips';
 import { useSelection } from '@/hooks/useSelection';
 import { useStableHandler } from '@/hooks/useStableHandler';
 import { useTalentSearch } from '@/hooks/useTalentSearch';
-import { artistLink, COMPARE, compareLink } from '@/lib/talent/links';
-import { toast } from '@/stores/toast';
+import { artistLink } from '@/lib/talent/links';
 import { SearchField } from './field/SearchField';
-import { FilterPane, FilterSheet } from './filters/Filters';
 import { ProfilePane } from './ProfilePane';
 import { Results } from './results/Results';
 import { ResultsHeader } from './results/ResultsHeader';
+import { TalentSelection } from './TalentSelection';
+import { useParts } from './useParts';
 import { useSearchRoute, type SearchControl } from './useSearchRoute';
 
 /** The side panes' widths, which leave the results two columns of faces at 1024 px. */
@@ -32,7 +30,8 @@ const paneWidths = (width: number) => ({
   profile: Math.min(460, Math.max(360, Math.round(width * 0.29))),
 });
 
-const FiltersButton = memo(function FiltersButton(control: SearchControl) {
+const FiltersButton = memo(function FiltersButton(control: SearchControl & { onEdit: () => void }) {
+  const { FilterSheet } = useParts();
   const [open, setOpen] = useState(false);
   const count = useSearchChips()(control.search).length;
   return (
@@ -85,22 +84,19 @@ function PendingNotice({
 }
 
 export function TalentScreen() {
-  const { search, pending, outgoing, brief, setSearch, runSearch, runBrief } = useSearchRoute();
+  const { search, pending, outgoing, brief, setSearch, runSearch, withdraw, ...route } = useSearchRoute();
   const results = useTalentSearch(search, !outgoing);
+  const stale = outgoing || results.query.isPlaceholderData;
+  const { FilterPane } = useParts();
   const { width, split, gutter } = useBreakpoint();
   const panes = paneWidths(width);
   const inset = split ? 20 : gutter;
   const selection = useSelection<SearchHit>();
-  const compare = () => {
-    const ids = selection.items.map(({ id }) => id);
-    if (ids.length >= COMPARE.min && ids.length <= COMPARE.max)
-      router.push(compareLink(ids, search));
-    else toast(`Select ${COMPARE.min} to ${COMPARE.max} artists to compare them.`);
-  };
 
   const [openedId, setOpenedId] = useState<string>();
+  const nearMisses = results.first?.nearMisses ?? [];
   const openedAmong = (hits: SearchHit[]) =>
-    split ? (hits.find(({ id }) => id === openedId) ?? hits.at(0)) : undefined;
+    split ? ([...hits, ...nearMisses].find(({ id }) => id === openedId) ?? hits.at(0)) : undefined;
   // New faces come first; the filters and the profile follow a frame later.
   const settledSearch = useDeferredValue(search);
   const inPane = openedAmong(useDeferredValue(results.items));
@@ -118,22 +114,24 @@ export function TalentScreen() {
             className="border-r border-line bg-bar"
             style={{ width: panes.filters }}
           >
-            <FilterPane search={settledSearch} onChange={runSearch} />
+            <FilterPane search={settledSearch} onChange={runSearch} onEdit={withdraw} />
           </View>
         )}
         <View className="flex-1">
           <SearchField
             search={search}
             onChange={runSearch}
-            onBrief={runBrief}
+            briefText={brief?.text}
+ onBrief={route.runBrief}
+ onCleared={route.forgetBrief}
             actions={
               <>
                 <SavedSearchesButton />
-                {!split && <FiltersButton search={settledSearch} onChange={runSearch} />}
+                {!split && <FiltersButton search={settledSearch} onChange={runSearch} onEdit={withdraw} />}
               </>
             }
           >
-            <PendingNotice pending={pending} onDismiss={() => setSearch(search)} />
+            <PendingNotice pending={pending} onDismiss={withdraw} />
             <Results
               {...{ search, results }}
               header={
@@ -170,9 +168,7 @@ export function TalentScreen() {
           </View>
         )}
       </View>
-      <SelectionBar artists={selection.items} callId={search.callId} onClear={selection.clear}>
-        <SelectionAction icon={Columns2} label="Compare" onPress={compare} />
-      </SelectionBar>
+      <TalentSelection {...{ selection, search, results, stale }} />
     </Screen>
   );
 }

@@ -1,65 +1,103 @@
 import { MAX_BRIEF_LENGTH } from '@callboard/contract';
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
-import { create } from 'zustand';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { useRecentSearches } from '@/hooks/useRecentSearches';
 import { useSearchState } from '@/hooks/useSearchState';
 import { useStableHandler } from '@/hooks/useStableHandler';
 import { useBrief, type Brief } from '@/hooks/useSuggestions';
 import { useSearchForCall } from '@/hooks/useTalentSearch';
 import { changed, contextOf, searchKey, type Search, type SearchChange } from '@/lib/talent/search';
-import { onSessionEnd } from '@/stores/session';
 
 type Route = { brief?: string; forCall?: string };
 
-/** The last brief that was read, so that its results can say what was left out of it. */
-const useLastBrief = create<{ brief?: Brief }>(() => ({}));
-onSessionEnd(() => useLastBrief.setState({ brief: undefined }));
+/** A run of edits made on this screen. A search that arrives from elsewhere is no part of it. */
+interface Edits {
+  searches: string[];
+  /** The brief that they began with. */
+  brief?: Brief;
+  /** A typed brief that is being read. */
+  asking?: string;
+}
+
+const EDITS_KEPT = 10;
+
+/** What a link asks to have read, until the recruiter does something newer. */
+function useLinkedRequest() {
+  const { brief, forCall } = useLocalSearchParams<Route>();
+  const link = brief || forCall;
+  const [overtaken, setOvertaken] = useState<string>();
+  if (overtaken !== undefined && overtaken !== link) setOvertaken(undefined);
+  const request: Route = overtaken === undefined ? { brief, forCall } : {};
+  return [request, () => link && setOvertaken(link)] as const;
+}
 
 /**
- * The route's search. A route may instead name a brief or a call: that
- * is `pending` until the search it stands for has replaced it.
+ * The route's search. A typed brief, or a brief or call that a link names, is `pending` until the
+ * search that it stands for has replaced it. Any newer input withdraws it.
  */
 export function useSearchRoute() {
-  const route = useLocalSearchParams<Route>();
-  const navigation = useNavigation();
-  const [search, setSearch] = useSearchState();
+  const [search, apply] = useSearchState();
   const { remember } = useRecentSearches();
+  const [linked, overtakeLink] = useLinkedRequest();
+  const [edits] = useState(() => createStore<Edits>(() => ({ searches: [] })));
+  const key = searchKey(search);
+  const asking = useStore(edits, (now) => (now.searches.includes(key) ? now.asking : undefined));
+  const brief = useStore(edits, (now) => (now.searches.includes(key) ? now.brief : undefined));
 
-  const { forCall } = route;
-  const text = String(route.brief ?? '')
-    .trim()
-    .slice(0, MAX_BRIEF_LENGTH);
-  const brief = useBrief(text);
-  const role = useSearchForCall(forCall);
-  const pending = text ? brief : forCall ? role : undefined;
-  const meant = text ? brief.data?.search : role.isFetching ? undefined : role.data;
+  function record(from: Search, to: Search, more?: Partial<Edits>) {
+    const { searches, brief: earlier } = edits.getState();
+    const goesOn = searches.includes(searchKey(from));
+    edits.setState({
+      searches: [...(goesOn ? searches.slice(-EDITS_KEPT) : []), searchKey(from), searchKey(to)],
+      brief: goesOn ? earlier : undefined,
+      asking: undefined,
+      ...more,
+    });
+  }
+  const edit = (change: SearchChange, more?: Partial<Edits>) =>
+    apply((latest) => {
+      const next = changed(latest, change);
+      record(latest, next, more);
+      return next;
+    });
+
+  const text = (asking ?? String(linked.brief ?? '')).trim().slice(0, MAX_BRIEF_LENGTH);
+  const reading = useBrief(text);
+  const role = useSearchForCall(linked.forCall);
+  const pending = text ? reading : linked.forCall ? role : undefined;
+  const meant = text ? reading.data?.search : role.isFetching ? undefined : role.data;
 
   const adopt = useEffectEvent((next: Search) => {
-    useLastBrief.setState({ brief: text ? brief.data : undefined });
     remember(next);
-    setSearch({ ...contextOf(search), ...next });
+    edit((latest) => ({ ...contextOf(latest), ...next }), { brief: text ? reading.data : undefined });
   });
   useEffect(() => meant && adopt(meant), [meant]);
 
-  const lastBrief = useLastBrief((last) => last.brief);
-  const isBriefs =
-    lastBrief && searchKey({ ...contextOf(search), ...lastBrief.search }) === searchKey(search);
+  const setSearch = useStableHandler((change: SearchChange) => {
+    overtakeLink();
+    edit(change);
+  });
   const runSearch = useStableHandler((change: SearchChange) => {
     remember(changed(search, change));
     setSearch(change);
   });
+  const withdraw = useStableHandler<void>(() => pending && setSearch((latest) => latest));
   return {
     search,
     pending,
-    /** `search` is about to be replaced, and is not worth fetching. */
+    /** `search` is about to be replaced. */
     outgoing: Boolean(meant || pending?.isFetching),
+    brief,
     setSearch,
-    brief: isBriefs ? lastBrief : undefined,
     /** Runs a search that the recruiter composed, and lists it among the recent ones. */
     runSearch,
-    runBrief: (typed: string) =>
-      navigation.dispatch({ type: 'SET_PARAMS', payload: { params: { brief: typed } } }),
+    withdraw,
+    runBrief(typed: string) {
+      overtakeLink();
+      record(search, search, { asking: typed });
+    },
+    forgetBrief: () => edits.setState({ brief: undefined }),
   };
 }
 

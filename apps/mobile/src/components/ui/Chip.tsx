@@ -19,6 +19,8 @@ interface Props {
   selected?: boolean;
   role?: 'checkbox' | 'radio';
   disabled?: boolean;
+  /** For a chip that another replaces when tapped, as one that is removed always is. */
+  once?: boolean;
   onPressIn?: () => void;
   onPress?: () => void;
   /** Makes the whole chip a "Remove …" button. */
@@ -37,6 +39,7 @@ export function Chip({
   onPressIn,
   onPress,
   onRemove,
+  once = onRemove !== undefined,
 }: Props) {
   const handler = onRemove ?? onPress;
   const lit = selected || onRemove !== undefined;
@@ -67,6 +70,7 @@ export function Chip({
       label={spoken ?? (onRemove ? `Remove ${label}` : name)}
       {...(selected !== undefined && { role, 'aria-checked': selected })}
       disabled={disabled}
+      once={once}
       onPressIn={onPressIn}
       onPress={handler}
       className="min-h-11 max-w-full justify-center"

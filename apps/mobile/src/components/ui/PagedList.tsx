@@ -5,6 +5,7 @@ import { RefreshControl, View } from 'react-native';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { colors } from '@/theme';
 import { Button } from './Button';
+import { Notice } from './Notice';
 import { QueryState } from './QueryState';
 import { Spinner } from './Skeleton';
 
@@ -13,6 +14,8 @@ interface Props<T> extends Omit<FlashListProps<T>, 'data'> {
   list: { query: UseInfiniteQueryResult<unknown>; items: T[] };
   empty: ReactNode;
   skeleton?: ReactNode;
+  /** Follows the last row. */
+  after?: ReactNode;
   ref?: Ref<FlashListRef<T>>;
 }
 
@@ -23,6 +26,7 @@ export function PagedList<T extends { id: string }>({
   list: { query, items },
   empty,
   skeleton,
+  after,
   contentContainerStyle,
   ...props
 }: Props<T>) {
@@ -36,7 +40,11 @@ export function PagedList<T extends { id: string }>({
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   };
   const footer = query.isFetchNextPageError ? (
-    <Button label="Load more" variant="ghost" loading={query.isFetching} onPress={loadMore} />
+    <Notice
+      className="mt-3 pr-0"
+      message={query.error.message}
+      action={<Button label="Load more" variant="ghost" size="sm" loading={query.isFetching} onPress={loadMore} />}
+    />
   ) : (
     query.isFetchingNextPage && <Spinner />
   );
@@ -50,7 +58,7 @@ export function PagedList<T extends { id: string }>({
           {() => empty}
         </QueryState>
       }
-      ListFooterComponent={<>{footer}</>}
+      ListFooterComponent={<>{footer}{after}</>}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       // Otherwise a row that arrives at the top is kept out of sight.

@@ -1,9 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { isNotFound } from '@/lib/api-error';
+import { isNotFound, isRefusal } from '@/lib/api-error';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { SkeletonRows, Spinner } from './Skeleton';
@@ -41,6 +42,9 @@ export function QueryState<T>({ query, skeleton = <SkeletonRows />, missing, chi
         message="This will load as soon as you reconnect."
       />
     );
+  }
+  if (isRefusal(error) && error.code === 'quota_reached') {
+    return <EmptyState icon={Hourglass} tone="waiting" title="Today’s limit is reached" message={error.message} />;
   }
   if (error) {
     return (

@@ -27,6 +27,10 @@ export const UNDER_18 = 'May be under 18';
 export const dotted = (...facts: (string | false | null | undefined)[]) =>
   facts.filter(Boolean).join(' · ');
 
+/** "Hindi or Tamil", "Pune, Nashik or Thane". */
+export const either = (names: string[]) =>
+  [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' or ');
+
 /** "4.2 km". From 1,000 km the decimal would only crowd the line. */
 export const formatKm = (km: number) =>
   `${km < 1000 ? km.toFixed(1) : formatCount(Math.round(km))} km`;

@@ -1,10 +1,16 @@
-import type { Href } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { originOf, tidy, type Search } from './search';
 
 export const talentLink = (search: Search = {}): Href => ({
   pathname: '/talent',
   params: tidy(search),
 });
+
+/** Goes to a search's results from any depth, leaving no screens over the tabs. */
+export function showSearch(search: Search) {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(talentLink(search));
+}
 
 /** The screen reads the brief and replaces it with the search that it means. */
 export const talentLinkForBrief = (brief: string): Href => ({
@@ -27,9 +33,14 @@ export const artistLink = (id: string, from: Search = {}): Href => ({
   params: { id, ...viewpointOf(from) },
 });
 
-export const COMPARE = { min: 2, max: 4 };
+/** A parameter each, since an id may hold any sign that could join them. */
+export const COMPARED = ['a', 'b', 'c', 'd'];
+export const COMPARE = { min: 2, max: COMPARED.length };
+
+export const comparing = (ids: string[]) =>
+  Object.fromEntries(COMPARED.map((name, at) => [name, ids.at(at)]));
 
 export const compareLink = (ids: string[], from: Search = {}): Href => ({
   pathname: '/compare',
-  params: { ids: ids.join(), ...viewpointOf(from) },
+  params: { ...comparing(ids), ...viewpointOf(from) },
 });

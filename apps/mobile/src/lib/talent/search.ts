@@ -2,6 +2,9 @@ import {
   EXPERIENCE_LEVELS,
   GENDERS,
   id,
+  instant,
+  parseGroups,
+  parseList,
   searchParams,
   text,
   type City,
@@ -15,6 +18,11 @@ const searchSchema = searchParams.extend({
   city: text(1, 120).optional(),
   /** Stands for the device's point, which is looked up for each request and never kept. */
   from: z.literal('me').optional(),
+  /** The names of the points in `near`, joined as they are. */
+  nearNames: text(1, 700).optional(),
+  /** Marks the artists who are new since a saved search was last opened, or lists only them. */
+  newSince: instant.optional(),
+  newOnly: z.literal('true').optional(),
   /** The role being cast. */
   callId: id.optional(),
   /** Results are a grid of headshots unless this asks for the detailed list. */
@@ -28,15 +36,16 @@ export type Origin = Pick<Search, 'lat' | 'lng' | 'city' | 'from'>;
 const SEARCH_FIELDS = searchSchema.keyof().options;
 const NUMERIC_FIELDS = ['ageMin', 'ageMax', 'heightMin', 'heightMax', 'lat', 'lng', 'radiusKm'];
 
-export const ANYWHERE: Origin = {
+export const ANYWHERE: Search = {
   lat: undefined,
   lng: undefined,
   city: undefined,
   from: undefined,
+  near: undefined,
+  nearNames: undefined,
 };
-export const NEAR_ME: Origin = { ...ANYWHERE, from: 'me' };
+export const NEAR_ME: Origin = { from: 'me' };
 export const atCity = ({ name, geo }: Pick<City, 'name' | 'geo'>): Origin => ({
-  ...ANYWHERE,
   ...geo,
   city: name,
 });
@@ -52,13 +61,16 @@ export const contextOf = ({ callId, notContactedFor, view }: Search): Search => 
   notContactedFor,
 });
 
-export const filtersOf = ({ callId, notContactedFor, view, ...filters }: Search) => tidy(filters);
+/** What is saved of a search: its filters and its role. */
+export const lastingOf = ({ view, newSince, newOnly, ...lasting }: Search) => tidy(lasting);
+
+export const filtersOf = ({ callId, notContactedFor, ...rest }: Search) => lastingOf(rest);
 
 export const inOrder = (min?: number, max?: number) =>
   min !== undefined && max !== undefined && min > max ? [max, min] : [min, max];
 
 const among = (known: readonly string[], commaList?: string) =>
-  known.filter((value) => listOf(commaList?.toLowerCase()).includes(value)).join();
+  known.filter((value) => parseList(commaList?.toLowerCase()).includes(value)).join();
 
 /** Drops what is blank or has lost its meaning, so that equal searches are equal objects. */
 export function tidy(loose: Search): Search {
@@ -67,18 +79,20 @@ export function tidy(loose: Search): Search {
     gender: among(GENDERS, loose.gender),
     exp: among(EXPERIENCE_LEVELS, loose.exp),
   };
-  if (search.from) Object.assign(search, NEAR_ME);
+  if (search.from) Object.assign(search, originOf(NEAR_ME));
   else if (search.lat === undefined || search.lng === undefined) Object.assign(search, ANYWHERE);
   if (!hasOrigin(search)) {
     search.radiusKm = undefined;
     if (search.sort === 'distance') search.sort = undefined;
   }
   if (search.sort === 'relevance') search.sort = undefined;
-  if (!search.lang || search.langMode === 'any') search.langMode = undefined;
+  if (parseGroups(search.lang).length < 2 || search.langMode === 'any') search.langMode = undefined;
+  if (!search.near) search.nearNames = undefined;
+  if (!search.newSince) search.newOnly = undefined;
   [search.ageMin, search.ageMax] = inOrder(search.ageMin, search.ageMax);
   [search.heightMin, search.heightMax] = inOrder(search.heightMin, search.heightMax);
   return Object.fromEntries(
-    SEARCH_FIELDS.map((key) => [key, search[key]]).filter(([, value]) => (value ?? '') !== ''),
+    SEARCH_FIELDS.map((key) => [key, search[key]]).filter(([, value]) => (value ?? '') !== '' && !Number.isNaN(value)),
   );
 }
 
@@ -104,55 +118,15 @@ export function readSearch(route: Record<string, string | string[] | undefined>)
   return tidy(Object.fromEntries(entries));
 }
 
-/** Turns parameters that the API wrote back into a search, with its origin named as before. */
-export function fromApiParams(params: SearchParams, origin: Pick<Origin, 'city' | 'from'>): Search {
-  return tidy({ ...params, ...(params.lat !== undefined && origin) });
+/** Turns parameters that the API wrote back into a search, with its places named as before. */
+export function fromApiParams(params: SearchParams, { city, from, nearNames }: Search): Search {
+  return tidy({ ...params, ...(params.lat !== undefined && { city, from, nearNames }) });
 }
-
-export const listOf = (commaList = '') =>
-  commaList
-    .split(',')
-    .map((value) => value.trim())
-    .filter(Boolean);
 
 export function toggleInList(commaList: string | undefined, value: string) {
-  const values = listOf(commaList);
+  const values = parseList(commaList);
   return (values.includes(value) ? values.filter((v) => v !== value) : [...values, value]).join();
 }
-
-/** The skills text as terms: each quoted skill, and each run of loose words between commas. */
-export const skillTerms = (skills = '') =>
-  (skills.match(/["“”][^"“”]*["“”]?|[^"“”,]+/g) ?? [])
-    .map((term) => term.trim())
-    .filter((term) => skillName(term) !== '');
-
-export const skillName = (term: string) => term.replace(/["“”]/g, '').trim();
-
-export const withoutSkill = (skills: string | undefined, name: string) =>
-  skillTerms(skills)
-    .filter((term) => skillName(term).toLowerCase() !== name.toLowerCase())
-    .join(', ');
-
-/** Quoted, so that the search matches the whole skill, as its count did. */
-export const withSkill = (skills: string | undefined, name: string) =>
-  [withoutSkill(skills, name), `"${skillName(name)}"`].filter(Boolean).join(', ');
-
-export const hasSkill = (skills: string | undefined, name: string) =>
-  skillTerms(skills).some((term) => skillName(term).toLowerCase() === name.toLowerCase());
-
-/** Adds what a brief asks for to a search. Skills and languages add up; the rest is replaced. */
-export const refine = (search: Search, more: Search): Search => ({
-  ...search,
-  ...(hasOrigin(more) && ANYWHERE),
-  ...((more.ageMin ?? more.ageMax) !== undefined && { ageMin: undefined, ageMax: undefined }),
-  ...((more.heightMin ?? more.heightMax) !== undefined && {
-    heightMin: undefined,
-    heightMax: undefined,
-  }),
-  ...more,
-  skills: [...new Set([...skillTerms(search.skills), ...skillTerms(more.skills)])].join(', '),
-  lang: [...new Set([...listOf(search.lang), ...listOf(more.lang)])].join(),
-});
 
 /** A facet leaves out the values that nobody has. */
 export const countIn = (counts: FacetCounts | undefined, value: string) =>

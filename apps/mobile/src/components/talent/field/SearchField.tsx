@@ -1,48 +1,59 @@
-import { MAX_SEARCH_TEXT } from '@callboard/contract';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
+import { MAX_BRIEF_LENGTH } from '@callboard/contract';
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, Pressable, ScrollView, View, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { TextField } from '@/components/ui/TextField';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import type { SearchChange } from '@/lib/talent/search';
-import { colors } from '@/theme';
+import { useParts } from '../useParts';
 import type { SearchControl } from '../useSearchRoute';
-import { Starters } from './Starters';
-import { Suggestions } from './Suggestions';
+import { BriefInput } from './BriefInput';
 
 interface Props extends SearchControl {
+  /** The text that the search was read from. */
+  briefText: string | undefined;
   onBrief: (text: string) => void;
+  onCleared: () => void;
   /** Buttons beside the field. */
   actions: ReactNode;
   /** The results, which the suggestions cover while the field is in use. */
   children: ReactNode;
 }
 
-export function SearchField({ search, onChange, onBrief, actions, children }: Props) {
+export function SearchField({ search, onChange, briefText, onBrief, onCleared, actions, children }: Props) {
+  const { FieldPanel } = useParts();
   const { wide, split } = useBreakpoint();
   const input = useRef<Pick<TextInput, 'focus' | 'blur'>>(null);
   const [typed, setTyped] = useState('');
   const [open, setOpen] = useState(false);
   const text = typed.trim();
 
+  // A link's brief fills the field, but never over newer typing.
+  const [given, setGiven] = useState<string>();
+  if (briefText && briefText !== given) {
+    setGiven(briefText);
+    if (!open && (text === '' || text === given)) setTyped(briefText);
+  }
+
   // Not on blur, which comes before the tap on a suggestion. Unsent text stays in the field.
   function close() {
     input.current?.blur();
     setOpen(false);
   }
-  function finish() {
-    close();
+  function clear() {
     setTyped('');
+    onCleared();
   }
   const panel = {
     search,
-    onLeave: finish,
-    onChange: (change: SearchChange) => (finish(), onChange(change)),
-    onBrief: (brief: string) => (finish(), onBrief(brief)),
+    onLeave: close,
+    onChange: (change: SearchChange) => (close(), clear(), onChange(change)),
+    onBrief(brief: string) {
+      if (brief.length > MAX_BRIEF_LENGTH) return;
+      close();
+      setTyped(brief);
+      onBrief(brief);
+    },
   };
 
   useBackButton(close, open);
@@ -50,40 +61,22 @@ export function SearchField({ search, onChange, onBrief, actions, children }: Pr
   const gutters = split ? 'px-5' : 'px-5 md:px-10';
   return (
     <View className="flex-1">
-      <View className={`flex-row items-center gap-2 pb-1 pt-3 md:pt-4 ${gutters}`}>
-        <TextField
+      <View className={`flex-row items-start gap-2 pb-1 pt-3 md:pt-4 ${gutters}`}>
+        <BriefInput
           ref={input}
-          label="Search talent"
-          hideLabel
-          className="flex-1"
-          icon={Search}
-          placeholder={wide ? 'Describe a role, or type a name' : 'Role, name or skill'}
-          autoCorrect={false}
-          autoCapitalize="none"
-          autoComplete="off"
-          enterKeyHint="search"
-          maxLength={MAX_SEARCH_TEXT}
+          editing={open}
           value={typed}
           onChangeText={setTyped}
           onFocus={() => setOpen(true)}
           onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && close()}
           onSubmitEditing={() => (text ? panel.onBrief(text) : close())}
-          trailing={
-            typed !== '' && (
-              <IconButton
-                icon={X}
-                label="Clear the text"
-                color={colors.muted}
-                onPress={() => {
-                  setTyped('');
-                  input.current?.focus();
-                }}
-              />
-            )
-          }
+          onClear={() => {
+            clear();
+            input.current?.focus();
+          }}
         />
         {open && !wide ? (
-          <Button label="Cancel" variant="ghost" className="-mr-3" onPress={finish} />
+          <Button label="Cancel" variant="ghost" className="-mr-3" onPress={close} />
         ) : (
           actions
         )}
@@ -103,7 +96,7 @@ export function SearchField({ search, onChange, onBrief, actions, children }: Pr
               className="md:mt-1 md:grow-0 md:rounded-2xl md:border md:border-line md:bg-sheet"
             >
               <View className="gap-4 px-5 py-3">
-                {text ? <Suggestions text={text} {...panel} /> : <Starters {...panel} />}
+                <FieldPanel text={text} {...panel} />
               </View>
             </ScrollView>
           </View>

@@ -17,7 +17,7 @@ const SAVED_SHOWN = 3;
 const exampleBriefs = (city?: string) => [
   `actress in her 30s ${city ? `near ${city}` : 'who speaks English'}`,
   'male models over 6 ft, under 30',
-  'singers who play guitar',
+  'singer or dancer, Hindi a must, guitar a plus',
 ];
 
 /** What an empty field offers: recent searches, saved ones, and how a brief can be put. */
@@ -70,7 +70,7 @@ export function Starters({ search, onChange, onBrief, onLeave }: PanelControl) {
           />
         ))}
       </Group>
-      <Group title="Type it as you would say it">
+      <Group title="Paste a notice, or type it as you would say it">
         {exampleBriefs(city).map((brief) => (
           <ListRow key={brief} icon={Quote} label={brief} onPress={() => onBrief(brief)} />
         ))}

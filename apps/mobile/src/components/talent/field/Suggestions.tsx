@@ -1,72 +1,31 @@
-import { RADIUS_KM } from '@callboard/contract';
 import { router } from 'expo-router';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ListPlus from 'lucide-react-native/icons/list-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Tag from 'lucide-react-native/icons/tag';
-import { View } from 'react-native';
-import { Tags } from '@/components/artist/Tags';
-import { CardButton } from '@/components/ui/Card';
 import { categoryIcon } from '@/components/ui/category-icons';
 import { Avatar } from '@/components/ui/Headshot';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useCategoryName } from '@/hooks/useReference';
-import { useSearchChips } from '@/hooks/useSearchChips';
 import { useSuggestions } from '@/hooks/useSuggestions';
 import { plural } from '@/lib/format';
+import { needing, whole } from '@/lib/talent/demands';
 import { dotted } from '@/lib/talent/labels';
 import { artistLink } from '@/lib/talent/links';
-import { atCity, refine, tidy, withSkill } from '@/lib/talent/search';
-import { colors } from '@/theme';
-import { ReadingNotes } from '../ReadingNotes';
-import { Group, type PanelControl } from './panel';
+import { atCity, tidy } from '@/lib/talent/search';
+import { searchNear } from '../PlaceSheet';
+import { BriefPreview } from './BriefPreview';
+import { Group, isNotice, type PanelControl } from './panel';
 
-export function Suggestions({
-  text,
-  search,
-  onChange,
-  onBrief,
-  onLeave,
-}: PanelControl & { text: string }) {
-  const settled = useDebounced(text, 80);
+export function Suggestions({ text, ...panel }: PanelControl & { text: string }) {
+  const { search, onChange, onLeave } = panel;
   // Counts keep the current filters, and so does choosing their row.
   const within = tidy({ ...search, q: undefined });
-  const { brief, suggestions } = useSuggestions(settled, within);
+  const suggestions = useSuggestions(useDebounced(isNotice(text) ? '' : text, 80), within);
   const categoryName = useCategoryName();
-  const chipsOf = useSearchChips();
-  const understood = brief ? chipsOf(brief.search).map(({ label }) => label) : [];
 
   return (
     <>
-      <View>
-        <CardButton
-          label={`Search for ${text}`}
-          className="flex-row items-center gap-3 border-accent/40 bg-accent/5 p-3.5"
-          onPress={() => onBrief(text)}
-        >
-          <View className="flex-1 gap-2">
-            <Text variant="strong" numberOfLines={2}>
-              Search for “{text}”
-            </Text>
-            {understood.length > 0 && <Tags names={understood} lit={understood} />}
-            <ReadingNotes
-              ignored={brief?.ignored}
-              corrections={[...(brief?.corrections ?? []), ...(suggestions?.corrections ?? [])]}
-            />
-          </View>
-          <ArrowRight size={20} color={colors.accent} />
-        </CardButton>
-        {brief && understood.length > 0 && chipsOf(search).length > 0 && (
-          <ListRow
-            icon={ListPlus}
-            label="Add to the current search"
-            className="mt-1"
-            onPress={() => onChange(refine(search, brief.search))}
-          />
-        )}
-      </View>
+      <BriefPreview text={text} corrections={suggestions?.corrections ?? []} {...panel} />
       {suggestions && (
         <>
           <Group title="Categories">
@@ -87,7 +46,7 @@ export function Suggestions({
                 icon={Tag}
                 label={value}
                 detail={plural(count, 'artist')}
-                onPress={() => onChange({ ...within, skills: withSkill(within.skills, value) })}
+                onPress={() => onChange(needing('skills', whole(value))(within))}
               />
             ))}
           </Group>
@@ -112,7 +71,7 @@ export function Suggestions({
                 icon={MapPin}
                 label={`Near ${city.name}`}
                 detail={[city.region, city.country].filter(Boolean).join(', ')}
-                onPress={() => onChange({ radiusKm: RADIUS_KM.near, ...search, ...atCity(city) })}
+                onPress={() => onChange(searchNear(search, [atCity(city)]))}
               />
             ))}
           </Group>

@@ -9,6 +9,9 @@ export interface PanelControl extends SearchControl {
   onLeave: () => void;
 }
 
+/** Too long to be the start of a name, a skill or a place. */
+export const isNotice = (text: string) => text.length > 60 || text.includes('\n');
+
 interface GroupProps {
   title: string;
   action?: ReactNode;

@@ -1,4 +1,4 @@
-import type { SearchFacets } from '@callboard/contract';
+import { parseList, type SearchFacets } from '@callboard/contract';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -6,15 +6,16 @@ import { Section } from '@/components/artist/Section';
 import { categoryIcon } from '@/components/ui/category-icons';
 import { PickerField } from '@/components/ui/Field';
 import { useCategoryName } from '@/hooks/useReference';
-import { formatFeet, GENDER_LABELS, LEVEL_LABELS } from '@/lib/talent/labels';
+import { either, formatFeet, GENDER_LABELS, LEVEL_LABELS } from '@/lib/talent/labels';
 import { readAge, readHeight } from '@/lib/talent/typed-numbers';
 import { CategorySheet } from '../CategorySheet';
 import type { SearchControl } from '../useSearchRoute';
-import { LanguageFilter, ListFilter, SkillFilter } from './FacetFilters';
+import { DemandFilter } from './DemandFilter';
+import { ListFilter, TagFilter } from './FacetFilters';
 import { PlaceFilter } from './PlaceFilter';
 import { RangeFilter } from './RangeFilter';
 
-const AGE_INPUT = { unit: 'yrs', read: readAge, advice: 'Type an age in years.' };
+const AGE_INPUT = { unit: 'yrs', read: readAge, advice: 'Type an age from 0 to 150.' };
 const HEIGHT_INPUT = {
   unit: 'cm',
   read: readHeight,
@@ -26,6 +27,7 @@ const HEIGHT_INPUT = {
 export function FilterForm({ facets, ...control }: SearchControl & { facets?: SearchFacets }) {
   const { search, onChange } = control;
   const { category } = search;
+  const categories = parseList(category);
   const [browsing, setBrowsing] = useState(false);
   const categoryName = useCategoryName();
   return (
@@ -34,13 +36,13 @@ export function FilterForm({ facets, ...control }: SearchControl & { facets?: Se
         <PickerField
           label="Category"
           hideLabel
-          icon={category ? categoryIcon(category) : LayoutGrid}
+          icon={categories.length === 1 ? categoryIcon(categories[0]) : LayoutGrid}
           placeholder="Any category"
-          value={category && categoryName(category)}
+          value={either(categories.map(categoryName))}
           onPress={() => setBrowsing(true)}
         />
       </Section>
-      <PlaceFilter {...control} />
+      <PlaceFilter counts={facets?.near} {...control} />
       <ListFilter
         title="Gender"
         filter="gender"
@@ -50,7 +52,7 @@ export function FilterForm({ facets, ...control }: SearchControl & { facets?: Se
       />
       <RangeFilter
         name="Age"
-        scale={[10, 80]}
+        scale={[0, 80]}
         value={[search.ageMin, search.ageMax]}
         format={String}
         input={AGE_INPUT}
@@ -71,8 +73,10 @@ export function FilterForm({ facets, ...control }: SearchControl & { facets?: Se
         counts={facets?.exp}
         {...control}
       />
-      <LanguageFilter counts={facets?.lang} {...control} />
-      <SkillFilter counts={facets?.skills} {...control} />
+      {(['lang', 'skills', 'credit', 'q'] as const).map((topic) => (
+        <DemandFilter key={topic} topic={topic} facets={facets} {...control} />
+      ))}
+      <TagFilter counts={facets?.tag} {...control} />
       {browsing && (
         <CategorySheet
           value={category}

@@ -7,19 +7,27 @@ import { useDebounced } from '@/hooks/useDebounced';
 import { useTalentSearch } from '@/hooks/useTalentSearch';
 import { plural } from '@/lib/format';
 import { changed, contextOf, searchKey } from '@/lib/talent/search';
+import { toast } from '@/stores/toast';
 import type { SearchControl } from '../useSearchRoute';
 import { FilterForm } from './FilterForm';
 
+interface Props extends SearchControl {
+  /** The draft was edited, which is newer input than any brief that is still being read. */
+  onEdit: () => void;
+}
+
 /** The form and its foot. Edits stay a draft, with counts of its own, until they are applied. */
-function useFilterDraft({ search, onChange }: SearchControl) {
+function useFilterDraft({ search, onChange, onEdit }: Props) {
   const [edit, setEdit] = useState({ of: search, draft: search, cleared: 0 });
   const draft = edit.of === search ? edit.draft : search;
+  const unread = Object.values(draft).some(Number.isNaN);
   const settled = useDebounced(draft, 100);
   const counting = draft === search ? search : settled;
   const { first, query } = useTalentSearch(counting);
   const current = !query.isPlaceholderData && searchKey(counting) === searchKey(draft);
   // Offline there is no count to wait for, and the last one would be wrong.
   const total = current || !query.isPaused ? first?.total : undefined;
+  const action = total === undefined ? 'Show artists' : `Show ${plural(total, 'artist')}`;
   return {
     edited: searchKey(draft) !== searchKey(search),
     form: (
@@ -27,7 +35,10 @@ function useFilterDraft({ search, onChange }: SearchControl) {
         key={edit.cleared}
         search={draft}
         facets={total === undefined ? undefined : first?.facets}
-        onChange={(change) => setEdit({ ...edit, of: search, draft: changed(draft, change) })}
+        onChange={(change) => {
+ onEdit();
+ setEdit({ ...edit, of: search, draft: changed(draft, change) });
+ }}
       />
     ),
     foot: (quiet = false) => (
@@ -42,7 +53,8 @@ function useFilterDraft({ search, onChange }: SearchControl) {
           }
         />
         <Button
-          label={total === undefined ? 'Show artists' : `Show ${plural(total, 'artist')}`}
+          label={unread ? 'Check the numbers' : action}
+ blocked={unread ? () => toast('A number can’t be read. Its field says why.') : undefined}
           variant={quiet ? 'secondary' : 'primary'}
           aria-busy={!current}
           className="flex-1 px-2"
@@ -56,10 +68,12 @@ function useFilterDraft({ search, onChange }: SearchControl) {
 export function FilterSheet({
   search,
   onChange,
+  onEdit,
   onClose,
-}: SearchControl & { onClose: () => void }) {
+}: Props & { onClose: () => void }) {
   const { form, foot } = useFilterDraft({
     search,
+    onEdit,
     onChange: (draft) => {
       onClose();
       onChange(draft);
@@ -72,7 +86,7 @@ export function FilterSheet({
   );
 }
 
-export const FilterPane = memo(function FilterPane(control: SearchControl) {
+export const FilterPane = memo(function FilterPane(control: Props) {
   const { form, foot, edited } = useFilterDraft(control);
   return (
     <>

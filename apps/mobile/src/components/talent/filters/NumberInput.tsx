@@ -9,14 +9,16 @@ export interface NumberInputProps extends Omit<TextFieldProps, 'value' | 'onChan
   read: NumberReader;
   /** Says what to type, when the text can't be read. */
   advice: string;
+  /** Gives NaN for such a text, so that its first digits never pass for it. */
   onChange: (value: number | undefined) => void;
 }
 
 /** Keeps the text as it was typed until the value is changed some other way, as by a slider. */
 export function NumberInput({ value, unit, read, advice, onChange, ...field }: NumberInputProps) {
-  const [typed, setTyped] = useState<{ text: string; value?: number; unread?: boolean }>();
+  const [typed, setTyped] = useState<{ text: string; value?: number }>();
   const [editing, setEditing] = useState(false);
-  const current = typed?.value === value ? typed : undefined;
+  const current = Object.is(typed?.value, value) ? typed : undefined;
+  const unread = Number.isNaN(value);
   return (
     <TextField
       hideLabel
@@ -32,17 +34,16 @@ export function NumberInput({ value, unit, read, advice, onChange, ...field }: N
       {...field}
       value={current?.text ?? String(value ?? '')}
       // "1" is no mistake while it may still become "10".
-      error={current?.unread && (!editing || !/^\d$/.test(current.text)) ? advice : undefined}
+      error={unread && (!editing || !/^\d$/.test(current?.text ?? '')) ? advice : undefined}
       onFocus={() => setEditing(true)}
       onBlur={() => {
         setEditing(false);
-        if (!current?.unread) setTyped(undefined);
+        if (!unread) setTyped(undefined);
       }}
       onChangeText={(text) => {
         const number = text.trim() === '' ? undefined : read(text.trim());
-        const unread = Number.isNaN(number);
-        setTyped({ text, unread, value: unread ? value : number });
-        if (!unread) onChange(number);
+        setTyped({ text, value: number });
+        onChange(number);
       }}
     />
   );

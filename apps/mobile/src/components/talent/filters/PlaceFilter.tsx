@@ -1,10 +1,14 @@
-import { RADIUS_KM } from '@callboard/contract';
+import { RADIUS_KM, type FacetCounts } from '@callboard/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
 import { Section } from '@/components/artist/Section';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { PickerField } from '@/components/ui/Field';
-import { hasOrigin, originName } from '@/lib/talent/search';
+import { either } from '@/lib/talent/labels';
+import { MAX_PLACES, placesOf, withPlaces } from '@/lib/talent/places';
+import { originName } from '@/lib/talent/search';
 import { readRadius } from '@/lib/talent/typed-numbers';
 import { PlaceSheet } from '../PlaceSheet';
 import type { SearchControl } from '../useSearchRoute';
@@ -13,23 +17,44 @@ import { Slider } from './Slider';
 
 const STOPS_KM = [RADIUS_KM.min, 10, 15, 25, 35, 50, 75, 100, 150, 200, 300, RADIUS_KM.max];
 
-export function PlaceFilter({ search, onChange }: SearchControl) {
+export function PlaceFilter({ counts, search, onChange }: SearchControl & { counts?: FacetCounts }) {
   const [choosing, setChoosing] = useState(false);
-  const { radiusKm, from } = search;
-  const placed = hasOrigin(search);
-  const reach = (km?: number) =>
-    `${km ? `Within ${km} km of` : 'Any distance from'} ${originName(search)}`;
+  const { radiusKm } = search;
+  const places = placesOf(search);
+  const placed = places.length > 0;
+  const names = either(places.map(originName));
+  const reach = (km?: number) => (km ? `Within ${km} km of ${names}` : `Nearer ${names} ranks higher`);
   const stop = radiusKm ? STOPS_KM.findIndex((km) => km >= radiusKm) : STOPS_KM.length;
   return (
     <Section title="Place" aside={placed ? reach(radiusKm) : undefined}>
-      <PickerField
-        label="Place"
-        hideLabel
-        icon={MapPin}
-        placeholder="Anywhere"
-        value={placed ? (from ? 'My location' : originName(search)) : undefined}
-        onPress={() => setChoosing(true)}
-      />
+      {placed ? (
+        <ChipRow>
+          {places.map((place, at) => {
+            const label = place.from ? 'My location' : originName(place);
+            const count = counts?.length === places.length ? counts[at].count : undefined;
+            return (
+              <Chip
+                key={at}
+                {...{ label, count }}
+                spoken={`Take out ${label}`}
+                onRemove={() => onChange(withPlaces(search, places.filter((other) => other !== place)))}
+              />
+            );
+          })}
+          {places.length < MAX_PLACES && (
+            <Chip once label="or" spoken="Or another place" icon={Plus} onPress={() => setChoosing(true)} />
+          )}
+        </ChipRow>
+      ) : (
+        <PickerField
+          label="Place"
+          hideLabel
+          icon={MapPin}
+          placeholder="Anywhere"
+          value={undefined}
+          onPress={() => setChoosing(true)}
+        />
+      )}
       {placed && (
         <View className="flex-row items-start gap-3">
           <View className="flex-1 pt-0.5">
@@ -55,7 +80,7 @@ export function PlaceFilter({ search, onChange }: SearchControl) {
         </View>
       )}
       {choosing && (
-        <PlaceSheet search={search} onChange={onChange} onClose={() => setChoosing(false)} />
+        <PlaceSheet purpose="add" search={search} onChange={onChange} onClose={() => setChoosing(false)} />
       )}
     </Section>
   );

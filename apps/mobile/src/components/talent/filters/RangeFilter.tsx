@@ -20,7 +20,7 @@ interface Props {
 export function RangeFilter({ name, scale, value, format, input, onChange }: Props) {
   const [floor, ceiling] = scale;
   const [min, max] = value;
-  const [low, high] = inOrder(min, max);
+  const [low, high] = inOrder(...value.map((end) => (Number.isNaN(end) ? undefined : end)));
   const noun = name.toLowerCase();
   return (
     <Section title={name} aside={formatRange(low, high, format) ?? 'Any'}>

@@ -9,9 +9,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { formatSince, UNDER_18 } from '@/lib/talent/labels';
 import {
   describeHit,
+  NewMark,
   PHOTO_MARK,
   PHOTO_MARK_TEXT,
   ReelMark,
+  Remarks,
   SelectToggle,
   Whereabouts,
   type HitProps,
@@ -35,13 +37,14 @@ const ActivityMark = memo(function ActivityMark(props: { since: string; lately: 
 
 export const HitCard = memo(function HitCard(props: HitProps) {
   const { hit, standing, selected, current, onOpen } = props;
-  const { facts, distance, reasons, spoken } = describeHit(props);
+  const { facts, distance, reasons, remarks, spoken } = describeHit(props);
   return (
     <>
       <Touchable label={spoken} testID="artist" className="mx-1.5 mb-4" onPress={() => onOpen(hit)}>
         <Headshot name={hit.stageName} url={hit.photoUrl} className="mb-2 aspect-[4/5] rounded-2xl">
-          {standing && (
-            <View className="absolute left-1.5 top-2.5">
+          {(standing || hit.isNew) && (
+            <View className="absolute left-1.5 top-2.5 gap-1">
+{hit.isNew && <NewMark />}
               <HistoryBadge standing={standing} />
             </View>
           )}
@@ -68,6 +71,7 @@ export const HitCard = memo(function HitCard(props: HitProps) {
             {reasons}
           </Text>
         )}
+        <Remarks remarks={remarks} />
         {mayBeUnder18(hit.age) && (
           <Text variant="label" className="text-waiting">
             {UNDER_18}

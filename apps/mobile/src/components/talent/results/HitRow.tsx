@@ -7,7 +7,7 @@ import { Headshot } from '@/components/ui/Headshot';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
 import { dotted, formatActive, UNDER_18 } from '@/lib/talent/labels';
-import { describeHit, ReelMark, SelectToggle, Whereabouts, type HitProps } from './hit';
+import { describeHit, NewMark, ReelMark, Remarks, SelectToggle, Whereabouts, type HitProps } from './hit';
 
 /** At the least: the photo and the gaps. */
 export const ROW_HEIGHT = 164;
@@ -29,7 +29,7 @@ function Listed({ names, matched }: { names: string[]; matched: string[] }) {
 
 export const HitRow = memo(function HitRow(props: HitProps) {
   const { hit, standing, selected, current, categoryName, languageName, onOpen } = props;
-  const { facts, distance, spoken } = describeHit(props);
+  const { facts, distance, remarks, spoken } = describeHit(props);
   return (
     <View className="px-1.5 pb-2.5">
       <CardButton
@@ -63,10 +63,12 @@ export const HitRow = memo(function HitRow(props: HitProps) {
               names={hit.languages.map(languageName)}
               matched={hit.matched.languages.map(languageName)}
             />
+<Remarks remarks={remarks} />
           </View>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pr-1">
             <Whereabouts city={hit.city} distance={distance} />
             <Text variant="caption">{formatActive(hit.lastActiveAt)}</Text>
+            {hit.isNew && <NewMark />}
             <HistoryBadge standing={standing} />
             {mayBeUnder18(hit.age) && (
               <Text variant="label" className="text-waiting">

@@ -41,19 +41,16 @@ export function NoResults({
     );
   }
   return (
-    <View className="-mt-7 w-full max-w-[480px] gap-2 self-center">
-      <View className="-mb-8">
-        <EmptyState
-          icon={UserSearch}
-          title="Nobody matches all of that"
-          message="These small changes do find artists."
-        />
+    <View className="w-full gap-2 pt-2">
+      <View className="pb-1">
+        <Text variant="heading">Nobody matches all of that</Text>
+        <Text className="text-muted">These small changes do find artists.</Text>
       </View>
       {looser.map(({ label, total, search: next }) => (
         <CardButton
           key={label}
           label={`${label}: ${plural(total, 'artist')}`}
-          className="min-h-14 flex-row items-center gap-3 py-2"
+          className="min-h-12 flex-row items-center gap-3 py-2"
           onPress={() => onChange({ ...next, callId, view })}
         >
           <Text variant="strong" className="flex-1">

@@ -9,12 +9,13 @@ import { useArtistHistory } from '@/hooks/useArtistHistory';
 import { useCategoryName, useLanguageName } from '@/hooks/useReference';
 import type { TalentResults } from '@/hooks/useTalentSearch';
 import { NoLocation } from '@/lib/talent/no-location';
+import { useParts } from '../useParts';
 import type { SearchControl } from '../useSearchRoute';
 import { ChooseCity } from './ChooseCity';
 import type { HitProps } from './hit';
 import { cardHeight, HitCard } from './HitCard';
 import { HitRow, ROW_HEIGHT } from './HitRow';
-import { NoResults } from './NoResults';
+import { NearMisses } from './NearMisses';
 import { useFacesFirst } from './useFacesFirst';
 
 const CARD_WIDTH = 168;
@@ -37,6 +38,8 @@ function GridSkeleton({ columns }: { columns: number }) {
 
 interface Props extends SearchControl, Pick<HitProps, 'onOpen' | 'onToggle'> {
   results: TalentResults;
+  /** The results are still the last search's. */
+  stale: boolean;
   header: ReactElement;
   width: number;
   gutter: number;
@@ -45,7 +48,8 @@ interface Props extends SearchControl, Pick<HitProps, 'onOpen' | 'onToggle'> {
 }
 
 export function Results({ width, currentId, isSelected, onOpen, onToggle, ...props }: Props) {
-  const { results, header, search, onChange, gutter } = props;
+  const { results, stale, header, search, onChange, gutter } = props;
+  const { NoResults } = useParts();
   const { error } = results.query;
   const list = useRef<FlashListRef<SearchHit>>(null);
   const categoryName = useCategoryName();
@@ -58,20 +62,23 @@ export function Results({ width, currentId, isSelected, onOpen, onToggle, ...pro
 
   const rowHeight = search.view ? ROW_HEIGHT : cardHeight(room / columns);
   const { items, settled } = useFacesFirst(results.items, columns, rowHeight);
-  const history = useArtistHistory(settled.map(({ id }) => id));
+  const misses = results.first?.nearMisses ?? [];
+  const history = useArtistHistory([...settled, ...misses].map(({ id }) => id));
   const { callId } = search;
   const renderItem = useCallback(
     ({ item }: { item: SearchHit }) => (
-      <Hit
+      <View aria-busy={stale} className={stale ? 'opacity-25' : 'opacity-100'}>
+<Hit
         hit={item}
         selected={isSelected(item.id)}
         standing={leadStanding(history.get(item.id), callId)}
         current={item.id === currentId}
         {...{ categoryName, languageName, onOpen, onToggle }}
-      />
+      /></View>
     ),
-    [Hit, isSelected, history, callId, currentId, categoryName, languageName, onOpen, onToggle],
+    [Hit, stale, isSelected, history, callId, currentId, categoryName, languageName, onOpen, onToggle],
   );
+  const skeleton = search.view ? <SkeletonRows /> : <GridSkeleton columns={columns} />;
   return (
     <PagedList
       // The list keeps its measurements, which another layout makes wrong.
@@ -92,9 +99,10 @@ export function Results({ width, currentId, isSelected, onOpen, onToggle, ...pro
       drawDistance={250}
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={{ paddingHorizontal: gutter - HALF_GAP }}
-      skeleton={search.view ? <SkeletonRows /> : <GridSkeleton columns={columns} />}
+      skeleton={skeleton}
+ after={<NearMisses {...{ misses, columns }} draw={(item) => renderItem({ item })} />}
       empty={
-        <View className="px-1.5">
+        stale ? skeleton : <View className="px-1.5">
           <NoResults search={search} onChange={onChange} looser={results.first?.looser ?? []} />
         </View>
       }

@@ -9,20 +9,23 @@ import type { TalentResults } from '@/hooks/useTalentSearch';
 import { plural } from '@/lib/format';
 import { ActiveFilters } from '../ActiveFilters';
 import { CategoryRail } from '../CategoryRail';
+import { ReadAsRoles } from '../ReadAsRoles';
 import { ReadingNotes } from '../ReadingNotes';
 import { RoleBanner } from '../RoleBanner';
 import type { SearchControl } from '../useSearchRoute';
+import { NewMatchesBar } from './NewMatchesBar';
 import { Toolbar } from './Toolbar';
 
 interface Props extends SearchControl {
   results: TalentResults;
   brief: Brief | undefined;
+  /** The results are still the last search's. */
+  stale: boolean;
   gutter: number;
 }
 
 /** Everything above the faces. It scrolls away with them. */
-export function ResultsHeader({ results: { query, first }, brief, gutter, ...control }: Props) {
-  const stale = query.isPlaceholderData;
+export function ResultsHeader({ results: { query, first }, brief, stale, gutter, ...control }: Props) {
   const corrections = [...(brief?.corrections ?? []), ...((!stale && first?.corrections) || [])];
   // The faces come first; the rail and the toolbar follow a frame later.
   const { search, onChange } = control;
@@ -34,12 +37,14 @@ export function ResultsHeader({ results: { query, first }, brief, gutter, ...con
   return (
     <View className="px-1.5 pt-1">
       <RoleBanner {...control} />
-      <ActiveFilters {...control} />
+      <ActiveFilters {...control} evidence={brief?.evidence} liked={first?.like?.id === search.like ? first?.like?.stageName : undefined} />
+ {brief && <ReadAsRoles text={brief.text} roleCount={brief.roleCount} />}
+ <NewMatchesBar {...control} count={first?.newTotal} />
       <ReadingNotes corrections={corrections} ignored={brief?.ignored} className="py-1" />
       <CategoryRail {...settled} onChange={onChange} gutter={gutter} />
       <View className={`-mr-2.5 flex-row items-center ${wraps ? 'flex-wrap' : ''}`}>
         <Text variant="label" role="status" testID="total" className="text-[14px]">
-          {first ? plural(first.total, 'artist') : 'Artists'}
+          {stale ? 'Searching' : first ? plural(first.total, 'artist') : 'Artists'}
         </Text>
         <Toolbar search={settled.search} onChange={onChange} updating={settled.stale} />
       </View>

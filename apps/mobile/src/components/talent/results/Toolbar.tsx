@@ -10,10 +10,11 @@ import { Glyph } from '@/components/ui/Glyph';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SORT_LABELS } from '@/lib/talent/labels';
+import { either, SORT_LABELS } from '@/lib/talent/labels';
+import { placesOf } from '@/lib/talent/places';
 import { hasOrigin, originName, setting } from '@/lib/talent/search';
 import { colors } from '@/theme';
-import { PlaceSheet } from '../PlaceSheet';
+import { useParts } from '../useParts';
 import type { SearchControl } from '../useSearchRoute';
 import { useSearchTap } from '../useSearchTap';
 
@@ -24,16 +25,18 @@ interface Props extends SearchControl {
 
 /** The place, the order and the layout, in a row after the count. */
 export const Toolbar = memo(function Toolbar({ search, onChange, updating }: Props) {
+  const { PlaceSheet } = useParts();
   const [sheet, setSheet] = useState<'sort' | 'place' | 'place-to-sort-by'>();
   const close = () => setSheet(undefined);
   const placed = hasOrigin(search);
   const sort = search.sort ?? 'relevance';
   const tap = useSearchTap({ search, onChange });
   const needsPlace = (order: SearchSort) => order === 'distance' && !placed;
-  const place = placed ? `${search.radiusKm ? 'near' : 'from'} ${originName(search)}` : 'anywhere';
+  const names = either(placesOf(search).map(originName));
+  const place = placed ? `${search.radiusKm ? 'near' : 'from'} ${names}` : 'anywhere';
   const details: Record<SearchSort, string> = {
     relevance: 'The closest fit first',
-    distance: placed ? `Nearest to ${originName(search)} first` : 'Choose a place to measure from',
+    distance: placed ? `Nearest to ${names} first` : 'Choose a place to measure from',
     recent: 'The most likely to answer soon',
   };
   return (
@@ -84,7 +87,8 @@ export const Toolbar = memo(function Toolbar({ search, onChange, updating }: Pro
       />
       {(sheet === 'place' || sheet === 'place-to-sort-by') && (
         <PlaceSheet
-          search={sheet === 'place' ? search : { ...search, sort: 'distance' }}
+          purpose={sheet === 'place' ? 'move' : 'sort'}
+ search={search}
           onChange={onChange}
           onClose={close}
         />

@@ -1,4 +1,4 @@
-import { mayBeUnder18, type SearchHit, type Standing } from '@callboard/contract';
+import { mayBeUnder18, type NearMiss, type SearchHit, type Standing } from '@callboard/contract';
 import Play from 'lucide-react-native/icons/play';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -11,7 +11,7 @@ import { CheckMark } from './CheckMark';
 
 /** What the grid's card and the list's row share. */
 export interface HitProps {
-  hit: SearchHit;
+  hit: SearchHit & Partial<NearMiss>;
   standing: Standing | undefined;
   selected: boolean;
   /** The profile pane is showing this artist. */
@@ -30,19 +30,49 @@ export function describeHit({ hit, standing, languageName }: HitProps) {
     LEVEL_LABELS[experience],
   );
   const distance = distanceKm === null ? undefined : formatKm(distanceKm);
-  const reasons = [...matched.skills, ...matched.languages.map(languageName)].join(', ');
+  const named = ({ skills, languages }: SearchHit['matched']) =>
+    [...skills, ...languages.map(languageName)].join(', ');
+  const reasons = named(matched);
+  const { wishes, credits = [] } = matched;
+  const remarks = [
+    { text: hit.lacks?.label, look: 'text-waiting' },
+    {
+      text: wishes?.met && `Nice ${wishes.met} of ${wishes.of}: ${named(wishes)}`,
+      look: 'text-success',
+    },
+    { text: credits.map(({ title, role }) => `${title} (${role})`).join(', '), look: 'text-accent-soft' },
+    { text: hit.tags && `Tagged ${hit.tags.join(', ')}`, look: 'text-muted' },
+  ].filter(({ text }) => text);
   const spoken = [
     hit.stageName,
     `age ${facts}`,
     mayBeUnder18(age) && UNDER_18,
     dotted(city, distance),
     reasons && `matches ${reasons}`,
+    ...remarks.map(({ text }) => text),
+    hit.isNew && 'a new match',
     hit.hasReel && 'has a reel',
     formatActive(hit.lastActiveAt),
     standing && describeStanding(standing),
   ];
-  return { facts, distance, reasons, spoken: spoken.filter(Boolean).join(', ') };
+  return { facts, distance, reasons, remarks, spoken: spoken.filter(Boolean).join(', ') };
 }
+
+/** What a near miss lacks, the wishes and credits that matched, and the recruiter's tags. */
+export const Remarks = ({ remarks }: Pick<ReturnType<typeof describeHit>, 'remarks'>) =>
+  remarks.map(({ text, look }) => (
+    <Text key={look} variant="label" numberOfLines={2} className={look}>
+      {text}
+    </Text>
+  ));
+
+export const NewMark = () => (
+  <View className="self-start rounded-full bg-accent px-2.5 py-1">
+    <Text variant="eyebrow" className="tracking-[0.6px] text-on-accent">
+      New
+    </Text>
+  </View>
+);
 
 /** A long city name gives way to the distance. */
 export function Whereabouts({ city, distance }: { city: string; distance?: string }) {
