@@ -33,7 +33,8 @@ export async function searchArtists(
   signal: AbortSignal,
 ) {
   const { newSince, newOnly } = search;
-  const page = after === null ? { facets: 'true', nearMisses: 'true' } : { after };
+  const once = after === null ? 'true' : undefined;
+  const page = { after: after ?? undefined, facets: once, nearMisses: once };
   const query = { ...(await toApiParams(client, search)), newSince, newOnly, ...page };
   const { relax = [], ...results } = await api.get('/artists', { query, signal });
   const looser = relax.map(({ params, ...offer }) => ({

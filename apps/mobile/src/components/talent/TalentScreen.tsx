@@ -133,10 +133,10 @@ export function TalentScreen() {
           >
             <PendingNotice pending={pending} onDismiss={withdraw} />
             <Results
-              {...{ search, results }}
+              {...{ search, results, stale }}
               header={
                 <ResultsHeader
-                  {...{ search, results, brief }}
+                  {...{ search, results, brief, stale }}
                   gutter={inset}
                   onChange={setSearch}
                 />

@@ -24,7 +24,7 @@ export function withPlaces(search: Search, places: Origin[]): Search {
   return {
     ...search,
     ...ANYWHERE,
-    ...(!first && { radiusKm: undefined }),
+    radiusKm: places.length > 0 ? search.radiusKm : undefined,
     ...first,
     near: printPoints(more.map(({ lat = 0, lng = 0 }) => ({ lat, lng }))),
     nearNames: more.map(({ city }) => city).join('|'),
