@@ -7,7 +7,8 @@ test.beforeEach(async ({ page, api }) => {
   recruiter = await signInOverCast(page, api);
 });
 
-const tick = (page, name) => page.getByRole('checkbox', { name: `Select ${name}`, exact: true }).click();
+const tick = (page, name) =>
+  page.getByRole('checkbox', { name: `Select ${name}`, exact: true }).click();
 
 async function publishCall(title: string) {
   const project = (await recruiter.post('/projects', { title: 'Monsoon' })).body;
@@ -29,7 +30,9 @@ test('20 results are invited in six taps, and all can be selected', async ({ pag
   await button(page, /^Casting call/).click();
   await page.getByRole('radio', { name: /^Chorus line/ }).click();
   await button(page, 'Send 20 invites').click();
-  await expect.poll(async () => (await recruiter.get(`/invites?callId=${call.id}`)).body.total).toBe(20);
+  await expect
+    .poll(async () => (await recruiter.get(`/invites?callId=${call.id}`)).body.total)
+    .toBe(20);
   expect(await page.evaluate(() => window.name.length)).toBeLessThanOrEqual(6);
 
   await expect(page.getByRole('toolbar')).toBeHidden();
@@ -39,7 +42,8 @@ test('20 results are invited in six taps, and all can be selected', async ({ pag
 });
 
 test('an artist who hides leaves every screen and the device', async ({ page, api }) => {
-  const stylist = (id, more = {}) => dancer(`${id} Shy`, 30, { id, categories: ['stylist'], ...more });
+  const stylist = (id, more = {}) =>
+    dancer(`${id} Shy`, 30, { id, categories: ['stylist'], ...more });
   const hide = (id) => publish(api, stylist(id, { visible: false }));
   const stored = () => page.evaluate(() => JSON.stringify(localStorage));
   await publish(api, ...['Ana', 'Bo', 'Cy', 'Di', 'Ed,1'].map((id) => stylist(id)));
@@ -54,7 +58,11 @@ test('an artist who hides leaves every screen and the device', async ({ page, ap
   await expect(page.getByRole('heading', { name: 'Ed,1 Shy' })).toBeVisible();
   const title = page.getByRole('heading', { name: 'Skills' });
   const { x } = await title.boundingBox();
-  expect(await page.getByTestId('comparison').evaluate((table) => (table.scrollLeft = 999) && table.scrollLeft)).toBeGreaterThan(100);
+  expect(
+    await page
+      .getByTestId('comparison')
+      .evaluate((table) => (table.scrollLeft = 999) && table.scrollLeft),
+  ).toBeGreaterThan(100);
   await expect.poll(async () => Math.round((await title.boundingBox()).x - x)).toBe(0);
   await hide('Bo');
   await expect(page.getByRole('heading', { name: 'Profile no longer available' })).toBeVisible();
@@ -73,14 +81,21 @@ test('an artist who hides leaves every screen and the device', async ({ page, ap
 });
 
 test('nobody is skipped when people hide between two pages', async ({ page, api }) => {
-  const editor = (at, visible = true) => ({ id: `editor-${100 + at}`, stageName: `Editor ${at}`, categories: ['editor'], visible });
+  const editor = (at, visible = true) => ({
+    id: `editor-${100 + at}`,
+    stageName: `Editor ${at}`,
+    categories: ['editor'],
+    visible,
+  });
   await publish(api, ...Array.from({ length: 30 }, (_, at) => editor(at)));
   // Leaves the first page as it was, so that only the cursor can get the second right.
   await page.route('**/artists/gone', (route) => route.fulfill({ json: { gone: [] } }));
   await page.goto('/talent?category=editor');
   await cards(page).first().hover();
   await publish(api, ...[0, 1, 2].map((at) => editor(at, false)));
-  await expect.poll(async () => (await recruiter.get('/artists?category=editor')).body.total).toBe(27);
+  await expect
+    .poll(async () => (await recruiter.get('/artists?category=editor')).body.total)
+    .toBe(27);
   const seen = new Set();
   const scroll = async () => {
     for (const name of await names(page)) seen.add(name);
@@ -90,7 +105,10 @@ test('nobody is skipped when people hide between two pages', async ({ page, api 
   await expect.poll(scroll, { intervals: [50] }).toBe(30);
 });
 
-test('a search saved for a role reopens for it, with its new matches marked', async ({ page, api }) => {
+test('a search saved for a role reopens for it, with its new matches marked', async ({
+  page,
+  api,
+}) => {
   const writer = (name) => dancer(name, 30, { categories: ['writer'], skills: [] });
   await publish(api, writer('Old Hand'));
   const call = await publishCall('Lyricist');
@@ -111,7 +129,9 @@ test('a search saved for a role reopens for it, with its new matches marked', as
   await expectArtists(page, ['Fresh Face']);
 });
 
-test('a profile takes tags, a note and a first project, and leads to more like it', async ({ page }) => {
+test('a profile takes tags, a note and a first project, and leads to more like it', async ({
+  page,
+}) => {
   await page.goto('/talent?category=dancer');
   await tick(page, 'Meera Joshi');
   await tick(page, 'Tara Kulkarni');
@@ -135,7 +155,7 @@ test('a profile takes tags, a note and a first project, and leads to more like i
 
   await button(page, 'Shortlist').click();
   await button(page, 'Add to shortlist').click();
-  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await expect(page.getByText('Use at least 2 characters.')).toBeVisible();
   await page.getByLabel('New project’s title').fill('Monsoon');
   await button(page, 'Add to shortlist').click();
   await expect(page.getByText('Meera Joshi shortlisted')).toBeVisible();
@@ -144,7 +164,9 @@ test('a profile takes tags, a note and a first project, and leads to more like i
 
   const isPaused = () => page.locator('video').evaluate((video: HTMLVideoElement) => video.paused);
   await button(page, /^Play Meera Joshi’s reel/).click();
-  await page.locator('video').evaluate((video: HTMLVideoElement) => (video.loop = true) && video.play());
+  await page
+    .locator('video')
+    .evaluate((video: HTMLVideoElement) => (video.loop = true) && video.play());
   await button(page, 'View photo 2: On stage').click();
   await expect.poll(isPaused).toBe(true);
   await page.keyboard.press('Escape');

@@ -1,5 +1,16 @@
 import { dancer, publish, signInOverCast } from './support/talent';
-import { button, card, cards, chips, expectArtists, field, names, NEAR_PUNE, searchFor, shown } from './support/talent-page';
+import {
+  button,
+  card,
+  cards,
+  chips,
+  expectArtists,
+  field,
+  names,
+  NEAR_PUNE,
+  searchFor,
+  shown,
+} from './support/talent-page';
 import { expect, expectAccessible, test, WIDE } from './support/test';
 
 let recruiter;

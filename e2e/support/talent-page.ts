@@ -29,4 +29,3 @@ export async function searchFor(page: Page, brief: string) {
   await field(page).fill(brief);
   await field(page).press('Enter');
 }
-

@@ -43,9 +43,7 @@ const pagesOf = (client: QueryClient, search: Search) =>
 
 /** Resolves once the search has results to show, or has failed, which `useTalentSearch` reports. */
 export const loadSearch = (client: QueryClient, search: Search) =>
-  client
-    .infiniteQuery({ ...pagesOf(client, search), staleTime: 'static' })
-    .catch(() => undefined);
+  client.infiniteQuery({ ...pagesOf(client, search), staleTime: 'static' }).catch(() => undefined);
 
 /** Returns the function that starts loading a search that may be asked for next. */
 export function useSearchPreload() {
@@ -80,7 +78,9 @@ export const useSearchForCall = (callId: string | undefined) =>
  */
 export function useTalentSearch(search: Search, enabled = true) {
   const client = useQueryClient();
-  const results = useRows(useInfiniteQuery({ ...pagesOf(client, search), enabled, placeholderData: keepPreviousData }));
+  const results = useRows(
+    useInfiniteQuery({ ...pagesOf(client, search), enabled, placeholderData: keepPreviousData }),
+  );
   const { isPlaceholderData, isPaused } = results.query;
   if (!isPlaceholderData) return results;
   // Offline the next results will not come, and the last ones would pass for them.

@@ -25,7 +25,10 @@ import { Tags } from './Tags';
 
 function Abilities({ artist, matched }: { artist: ArtistCard; matched?: SearchHit['matched'] }) {
   const languageName = useLanguageName();
-  const lit = (kind: 'skills' | 'languages') => [...(matched?.[kind] ?? []), ...(matched?.wishes?.[kind] ?? [])];
+  const lit = (kind: 'skills' | 'languages') => [
+    ...(matched?.[kind] ?? []),
+    ...(matched?.wishes?.[kind] ?? []),
+  ];
   return (
     <>
       {artist.skills.length > 0 && (

@@ -32,7 +32,12 @@ export function OwnNotes({ artist, callId }: { artist: ArtistCard; callId?: stri
         </Section>
       )}
       <View className="flex-row flex-wrap gap-2">
-        <Button {...look} icon={Tag} label={written ? 'Edit tags or note' : 'Tag or note'} onPress={edit} />
+        <Button
+          {...look}
+          icon={Tag}
+          label={written ? 'Edit tags or note' : 'Tag or note'}
+          onPress={edit}
+        />
         <Button
           {...look}
           icon={Users}

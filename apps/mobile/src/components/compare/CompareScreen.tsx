@@ -13,8 +13,7 @@ export function CompareScreen() {
   const from = readSearch(route);
   const ids = [...new Set(COMPARED.map((name) => route[name]).filter(Boolean))];
   const { artists: columns, origin } = useArtists(ids, from);
-  const remove = (id: string) =>
-    router.setParams(comparing(ids.filter((other) => other !== id)));
+  const remove = (id: string) => router.setParams(comparing(ids.filter((other) => other !== id)));
 
   return (
     <Screen title="Compare" back="/talent" scroll={false} width="page">

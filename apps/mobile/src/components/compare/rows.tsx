@@ -33,7 +33,9 @@ export function CompareRow({ columns, cell, scrolled, title, note, children }: P
       className={title ? 'mt-5 gap-2.5 self-start border-t border-line pt-4' : 'pt-3'}
     >
       {title && (
-        <Animated.View style={{ gap: 2, maxWidth: cell.width * 2, transform: [{ translateX: scrolled }] }}>
+        <Animated.View
+          style={{ gap: 2, maxWidth: cell.width * 2, transform: [{ translateX: scrolled }] }}
+        >
           <Text variant="eyebrow" role="heading" aria-level={2}>
             {title}
           </Text>

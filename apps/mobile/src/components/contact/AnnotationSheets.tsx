@@ -64,7 +64,10 @@ export function TagSheet({ request }: Props<'tag'>) {
   const form = useAnnotationForm(shared);
   const { submit, pending } = useFormWrite(tagArtists, {
     form,
-    toInput: (values) => ({ artistIds: artists.map(({ id }) => id), ...tagChanges(values, shared) }),
+    toInput: (values) => ({
+      artistIds: artists.map(({ id }) => id),
+      ...tagChanges(values, shared),
+    }),
     onSuccess: () => {
       closing(request, 'Tags saved')();
       request.onDone();

@@ -14,7 +14,10 @@ import { NoteField } from './NoteField';
 import { useContactWrite } from './useContactWrite';
 
 const toProject = shortlistInput.omit({ artistId: true }).extend({ newProject: z.string() });
-const toNewProject = toProject.extend({ projectId: z.string(), newProject: projectInput.shape.title });
+const toNewProject = toProject.extend({
+  projectId: z.string(),
+  newProject: projectInput.shape.title,
+});
 
 export function ShortlistSheet({ request }: { request: ContactRequest }) {
   const { artists } = request;
@@ -44,7 +47,11 @@ export function ShortlistSheet({ request }: { request: ContactRequest }) {
     request,
     form,
     // A role that was chosen under another project no longer applies.
-    toFields: (values) => ({ ...values, newProject: hasNone ? values.newProject : undefined, callId: roles.find(({ id }) => id === values.callId)?.id }),
+    toFields: (values) => ({
+      ...values,
+      newProject: hasNone ? values.newProject : undefined,
+      callId: roles.find(({ id }) => id === values.callId)?.id,
+    }),
     confirmation: `${artists[0].stageName} shortlisted`,
     done: 'shortlisted',
   });

@@ -29,7 +29,13 @@ export function tagChanges({ tags, typed }: AnnotationValues, before: string[]) 
 }
 
 /** The recruiter's tags to tick, and a field for a new one. */
-export function TagPicker({ form, before }: { form: UseFormReturn<AnnotationValues>; before: string[] }) {
+export function TagPicker({
+  form,
+  before,
+}: {
+  form: UseFormReturn<AnnotationValues>;
+  before: string[];
+}) {
   const { control, setValue, trigger } = form;
   const [tags, typed] = useWatch({ control, name: ['tags', 'typed'] });
   const used = (useTags().data?.items ?? []).map(({ value }) => value);

@@ -57,7 +57,11 @@ function SavedSearchCard({ saved }: { saved: NamedSearch }) {
         </View>
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{name}</Text>
-          {role && <Text variant="label" className="text-accent-soft">For {role.title}</Text>}
+          {role && (
+            <Text variant="label" className="text-accent-soft">
+              For {role.title}
+            </Text>
+          )}
           {summary !== name && <Text variant="caption">{summary}</Text>}
           <View className="mt-1.5 min-h-6 flex-row items-center">
             <NewMatches count={newMatches} />

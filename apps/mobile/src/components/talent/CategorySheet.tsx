@@ -35,7 +35,9 @@ export function CategorySheet({ value, counts, onChange, onClose }: Props) {
       onClose={onClose}
       footer={
         <View className="flex-row gap-2">
-          {chosen.length > 0 && <Button label="Any category" variant="secondary" onPress={() => choose()} />}
+          {chosen.length > 0 && (
+            <Button label="Any category" variant="secondary" onPress={() => choose()} />
+          )}
           <Button label="Done" className="flex-1" onPress={onClose} />
         </View>
       }

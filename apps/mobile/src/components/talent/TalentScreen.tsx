@@ -84,7 +84,8 @@ function PendingNotice({
 }
 
 export function TalentScreen() {
-  const { search, pending, outgoing, brief, setSearch, runSearch, withdraw, ...route } = useSearchRoute();
+  const { search, pending, outgoing, brief, setSearch, runSearch, withdraw, ...route } =
+    useSearchRoute();
   const results = useTalentSearch(search, !outgoing);
   const stale = outgoing || results.query.isPlaceholderData;
   const { FilterPane } = useParts();
@@ -93,15 +94,16 @@ export function TalentScreen() {
   const inset = split ? 20 : gutter;
   const selection = useSelection<SearchHit>();
 
-  const [openedId, setOpenedId] = useState<string>();
-  const nearMisses = results.first?.nearMisses ?? [];
+  const [opened, setOpened] = useState<SearchHit>();
+  // A result that a change turns into a near miss gives way to those who fit.
+  const nearMisses = (opened && 'lacks' in opened && results.first?.nearMisses) || [];
   const openedAmong = (hits: SearchHit[]) =>
-    split ? ([...hits, ...nearMisses].find(({ id }) => id === openedId) ?? hits.at(0)) : undefined;
+    split ? ([...hits, ...nearMisses].find(({ id }) => id === opened?.id) ?? hits.at(0)) : undefined;
   // New faces come first; the filters and the profile follow a frame later.
   const settledSearch = useDeferredValue(search);
   const inPane = openedAmong(useDeferredValue(results.items));
-  const open = useStableHandler(({ id }: SearchHit) =>
-    split ? setOpenedId(id) : router.push(artistLink(id, search)),
+  const open = useStableHandler((hit: SearchHit) =>
+    split ? setOpened(hit) : router.push(artistLink(hit.id, search)),
   );
 
   return (
@@ -122,12 +124,14 @@ export function TalentScreen() {
             search={search}
             onChange={runSearch}
             briefText={brief?.text}
- onBrief={route.runBrief}
- onCleared={route.forgetBrief}
+            onBrief={route.runBrief}
+            onCleared={route.forgetBrief}
             actions={
               <>
                 <SavedSearchesButton />
-                {!split && <FiltersButton search={settledSearch} onChange={runSearch} onEdit={withdraw} />}
+                {!split && (
+                  <FiltersButton search={settledSearch} onChange={runSearch} onEdit={withdraw} />
+                )}
               </>
             }
           >

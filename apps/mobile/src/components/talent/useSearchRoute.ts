@@ -70,7 +70,9 @@ export function useSearchRoute() {
 
   const adopt = useEffectEvent((next: Search) => {
     remember(next);
-    edit((latest) => ({ ...contextOf(latest), ...next }), { brief: text ? reading.data : undefined });
+    edit((latest) => ({ ...contextOf(latest), ...next }), {
+      brief: text ? reading.data : undefined,
+    });
   });
   useEffect(() => meant && adopt(meant), [meant]);
 
@@ -87,7 +89,7 @@ export function useSearchRoute() {
     search,
     pending,
     /** `search` is about to be replaced. */
-    outgoing: Boolean(meant || pending?.isFetching),
+    outgoing: meant ? searchKey({ ...contextOf(search), ...meant }) !== key : !!pending?.isFetching,
     brief,
     setSearch,
     /** Runs a search that the recruiter composed, and lists it among the recent ones. */

@@ -43,7 +43,15 @@ export function PagedList<T extends { id: string }>({
     <Notice
       className="mt-3 pr-0"
       message={query.error.message}
-      action={<Button label="Load more" variant="ghost" size="sm" loading={query.isFetching} onPress={loadMore} />}
+      action={
+        <Button
+          label="Load more"
+          variant="ghost"
+          size="sm"
+          loading={query.isFetching}
+          onPress={loadMore}
+        />
+      }
     />
   ) : (
     query.isFetchingNextPage && <Spinner />
@@ -58,7 +66,12 @@ export function PagedList<T extends { id: string }>({
           {() => empty}
         </QueryState>
       }
-      ListFooterComponent={<>{footer}{after}</>}
+      ListFooterComponent={
+        <>
+          {footer}
+          {after}
+        </>
+      }
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       // Otherwise a row that arrives at the top is kept out of sight.

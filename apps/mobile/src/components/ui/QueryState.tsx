@@ -44,7 +44,14 @@ export function QueryState<T>({ query, skeleton = <SkeletonRows />, missing, chi
     );
   }
   if (isRefusal(error) && error.code === 'quota_reached') {
-    return <EmptyState icon={Hourglass} tone="waiting" title="Today’s limit is reached" message={error.message} />;
+    return (
+      <EmptyState
+        icon={Hourglass}
+        tone="waiting"
+        title="Today’s limit is reached"
+        message={error.message}
+      />
+    );
   }
   if (error) {
     return (

@@ -86,4 +86,6 @@ export const needing = (topic: Topic, term: Term) =>
   replacing(topic, undefined, { terms: [term], force: 'must' });
 
 export const mentions = (search: Search, topic: Topic, text: string) =>
-  demandsOf(search, topic).some(({ terms }) => terms.some((term) => term.text.toLowerCase() === text.toLowerCase()));
+  demandsOf(search, topic).some(({ terms }) =>
+    terms.some((term) => term.text.toLowerCase() === text.toLowerCase()),
+  );

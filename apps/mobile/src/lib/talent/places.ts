@@ -13,7 +13,10 @@ export const MAX_PLACES = 1 + MAX_MORE_CENTRES;
 export function placesOf(search: Search): Origin[] {
   if (!hasOrigin(search)) return [];
   const names = search.nearNames?.split('|') ?? [];
-  const more = parsePoints(search.near).map((geo, at) => ({ ...geo, city: names[at] || undefined }));
+  const more = parsePoints(search.near).map((geo, at) => ({
+    ...geo,
+    city: names[at] || undefined,
+  }));
   return [originOf(search), ...more];
 }
 

@@ -16,7 +16,8 @@ export function refine(search: Search, more: Search): Search {
     ...more,
   };
   return TOPICS.reduce<Search>(
-    (all, topic) => withDemands(all, topic, [...demandsOf(search, topic), ...demandsOf(more, topic)]),
+    (all, topic) =>
+      withDemands(all, topic, [...demandsOf(search, topic), ...demandsOf(more, topic)]),
     replaced,
   );
 }

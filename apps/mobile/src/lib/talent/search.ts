@@ -92,7 +92,9 @@ export function tidy(loose: Search): Search {
   [search.ageMin, search.ageMax] = inOrder(search.ageMin, search.ageMax);
   [search.heightMin, search.heightMax] = inOrder(search.heightMin, search.heightMax);
   return Object.fromEntries(
-    SEARCH_FIELDS.map((key) => [key, search[key]]).filter(([, value]) => (value ?? '') !== '' && !Number.isNaN(value)),
+    SEARCH_FIELDS.map((key) => [key, search[key]]).filter(
+      ([, value]) => (value ?? '') !== '' && !Number.isNaN(value),
+    ),
   );
 }
 

@@ -54,7 +54,15 @@ test('skills are added whole and removed one by one', () => {
 });
 
 test('every chip that turns keeps its place, and turns back', () => {
-  const search = { skills: 'acting yoga', lang: 'hi,ta|te', langMode: 'all', lat: 1, lng: 2, city: 'Pune', radiusKm: 50 };
+  const search = {
+    skills: 'acting yoga',
+    lang: 'hi,ta|te',
+    langMode: 'all',
+    lat: 1,
+    lng: 2,
+    city: 'Pune',
+    radiusKm: 50,
+  };
   const words = ['Acting', 'Yoga', 'hi', 'ta or te', 'Within 50 km of Pune'];
   expect(chipsOf(search).map(inWords)).toEqual(words);
   words.forEach((label, at) => {

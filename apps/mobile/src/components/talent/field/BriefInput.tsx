@@ -12,7 +12,7 @@ import { colors } from '@/theme';
 const LINE = 22;
 const MOST_LINES = 6;
 /** About what one line of a phone's field holds. */
-const LETTERS_A_LINE = 20;
+const LETTERS_A_LINE = 22;
 
 interface Props extends Omit<TextFieldProps, 'label'> {
   value: string;
@@ -24,7 +24,9 @@ interface Props extends Omit<TextFieldProps, 'label'> {
 export function BriefInput({ value, editing, onClear, ...input }: Props) {
   const { wide } = useBreakpoint();
   const perLine = LETTERS_A_LINE * (wide ? 2 : 1);
-  const needed = value.split('\n').reduce((sum, line) => sum + (Math.ceil(line.length / perLine) || 1), 0);
+  const needed = value
+    .split('\n')
+    .reduce((sum, line) => sum + (Math.ceil(line.length / perLine) || 1), 0);
   const height = 24 + LINE * (editing ? Math.min(needed, MOST_LINES) : 1);
   // An input of several lines cannot end its first with an ellipsis, so a text stands in for it.
   const folded = !editing && value !== '';
@@ -38,7 +40,7 @@ export function BriefInput({ value, editing, onClear, ...input }: Props) {
       label="Search talent"
       hideLabel
       className="flex-1"
-      icon={Search}
+      icon={editing && needed > 1 ? undefined : Search}
       placeholder={wide ? 'Paste a role, or type a name' : 'Role, name or skill'}
       multiline
       // Makes Enter search. Its successor, `submitBehavior`, is unknown to the browser's input.

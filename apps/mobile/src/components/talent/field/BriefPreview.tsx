@@ -11,7 +11,6 @@ import { useSearchChips } from '@/hooks/useSearchChips';
 import { useBriefPreview } from '@/hooks/useSuggestions';
 import { describe } from '@/lib/talent/criteria';
 import { refine } from '@/lib/talent/refine';
-import { searchKey, filtersOf } from '@/lib/talent/search';
 import { colors } from '@/theme';
 import { ReadAsRoles } from '../ReadAsRoles';
 import { ReadingNotes } from '../ReadingNotes';
@@ -33,8 +32,7 @@ export function BriefPreview({ text, corrections, search, onChange, onBrief, onL
   const musts = understood.filter(({ force }) => force === 'must').map(describe);
   // The reading of an earlier text may be shown, but never applied.
   const current = brief?.text === text ? brief : undefined;
-  const refined = current && filtersOf(refine(search, current.search));
-  const adds = refined && ![search, current.search].some((each) => searchKey(filtersOf(each)) === searchKey(refined));
+  const adds = current && chipsOf(search).length > 0 && understood.length > 0;
   const action = isNotice(text) ? 'Search for this role' : `Search for “${text}”`;
   return (
     <View>

@@ -20,7 +20,15 @@ interface Props extends SearchControl {
   children: ReactNode;
 }
 
-export function SearchField({ search, onChange, briefText, onBrief, onCleared, actions, children }: Props) {
+export function SearchField({
+  search,
+  onChange,
+  briefText,
+  onBrief,
+  onCleared,
+  actions,
+  children,
+}: Props) {
   const { FieldPanel } = useParts();
   const { wide, split } = useBreakpoint();
   const input = useRef<Pick<TextInput, 'focus' | 'blur'>>(null);

@@ -41,7 +41,13 @@ export function DemandCard({ demand, forces, nameOf, meeting, onChange, onAddAlt
             </Fragment>
           ))}
           {demand.force !== 'not' && (
-            <Chip once label="or" spoken={`${name}, or another`} icon={Plus} onPress={onAddAlternative} />
+            <Chip
+              once
+              label="or"
+              spoken={`${name}, or another`}
+              icon={Plus}
+              onPress={onAddAlternative}
+            />
           )}
         </ChipRow>
         {meeting !== undefined && (
@@ -50,7 +56,11 @@ export function DemandCard({ demand, forces, nameOf, meeting, onChange, onAddAlt
           </Text>
         )}
       </View>
-      <View role="radiogroup" aria-label={`Need for ${name}`} className="flex-row border-t border-line">
+      <View
+        role="radiogroup"
+        aria-label={`Need for ${name}`}
+        className="flex-row border-t border-line"
+      >
         {forces.map((force) => {
           const chosen = force === demand.force;
           return (
@@ -62,7 +72,12 @@ export function DemandCard({ demand, forces, nameOf, meeting, onChange, onAddAlt
               className="min-h-11 grow p-1"
               onPress={() => onChange({ terms, force })}
             >
-              <View className={cn('grow items-center justify-center rounded-xl px-2', chosen && 'bg-white/15')}>
+              <View
+                className={cn(
+                  'grow items-center justify-center rounded-xl px-2',
+                  chosen && 'bg-white/15',
+                )}
+              >
                 <Text variant="label" className={cn(!chosen && 'text-muted')}>
                   {FORCE_LABELS[force]}
                 </Text>

@@ -39,7 +39,10 @@ export function ListFilter({ title, filter, labels, counts, search, onChange }: 
 }
 
 export function TagFilter({ counts, search, onChange }: Props) {
-  const tags = new Set([...(counts ?? []).map(({ value }) => value), ...(search.tag ? [search.tag] : [])]);
+  const tags = new Set([
+    ...(counts ?? []).map(({ value }) => value),
+    ...(search.tag ? [search.tag] : []),
+  ]);
   if (tags.size === 0) return null;
   return (
     <ChipSection title="Your tags">

@@ -36,9 +36,9 @@ function useFilterDraft({ search, onChange, onEdit }: Props) {
         search={draft}
         facets={total === undefined ? undefined : first?.facets}
         onChange={(change) => {
- onEdit();
- setEdit({ ...edit, of: search, draft: changed(draft, change) });
- }}
+          onEdit();
+          setEdit({ ...edit, of: search, draft: changed(draft, change) });
+        }}
       />
     ),
     foot: (quiet = false) => (
@@ -54,7 +54,7 @@ function useFilterDraft({ search, onChange, onEdit }: Props) {
         />
         <Button
           label={unread ? 'Check the numbers' : action}
- blocked={unread ? () => toast('A number can’t be read. Its field says why.') : undefined}
+          blocked={unread ? () => toast('A number can’t be read. Its field says why.') : undefined}
           variant={quiet ? 'secondary' : 'primary'}
           aria-busy={!current}
           className="flex-1 px-2"

@@ -17,13 +17,18 @@ import { Slider } from './Slider';
 
 const STOPS_KM = [RADIUS_KM.min, 10, 15, 25, 35, 50, 75, 100, 150, 200, 300, RADIUS_KM.max];
 
-export function PlaceFilter({ counts, search, onChange }: SearchControl & { counts?: FacetCounts }) {
+export function PlaceFilter({
+  counts,
+  search,
+  onChange,
+}: SearchControl & { counts?: FacetCounts }) {
   const [choosing, setChoosing] = useState(false);
   const { radiusKm } = search;
   const places = placesOf(search);
   const placed = places.length > 0;
   const names = either(places.map(originName));
-  const reach = (km?: number) => (km ? `Within ${km} km of ${names}` : `Nearer ${names} ranks higher`);
+  const reach = (km?: number) =>
+    km ? `Within ${km} km of ${names}` : `Nearer ${names} ranks higher`;
   const stop = radiusKm ? STOPS_KM.findIndex((km) => km >= radiusKm) : STOPS_KM.length;
   return (
     <Section title="Place" aside={placed ? reach(radiusKm) : undefined}>
@@ -37,12 +42,25 @@ export function PlaceFilter({ counts, search, onChange }: SearchControl & { coun
                 key={at}
                 {...{ label, count }}
                 spoken={`Take out ${label}`}
-                onRemove={() => onChange(withPlaces(search, places.filter((other) => other !== place)))}
+                onRemove={() =>
+                  onChange(
+                    withPlaces(
+                      search,
+                      places.filter((other) => other !== place),
+                    ),
+                  )
+                }
               />
             );
           })}
           {places.length < MAX_PLACES && (
-            <Chip once label="or" spoken="Or another place" icon={Plus} onPress={() => setChoosing(true)} />
+            <Chip
+              once
+              label="or"
+              spoken="Or another place"
+              icon={Plus}
+              onPress={() => setChoosing(true)}
+            />
           )}
         </ChipRow>
       ) : (
@@ -80,7 +98,12 @@ export function PlaceFilter({ counts, search, onChange }: SearchControl & { coun
         </View>
       )}
       {choosing && (
-        <PlaceSheet purpose="add" search={search} onChange={onChange} onClose={() => setChoosing(false)} />
+        <PlaceSheet
+          purpose="add"
+          search={search}
+          onChange={onChange}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </Section>
   );

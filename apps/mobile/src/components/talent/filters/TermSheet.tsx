@@ -29,11 +29,16 @@ type Choice = { value: string; count?: number };
 function useChoices(topic: Topic, text: string, search: Search): Choice[] {
   const within = tidy(search);
   // With `all`, a language's count is of those who speak it besides the search's own.
-  const facets = useCountsWithin({ ...within, langMode: within.lang ? 'all' : undefined }, topic === 'skills' || topic === 'lang');
+  const facets = useCountsWithin(
+    { ...within, langMode: within.lang ? 'all' : undefined },
+    topic === 'skills' || topic === 'lang',
+  );
   const suggestions = useSuggestions(topic === 'skills' || topic === 'q' ? text : '', within);
   const languages = useLanguages().data ?? [];
   if (topic === 'q')
-    return [...new Set(suggestions?.artists.map(({ stageName }) => stageName))].map((value) => ({ value }));
+    return [...new Set(suggestions?.artists.map(({ stageName }) => stageName))].map((value) => ({
+      value,
+    }));
   if (topic === 'skills') return (text ? suggestions?.skills : facets?.skills) ?? [];
   if (topic === 'credit') return [];
   const spoken: FacetCounts | undefined = facets?.lang;
@@ -94,9 +99,13 @@ export function TermSheet({ topic, title, within, taken, onPick, onClose }: Prop
             onPress={() => pick(whole(value))}
           />
         ))}
-        {takesText && <ListRow icon={Plus} label={`Any ${noun} with “${text}”`} onPress={pickText} />}
-        {topic === 'lang' && text !== '' && choices.length === 0 && (
-          <Text variant="caption">No language matches “{text}”.</Text>
+        {takesText && (
+          <ListRow icon={Plus} label={`Any ${noun} with “${text}”`} onPress={pickText} />
+        )}
+        {choices.length === 0 && !takesText && (
+          <Text variant="caption">
+            {text === '' ? `Type to find a ${noun}.` : `No ${noun} matches “${text}”.`}
+          </Text>
         )}
       </View>
     </Sheet>

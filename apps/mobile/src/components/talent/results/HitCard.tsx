@@ -44,7 +44,7 @@ export const HitCard = memo(function HitCard(props: HitProps) {
         <Headshot name={hit.stageName} url={hit.photoUrl} className="mb-2 aspect-[4/5] rounded-2xl">
           {(standing || hit.isNew) && (
             <View className="absolute left-1.5 top-2.5 gap-1">
-{hit.isNew && <NewMark />}
+              {hit.isNew && <NewMark />}
               <HistoryBadge standing={standing} />
             </View>
           )}

@@ -7,7 +7,15 @@ import { Headshot } from '@/components/ui/Headshot';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
 import { dotted, formatActive, UNDER_18 } from '@/lib/talent/labels';
-import { describeHit, NewMark, ReelMark, Remarks, SelectToggle, Whereabouts, type HitProps } from './hit';
+import {
+  describeHit,
+  NewMark,
+  ReelMark,
+  Remarks,
+  SelectToggle,
+  Whereabouts,
+  type HitProps,
+} from './hit';
 
 /** At the least: the photo and the gaps. */
 export const ROW_HEIGHT = 164;
@@ -63,7 +71,7 @@ export const HitRow = memo(function HitRow(props: HitProps) {
               names={hit.languages.map(languageName)}
               matched={hit.matched.languages.map(languageName)}
             />
-<Remarks remarks={remarks} />
+            <Remarks remarks={remarks} />
           </View>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pr-1">
             <Whereabouts city={hit.city} distance={distance} />

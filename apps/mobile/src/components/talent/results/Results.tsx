@@ -68,15 +68,27 @@ export function Results({ width, currentId, isSelected, onOpen, onToggle, ...pro
   const renderItem = useCallback(
     ({ item }: { item: SearchHit }) => (
       <View aria-busy={stale} className={stale ? 'opacity-25' : 'opacity-100'}>
-<Hit
-        hit={item}
-        selected={isSelected(item.id)}
-        standing={leadStanding(history.get(item.id), callId)}
-        current={item.id === currentId}
-        {...{ categoryName, languageName, onOpen, onToggle }}
-      /></View>
+        <Hit
+          hit={item}
+          selected={isSelected(item.id)}
+          standing={leadStanding(history.get(item.id), callId)}
+          current={item.id === currentId}
+          {...{ categoryName, languageName, onOpen, onToggle }}
+        />
+      </View>
     ),
-    [Hit, stale, isSelected, history, callId, currentId, categoryName, languageName, onOpen, onToggle],
+    [
+      Hit,
+      stale,
+      isSelected,
+      history,
+      callId,
+      currentId,
+      categoryName,
+      languageName,
+      onOpen,
+      onToggle,
+    ],
   );
   const skeleton = search.view ? <SkeletonRows /> : <GridSkeleton columns={columns} />;
   return (
@@ -100,11 +112,15 @@ export function Results({ width, currentId, isSelected, onOpen, onToggle, ...pro
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={{ paddingHorizontal: gutter - HALF_GAP }}
       skeleton={skeleton}
- after={<NearMisses {...{ misses, columns }} draw={(item) => renderItem({ item })} />}
+      after={<NearMisses {...{ misses, columns }} draw={(item) => renderItem({ item })} />}
       empty={
-        stale ? skeleton : <View className="px-1.5">
-          <NoResults search={search} onChange={onChange} looser={results.first?.looser ?? []} />
-        </View>
+        stale ? (
+          skeleton
+        ) : (
+          <View className="px-1.5">
+            <NoResults search={search} onChange={onChange} looser={results.first?.looser ?? []} />
+          </View>
+        )
       }
       renderItem={renderItem}
     />

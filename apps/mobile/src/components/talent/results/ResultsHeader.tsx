@@ -25,7 +25,13 @@ interface Props extends SearchControl {
 }
 
 /** Everything above the faces. It scrolls away with them. */
-export function ResultsHeader({ results: { query, first }, brief, stale, gutter, ...control }: Props) {
+export function ResultsHeader({
+  results: { query, first },
+  brief,
+  stale,
+  gutter,
+  ...control
+}: Props) {
   const corrections = [...(brief?.corrections ?? []), ...((!stale && first?.corrections) || [])];
   // The faces come first; the rail and the toolbar follow a frame later.
   const { search, onChange } = control;
@@ -37,9 +43,13 @@ export function ResultsHeader({ results: { query, first }, brief, stale, gutter,
   return (
     <View className="px-1.5 pt-1">
       <RoleBanner {...control} />
-      <ActiveFilters {...control} evidence={brief?.evidence} liked={first?.like?.id === search.like ? first?.like?.stageName : undefined} />
- {brief && <ReadAsRoles text={brief.text} roleCount={brief.roleCount} />}
- <NewMatchesBar {...control} count={first?.newTotal} />
+      <ActiveFilters
+        {...control}
+        evidence={brief?.evidence}
+        liked={first?.like?.id === search.like ? first?.like?.stageName : undefined}
+      />
+      {brief && <ReadAsRoles text={brief.text} roleCount={brief.roleCount} />}
+      <NewMatchesBar {...control} count={first?.newTotal} />
       <ReadingNotes corrections={corrections} ignored={brief?.ignored} className="py-1" />
       <CategoryRail {...settled} onChange={onChange} gutter={gutter} />
       <View className={`-mr-2.5 flex-row items-center ${wraps ? 'flex-wrap' : ''}`}>

@@ -88,7 +88,7 @@ export const Toolbar = memo(function Toolbar({ search, onChange, updating }: Pro
       {(sheet === 'place' || sheet === 'place-to-sort-by') && (
         <PlaceSheet
           purpose={sheet === 'place' ? 'move' : 'sort'}
- search={search}
+          search={search}
           onChange={onChange}
           onClose={close}
         />

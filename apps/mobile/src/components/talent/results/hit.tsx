@@ -40,7 +40,10 @@ export function describeHit({ hit, standing, languageName }: HitProps) {
       text: wishes?.met && `Nice ${wishes.met} of ${wishes.of}: ${named(wishes)}`,
       look: 'text-success',
     },
-    { text: credits.map(({ title, role }) => `${title} (${role})`).join(', '), look: 'text-accent-soft' },
+    {
+      text: credits.map(({ title, role }) => `${title} (${role})`).join(', '),
+      look: 'text-accent-soft',
+    },
     { text: hit.tags && `Tagged ${hit.tags.join(', ')}`, look: 'text-muted' },
   ].filter(({ text }) => text);
   const spoken = [
