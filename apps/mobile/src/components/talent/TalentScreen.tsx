@@ -98,7 +98,9 @@ export function TalentScreen() {
   // A result that a change turns into a near miss gives way to those who fit.
   const nearMisses = (opened && 'lacks' in opened && results.first?.nearMisses) || [];
   const openedAmong = (hits: SearchHit[]) =>
-    split ? ([...hits, ...nearMisses].find(({ id }) => id === opened?.id) ?? hits.at(0)) : undefined;
+    split
+      ? ([...hits, ...nearMisses].find(({ id }) => id === opened?.id) ?? hits.at(0))
+      : undefined;
   // New faces come first; the filters and the profile follow a frame later.
   const settledSearch = useDeferredValue(search);
   const inPane = openedAmong(useDeferredValue(results.items));
