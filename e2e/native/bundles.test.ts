@@ -1,9 +1,9 @@
 import { execFile } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { devNull } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { describe, expect, test } from 'vitest';
+import { scratchFolder } from '../../apps/api/src/testing/scratch';
 import { bundleFile, PLATFORMS } from './support/bundle';
 import { createDevice, SMALL } from './support/device';
 import { launch } from './support/phone';
@@ -20,7 +20,9 @@ describe.for(PLATFORMS)('%s', (platform) => {
     const home = path.dirname(
       createRequire(import.meta.url).resolve('hermes-compiler/package.json'),
     );
-    const options = ['-emit-binary', '-w', '-O0', '-out', devNull, bundleFile(platform)];
+    // Hermes renames its output into place, which would replace a null device.
+    const output = path.join(scratchFolder(), 'bundle.hbc');
+    const options = ['-emit-binary', '-w', '-O0', '-out', output, bundleFile(platform)];
     const { stderr } = await promisify(execFile)(
       path.join(home, 'hermesc', compiler, 'hermesc'),
       options,
