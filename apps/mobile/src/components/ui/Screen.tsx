@@ -57,8 +57,7 @@ export function Screen({
           className={cn(
             column,
             GUTTERS,
-            'min-h-16 flex-row items-center gap-2 py-2 md:pb-4 md:pt-6',
-            largeText && 'flex-wrap',
+            'min-h-16 flex-row flex-wrap items-center gap-2 py-2 md:pb-4 md:pt-6',
           )}
         >
           {back && (
@@ -69,7 +68,7 @@ export function Screen({
               onPress={() => goBack(back)}
             />
           )}
-          <View className={largeText ? 'grow basis-[220px]' : 'flex-1'}>
+          <View className={largeText ? 'grow basis-[220px]' : 'grow basis-[120px]'}>
             {eyebrow ? (
               <Text variant="eyebrow" numberOfLines={1} className="text-accent">
                 {eyebrow}
@@ -85,7 +84,12 @@ export function Screen({
               </Text>
             ) : null}
           </View>
-          {actions}
+          {/* Actions go under the title together, rather than squeeze it. */}
+          {actions && (
+            <View className="ml-auto max-w-full flex-row flex-wrap items-center gap-2">
+              {actions}
+            </View>
+          )}
         </View>
       ) : null}
       {scroll ? (
