@@ -34,7 +34,8 @@ export function within({ index }: Run, centres: Geo[], km: number): Narrowing {
     among.narrow(
       (block, bits) => {
         let near = 0;
-        for (const origin of origins) {
+        for (let at = 0; at < origins.length; at++) {
+          const origin = origins[at];
           if (blocks.longestChord(origin, block) < limit) return bits;
           if (blocks.shortestChord(origin, block) >= limit) continue;
           near |= table.bitsNear(origin, limit, block);

@@ -28,7 +28,10 @@ export async function corrected(run: Run, wanted: Wanted, scope: Scope, made: Co
   }
 
   async function correctAll(clauses: Clause[], plain: string[]) {
-    const copies = structuredClone(clauses);
+    const copies = clauses.map(({ patterns, terms }) => ({
+      terms,
+      patterns: patterns.map((pattern) => ({ ...pattern })),
+    }));
     for (const pattern of copies.flatMap(({ patterns }) => patterns)) {
       if (pattern.whole) continue;
       const typed = typedAround(pattern, plain);

@@ -10,7 +10,8 @@ import type { Run } from './run';
 
 /** Lower keys come first. */
 export interface Order {
-  keyOf(slot: number, lastActiveAt: number): number;
+  /** Any key above the limit will do for one that is. */
+  keyOf(slot: number, lastActiveAt: number, limit: number): number;
   /** No higher than any key in a region, or among these bits of a block. */
   lowestKeyIn(bounds: Bounds, run: number, bits?: number): number;
 }
@@ -62,7 +63,8 @@ async function first(run: Run, order: Order, matches: Selection, slice: Slice) {
   const afterKey = slice.after?.key ?? -Infinity;
   const afterId = Buffer.from(slice.after?.id ?? '');
   function offer(slot: number, activity: number) {
-    const key = order.keyOf(slot, activity);
+    const key = order.keyOf(slot, activity, top.limit);
+    if (key > top.limit) return;
     if (key > afterKey || (key === afterKey && table.idFollows(slot, afterId)))
       top.offer(slot, key);
   }

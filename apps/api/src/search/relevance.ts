@@ -120,8 +120,12 @@ export async function byRelevance(
     POINTS.nearness / (1 + chord / HALF.chord);
 
   return {
-    keyOf: (slot, lastActiveAt) =>
-      -score(bonusIn(blockOf(slot), 1 << slot), lastActiveAt, table.chordToNearest(origins, slot)),
+    keyOf(slot, lastActiveAt, limit) {
+      const bonus = bonusIn(blockOf(slot), 1 << slot);
+      // Most artists are settled here, before their place is fetched from memory.
+      if (-score(bonus, lastActiveAt, 0) > limit) return Infinity;
+      return -score(bonus, lastActiveAt, table.chordToNearest(origins, slot));
+    },
     lowestKeyIn(bounds, run, bits) {
       const bonus = bits === undefined ? everyBonus : bonusIn(run, bits);
       return -score(bonus, bounds.latestActivity(run), bounds.shortestChordToAny(origins, run));

@@ -5,6 +5,9 @@ export interface Ranked {
   key: number;
 }
 
+/** So few are trimmed often, since a tight limit spares the caller more than the trimming costs. */
+const QUICKLY_TRIMMED = 64;
+
 /** Collects the items with the lowest keys. */
 export class Top {
   /** No item with a higher key can be among them any more. */
@@ -35,7 +38,7 @@ export class Top {
     quickselect(kept, size - 1, 0, kept.length - 1, this.compare);
     kept.length = size;
     ({ item: this.lastItem, key: this.limit } = kept[size - 1]);
-    this.trimAt = size + Math.ceil(size / 2);
+    this.trimAt = size + (size > QUICKLY_TRIMMED ? size >>> 1 : 2);
   }
 
   /** In order, without the first `offset`. */
