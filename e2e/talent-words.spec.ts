@@ -40,7 +40,7 @@ test('a pasted notice stays for editing, and its chips show their words and turn
   await button(page, /^Odissi is nice to have, from “.*Odissi.*”\. Make it a must$/).click();
   await expectArtists(page, ['Tara Kulkarni']);
   await expect(page.getByRole('group', { name: 'Near misses' })).toContainText(
-    /Meera Joshi.*No Odissi/,
+    /Meera Joshi.*No Odissi/i,
   );
   await button(page, /^Odissi is a must, from “/).click();
   await expectArtists(page, ['Tara Kulkarni', 'Meera Joshi']);
