@@ -47,6 +47,7 @@ export const SCREENS: Record<string, (records: Records) => Visit> = {
     shows: LONG_NAME,
   }),
 
+  breakdown: () => ({ url: '/breakdown', shows: 'The notice' }),
   talent: () => ({
     url: '/talent',
     shows: 'Asha Rao',

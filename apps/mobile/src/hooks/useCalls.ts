@@ -37,6 +37,8 @@ export const saveCall = defineWrite({
   keep,
 });
 
+export const copyCall = defineWrite({ send: calls.copy, touches: ['calls'], keep });
+
 const moveTo = (status: CallChange['status']) =>
   defineWrite({ send: (id: string) => calls.change(id, { status }), touches, keep });
 

@@ -1,5 +1,6 @@
 import type { Application } from '@callboard/contract';
 import { View } from 'react-native';
+import { Misses } from '@/components/stage/Misses';
 import { ArtistRow } from '@/components/ui/ArtistRow';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Swipeable } from '@/components/ui/Swipeable';
@@ -36,6 +37,7 @@ export function ApplicantRow({ application, withCall, decide, ...row }: Props) {
         trailing={<StatusBadge status={status} />}
         spoken={status}
       >
+        <Misses brief misses={application.misses} />
         {status !== 'withdrawn' && (
           <View className="flex-row items-center gap-3">
             <Text variant="caption" numberOfLines={2} className="flex-1">

@@ -1,4 +1,5 @@
 import type { Application } from '@callboard/contract';
+import { Misses } from '@/components/stage/Misses';
 import { useEffect } from 'react';
 import { RecordProfile } from '@/components/artist/RecordProfile';
 import { Passage } from '@/components/ui/Facts';
@@ -24,6 +25,7 @@ function ApplicationView({ application }: { application: Application }) {
       actions={<StatusBadge status={status} className="self-center" />}
       footer={status !== 'withdrawn' && <DecisionButtons {...{ application, decide }} />}
     >
+      <Misses misses={application.misses} />
       <Passage label={`Applied ${formatAgo(createdAt)}`} text={coverNote || 'No cover note.'} />
     </RecordProfile>
   );

@@ -1,8 +1,10 @@
 import type { CastingCall } from '@callboard/contract';
+import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
 import { DangerButton } from '@/components/ui/DangerButton';
 import { useLeave } from '@/components/ui/ListDetail';
 import { WriteButton } from '@/components/ui/WriteButton';
-import { closeCall, deleteCall, publishCall } from '@/hooks/useCalls';
+import { closeCall, copyCall, deleteCall, publishCall } from '@/hooks/useCalls';
 import { useWrite } from '@/hooks/useWrite';
 import { toast } from '@/stores/toast';
 
@@ -17,6 +19,18 @@ export function PublishButton({ call }: { call: CastingCall }) {
       loading={publish.pending}
       onPress={() => publish.run(call.id)}
     />
+  );
+}
+
+export function CopyCallButton({ call }: { call: CastingCall }) {
+  const copy = useWrite(copyCall, {
+    onSuccess({ id }) {
+      toast('Copied as a draft', { tone: 'success' });
+      router.push(`/calls/${id}/edit`);
+    },
+  });
+  return (
+    <WriteButton label="Copy call" icon={Copy} variant="secondary" loading={copy.pending} onPress={() => copy.run(call.id)} />
   );
 }
 

@@ -7,7 +7,7 @@ import Send from 'lucide-react-native/icons/send';
 import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Facts, Passage } from '@/components/ui/Facts';
+import { Passage } from '@/components/ui/Facts';
 import { FindTalentButton } from '@/components/ui/FindTalentButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -17,10 +17,10 @@ import { ProfileGate } from '@/components/ui/ProfileGate';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
 import { useCall } from '@/hooks/useCalls';
-import { useCategoryName, useLanguageName } from '@/hooks/useReference';
-import { formatCount, formatDate } from '@/lib/format';
-import { CALL_GENDER_LABELS, MODE_LABELS } from './call-text';
-import { CloseCallButton, DeleteCallButton, PublishButton } from './CallActions';
+import { formatCount } from '@/lib/format';
+import { ArtistsView } from './ArtistsView';
+import { CloseCallButton, CopyCallButton, DeleteCallButton, PublishButton } from './CallActions';
+import { RoleFacts } from './RoleFacts';
 
 const STATUS_NOTES = {
   draft: 'Artists can’t see it yet',
@@ -54,25 +54,6 @@ function People({ call: { id, projectId, status, applicationCount } }: { call: C
   );
 }
 
-function Requirements({ call }: { call: CastingCall }) {
-  const categoryName = useCategoryName();
-  const languageName = useLanguageName();
-  return (
-    <Facts
-      facts={{
-        Category: categoryName(call.categoryId),
-        Gender: CALL_GENDER_LABELS[call.gender],
-        Age: `${call.ageMin}–${call.ageMax}`,
-        Languages: call.languages.map(languageName).join(', '),
-        Location: `${call.city} · ${MODE_LABELS[call.mode]}`,
-        Pay: call.payNote,
-        Openings: formatCount(call.openings),
-        Deadline: `${formatDate(call.deadline)}, end of day in ${call.city}`,
-      }}
-    />
-  );
-}
-
 function CallView({ call }: { call: CastingCall }) {
   const { id, status } = call;
   return (
@@ -94,6 +75,7 @@ function CallView({ call }: { call: CastingCall }) {
         status === 'draft' && (
           <>
             <ProfileGate to="publish this call" />
+            <ArtistsView projectTitle={call.projectTitle} readRole={() => call} />
             <PublishButton call={call} />
           </>
         )
@@ -102,7 +84,7 @@ function CallView({ call }: { call: CastingCall }) {
       <View className="flex-row items-center gap-2.5">
         <StatusBadge status={status} />
         <Text variant="caption" className="flex-1">
-          {STATUS_NOTES[status]}
+          {status === 'published' && !call.listed ? 'Only those you invite can see it' : STATUS_NOTES[status]}
         </Text>
       </View>
       {status !== 'closed' && (
@@ -114,7 +96,8 @@ function CallView({ call }: { call: CastingCall }) {
       )}
       <People call={call} />
       <Passage label="The role" text={call.description} />
-      <Requirements call={call} />
+      <RoleFacts role={call} />
+      <CopyCallButton call={call} />
       {status === 'published' ? <CloseCallButton call={call} /> : <DeleteCallButton call={call} />}
     </DetailScreen>
   );

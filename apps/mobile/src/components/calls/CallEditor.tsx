@@ -8,11 +8,12 @@ import { WriteButton } from '@/components/ui/WriteButton';
 import { useCall } from '@/hooks/useCalls';
 import { useMe } from '@/hooks/useMe';
 import { useProject } from '@/hooks/useProjects';
+import { ArtistsView } from './ArtistsView';
 import { CloseCallButton } from './CallActions';
 import { CallFields } from './CallFields';
 import { useCallForm, type CallSource } from './useCallForm';
 
-function CallEditor({ source, projectTitle }: { source: CallSource; projectTitle?: string }) {
+function CallEditor({ source, projectTitle }: { source: CallSource; projectTitle: string }) {
   const { call } = source;
   const { form, save, publish, leave, saving, publishing } = useCallForm(source);
   const isDraft = !call || call.status === 'draft';
@@ -26,6 +27,7 @@ function CallEditor({ source, projectTitle }: { source: CallSource; projectTitle
         <>
           <FormProblems control={form.control} />
           {isDraft && <ProfileGate to="publish this call" />}
+          <ArtistsView projectTitle={projectTitle} readRole={form.getValues} />
           <View className="flex-row gap-2">
             {call?.status === 'published' && (
               <CloseCallButton call={call} className="flex-1" onDone={leave} />

@@ -1,4 +1,4 @@
-import { CALL_GENDERS, CALL_MODES, type CallInput } from '@callboard/contract';
+import { CALL_GENDERS, CALL_MODES, type RoleInput } from '@callboard/contract';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useController, type UseFormReturn } from 'react-hook-form';
@@ -6,12 +6,19 @@ import { View } from 'react-native';
 import { CityPicker } from '@/components/reference/CityPicker';
 import { LanguagePicker } from '@/components/reference/LanguagePicker';
 import { FormChoice, FormDate, FormNumber, FormSelect, FormText } from '@/components/ui/form';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useCategories } from '@/hooks/useReference';
 import { CALL_GENDER_LABELS, MODE_LABELS } from './call-text';
+import { SkillsField } from './SkillsField';
+import { WorkingDates } from './WorkingDates';
 
 const GENDERS = CALL_GENDERS.map((value) => ({ value, label: CALL_GENDER_LABELS[value] }));
 const MODES = CALL_MODES.map((value) => ({ value, label: MODE_LABELS[value] }));
+const LANGUAGE_CHOICES = [
+  { value: 'any', label: 'Any of them' },
+  { value: 'all', label: 'All of them' },
+];
 
 function Section({ title }: { title: string }) {
   return (
@@ -21,9 +28,10 @@ function Section({ title }: { title: string }) {
   );
 }
 
-export function CallFields({ form: { control } }: { form: UseFormReturn<CallInput> }) {
+export function CallFields({ form: { control } }: { form: UseFormReturn<RoleInput> }) {
   const categories = useCategories();
   const languages = useController({ control, name: 'languages' });
+  const listed = useController({ control, name: 'listed' });
   const city = useController({ control, name: 'city' });
   const geo = useController({ control, name: 'geo' });
   return (
@@ -52,12 +60,21 @@ export function CallFields({ form: { control } }: { form: UseFormReturn<CallInpu
         <FormNumber control={control} name="ageMin" label="Minimum age" className="flex-1" />
         <FormNumber control={control} name="ageMax" label="Maximum age" className="flex-1" />
       </View>
+      <View className="flex-row gap-3">
+        <FormNumber control={control} name="heightMin" label="Shortest (cm)" placeholder="Any" className="flex-1" />
+        <FormNumber control={control} name="heightMax" label="Tallest (cm)" placeholder="Any" className="flex-1" />
+      </View>
       <LanguagePicker
         label="Languages"
         value={languages.field.value ?? []}
         error={languages.fieldState.error?.message}
         onChange={languages.field.onChange}
       />
+      {(languages.field.value?.length ?? 0) > 1 && (
+        <FormChoice control={control} name="langMode" label="They must speak" options={LANGUAGE_CHOICES} />
+      )}
+      <SkillsField control={control} name="skills" label="Skills needed" />
+      <SkillsField control={control} name="niceSkills" label="Nice to have" />
 
       <Section title="The job" />
       <FormChoice control={control} name="mode" label="Mode" options={MODES} />
@@ -71,6 +88,7 @@ export function CallFields({ form: { control } }: { form: UseFormReturn<CallInpu
         }}
       />
       <FormText control={control} name="payNote" label="Pay note (optional)" icon={Banknote} />
+      <WorkingDates control={control} />
       <FormDate
         control={control}
         name="deadline"
@@ -78,6 +96,12 @@ export function CallFields({ form: { control } }: { form: UseFormReturn<CallInpu
         hint="The call closes when that day ends at its location."
       />
       <FormNumber control={control} name="openings" label="Number of openings" />
+      <SwitchRow
+        label="Invite only"
+        detail="Artists can’t find the call. Only those you invite see it."
+        value={listed.field.value === false}
+        onChange={(only) => listed.field.onChange(!only)}
+      />
     </>
   );
 }

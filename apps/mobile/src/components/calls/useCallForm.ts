@@ -1,9 +1,9 @@
 import {
   rangeProblems,
-  callInput,
+  roleInput,
   type BusinessProfile,
-  type CallInput,
   type CastingCall,
+  type RoleInput,
 } from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import dayjs from 'dayjs';
@@ -20,11 +20,7 @@ import { toast } from '@/stores/toast';
 export type CallSource =
   { call: CastingCall } | { call?: undefined; projectId: string; profile: BusinessProfile | null };
 
-const blankCall = (
-  projectId: string,
-  profile: BusinessProfile | null,
-): DefaultValues<CallInput> => ({
-  projectId,
+export const blankRole = (profile: BusinessProfile | null | undefined): DefaultValues<RoleInput> => ({
   title: '',
   categoryId: '',
   description: '',
@@ -32,6 +28,14 @@ const blankCall = (
   ageMin: 18,
   ageMax: 60,
   languages: [],
+  langMode: 'any',
+  skills: [],
+  niceSkills: [],
+  heightMin: null,
+  heightMax: null,
+  workStart: null,
+  workEnd: null,
+  listed: true,
   mode: 'in_person',
   city: profile?.city ?? '',
   geo: profile?.geo,
@@ -41,7 +45,7 @@ const blankCall = (
 });
 
 /** A draft may hold a wrong range. */
-const publicCall = callInput.superRefine((input, context) => {
+const publicCall = roleInput.superRefine((input, context) => {
   for (const [name, message] of Object.entries(rangeProblems(input)))
     context.addIssue({ code: 'custom', path: [name], message });
 });
@@ -49,13 +53,13 @@ const publicCall = callInput.superRefine((input, context) => {
 export function useCallForm(source: CallSource) {
   const { call } = source;
   const publishing = useRef(false);
-  const form = useForm<CallInput>({
+  const form = useForm<RoleInput>({
     resolver(...checked) {
       const isPublic = publishing.current || call?.status === 'published';
-      return zodResolver(isPublic ? publicCall : callInput)(...checked);
+      return zodResolver(isPublic ? publicCall : roleInput)(...checked);
     },
-    defaultValues: source.call ? undefined : blankCall(source.projectId, source.profile),
-    values: call && callInput.parse(call),
+    defaultValues: source.call ? undefined : blankRole(source.profile),
+    values: call && roleInput.parse(call),
     resetOptions: { keepDirtyValues: true },
   });
   const release = useKeptForm(form, `call.${source.call ? source.call.id : source.projectId}`);
@@ -68,7 +72,7 @@ export function useCallForm(source: CallSource) {
 
   const write = useFormWrite(saveCall, {
     form,
-    toInput: (input) => ({ ...input, id: call?.id, publish: publishing.current }),
+    toInput: (input) => ({ ...input, projectId: (source.call ?? source).projectId, id: call?.id, publish: publishing.current }),
     onSuccess(saved, { publish }) {
       const kept = saved.status === 'draft' ? 'Draft saved' : 'Changes saved';
       toast(publish ? 'Call published' : kept, { tone: 'success' });

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { SELECTION_ACTIONS, selectedOf } from '@/components/pipeline/selection-actions';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { nameOf } from '@/components/ui/ArtistRow';
+import { Misses } from '@/components/stage/Misses';
 import { Passage } from '@/components/ui/Facts';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
@@ -31,6 +32,7 @@ export function CandidateScreen({ id }: { id: string }) {
           <View className="gap-4 md:flex-row md:items-start md:gap-8">
             <View className="gap-4 md:flex-1">
               <Person candidate={candidate} />
+              <Misses misses={candidate.misses} />
               <Passage label="Cover note" text={candidate.coverNote} />
             </View>
             <View className="gap-4 md:flex-1">

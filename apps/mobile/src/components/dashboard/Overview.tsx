@@ -9,6 +9,7 @@ import { pipelineLink, totalOf } from '@/components/stage/stages';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { PasteNoticeButton } from '@/components/ui/PasteNoticeButton';
 import { Later } from '@/components/ui/Later';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useMinute } from '@/hooks/useMinute';
@@ -36,6 +37,7 @@ function FirstProject() {
           icon={Plus}
           onPress={() => router.push('/projects/new')}
         />
+        <PasteNoticeButton />
         <Button
           label="Browse talent first"
           variant="ghost"

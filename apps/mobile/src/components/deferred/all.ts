@@ -5,6 +5,7 @@ export { ResetPasswordScreen } from '@/components/account/ResetPasswordScreen';
 export { SettingsScreen } from '@/components/account/SettingsScreen';
 export { ApplicationDetail } from '@/components/applications/ApplicationDetail';
 export { ApplicationsScreen } from '@/components/applications/ApplicationsScreen';
+export { BreakdownScreen } from '@/components/breakdown/BreakdownScreen';
 export { CallDetail } from '@/components/calls/CallDetail';
 export { EditCall, NewCall } from '@/components/calls/CallEditor';
 export { CallsScreen } from '@/components/calls/CallsScreen';

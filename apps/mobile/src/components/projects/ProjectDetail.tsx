@@ -15,6 +15,7 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { DetailScreen } from '@/components/ui/ListDetail';
 import { Loaded } from '@/components/ui/Loaded';
 import { PagedList } from '@/components/ui/PagedList';
+import { PasteNoticeButton } from '@/components/ui/PasteNoticeButton';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
 import { useCalls } from '@/hooks/useCalls';
@@ -89,7 +90,9 @@ export function ProjectDetail({ id }: { id: string }) {
                 icon={Megaphone}
                 title="No casting calls yet"
                 message="Add a call for each role. Artists can apply once it is published."
-              />
+              >
+                {project.status !== 'archived' && <PasteNoticeButton projectId={id} />}
+              </EmptyState>
             }
           />
         </DetailScreen>

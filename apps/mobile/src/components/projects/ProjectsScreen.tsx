@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterChips, statusFilters } from '@/components/ui/FilterChips';
 import { ListDetail, usePane } from '@/components/ui/ListDetail';
 import { PagedList } from '@/components/ui/PagedList';
+import { PasteNoticeButton } from '@/components/ui/PasteNoticeButton';
 import { Screen } from '@/components/ui/Screen';
 import { TitleCard } from '@/components/ui/TitleCard';
 import { useProjects } from '@/hooks/useProjects';
@@ -43,6 +44,7 @@ export function ProjectsScreen() {
         />
         <PagedList
           list={list}
+          ListHeaderComponent={<PasteNoticeButton className="mb-3" />}
           renderItem={({ item }) => (
             <TitleCard
               title={item.title}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { Tags } from '@/components/artist/Tags';
+import { Misses } from '@/components/stage/Misses';
 import { RATING_LOOKS } from '@/components/stage/ratings';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
@@ -48,6 +49,7 @@ export function FaceFacts({ face }: { face: Face }) {
           )}
         </View>
       )}
+      <Misses misses={face.misses} />
       {coverNote ? <Text>“{coverNote}”</Text> : null}
       <Tags names={artist.skills} />
       {note ? <Text variant="caption">Your note: {note}</Text> : null}
