@@ -43,7 +43,11 @@ test('a pasted notice becomes six draft calls in a few taps', async ({ page, api
 
   const drafts = await listed('/calls?status=draft');
   expect(drafts.map((call) => [call.title.toLowerCase(), call.languages, call.city])).toEqual(
-    ['meera', 'arjun', 'aaji', 'inspector', 'singer', 'dancers'].map((title) => [title, ['mr'], 'Pune']),
+    ['meera', 'arjun', 'aaji', 'inspector', 'singer', 'dancers'].map((title) => [
+      title,
+      ['mr'],
+      'Pune',
+    ]),
   );
   expect(drafts[0]).toMatchObject({ skills: ['Kathak'], niceSkills: ['Swimming'], ageMax: 28 });
   expect(drafts[1]).toMatchObject({ skills: ['Fencing', 'Swimming'], heightMin: 175 });

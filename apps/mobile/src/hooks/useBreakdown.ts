@@ -6,7 +6,10 @@ import { defineWrite } from './write';
 /** It stores nothing, but is sent and retried as a form is. */
 export const readBreakdown = defineWrite({ send: calls.readBreakdown, touches: [] });
 
-export const createDrafts = defineWrite({ send: calls.createDrafts, touches: ['projects', 'calls'] });
+export const createDrafts = defineWrite({
+  send: calls.createDrafts,
+  touches: ['projects', 'calls'],
+});
 
 /** Skills that artists really list, so that a role's search finds them. */
 export function useSkillNames(typed: string) {

@@ -1,9 +1,10 @@
-import { printTerm, RADIUS_KM, type Geo, type SearchParams } from '@callboard/contract';
+import { printTerm, type Geo, type SearchParams } from '@callboard/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { isNotFound } from '@/lib/api-error';
 import { NoLocation } from '@/lib/talent/no-location';
 import { atCity, fromApiParams, NEAR_ME, tidy, type Search } from '@/lib/talent/search';
 import { searchOfReading } from '@/lib/talent/places';
+import { searchOfRole } from '@/lib/talent/role-search';
 import { api } from './api';
 import { calls } from './calls';
 import { locateDevice } from './location';
@@ -93,13 +94,5 @@ export type Brief = Awaited<ReturnType<typeof readBrief>>;
 export async function searchForCall(callId: string): Promise<Search> {
   const call = await calls.get(callId);
   const city = call.mode === 'remote' ? null : await findNearestCity(call.geo);
-  return tidy({
-    callId,
-    category: call.categoryId,
-    gender: call.gender === 'any' ? undefined : call.gender,
-    ageMin: call.ageMin > 0 ? call.ageMin : undefined,
-    ageMax: call.ageMax > 0 && call.ageMax < 99 ? call.ageMax : undefined,
-    lang: call.languages.join(),
-    ...(city && { ...atCity(city), radiusKm: RADIUS_KM.near }),
-  });
+  return { ...searchOfRole(call, city), callId };
 }

@@ -32,15 +32,33 @@ export function BreakdownScreen() {
       title={isRead ? `${plural(roles.length, 'role')} found` : 'Paste a notice'}
       back={projectId ? `/projects/${projectId}` : '/projects'}
       actions={
-        isRead && <Button label="Edit text" variant="ghost" size="sm" className="-mr-3" onPress={() => setRoles([])} />
+        isRead && (
+          <Button
+            label="Edit text"
+            variant="ghost"
+            size="sm"
+            className="-mr-3"
+            onPress={() => setRoles([])}
+          />
+        )
       }
       footer={
         <>
           <FormProblems control={form.control} />
           {isRead ? (
-            <WriteButton once label={`Make ${plural(roles.length, 'draft call')}`} loading={saving.pending} onPress={saving.submit} />
+            <WriteButton
+              once
+              label={`Make ${plural(roles.length, 'draft call')}`}
+              loading={saving.pending}
+              onPress={saving.submit}
+            />
           ) : (
-            <WriteButton once label="Find the roles" loading={reading.pending} onPress={reading.submit} />
+            <WriteButton
+              once
+              label="Find the roles"
+              loading={reading.pending}
+              onPress={reading.submit}
+            />
           )}
         </>
       }
@@ -62,7 +80,9 @@ export function BreakdownScreen() {
           />
         </>
       )}
-      {isRead && !projectId && <FormText control={form.control} name="projectTitle" label="Project title" />}
+      {isRead && !projectId && (
+        <FormText control={form.control} name="projectTitle" label="Project title" />
+      )}
       {roles.map((role, place) => (
         <RoleCard
           key={place}

@@ -47,7 +47,9 @@ export function RoleCard({ call, search, onEdit, onRemove }: Props) {
           facts.Skills,
         )}
       </Text>
-      {facts['Nice to have'] ? <Text variant="caption">Nice to have: {facts['Nice to have']}</Text> : null}
+      {facts['Nice to have'] ? (
+        <Text variant="caption">Nice to have: {facts['Nice to have']}</Text>
+      ) : null}
       <Text variant="caption">
         {dotted(facts.Location, facts.Dates, facts.Pay, `Apply by ${formatDate(call.deadline)}`)}
       </Text>
@@ -57,7 +59,14 @@ export function RoleCard({ call, search, onEdit, onRemove }: Props) {
         </Text>
       )}
       <View className="-mx-3 flex-row flex-wrap items-center">
-        <Button label="Correct" spoken={`Correct ${call.title}`} icon={Pencil} variant="ghost" size="sm" onPress={onEdit} />
+        <Button
+          label="Correct"
+          spoken={`Correct ${call.title}`}
+          icon={Pencil}
+          variant="ghost"
+          size="sm"
+          onPress={onEdit}
+        />
         <Button
           label="Search"
           spoken={`Search for ${call.title}`}
@@ -66,7 +75,14 @@ export function RoleCard({ call, search, onEdit, onRemove }: Props) {
           size="sm"
           onPress={() => router.push(talentLink(search))}
         />
-        <IconButton once icon={Trash} label={`Remove ${call.title}`} color={colors.muted} className="ml-auto" onPress={onRemove} />
+        <IconButton
+          once
+          icon={Trash}
+          label={`Remove ${call.title}`}
+          color={colors.muted}
+          className="ml-auto"
+          onPress={onRemove}
+        />
       </View>
     </Card>
   );

@@ -38,7 +38,8 @@ export function useBreakdownForm(projectId: string | undefined) {
   const release = useKeptForm(form, `breakdown.${projectId ?? 'new'}`);
   const roles = useWatch({ control: form.control, name: 'roles' });
   const setRoles = (next: ReadRole[]) => form.setValue('roles', next, { shouldDirty: true });
-  const refuse = (name: keyof Values | 'root', message = '') => void form.setError(name, { message });
+  const refuse = (name: keyof Values | 'root', message = '') =>
+    void form.setError(name, { message });
 
   const toRole = (role: BreakdownRole): ReadRole => ({
     // A role that lacks a category or a place says so on its card.
@@ -53,7 +54,8 @@ export function useBreakdownForm(projectId: string | undefined) {
       return data?.text ?? refuse('text', error?.issues[0].message);
     },
     onSuccess({ title, roles: found }) {
-      if (found.length === 0) return refuse('text', 'No role was found. Say who is wanted, a role to a line.');
+      if (found.length === 0)
+        return refuse('text', 'No role was found. Say who is wanted, a role to a line.');
       form.setValue('projectTitle', title ?? '', { shouldDirty: true });
       setRoles(found.map(toRole));
     },
@@ -89,7 +91,9 @@ export function useBreakdownForm(projectId: string | undefined) {
   function correct(place: number, call: RoleInput) {
     const city = call.mode === 'remote' ? null : { name: call.city, geo: call.geo };
     form.clearErrors('root');
-    setRoles(roles.map((role, at) => (at === place ? { call, search: searchOfRole(call, city) } : role)));
+    setRoles(
+      roles.map((role, at) => (at === place ? { call, search: searchOfRole(call, city) } : role)),
+    );
   }
 
   return { form, roles, setRoles, correct, reading, saving };

@@ -34,7 +34,8 @@ export function ArtistsView({ projectTitle, readRole }: Props) {
         <Sheet title="What artists see" onClose={() => setRole(undefined)}>
           <Text variant="caption">
             {role.listed === false ? 'Only those you invite see' : 'Every artist can see'} this, its
-            place to within about 1 km, and how many have applied. Your ratings and notes stay private.
+            place to within about 1 km, and how many have applied. Your ratings and notes stay
+            private.
           </Text>
           <Facts facts={{ Company: company, Project: projectTitle, Role: role.title }} />
           <Passage label="The role" text={role.description ?? ''} />

@@ -30,7 +30,13 @@ export function CopyCallButton({ call }: { call: CastingCall }) {
     },
   });
   return (
-    <WriteButton label="Copy call" icon={Copy} variant="secondary" loading={copy.pending} onPress={() => copy.run(call.id)} />
+    <WriteButton
+      label="Copy call"
+      icon={Copy}
+      variant="secondary"
+      loading={copy.pending}
+      onPress={() => copy.run(call.id)}
+    />
   );
 }
 

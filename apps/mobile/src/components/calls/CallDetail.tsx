@@ -84,7 +84,9 @@ function CallView({ call }: { call: CastingCall }) {
       <View className="flex-row items-center gap-2.5">
         <StatusBadge status={status} />
         <Text variant="caption" className="flex-1">
-          {status === 'published' && !call.listed ? 'Only those you invite can see it' : STATUS_NOTES[status]}
+          {status === 'published' && !call.listed
+            ? 'Only those you invite can see it'
+            : STATUS_NOTES[status]}
         </Text>
       </View>
       {status !== 'closed' && (

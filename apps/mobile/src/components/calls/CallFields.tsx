@@ -61,8 +61,20 @@ export function CallFields({ form: { control } }: { form: UseFormReturn<RoleInpu
         <FormNumber control={control} name="ageMax" label="Maximum age" className="flex-1" />
       </View>
       <View className="flex-row gap-3">
-        <FormNumber control={control} name="heightMin" label="Shortest (cm)" placeholder="Any" className="flex-1" />
-        <FormNumber control={control} name="heightMax" label="Tallest (cm)" placeholder="Any" className="flex-1" />
+        <FormNumber
+          control={control}
+          name="heightMin"
+          label="Shortest (cm)"
+          placeholder="Any"
+          className="flex-1"
+        />
+        <FormNumber
+          control={control}
+          name="heightMax"
+          label="Tallest (cm)"
+          placeholder="Any"
+          className="flex-1"
+        />
       </View>
       <LanguagePicker
         label="Languages"
@@ -71,7 +83,12 @@ export function CallFields({ form: { control } }: { form: UseFormReturn<RoleInpu
         onChange={languages.field.onChange}
       />
       {(languages.field.value?.length ?? 0) > 1 && (
-        <FormChoice control={control} name="langMode" label="They must speak" options={LANGUAGE_CHOICES} />
+        <FormChoice
+          control={control}
+          name="langMode"
+          label="They must speak"
+          options={LANGUAGE_CHOICES}
+        />
       )}
       <SkillsField control={control} name="skills" label="Skills needed" />
       <SkillsField control={control} name="niceSkills" label="Nice to have" />

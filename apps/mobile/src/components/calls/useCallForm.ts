@@ -20,7 +20,9 @@ import { toast } from '@/stores/toast';
 export type CallSource =
   { call: CastingCall } | { call?: undefined; projectId: string; profile: BusinessProfile | null };
 
-export const blankRole = (profile: BusinessProfile | null | undefined): DefaultValues<RoleInput> => ({
+export const blankRole = (
+  profile: BusinessProfile | null | undefined,
+): DefaultValues<RoleInput> => ({
   title: '',
   categoryId: '',
   description: '',
@@ -72,7 +74,12 @@ export function useCallForm(source: CallSource) {
 
   const write = useFormWrite(saveCall, {
     form,
-    toInput: (input) => ({ ...input, projectId: (source.call ?? source).projectId, id: call?.id, publish: publishing.current }),
+    toInput: (input) => ({
+      ...input,
+      projectId: (source.call ?? source).projectId,
+      id: call?.id,
+      publish: publishing.current,
+    }),
     onSuccess(saved, { publish }) {
       const kept = saved.status === 'draft' ? 'Draft saved' : 'Changes saved';
       toast(publish ? 'Call published' : kept, { tone: 'success' });
