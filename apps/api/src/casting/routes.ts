@@ -3,6 +3,7 @@ import type { NeedsSortKeys } from './applications/queries';
 import { applicationRoutes } from './applications/routes';
 import { artistSideRoutes } from './artist-side/routes';
 import { callRoutes } from './calls/routes';
+import { decisionRoutes } from './candidates/routes';
 import { inviteRoutes } from './invites/routes';
 import { projectRoutes } from './projects/routes';
 import { shortlistRoutes } from './shortlist/routes';
@@ -15,6 +16,7 @@ const SUBJECTS: Routes<NeedsSortKeys>[] = [
   shortlistRoutes,
   inviteRoutes,
   slotRoutes,
+  decisionRoutes,
   artistSideRoutes,
 ];
 

@@ -7,7 +7,7 @@ import { offsetOf } from '../http/routes';
 import { inUtc, matching, type Viewer } from '../records';
 import { outsideArchive } from '../casting/status';
 import { NEED_SOURCES } from './need-sources';
-import { isInReserve } from './pipeline';
+import { isInReserve } from './cast';
 import { sumOf, tally } from './tally';
 
 const EXCERPT_CHARACTERS = 160;

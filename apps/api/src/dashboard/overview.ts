@@ -26,6 +26,7 @@ import {
   slotIsUpcoming,
 } from '../casting/status';
 import { catchUpWithTime } from '../casting/upkeep';
+import { readCastProgress } from './cast';
 import { listNeeds } from './needs';
 import { countStages } from './pipeline';
 import { tally } from './tally';
@@ -146,13 +147,14 @@ export async function readDashboard(core: Core, viewer: Viewer, zone: string): P
   const { db } = core;
   const { recruiterId } = viewer;
   await catchUpWithTime(db, recruiterId);
-  const [figures, needs, stages, open, agenda, latest] = await Promise.all([
+  const [figures, needs, stages, casts, open, agenda, latest] = await Promise.all([
     readFigures(core, recruiterId, zone),
     listNeeds(core, viewer, FEW),
     countStages(db, recruiterId),
+    readCastProgress(db, recruiterId),
     readOpenCalls(db, recruiterId, CARDS),
     readAgenda(core, viewer),
     readNotifications(db, eq(notifications.recruiterId, recruiterId), FEW),
   ]);
-  return { ...figures, needs, stages, calls: open, agenda, notifications: latest };
+  return { ...figures, needs, stages, casts, calls: open, agenda, notifications: latest };
 }

@@ -14,7 +14,8 @@ import { changeCandidate, changeCandidates } from '../casting/candidates/rules';
 import { createOnce } from '../http/idempotency';
 import type { Routes } from '../http/routes';
 import { collection } from '../records/collection';
-import { listPipeline, readBoard, readCast } from './pipeline';
+import { readCast } from './cast';
+import { listPipeline, readBoard } from './pipeline';
 import { readCandidate } from './pipeline-rows';
 
 export const pipelineRoutes: Routes = async (app, { context }) => {

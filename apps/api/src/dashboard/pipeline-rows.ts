@@ -2,6 +2,7 @@ import {
   HISTORY_KINDS,
   type ApplicationStatus,
   type CandidateDetail,
+  type Clash,
   type Geo,
   type Stage,
 } from '@callboard/contract';
@@ -9,7 +10,7 @@ import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { withArtists } from '../artists/cards';
 import { shownCoverNote } from '../casting/applications/queries';
 import { missesOf, ROLE_NEEDS } from '../casting/calls/misses';
-import { COMMITMENTS, isoText, ofCandidate } from '../casting/candidates/summary';
+import { COMMITMENTS, isoText, knowsOfRole, ofCandidate } from '../casting/candidates/summary';
 import { archivedProjects } from '../casting/status';
 import { catchUpWithTime } from '../casting/upkeep';
 import type { Core } from '../core';
@@ -36,6 +37,19 @@ const STANDING = {
       and (slot_is_held(slots) or slots.status = 'done') and not missed)`,
 };
 
+/** A role with only one of its working dates works on that day. */
+const workingDays = (call: string) =>
+  sql.raw(`daterange(least(${call}.work_start, ${call}.work_end), greatest(${call}.work_start, ${call}.work_end), '[]')`);
+
+const CLASHES = sql<Clash[]>`case when coalesce(calls.work_start, calls.work_end) is null then '[]' else (
+  select coalesce(json_agg(json_build_object('id', other.id, 'stage', other.stage, 'callTitle', role.title,
+    'projectTitle', production.title, 'workStart', lower(days), 'workEnd', upper(days) - 1) order by days, other.id), '[]')
+  from candidates as other join calls as role on role.id = other.call_id
+    join projects as production on production.id = other.project_id, ${workingDays('role')} as days
+  where other.artist_id = candidates.artist_id and other.recruiter_id = candidates.recruiter_id
+    and other.id <> candidates.id and stage_rank(other.stage) > 0 and production.status <> 'archived'
+    and not lower_inf(days) and days && ${workingDays('calls')}) end`;
+
 const ofProject = eq(projects.id, candidates.projectId);
 const ofCall = eq(calls.id, candidates.callId);
 
@@ -50,6 +64,8 @@ export async function readRows(core: Core, viewer: Viewer, ids: SQL) {
       rating: candidates.rating,
       note: candidates.note,
       backup: candidates.backup,
+      clashes: CLASHES,
+      knowsOfRole,
       applicationId: applications.id,
       coverNote: applications.coverNote,
       applicationStatus: sql<ApplicationStatus | null>`${applications.status}`,

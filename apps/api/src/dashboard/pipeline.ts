@@ -1,12 +1,10 @@
 import {
   isLive,
   STAGES,
-  type CastBoard,
   type PipelineQuery,
   type PipelineSort,
 } from '@callboard/contract';
-import { and, count, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
-import { requireProject } from '../casting/projects/queries';
+import { and, count, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { archivedProjects } from '../casting/status';
 import { catchUpWithTime } from '../casting/upkeep';
 import type { Core } from '../core';
@@ -104,41 +102,4 @@ export async function readBoard(core: Core, viewer: Viewer, query: Omit<Pipeline
   const items =
     columns.length > 0 ? await readRows(core, viewer, sql.join(columns, sql` || `)) : [];
   return { items, counts };
-}
-
-/** Marked, still live, and not booked already. */
-export const isInReserve = sql`(candidates.backup and stage_rank(candidates.stage) > 0 and candidates.stage <> 'booked')`;
-
-export async function readCast(core: Core, viewer: Viewer, projectId: string): Promise<CastBoard> {
-  const { db } = core;
-  await requireProject(db, viewer.recruiterId, projectId);
-  await catchUpWithTime(db, viewer.recruiterId);
-  const roles = await db
-    .select({ callId: calls.id, title: calls.title, openings: calls.openings })
-    .from(calls)
-    .where(eq(calls.projectId, projectId))
-    .orderBy(calls.createdAt, calls.id);
-  const decided = inArray(candidates.stage, ['booked', 'offered', 'hold']);
-  const callIds = roles.map(({ callId }) => callId);
-  const rows = await readRows(
-    core,
-    viewer,
-    sql`array(select id from ${candidates}
-      where ${among(candidates.callId, callIds)} and (${decided} or ${isInReserve}) order by since, id)`,
-  );
-  return {
-    roles: roles.map((role) => {
-      const own = rows.filter(({ callId }) => callId === role.callId);
-      const [booked, offered, hold] = ['booked', 'offered', 'hold'].map((wanted) =>
-        own.filter(({ stage }) => stage === wanted),
-      );
-      return {
-        ...role,
-        booked,
-        offered,
-        hold,
-        backups: own.filter(({ backup, stage }) => backup && stage !== 'booked'),
-      };
-    }),
-  };
 }

@@ -2,6 +2,7 @@ export * from './application';
 export * from './artist-side';
 export * from './call';
 export * from './candidate';
+export * from './decision';
 export * from './event';
 export * from './invite';
 export * from './message';

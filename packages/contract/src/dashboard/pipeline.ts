@@ -1,8 +1,9 @@
 import * as z from 'zod';
-import { id, instant, MAX_BULK_ARTISTS, pageOf, pageQuery } from '../common';
+import { calendarDate, id, instant, MAX_BULK_ARTISTS, pageOf, pageQuery } from '../common';
 import {
   APPLICATION_STATUSES,
   artistIds,
+  CALL_STATUSES,
   commitments,
   historyEvent,
   rating,
@@ -54,6 +55,17 @@ const standing = z.object({
 });
 export type Standing = z.infer<typeof standing>;
 
+/** Another role that the artist is still up for, whose working dates overlap this one's. */
+const clash = z.object({
+  id: z.string(),
+  callTitle: z.string(),
+  projectTitle: z.string(),
+  stage,
+  workStart: calendarDate,
+  workEnd: calendarDate,
+});
+export type Clash = z.infer<typeof clash>;
+
 export const pipelineRow = standing.extend({
   ...withArtist,
   ...commitments.shape,
@@ -61,6 +73,9 @@ export const pipelineRow = standing.extend({
   note: z.string(),
   backup: z.boolean(),
   votes: z.array(z.object({ reviewer: z.string(), vote: rating, comment: z.string() })),
+  clashes: z.array(clash),
+  /** Whether they applied, or anything has been asked of them. A shortlisting is private. */
+  knowsOfRole: z.boolean(),
   activityAt: instant,
   /** How many calls the artist is still up for. */
   roleCount: z.int(),
@@ -84,6 +99,11 @@ export const castBoard = z.object({
       callId: z.string(),
       title: z.string(),
       openings: z.int(),
+      status: z.enum(CALL_STATUSES),
+      workStart: calendarDate.nullable(),
+      workEnd: calendarDate.nullable(),
+      /** How many are live and not booked. */
+      waiting: z.int(),
       booked: rows,
       offered: rows,
       hold: rows,

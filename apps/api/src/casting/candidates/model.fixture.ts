@@ -161,8 +161,7 @@ export class Pair {
 
   setInvite(invite: Invite, status: string) {
     if (invite.status === status) return true;
-    if (invite.status !== 'sent' && !(invite.status === 'accepted' && status === 'cancelled'))
-      return false;
+    if (invite !== this.openInvite) return false;
     if (status !== 'cancelled') this.notifications++;
     invite.status = status;
     if (status === 'declined') this.end('declined');

@@ -9,6 +9,14 @@ export const isoText = (instant: SQL) =>
 export const ofCandidate = (alias: string) =>
   sql.raw(`${alias}.call_id = candidates.call_id and ${alias}.artist_id = candidates.artist_id`);
 
+/** Still live, and not booked. */
+export const isWaiting = sql`(stage_rank(candidates.stage) > 0 and candidates.stage <> 'booked')`;
+
+/** Someone who was only ever shortlisted has not heard of the role, and needs no regrets. */
+export const knowsOfRole = sql<boolean>`(stage_rank(candidates.stage) > stage_rank('shortlisted')
+  or exists (select from candidate_steps as step
+    where ${ofCandidate('step')} and step.stage is distinct from 'shortlisted'))`;
+
 /** Columns for a query of `candidates`: what ending one would cancel. */
 export const COMMITMENTS = {
   openInvite: sql<Commitments['openInvite']>`(

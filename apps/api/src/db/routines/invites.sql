@@ -40,12 +40,13 @@ BEGIN
   END IF;
   IF NEW.status = OLD.status THEN
     RETURN NEW;
-  ELSIF was <> 'sent' AND was <> NEW.status AND (was, NEW.status) <> ('accepted', 'cancelled') THEN
+  ELSIF was <> 'sent' AND was <> NEW.status AND NOT (was = 'accepted' AND NEW.status IN ('cancelled', 'declined')) THEN
     PERFORM refuse('invite_' || was);
   ELSIF NEW.status = 'expired' THEN
     NEW.expires_at := least(NEW.expires_at, app_now());
   ELSIF NEW.status IN ('accepted', 'declined') THEN
-    NEW.responded_at := coalesce(NEW.responded_at, app_now());
+    -- An artist who drops out answers a second time.
+    NEW.responded_at := coalesce(nullif(NEW.responded_at, OLD.responded_at), app_now());
   END IF;
   RETURN NEW;
 END $$;

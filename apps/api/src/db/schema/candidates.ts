@@ -2,6 +2,7 @@ import {
   ENDED_STAGES,
   RATINGS,
   STAGES,
+  WORDING_KINDS,
   type EventDetail,
   type EventKind,
 } from '@callboard/contract';
@@ -15,6 +16,7 @@ import {
   jsonb,
   pgSequence,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
 } from 'drizzle-orm/pg-core';
@@ -64,6 +66,13 @@ export const candidates = pgTable(
     check('candidates_stages', oneOf('stage', STAGES)),
     check('candidates_rating', oneOf('rating', RATINGS)),
   ],
+);
+
+/** The message that a recruiter last sent with each kind of decision. */
+export const wordings = pgTable(
+  'wordings',
+  { recruiterId: recruiterRef(), kind: text({ enum: WORDING_KINDS }).notNull(), body: text().notNull() },
+  (table) => [primaryKey({ columns: [table.recruiterId, table.kind] })],
 );
 
 /** What happened, written by triggers with the change itself. */
