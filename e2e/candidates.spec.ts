@@ -119,14 +119,14 @@ test('a selection holds only listed rows, and passes over those who are out', as
   await recruiter.patch(`/applications/${id}`, { status: 'rejected' });
 
   await page.goto(`/pipeline?callId=${other.id}`);
-  await button('Select all').click();
+  await page.getByRole('checkbox', { name: 'Select Asha Rao' }).click();
   await expect(text('1 selected')).toBeVisible();
   await button('Call: The uncle').click();
   await radio(/^Lead actor/).click();
   await expect(button(/^Zoya Khan/)).toBeVisible();
   await expect(page.getByRole('toolbar')).toBeHidden();
 
-  await button('Select all').click();
+  await button('Select all 4').click();
   const leftOut = alert(/^Left out: (Zoya Khan and Mira Sen|Mira Sen and Zoya Khan)/);
   await button('More selected').click();
   await button('Book an audition day').click();

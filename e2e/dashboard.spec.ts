@@ -62,8 +62,9 @@ test('a role is cast from the dashboard, and inviting ten takes at most 15 taps'
   await expect(button(page, 'Pending invites, 7')).toBeVisible();
   await expect(button(page, /^Schedule: Dancer/)).toHaveCount(3);
 
-  await button(page, 'Accepted, 3: Court dancer').click();
-  await button(page, 'Select all').click();
+  await button(page, 'Auditions, 10: Court dancer').click();
+  await page.getByRole('radio', { name: 'Accepted, 3' }).click();
+  await button(page, 'Select all 3').click();
   await button(page, 'More selected').click();
   await button(page, 'Book an audition day').click();
   const order = page.getByRole('list', { name: 'Running order' });
@@ -73,7 +74,7 @@ test('a role is cast from the dashboard, and inviting ten takes at most 15 taps'
   await page.getByRole('radio', { name: 'Scheduled, 3' }).click();
 
   await expect(page.getByRole('checkbox', { name: /^Select Dancer/ })).toHaveCount(3);
-  await button(page, 'Select all').click();
+  await button(page, 'Select all 3').click();
   await button(page, 'Message selected').click();
   await page.getByRole('textbox', { name: 'Message' }).fill('{name}, see you for {role}.');
   await button(page, /^Send (message|3)/).click();
@@ -154,20 +155,23 @@ test('the pipeline sorts, rejects many, and has columns when wide', async ({ pag
     'Søren',
     'Zoya',
   ]);
-  await button(page, 'Select all').click();
+  await button(page, 'Select all 3').click();
   await expectAccessible(page);
-  await button(page, 'Reject selected').click();
+  await button(page, 'Decide selected').click();
+  await button(page, /^Reject, /).click();
   await expect(page.getByRole('dialog')).toContainText('Mira Sen: the accepted invite');
-  await button(page, 'Keep them').click();
+  await button(page, 'Close').click();
   await page.getByRole('checkbox', { name: 'Select Mira Sen' }).click();
-  await button(page, 'Reject selected').click();
-  await button(page, 'Reject').click();
+  await button(page, 'Decide selected').click();
+  await button(page, /^Reject, /).click();
+  await button(page, 'Reject and send').click();
   await expect(page.getByText('2 rejected')).toBeVisible();
 
   await page.setViewportSize(WIDE);
-  await expect(page.getByRole('region', { name: 'Rejected' }).getByRole('checkbox')).toHaveCount(2);
-  await expect(page.getByRole('region', { name: 'Accepted' })).toContainText('Mira Sen');
+  await expect(page.getByRole('region', { name: 'Auditions' })).toContainText('Mira Sen');
   await expectAccessible(page);
+  await button(page, 'Out, 2').click();
+  await expect(button(page, /Café singer · rejected/)).toHaveCount(2);
 });
 
 test('the finder groups one’s own records, and hands a brief to talent search', async ({

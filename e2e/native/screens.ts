@@ -41,6 +41,7 @@ export const SCREENS: Record<string, (records: Records) => Visit> = {
   'candidates/[id]': ({ call }) => ({
     url: `/candidates/${encodeURIComponent(`${call.id}:long`)}`,
     shows: LONG_NAME,
+    opens: [['Decide', /^Hold, /, 'Hold and send']],
   }),
   reviewing: ({ call }) => ({
     url: `/reviewing?callId=${call.id}&stage=applied`,

@@ -1,4 +1,4 @@
--- Made by `npm run generate`, from routines c1d56000158d69f961a1f5afea326b45ff3f1370.
+-- Made by `npm run generate`, from routines abe9476ad8fbcf1d8e92c2c12561ee29534bec98.
 SET LOCAL check_function_bodies = off;
 --> statement-breakpoint
 DROP FUNCTION IF EXISTS note_first_visible CASCADE;
@@ -182,6 +182,14 @@ CREATE TABLE "sort_keys" (
 );
 
 --> statement-breakpoint
+CREATE TABLE "wordings" (
+	"recruiter_id" text COLLATE "C" NOT NULL,
+	"kind" text NOT NULL,
+	"body" text NOT NULL,
+	CONSTRAINT "wordings_recruiter_id_kind_pk" PRIMARY KEY("recruiter_id","kind")
+);
+
+--> statement-breakpoint
 ALTER TABLE "recruiters" ADD COLUMN "email_confirmed" boolean DEFAULT false NOT NULL;
 --> statement-breakpoint
 ALTER TABLE "recruiters" ADD COLUMN "mail_digest" boolean DEFAULT true NOT NULL;
@@ -263,6 +271,8 @@ ALTER TABLE "events" ADD CONSTRAINT "events_call_id_calls_id_fk" FOREIGN KEY ("c
 ALTER TABLE "known_clients" ADD CONSTRAINT "known_clients_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "sort_keys" ADD CONSTRAINT "sort_keys_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "wordings" ADD CONSTRAINT "wordings_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 CREATE UNIQUE INDEX "artist_feed_order" ON "artist_feed" USING btree ("position","event_id");
 --> statement-breakpoint
@@ -734,12 +744,13 @@ BEGIN
   END IF;
   IF NEW.status = OLD.status THEN
     RETURN NEW;
-  ELSIF was <> 'sent' AND was <> NEW.status AND (was, NEW.status) <> ('accepted', 'cancelled') THEN
+  ELSIF was <> 'sent' AND was <> NEW.status AND NOT (was = 'accepted' AND NEW.status IN ('cancelled', 'declined')) THEN
     PERFORM refuse('invite_' || was);
   ELSIF NEW.status = 'expired' THEN
     NEW.expires_at := least(NEW.expires_at, app_now());
   ELSIF NEW.status IN ('accepted', 'declined') THEN
-    NEW.responded_at := coalesce(NEW.responded_at, app_now());
+    -- An artist who drops out answers a second time.
+    NEW.responded_at := coalesce(nullif(NEW.responded_at, OLD.responded_at), app_now());
   END IF;
   RETURN NEW;
 END $$;

@@ -12,6 +12,10 @@ export const plural = (count: number, one: string, many = `${one}s`) =>
 export const formatDate = (date: ConfigType) =>
   dayjs(date).format(dayjs().isSame(date, 'year') ? 'D MMM' : 'D MMM YYYY');
 
+/** "10 Mar – 14 Mar", one day alone, or '' with neither. */
+export const formatDates = (...days: (string | null | undefined)[]) =>
+  [...new Set(days)].flatMap((day) => (day ? formatDate(day) : [])).join(' – ');
+
 /** The last day before `end`: what ends at midnight on the 14th ends on the 13th. */
 export const formatLastDay = (end: ConfigType) => formatDate(dayjs(end).subtract(1, 'ms'));
 

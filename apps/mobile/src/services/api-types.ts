@@ -1788,6 +1788,84 @@ export interface paths {
       };
     };
   };
+  "/calls/{id}/regrets": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+        path: {
+          id: string;
+        };
+      };
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["regretsInput"];
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["regretsOutcome"];
+          };
+        };
+      };
+    };
+  };
+  "/me/wordings": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": {
+              callback?: string;
+              hold?: string;
+              offered?: string;
+              booked?: string;
+              released?: string;
+              rejected?: string;
+              regrets?: string;
+            };
+          };
+        };
+      };
+    };
+    patch: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            callback?: string;
+            hold?: string;
+            offered?: string;
+            booked?: string;
+            released?: string;
+            rejected?: string;
+            regrets?: string;
+          };
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": {
+              callback?: string;
+              hold?: string;
+              offered?: string;
+              booked?: string;
+              released?: string;
+              rejected?: string;
+              regrets?: string;
+            };
+          };
+        };
+      };
+    };
+  };
   "/dashboard": {
     parameters: {
     };
@@ -2894,6 +2972,14 @@ export interface components {
         durationMin: number;
       }[];
     };
+    regretsInput: {
+      message?: string;
+      keepBackups?: boolean;
+    };
+    regretsOutcome: {
+      ended: number;
+      told: number;
+    };
     dashboardCounts: {
       openCalls: number;
       newApplications: number;
@@ -2974,6 +3060,12 @@ export interface components {
         rejected: number;
         released: number;
       };
+      casts: {
+        projectId: string;
+        title: string;
+        roles: number;
+        cast: number;
+      }[];
       calls: components["schemas"]["openCall"][];
       applicationDays: {
         date: string;
@@ -3063,6 +3155,15 @@ export interface components {
         vote: "yes" | "maybe" | "no";
         comment: string;
       }[];
+      clashes: {
+        id: string;
+        callTitle: string;
+        projectTitle: string;
+        stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+        workStart: string;
+        workEnd: string;
+      }[];
+      knowsOfRole: boolean;
       activityAt: string;
       roleCount: number;
       applicationId: string | null;
@@ -3108,6 +3209,15 @@ export interface components {
         vote: "yes" | "maybe" | "no";
         comment: string;
       }[];
+      clashes: {
+        id: string;
+        callTitle: string;
+        projectTitle: string;
+        stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+        workStart: string;
+        workEnd: string;
+      }[];
+      knowsOfRole: boolean;
       activityAt: string;
       roleCount: number;
       applicationId: string | null;
@@ -3146,6 +3256,10 @@ export interface components {
         callId: string;
         title: string;
         openings: number;
+        status: "draft" | "published" | "closed";
+        workStart: string | null;
+        workEnd: string | null;
+        waiting: number;
         booked: components["schemas"]["pipelineRow"][];
         offered: components["schemas"]["pipelineRow"][];
         hold: components["schemas"]["pipelineRow"][];

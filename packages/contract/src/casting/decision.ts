@@ -1,20 +1,12 @@
 import * as z from 'zod';
 import { text } from '../common';
-import type { Decision } from './candidate';
 import { MAX_MESSAGE_LENGTH, messageBody } from './message';
 
 /** The decisions that an artist may be told of. */
-export type Announced = Exclude<Decision, 'shortlisted'>;
+export const ANNOUNCED = ['callback', 'hold', 'offered', 'booked', 'released', 'rejected'] as const;
+export type Announced = (typeof ANNOUNCED)[number];
 
-export const WORDING_KINDS = [
-  'callback',
-  'hold',
-  'offered',
-  'booked',
-  'released',
-  'rejected',
-  'regrets',
-] as const satisfies (Announced | 'regrets')[];
+export const WORDING_KINDS = [...ANNOUNCED, 'regrets'] as const;
 export type WordingKind = (typeof WORDING_KINDS)[number];
 
 /** The recruiter's own message for each decision, where they have written one. */

@@ -1,14 +1,10 @@
 import type { Application } from '@callboard/contract';
 import { Misses } from '@/components/stage/Misses';
-import { useEffect } from 'react';
 import { RecordProfile } from '@/components/artist/RecordProfile';
 import { Passage } from '@/components/ui/Facts';
 import { Loaded } from '@/components/ui/Loaded';
 import { StatusBadge } from '@/components/ui/StatusBadge';
-import { markViewed, useApplication } from '@/hooks/useApplications';
-import { useInSight } from '@/hooks/useInSight';
-import { useSeen } from '@/hooks/useNotifications';
-import { useQuietWrite } from '@/hooks/useWrite';
+import { useOpenedApplication } from '@/hooks/useOpenedApplication';
 import { formatAgo } from '@/lib/format';
 import { DecisionButtons } from './DecisionButtons';
 import { useDecision } from './useDecision';
@@ -32,15 +28,7 @@ function ApplicationView({ application }: { application: Application }) {
 }
 
 export function ApplicationDetail({ id }: { id: string }) {
-  useSeen(id);
-  const query = useApplication(id);
-  const view = useQuietWrite(markViewed);
-  // Only a fresh copy counts: "viewed" would also undo a decision made on another device.
-  const isFresh = query.isSuccess && !query.isFetching;
-  const firstOpen = useInSight() && isFresh && query.data.status === 'new';
-  useEffect(() => {
-    if (firstOpen) view(id);
-  }, [firstOpen, id, view]);
+  const query = useOpenedApplication(id);
   return (
     <Loaded query={query} title="Application" back="/applications">
       {(application) => <ApplicationView application={application} />}

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
+import { ClashWarning } from '@/components/pipeline/decide/Warnings';
 import { SELECTION_ACTIONS, selectedOf } from '@/components/pipeline/selection-actions';
+import { isInPlay } from '@/components/stage/decisions';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { nameOf } from '@/components/ui/ArtistRow';
 import { Misses } from '@/components/stage/Misses';
@@ -7,8 +9,17 @@ import { Passage } from '@/components/ui/Facts';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { useCandidate } from '@/hooks/useCandidates';
+import { useOpenedApplication } from '@/hooks/useOpenedApplication';
+import { NextActions } from './NextActions';
 import { Person } from './Person';
+import { Backups, Messages, OtherRoles, Slots } from './Related';
 import { Timeline } from './Timeline';
+import { Verdict } from './Verdict';
+
+function OpensApplication({ id }: { id: string }) {
+  useOpenedApplication(id);
+  return null;
+}
 
 /** One artist for one role. */
 export function CandidateScreen({ id }: { id: string }) {
@@ -19,6 +30,7 @@ export function CandidateScreen({ id }: { id: string }) {
           eyebrow={candidate.callTitle ?? candidate.projectTitle}
           title={nameOf(candidate.artist)}
           back="/pipeline"
+          footer={<NextActions candidate={candidate} />}
           actions={
             candidate.artist && (
               <ActionMenu
@@ -33,12 +45,19 @@ export function CandidateScreen({ id }: { id: string }) {
             <View className="gap-4 md:flex-1">
               <Person candidate={candidate} />
               <Misses misses={candidate.misses} />
+              {isInPlay(candidate) && <ClashWarning rows={[candidate]} />}
+              {candidate.stage === 'declined' && <Backups candidate={candidate} />}
               <Passage label="Cover note" text={candidate.coverNote} />
             </View>
             <View className="gap-4 md:flex-1">
+              <Verdict candidate={candidate} />
+              {candidate.callId && <Slots callId={candidate.callId} artistId={candidate.artistId} />}
+              <Messages candidate={candidate} />
+              <OtherRoles candidate={candidate} />
               <Timeline history={candidate.history} />
             </View>
           </View>
+          {candidate.stage === 'applied' && candidate.applicationId && <OpensApplication id={candidate.applicationId} />}
         </Screen>
       )}
     </Loaded>

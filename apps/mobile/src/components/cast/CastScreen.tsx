@@ -2,6 +2,7 @@ import { isCast } from '@callboard/contract';
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { View } from 'react-native';
+import { useDecisionSheets } from '@/components/pipeline/decide/useDecisionSheets';
 import { CastProgress } from '@/components/stage/CastProgress';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +17,7 @@ import { RoleCard } from './RoleCard';
 /** Every role of a project, and the faces that it has so far. */
 export function CastScreen({ id }: { id: string }) {
   const projectTitle = useProject(id).data?.title ?? '';
+  const { offerRegrets, sheet } = useDecisionSheets();
   return (
     <Loaded query={useCast(id)} title="Project" back="/projects">
       {({ roles }) => (
@@ -46,10 +48,11 @@ export function CastScreen({ id }: { id: string }) {
           <View className="-m-1.5 flex-row flex-wrap">
             {roles.map((role) => (
               <View key={role.callId} className="w-full p-1.5 lg:w-1/2">
-                <RoleCard role={role} />
+                <RoleCard role={role} onFinish={() => offerRegrets(role)} />
               </View>
             ))}
           </View>
+          {sheet}
         </Screen>
       )}
     </Loaded>

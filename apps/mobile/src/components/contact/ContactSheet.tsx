@@ -10,7 +10,7 @@ import { namesOf } from './LeftOut';
 
 const MAX_FACES = 4;
 
-function Recipients({ artists }: { artists: Recipient[] }) {
+export function Recipients({ artists, detail }: { artists: Recipient[]; detail?: string }) {
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-row pl-3">
@@ -23,9 +23,12 @@ function Recipients({ artists }: { artists: Recipient[] }) {
           />
         ))}
       </View>
-      <Text variant="strong" numberOfLines={2} className="flex-1">
-        {namesOf(artists)}
-      </Text>
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={2}>
+          {namesOf(artists)}
+        </Text>
+        {detail ? <Text variant="caption" numberOfLines={1}>{detail}</Text> : null}
+      </View>
     </View>
   );
 }

@@ -1,7 +1,8 @@
-import { LIVE_STAGES, type StageCounts } from '@callboard/contract';
+import { type StageCounts } from '@callboard/contract';
 import { router, type Href } from 'expo-router';
 import { View } from 'react-native';
-import { pipelineLink, stageFill, stageName } from '@/components/stage/stages';
+import { countIn, LIVE_GROUPS } from '@/components/stage/groups';
+import { pipelineLink } from '@/components/stage/stages';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { cn } from '@/lib/cn';
@@ -17,7 +18,6 @@ interface Part {
 /** A bar in parts, over a figure for each that opens its records. `of` names the whole. */
 export function Breakdown({ parts, of }: { parts: Part[]; of: string }) {
   const filled = parts.filter(({ count }) => count > 0);
-  const wraps = parts.length > 5;
   return (
     <View>
       <View
@@ -30,12 +30,12 @@ export function Breakdown({ parts, of }: { parts: Part[]; of: string }) {
           <View key={label} className={cn('min-w-1', fill)} style={{ flexGrow: count }} />
         ))}
       </View>
-      <View className={cn('flex-row flex-wrap', !wraps && 'justify-between')}>
+      <View className="flex-row flex-wrap justify-between">
         {parts.map(({ label, count, fill, href }) => (
           <Touchable
             key={label}
             label={`${label}, ${formatCount(count)}: ${of}`}
-            className={cn('min-h-11 min-w-11 pt-2.5', wraps && 'w-1/4')}
+            className="min-h-11 min-w-11 pt-2.5"
             onPress={() => router.push(href)}
           >
             <View className="flex-row items-center gap-1">
@@ -54,9 +54,6 @@ export function Breakdown({ parts, of }: { parts: Part[]; of: string }) {
   );
 }
 
-/** The later stages take room only once someone has reached them. */
-const ALWAYS_SHOWN = LIVE_STAGES.indexOf('auditioned');
-
 export function Funnel({
   counts,
   of,
@@ -66,13 +63,11 @@ export function Funnel({
   of: string;
   callId?: string;
 }) {
-  const parts = LIVE_STAGES.filter((stage, at) => at < ALWAYS_SHOWN || counts[stage] > 0).map(
-    (stage) => ({
-      label: stageName(stage),
-      count: counts[stage],
-      fill: stageFill(stage),
-      href: pipelineLink(callId ? { callId, stage } : { stage }),
-    }),
-  );
+  const parts = LIVE_GROUPS.map((group) => ({
+    label: group.name,
+    count: countIn(group, counts),
+    fill: group.fill,
+    href: pipelineLink({ ...(callId && { callId }), stage: group.stages.join() }),
+  }));
   return <Breakdown parts={parts} of={of} />;
 }

@@ -1,13 +1,16 @@
-import { IN_THE_RUNNING, type Need, type NeedKind } from '@callboard/contract';
+import { candidateIdOf, IN_THE_RUNNING, type Need, type NeedKind } from '@callboard/contract';
 import { router, type Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
+import Gavel from 'lucide-react-native/icons/gavel';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pin from 'lucide-react-native/icons/pin';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import { View } from 'react-native';
-import { applicantsReviewLink, pipelineLink } from '@/components/stage/stages';
+import { applicantsReviewLink, candidateLink, pipelineLink } from '@/components/stage/stages';
 import { nameOf } from '@/components/ui/ArtistRow';
 import { Button } from '@/components/ui/Button';
 import { Headshot } from '@/components/ui/Headshot';
@@ -36,28 +39,27 @@ interface Look {
 export const NEEDS: Record<NeedKind, Look> = {
   dropout: {
     group: 'Dropouts',
-    icon: CalendarX,
+    icon: UserMinus,
     tone: 'danger',
-    action: 'Open',
-    record: () => ({ pathname: '/pipeline', params: { stage: 'declined' } }),
-    says: ({ backups }) =>
-      dotted('Dropped out', backups.length > 0 && `Backups: ${backups.map(nameOf).join(', ')}`),
+    action: 'Recast',
+    record: candidateLink,
+    says: ({ callTitle }) => `Dropped out of ${callTitle}`,
   },
   undecided: {
     group: 'To decide',
-    icon: Inbox,
+    icon: Gavel,
     tone: 'accent',
     action: 'Decide',
-    record: (callId) => ({ pathname: '/pipeline', params: { callId, stage: 'auditioned' } }),
-    says: ({ count }) => `${count} auditioned, no decision yet`,
+    record: (callId) => pipelineLink({ callId, stage: 'auditioned' }),
+    says: ({ count }) => `${formatCount(count)} auditioned, undecided`,
   },
   standing_decision: {
     group: 'Holds and offers',
-    icon: Hourglass,
+    icon: Pin,
     tone: 'waiting',
     action: 'Chase',
-    record: () => ({ pathname: '/pipeline', params: { stage: 'hold,offered' } }),
-    says: ({ stage, at }) => dotted(stage === 'hold' ? 'On hold' : 'Offered', formatAgo(at)),
+    record: candidateLink,
+    says: ({ stage, at }) => `${stage === 'hold' ? 'Put on hold' : 'Offered'} ${formatAgo(at)}`,
   },
   unread_reply: {
     group: 'Replies',
@@ -109,8 +111,12 @@ export const NEEDS: Record<NeedKind, Look> = {
   },
 };
 
-function detailOf({ kind, excerpt, callTitle, count, openings, at }: Need) {
-  if (kind === 'new_applications') return `Oldest ${formatAgo(at)}`;
+function detailOf({ kind, excerpt, callTitle, count, openings, at, backups }: Need) {
+  if (kind === 'dropout') {
+    const names = backups.map(nameOf).join(', ');
+    return names ? `${backups.length > 1 ? 'Backups' : 'Backup'}: ${names}` : 'No backup marked';
+  }
+  if (kind === 'new_applications' || kind === 'undecided') return `Oldest ${formatAgo(at)}`;
   if (kind === 'closing_call') {
     const all = openings ?? count;
     return `${formatCount(all - count)} in the running for ${plural(all, 'opening')}`;
@@ -118,17 +124,24 @@ function detailOf({ kind, excerpt, callTitle, count, openings, at }: Need) {
   return excerpt ?? callTitle;
 }
 
+/** The only backup, or a choice of them on the dropout's page, or else everyone who is left. */
+function recastLink({ refId, callId, backups }: Need) {
+  if (!callId || backups.length > 1) return candidateLink(refId);
+  return backups.length === 1 ? candidateLink(candidateIdOf(callId, backups[0].id)) : pipelineLink({ callId });
+}
+
 export function NeedRow({ need }: { need: Need }) {
-  const { kind, refId, artist, artistId, callId } = need;
+  const { kind, refId, artist, artistId, callId, candidateId } = need;
   const { icon: Icon, tone, action, record, says } = NEEDS[kind];
   const contact = useContact();
   const readSlot = useSlotReader();
   const title = artistId ? nameOf(artist) : (need.callTitle ?? '');
-  const open = () => router.push(record(refId));
+  const open = () => router.push(artist && candidateId ? candidateLink(candidateId) : record(refId));
 
   function act() {
     if (kind === 'closing_call') return router.navigate(talentLinkForCall(refId));
-    if (!artist || kind === 'unread_reply' || kind === 'dropout') return open();
+    if (kind === 'dropout') return router.push(recastLink(need));
+    if (!artist || kind === 'unread_reply') return open();
     if (kind !== 'declined_slot') {
       const action = kind === 'accepted_invite' ? 'schedule' : 'message';
       return contact({ action, artists: [artist], callId });
@@ -173,7 +186,7 @@ export function NeedRow({ need }: { need: Need }) {
           <Text variant="caption" numberOfLines={1} className={tones[tone].text}>
             {says(need)}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={kind === 'dropout' ? 2 : 1}>
             {detailOf(need)}
           </Text>
         </View>

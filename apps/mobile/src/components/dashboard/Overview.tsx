@@ -14,6 +14,7 @@ import { Later } from '@/components/ui/Later';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useMinute } from '@/hooks/useMinute';
 import { AgendaRow } from './AgendaRow';
+import { Casts } from './Casts';
 import { CountTiles, UPCOMING_SLOTS } from './CountTiles';
 import { Funnel } from './Funnel';
 import { ApplicationsChart, ReplyRate } from './Insights';
@@ -50,7 +51,7 @@ function FirstProject() {
 
 /** The work in one column, and when there is room, the insights beside it. */
 export const Overview = memo(function Overview({ data }: { data: Dashboard }) {
-  const { wide } = useBreakpoint();
+  const { wide, split } = useBreakpoint();
   useMinute();
   const { hasProjects, counts, needs, stages, notifications } = data;
 
@@ -91,6 +92,7 @@ export const Overview = memo(function Overview({ data }: { data: Dashboard }) {
         <View className="gap-4 lg:flex-1">
           {queue}
           <Later>
+            {!split && <Casts casts={data.casts} />}
             <Section title="Open calls" more={{ href: '/open-calls', total: counts.openCalls }}>
               <OpenCalls calls={data.calls} />
             </Section>
@@ -98,6 +100,7 @@ export const Overview = memo(function Overview({ data }: { data: Dashboard }) {
         </View>
         <View className="gap-4 lg:w-[34%] lg:min-w-[340px]">
           <Later>
+            {split && <Casts casts={data.casts} />}
             <Section title="Pipeline" more={{ href: pipelineLink(), total: totalOf(stages) }}>
               <Card>
                 <Funnel counts={stages} of="all roles" />

@@ -19,11 +19,11 @@ test('a funnel’s figure opens its people, who can be booked for an audition da
 
   await openApp('/dashboard', me);
   await tap('Applied, 2: Lead actor');
-  await tap('Select all');
+  await tap('Select all 2');
   await tap('More selected');
   await tap('Book an audition day');
   await screen.findByText('10:25 AM');
   await tap('Propose 2 slots');
   await screen.findByText('2 booked');
-  expect(await screen.findByRole('radio', { name: 'Scheduled, 2' })).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Auditions, 2' })).toBeOnTheScreen();
 });

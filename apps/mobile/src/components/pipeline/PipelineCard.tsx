@@ -5,6 +5,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { ContactButtons } from '@/components/contact/ContactButtons';
 import { standingTime } from '@/components/stage/History';
+import { Marks, marksOf } from '@/components/stage/Marks';
+import { candidateLink } from '@/components/stage/stages';
 import { nameOf } from '@/components/ui/ArtistRow';
 import { Card } from '@/components/ui/Card';
 import { Headshot } from '@/components/ui/Headshot';
@@ -13,7 +15,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { cn } from '@/lib/cn';
 import { dotted, formatBuild, formatKm } from '@/lib/talent/labels';
-import { artistLink } from '@/lib/talent/links';
 import { colors } from '@/theme';
 
 interface Props {
@@ -24,24 +25,19 @@ interface Props {
   inColumn?: boolean;
 }
 
-/** The photo selects, and the text opens the application or the profile. */
+/** The photo selects, and the text opens the candidate's page. */
 export const PipelineCard = memo(function PipelineCard({
   row,
   selected,
   onToggle,
   inColumn,
 }: Props) {
-  const { artist, artistId, callId, stage, roleCount, applicationId } = row;
+  const { artist, callId, stage, roleCount } = row;
   const name = nameOf(artist);
   const role = row.callTitle ?? `${row.projectTitle}, no role yet`;
   const distance = artist && artist.distanceKm !== null && formatKm(artist.distanceKm);
   const roles = roleCount > 1 && `${roleCount} roles`;
-  const open = () =>
-    router.push(
-      applicationId && (stage === 'applied' || !artist)
-        ? `/applications/${applicationId}`
-        : artistLink(artistId, { callId: callId ?? undefined }),
-    );
+  const marks = marksOf(row).map(({ label }) => label);
   return (
     <Card className={cn('flex-row gap-2.5 p-2', selected && 'border-accent')}>
       <Touchable
@@ -78,9 +74,9 @@ export const PipelineCard = memo(function PipelineCard({
       </Touchable>
       <View className="flex-1">
         <Touchable
-          label={dotted(name, role, stage, standingTime(row), distance, roles)}
+          label={dotted(name, role, stage, standingTime(row), distance, roles, ...marks)}
           className="grow pr-1"
-          onPress={open}
+          onPress={() => router.push(candidateLink(row.id))}
         >
           <Text variant="strong" numberOfLines={1} className={cn(!artist && 'text-muted')}>
             {name}
@@ -96,6 +92,7 @@ export const PipelineCard = memo(function PipelineCard({
           <Text variant="caption" numberOfLines={1}>
             {dotted(standingTime(row), !(inColumn && row.slotStart) && distance)}
           </Text>
+          <Marks row={row} />
         </Touchable>
         <View className="-mb-1.5 -mr-1 min-h-11 flex-row flex-wrap items-center justify-between">
           {!inColumn && <StatusBadge status={stage} className="self-center px-2" />}

@@ -1,16 +1,26 @@
-import { PIPELINE_SORTS, STAGES, type PipelineSort, type StageCounts } from '@callboard/contract';
+import { PIPELINE_SORTS, RATINGS, type PipelineSort, type StageCounts } from '@callboard/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { countIn, OUT } from '@/components/stage/groups';
+import { RATING_LOOKS } from '@/components/stage/ratings';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { OptionSheet, type Option } from '@/components/ui/ChoiceField';
-import { FilterChips, statusFilters } from '@/components/ui/FilterChips';
 import { useAllCalls } from '@/hooks/useCalls';
 import type { PipelineFilters } from '@/hooks/usePipeline';
 import { useAllProjects } from '@/hooks/useProjects';
+import { StageChips } from './StageChips';
+
+const RATING_FILTERS = [
+  { value: undefined, label: 'Any rating' },
+  ...RATINGS.map((value) => ({ value, label: RATING_LOOKS[value].label })),
+  { value: 'yes,maybe', label: 'Yes or Maybe' },
+  { value: 'none', label: 'Not rated' },
+];
 
 const SORT_NAMES: Record<PipelineSort, string> = {
   activity: 'Latest activity',
@@ -41,13 +51,13 @@ function MenuChip<Value>({ title, icon, ...choice }: MenuProps<Value>) {
 interface Props {
   filters: PipelineFilters;
   counts: StageCounts | undefined;
-  /** Columns name the stages themselves. */
+  /** Columns name the live stages themselves. */
   inColumns: boolean;
   onChange: (change: PipelineFilters) => void;
 }
 
 export function PipelineControls({ filters, counts, inColumns, onChange }: Props) {
-  const { projectId, callId, stage, sort = 'activity' } = filters;
+  const { projectId, callId, stage, rating, sort = 'activity' } = filters;
   const projects = (useAllProjects().data ?? []).filter(({ status }) => status !== 'archived');
   const calls = (useAllCalls().data ?? []).filter((call) =>
     projectId ? call.projectId === projectId : projects.some(({ id }) => id === call.projectId),
@@ -71,6 +81,13 @@ export function PipelineControls({ filters, counts, inColumns, onChange }: Props
             onChange={(id) => onChange({ callId: id })}
           />
           <MenuChip
+            title="Rating"
+            icon={ThumbsUp}
+            value={rating}
+            options={RATING_FILTERS}
+            onChange={(value) => onChange({ rating: value })}
+          />
+          <MenuChip
             title="Project"
             icon={Clapperboard}
             value={projectId}
@@ -87,16 +104,16 @@ export function PipelineControls({ filters, counts, inColumns, onChange }: Props
             options={PIPELINE_SORTS.map((value) => ({ value, label: SORT_NAMES[value] }))}
             onChange={(value) => onChange({ sort: value })}
           />
+          {inColumns && counts && (
+            <Chip
+              label={OUT.name}
+              count={countIn(OUT, counts)}
+              onPress={() => onChange({ stage: OUT.stages.join() })}
+            />
+          )}
         </ChipRow>
       </View>
-      {!inColumns && (
-        <FilterChips
-          label="Stage"
-          param="stage"
-          value={stage}
-          filters={statusFilters(STAGES, counts)}
-        />
-      )}
+      {!inColumns && <StageChips stage={stage} counts={counts} />}
     </>
   );
 }

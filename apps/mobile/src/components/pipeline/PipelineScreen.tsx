@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
+import { SelectMany } from '@/components/selection/SelectMany';
 import { reviewLink, stagesName } from '@/components/stage/stages';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Button } from '@/components/ui/Button';
@@ -10,11 +11,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useCall } from '@/hooks/useCalls';
+import { firstRows } from '@/hooks/usePagedQuery';
 import { useBoard, usePipeline, type PipelineFilters } from '@/hooks/usePipeline';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
 import { useListedSelection } from '@/hooks/useSelection';
+import { plural } from '@/lib/format';
 import { Board } from './Board';
 import { findTalentFor, PIPELINE_ACTIONS } from './pipeline-actions';
 import { PipelineCard } from './PipelineCard';
@@ -25,11 +29,11 @@ const CARD_WIDTH = 340;
 const CARD_MARGIN = 4;
 const change = (filters: PipelineFilters) => router.setParams(filters);
 
-function Nobody({ callId, stage }: PipelineFilters) {
+function Nobody({ callId, stage, rating }: PipelineFilters) {
   return (
     <EmptyState
       icon={Users}
-      title={stage ? 'Nobody at this stage' : 'Nobody in play yet'}
+      title={rating ? 'Nobody with this rating' : stage ? 'Nobody at this stage' : 'Nobody in play yet'}
       message="Artists appear here when they apply, or when you shortlist or invite them."
     >
       <Button label="Find talent" onPress={() => findTalentFor({ callId })} />
@@ -48,8 +52,11 @@ export function PipelineScreen() {
     JSON.stringify({ ...filters, sort: undefined }),
   );
   const call = useCall(filters.callId).data;
-  const shown = inColumns ? [] : list.items.filter(({ artist }) => artist);
+  const total = list.query.isPlaceholderData ? 0 : (list.first?.total ?? 0);
   const columns = Math.max(1, Math.floor((width - 2 * gutter) / CARD_WIDTH));
+
+  const selectFirst = async (count: number) =>
+    selection.add((await firstRows(list.query, count)).filter(({ artist }) => artist));
 
   return (
     <Screen
@@ -60,15 +67,6 @@ export function PipelineScreen() {
       scroll={false}
       actions={
         <>
-          {shown.some(({ id }) => !selection.has(id)) && (
-            <Button
-              label={list.query.hasNextPage ? `Select ${shown.length}` : 'Select all'}
-              variant="ghost"
-              size="sm"
-              disabled={list.query.isPlaceholderData}
-              onPress={() => selection.add(shown)}
-            />
-          )}
           <Button
             label="Review"
             spoken="Review one at a time"
@@ -86,7 +84,7 @@ export function PipelineScreen() {
     >
       <PipelineControls
         filters={filters}
-        counts={list.first?.counts}
+        counts={(inColumns ? board.data : list.first)?.counts}
         inColumns={inColumns}
         onChange={change}
       />
@@ -109,6 +107,16 @@ export function PipelineScreen() {
             numColumns={columns}
             extraData={selection}
             ItemSeparatorComponent={null}
+            ListHeaderComponent={
+              <View className="-mr-1.5 flex-row items-center pl-1">
+                {total > 1 && (
+                  <Text variant="caption" className="grow">
+                    {plural(total, 'candidate')}
+                  </Text>
+                )}
+                <SelectMany total={total} selectFirst={selectFirst} />
+              </View>
+            }
             contentContainerStyle={{ paddingHorizontal: gutter - CARD_MARGIN }}
             renderItem={({ item }) => (
               <View style={{ padding: CARD_MARGIN }}>

@@ -1,45 +1,32 @@
-import { isLive, type PipelineRow } from '@callboard/contract';
-import Ban from 'lucide-react-native/icons/ban';
+import type { PipelineRow } from '@callboard/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { reportDecision } from '@/components/contact/outcome';
+import Gavel from 'lucide-react-native/icons/gavel';
 import { SelectionAction, SelectionBar } from '@/components/selection/SelectionBar';
 import { ActionMenu } from '@/components/ui/ActionMenu';
-import { useDecide } from '@/hooks/useDecide';
 import type { Selection } from '@/hooks/useSelection';
-import { useWriteBlock } from '@/hooks/useWriteBlock';
+import { useDecisionSheets } from './decide/useDecisionSheets';
 import { SELECTION_ACTIONS, selectedOf } from './selection-actions';
 
 export function PipelineSelection({ selection }: { selection: Selection<PipelineRow> }) {
   const { items: rows, clear } = selection;
-  const blocked = useWriteBlock();
   const selected = selectedOf(rows, clear);
-  const inPlay = rows.filter((row) => row.callId && isLive(row.stage));
-
-  const { decide } = useDecide({
-    onSuccess: (outcome, sent) => {
-      reportDecision(outcome, sent.rows, 'rejected');
-      clear();
-    },
-  });
-  const reject = () => decide(inPlay, { stage: 'rejected' });
-
+  const { choose, sheet } = useDecisionSheets(clear);
   return (
-    <SelectionBar
-      artists={selected.artists}
-      callId={selected.callId}
-      onClear={clear}
-      main={
-        inPlay.length > 0 && (
-          <SelectionAction icon={Ban} label="Reject" blocked={blocked} onPress={reject} />
-        )
-      }
-    >
-      <ActionMenu
-        title="More for the selected"
-        actions={SELECTION_ACTIONS}
-        subject={selected}
-        button={(open) => <SelectionAction icon={Ellipsis} label="More" onPress={open} />}
-      />
-    </SelectionBar>
+    <>
+      <SelectionBar
+        artists={selected.artists}
+        callId={selected.callId}
+        onClear={clear}
+        main={<SelectionAction primary icon={Gavel} label="Decide" onPress={() => choose(rows)} />}
+      >
+        <ActionMenu
+          title="More for the selected"
+          actions={SELECTION_ACTIONS}
+          subject={selected}
+          button={(open) => <SelectionAction icon={Ellipsis} label="More" onPress={open} />}
+        />
+      </SelectionBar>
+      {sheet}
+    </>
   );
 }

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { Tags } from '@/components/artist/Tags';
 import { Misses } from '@/components/stage/Misses';
 import { RATING_LOOKS } from '@/components/stage/ratings';
+import { candidateLink } from '@/components/stage/stages';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Face } from '@/hooks/useReview';
 import { dotted, formatHeight, formatKm, UNDER_18 } from '@/lib/talent/labels';
-import { artistLink } from '@/lib/talent/links';
 import { colors } from '@/theme';
 
 /** What a first look needs to know, in the order that it matters. */
@@ -22,7 +22,7 @@ export function FaceFacts({ face }: { face: Face }) {
     <View className="gap-3">
       <Touchable
         label={`Open ${stageName}`}
-        onPress={() => router.push(artistLink(artist.id, { callId: face.callId ?? undefined }))}
+        onPress={() => router.push(candidateLink(face.id))}
       >
         <View className="flex-row items-center gap-1">
           <Text variant="title" role="none" testID="face" aria-live="polite" className="shrink">

@@ -9,7 +9,7 @@ import { cn } from '@/lib/cn';
 import { formatAgo, formatDateTime } from '@/lib/format';
 import { dotted } from '@/lib/talent/labels';
 import { tones } from '@/theme';
-import { pipelineLink } from './stages';
+import { candidateLink } from './stages';
 
 /** The standing for the role being cast, else the latest. */
 export const leadStanding = (standings: Standing[] | undefined, callId?: string) =>
@@ -47,19 +47,19 @@ export function HistoryBadge({ standing }: { standing: Standing | undefined }) {
   );
 }
 
-/** A line for each role, which opens that role's pipeline. */
+/** A line for each role, which opens the candidate's page. */
 export function HistoryRows({ standings }: { standings: Standing[] }) {
   useMinute();
   return standings.map((standing) => {
-    const { projectId, projectTitle, callId, callTitle, stage } = standing;
+    const { id, projectTitle, callTitle, stage } = standing;
     return (
       <ListRow
-        key={callId ?? projectId}
+        key={id}
         label={roleOf(standing)}
         detail={dotted(callTitle && projectTitle, standingTime(standing))}
         accessibilityHint={stage}
         trailing={<StatusBadge status={stage} className="self-center" />}
-        onPress={() => router.push(pipelineLink(callId ? { callId, stage } : { projectId, stage }))}
+        onPress={() => router.push(candidateLink(id))}
       />
     );
   });

@@ -1,28 +1,17 @@
 import { IN_THE_RUNNING, type Stage } from '@callboard/contract';
 import type { Href } from 'expo-router';
-import { statusName, statusTone } from '@/components/ui/StatusBadge';
+import { statusName } from '@/components/ui/StatusBadge';
 import type { PipelineFilters } from '@/hooks/usePipeline';
-import { tones } from '@/theme';
+import { STAGE_GROUPS } from './groups';
 
 export const stageName = (stage: Stage) => statusName(stage);
 
 /** Names a pipeline filter, which is one stage or several joined by commas. */
-export const stagesName = (filter: string) =>
-  filter === IN_THE_RUNNING.join()
-    ? 'In the running'
-    : filter.split(',').map(statusName).join(', ');
-
-/** Stages that share a status colour must still differ side by side. */
-const FILLS: Partial<Record<Stage, string>> = {
-  accepted: 'bg-success/50',
-  scheduled: 'bg-success/75',
-  auditioned: 'bg-accent/50',
-  callback: 'bg-info/50',
-  hold: 'bg-waiting/50',
-  offered: 'bg-waiting/75',
-  rejected: 'bg-danger/50',
-};
-export const stageFill = (stage: Stage) => FILLS[stage] ?? tones[statusTone(stage)].fill;
+export function stagesName(filter: string) {
+  if (filter === IN_THE_RUNNING.join()) return 'In the running';
+  const group = STAGE_GROUPS.find(({ stages }) => stages.join() === filter);
+  return group?.name ?? filter.split(',').map(statusName).join(', ');
+}
 
 export const totalOf = (counts: Record<string, number>) =>
   Object.values(counts).reduce((sum, count) => sum + count, 0);

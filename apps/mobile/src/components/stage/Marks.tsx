@@ -1,0 +1,36 @@
+import type { PipelineRow } from '@callboard/contract';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { cn } from '@/lib/cn';
+import { tones } from '@/theme';
+import { isDoubleBooked, isInPlay } from './decisions';
+import { RATING_LOOKS } from './ratings';
+
+export const BACKUP = { label: 'Backup', icon: LifeBuoy, tone: tones.info };
+const CLASH = { label: 'Dates clash', icon: CalendarX, tone: tones.danger };
+
+export const marksOf = (row: PipelineRow) => [
+  ...(row.rating ? [RATING_LOOKS[row.rating]] : []),
+  ...(row.backup && isInPlay(row) && row.stage !== 'booked' ? [BACKUP] : []),
+  ...(isDoubleBooked(row) ? [CLASH] : []),
+];
+
+/** A row's rating, backup mark and clash. */
+export function Marks({ row }: { row: PipelineRow }) {
+  const marks = marksOf(row);
+  if (marks.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-x-2.5">
+      {marks.map(({ label, icon: Icon, tone }) => (
+        <View key={label} className="flex-row items-center gap-1">
+          <Icon size={13} strokeWidth={2.5} color={tone.color} />
+          <Text variant="label" className={cn('text-[12px]', tone.text)}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
