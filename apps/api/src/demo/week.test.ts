@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { CRAFTS } from './artists/crafts';
 import { apiForFile } from '../testing/api-for-file';
-import { aSlot, inviteArtist, messageArtist, proposeSlot, publishCall } from '../testing/workflow';
+import { artistActions, aSlot, inviteArtist, messageArtist, proposeSlot, publishCall } from '../testing/workflow';
+import { APOLOGY, REACTIONS } from './casting/replies';
 import { simulateArtists } from './simulator';
 import { seedDemoWeek } from './week';
 
@@ -16,7 +17,7 @@ const people = CRAFTS.flatMap(({ id }) =>
     gender: place % 2 ? 'male' : 'female',
   })),
 );
-const [asha, ben] = await api.addArtists(...people);
+const [asha, ben, ...others] = await api.addArtists(...people);
 await seedDemoWeek(api.context, me.id);
 const since = new Date();
 
@@ -41,10 +42,14 @@ test('the demo week has work of every kind, in the order that it happened', asyn
   expect(await statuses('/slots')).toEqual(['confirmed', 'declined', 'done', 'proposed']);
   expect(Object.values((await get('/applications')).counts)).not.toContain(0);
   expect((await get('/threads')).unread).toBe(3);
-  const { stages, needs } = await get('/dashboard');
+  const { stages, needs, casts } = await get('/dashboard');
   expect(Object.entries({ ...stages, ...needs.counts }).filter(([, count]) => count === 0)).toEqual(
     [],
   );
+  expect(casts).toContainEqual(expect.objectContaining({ title: 'Monsoon Letters', cast: 1, roles: 4 }));
+  expect((await get('/pipeline?stage=hold')).items.flatMap(({ clashes }) => clashes)).toMatchObject([
+    { callTitle: 'Meera, the lead' },
+  ]);
 
   const isSoon = (instant) => Date.parse(instant) - Date.now() < 3 * DAY;
   expect(
@@ -77,4 +82,21 @@ test('simulated artists apply, answer and reply, once', async () => {
   expect((await get(`/invites/${invite.id}`)).status).toMatch(/accepted|declined/);
   expect((await get(`/slots/${slot.id}`)).status).toMatch(/confirmed|declined/);
   expect((await get(`/threads/${threadId}`)).unreadForRecruiter).toBe(1);
+});
+
+test('simulated artists answer a hold, and some drop out', async () => {
+  const call = await publishCall(me);
+  const held = others.slice(-60);
+  for (const id of held) await artistActions(api.artistApp).apply(call.id, id);
+  const ids = held.map((id) => `${call.id}:${id}`);
+  await me.post('/pipeline/bulk', { ids, stage: 'hold', message: 'Keep the dates?' });
+  await simulate(1);
+
+  const threads = (await get('/threads?pageSize=100')).items;
+  const lastSaid = (id) => threads.find(({ artistId }) => artistId === id).lastMessage.body;
+  const { items } = await get(`/pipeline?callId=${call.id}&stage=hold,declined&pageSize=100`);
+  expect(items).toHaveLength(60);
+  expect(new Set(items.map(({ stage, artistId }) => `${stage}: ${lastSaid(artistId)}`))).toEqual(
+    new Set([`hold: ${REACTIONS.hold[0]}`, `declined: ${APOLOGY}`]),
+  );
 });

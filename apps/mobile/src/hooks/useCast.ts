@@ -5,7 +5,7 @@ import {
   type PipelineRow,
   type RegretsInput,
 } from '@callboard/contract';
-import { skipToken, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { decisions } from '@/services/decisions';
 import { pipeline } from '@/services/pipeline';
 import { listAll } from './useList';
@@ -13,16 +13,16 @@ import { candidateKeys, ROW_FOLLOWS } from './usePipeline';
 import { useRead } from './useRead';
 import { CANDIDACY, defineWrite } from './write';
 
-const castQuery = (projectId: string | undefined) => ({
+const castQuery = (projectId: string) => ({
   queryKey: candidateKeys.other('cast', projectId),
-  queryFn: projectId ? () => pipeline.cast(projectId) : skipToken,
+  queryFn: () => pipeline.cast(projectId),
   meta: { offline: 'lists', follows: ROW_FOLLOWS } as const,
 });
 
-export const useCast = (projectId: string | undefined) => useRead(castQuery(projectId));
+export const useCast = (projectId: string) => useRead(castQuery(projectId));
 
-export const useCastRole = (row: Pick<PipelineRow, 'projectId' | 'callId'> | undefined) =>
-  useCast(row?.projectId).data?.roles.find(({ callId }) => callId === row?.callId);
+export const useCastRole = (row: Pick<PipelineRow, 'projectId' | 'callId'>) =>
+  useCast(row.projectId).data?.roles.find(({ callId }) => callId === row.callId);
 
 /** Every opening is booked, yet the call is open or someone other than a backup still waits. */
 export const owesRegrets = (role: CastRole) =>

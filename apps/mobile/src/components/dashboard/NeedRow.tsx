@@ -136,7 +136,7 @@ export function NeedRow({ need }: { need: Need }) {
   const contact = useContact();
   const readSlot = useSlotReader();
   const title = artistId ? nameOf(artist) : (need.callTitle ?? '');
-  const open = () => router.push(artist && candidateId ? candidateLink(candidateId) : record(refId));
+  const open = () => router.push(artist && candidateId && need.stage ? candidateLink(candidateId) : record(refId));
 
   function act() {
     if (kind === 'closing_call') return router.navigate(talentLinkForCall(refId));
