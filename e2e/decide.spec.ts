@@ -7,7 +7,10 @@ const DATES = { workStart: '2031-03-01', workEnd: '2031-03-09' };
 
 test('a role goes from 30 applicants to booked', async ({ page, api }) => {
   test.slow();
-  const { recruiter, call, artists, listed } = await startCasting(page, api, { openings: 1, ...DATES });
+  const { recruiter, call, artists, listed } = await startCasting(page, api, {
+    openings: 1,
+    ...DATES,
+  });
   const { button, radio, field, text, alert } = controlsOf(page);
   const names = ['Ana Roy', 'Bela Das', 'Chitra Nair', 'Devi Pai'];
   while (names.length < 30) names.push(`Hopeful ${names.length + 1}`);
@@ -15,7 +18,8 @@ test('a role goes from 30 applicants to booked', async ({ page, api }) => {
   const [ana, bela, chitra, devi] = ids;
   const applications = [];
   for (const id of ids) applications.push(await artists.apply(call.id, id));
-  const said = async (id) => (await listed(`/messages?artistId=${id}`)).map(({ body }) => body).reverse();
+  const said = async (id) =>
+    (await listed(`/messages?artistId=${id}`)).map(({ body }) => body).reverse();
   const counts = async () => (await recruiter.get(`/pipeline?callId=${call.id}`)).body.counts;
   const check = (name) => page.getByRole('checkbox', { name, exact: true }).click();
   async function decide(choice, ...who) {
@@ -71,10 +75,12 @@ test('a role goes from 30 applicants to booked', async ({ page, api }) => {
     await expect(button(/^Ana Roy.*hold.*Dates clash/)).toBeVisible();
     await decide('Mark as backup', 'Bela Das');
     await expect(button(/^Bela Das.*Backup/)).toBeVisible();
-    await expect.poll(async () => (await recruiter.get('/me/wordings')).body).toEqual({
-      callback: '{name}, come and read {role} again.',
-      hold: '{name}, please pencil in {role}.',
-    });
+    await expect
+      .poll(async () => (await recruiter.get('/me/wordings')).body)
+      .toEqual({
+        callback: '{name}, come and read {role} again.',
+        hold: '{name}, please pencil in {role}.',
+      });
   });
 
   await test.step('the held artist drops out, and the backup is booked', async () => {
@@ -122,7 +128,9 @@ test('a role goes from 30 applicants to booked', async ({ page, api }) => {
     expect.stringContaining('offer you Lead actor'),
     expect.stringContaining('booked for Lead actor'),
   ]);
-  expect(await said(devi)).toEqual([expect.stringContaining('Hi Devi Pai, Lead actor has now been cast')]);
+  expect(await said(devi)).toEqual([
+    expect.stringContaining('Hi Devi Pai, Lead actor has now been cast'),
+  ]);
   expect(await said(chitra)).toHaveLength(2);
   expect(await listed('/pipeline?stage=booked')).toMatchObject([{ note: 'Ready to step in.' }]);
   expect((await recruiter.get(`/calls/${call.id}`)).body.status).toBe('closed');

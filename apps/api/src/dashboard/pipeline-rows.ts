@@ -39,9 +39,13 @@ const STANDING = {
 
 /** A role with only one of its working dates works on that day. */
 const workingDays = (call: string) =>
-  sql.raw(`daterange(least(${call}.work_start, ${call}.work_end), greatest(${call}.work_start, ${call}.work_end), '[]')`);
+  sql.raw(
+    `daterange(least(${call}.work_start, ${call}.work_end), greatest(${call}.work_start, ${call}.work_end), '[]')`,
+  );
 
-const CLASHES = sql<Clash[]>`case when coalesce(calls.work_start, calls.work_end) is null then '[]' else (
+const CLASHES = sql<
+  Clash[]
+>`case when coalesce(calls.work_start, calls.work_end) is null then '[]' else (
   select coalesce(json_agg(json_build_object('id', other.id, 'stage', other.stage, 'callTitle', role.title,
     'projectTitle', production.title, 'workStart', lower(days), 'workEnd', upper(days) - 1) order by days, other.id), '[]')
   from candidates as other join calls as role on role.id = other.call_id

@@ -1,9 +1,4 @@
-import {
-  isLive,
-  STAGES,
-  type PipelineQuery,
-  type PipelineSort,
-} from '@callboard/contract';
+import { isLive, STAGES, type PipelineQuery, type PipelineSort } from '@callboard/contract';
 import { and, count, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { archivedProjects } from '../casting/status';
 import { catchUpWithTime } from '../casting/upkeep';

@@ -1,7 +1,14 @@
 import { expect, test } from 'vitest';
 import { CRAFTS } from './artists/crafts';
 import { apiForFile } from '../testing/api-for-file';
-import { artistActions, aSlot, inviteArtist, messageArtist, proposeSlot, publishCall } from '../testing/workflow';
+import {
+  artistActions,
+  aSlot,
+  inviteArtist,
+  messageArtist,
+  proposeSlot,
+  publishCall,
+} from '../testing/workflow';
 import { APOLOGY, REACTIONS } from './casting/replies';
 import { simulateArtists } from './simulator';
 import { seedDemoWeek } from './week';
@@ -46,10 +53,12 @@ test('the demo week has work of every kind, in the order that it happened', asyn
   expect(Object.entries({ ...stages, ...needs.counts }).filter(([, count]) => count === 0)).toEqual(
     [],
   );
-  expect(casts).toContainEqual(expect.objectContaining({ title: 'Monsoon Letters', cast: 1, roles: 4 }));
-  expect((await get('/pipeline?stage=hold')).items.flatMap(({ clashes }) => clashes)).toMatchObject([
-    { callTitle: 'Meera, the lead' },
-  ]);
+  expect(casts).toContainEqual(
+    expect.objectContaining({ title: 'Monsoon Letters', cast: 1, roles: 4 }),
+  );
+  expect((await get('/pipeline?stage=hold')).items.flatMap(({ clashes }) => clashes)).toMatchObject(
+    [{ callTitle: 'Meera, the lead' }],
+  );
 
   const isSoon = (instant) => Date.parse(instant) - Date.now() < 3 * DAY;
   expect(

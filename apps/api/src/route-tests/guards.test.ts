@@ -8,7 +8,14 @@ import { ARTIST_API_KEY, PASSWORD, PROFILE } from '../testing/fixtures';
 import { codeIn } from '../testing/mail';
 import { apiWithOperations } from './operations';
 import { idNameOf, ownedFields, requestFor, rowsHolding, send } from './requests';
-import { ARTIST_POINT, CONTACT_DETAILS, daysAhead, imageForm, openStudio } from './studio';
+import {
+  ARTIST_POINT,
+  castRole,
+  CONTACT_DETAILS,
+  daysAhead,
+  imageForm,
+  openStudio,
+} from './studio';
 
 const { api, operations } = await apiWithOperations();
 afterEach(() => api.setTime());
@@ -212,6 +219,7 @@ describe('conventions', () => {
       requestFor(operation, studio, 'required');
     const post = () => client.post(operation.path.replace(':id', id), body, headers);
 
+    if (operation.path.endsWith('/regrets')) await castRole(studio);
     const first = await post();
     expect(first.status, JSON.stringify(first.body)).toBe('201' in operation.replies ? 201 : 200);
     const rows = await rowsHolding(api, Object.values(studio.ids));

@@ -92,3 +92,9 @@ export async function openStudio(api: TestApi) {
 }
 
 export type Studio = Awaited<ReturnType<typeof openStudio>>;
+
+/** Books the studio's artist into the call's only opening. */
+export async function castRole({ recruiter, ids }: Studio) {
+  await done(recruiter.patch(`/calls/${ids.callId}`, { openings: 1 }));
+  await done(recruiter.patch(`/pipeline/${ids.candidateId}`, { stage: 'booked' }));
+}

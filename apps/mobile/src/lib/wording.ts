@@ -5,9 +5,12 @@ export const FIRST_WORDINGS: Record<WordingKind, string> = {
   hold: 'Hi {name}, we would like to put you on hold for {role}. Please keep the dates free, and tell us if anything else comes up.',
   offered: 'Hi {name}, we are delighted to offer you {role}. Please tell us if you accept.',
   booked: 'Hi {name}, you are booked for {role}. Congratulations! Details will follow.',
-  released: 'Hi {name}, thank you for keeping time for {role}. We have gone another way, so you are free to take other work.',
-  rejected: 'Hi {name}, thank you for your interest in {role}. We will not be taking it further this time.',
-  regrets: 'Hi {name}, {role} has now been cast. Thank you for your time, and we hope to see you for another role.',
+  released:
+    'Hi {name}, thank you for keeping time for {role}. We have gone another way, so you are free to take other work.',
+  rejected:
+    'Hi {name}, thank you for your interest in {role}. We will not be taking it further this time.',
+  regrets:
+    'Hi {name}, {role} has now been cast. Thank you for your time, and we hope to see you for another role.',
 };
 
 const BETWEEN_WORDS = /([\s,.!?:;'’“”"()]+)/;

@@ -32,7 +32,9 @@ export const dashboard = z.object({
   needs: needsPage,
   stages: stageCounts,
   /** Up to five active projects. A role is cast when every opening is booked. */
-  casts: z.array(z.object({ projectId: z.string(), title: z.string(), roles: z.int(), cast: z.int() })),
+  casts: z.array(
+    z.object({ projectId: z.string(), title: z.string(), roles: z.int(), cast: z.int() }),
+  ),
   /** Those that close soonest. */
   calls: z.array(openCall),
   /** The last 14 days in `timeZone`, oldest first. */

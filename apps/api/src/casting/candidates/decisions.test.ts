@@ -33,7 +33,7 @@ describe('regrets', () => {
     for (const id of [ben, chitra, hidden, ...crowd]) await artist.apply(call.id, id);
     await api.db.execute(`update artists set visible = false where id = '${hidden}'`);
     await inviteArtist(me, call.id, dev);
-    await me.post('/shortlist', { projectId: call.projectId, artistId: esha, callIds: [call.id] });
+    await me.post('/shortlist', { projectId: call.projectId, artistId: esha, callId: call.id });
     await change(ben, { stage: 'hold' });
     await change(chitra, { backup: true });
     await change(asha, { stage: 'booked' });

@@ -50,7 +50,11 @@ export async function sendRegrets(
     })
     .from(candidates)
     .where(
-      and(eq(candidates.callId, callId), isWaiting, keepBackups ? not(candidates.backup) : undefined),
+      and(
+        eq(candidates.callId, callId),
+        isWaiting,
+        keepBackups ? not(candidates.backup) : undefined,
+      ),
     )
     .orderBy(candidates.id)
     .for('no key update');
@@ -59,7 +63,9 @@ export async function sendRegrets(
   if (letters.some(({ body }) => !messageBody.safeParse(body).success)) throw REFUSALS.too_long();
 
   for (const stage of ['released', 'rejected'] as const) {
-    const ids = rest.filter(({ wasHeld }) => wasHeld === (stage === 'released')).map(({ id }) => id);
+    const ids = rest
+      .filter(({ wasHeld }) => wasHeld === (stage === 'released'))
+      .map(({ id }) => id);
     await decide(tx, ids, stage);
   }
   for (let at = 0; at < letters.length; at += MAX_BULK_ARTISTS) {

@@ -41,7 +41,11 @@ const readOwn = (tx: Db, recruiterId: string, ids: string[]) =>
     );
 
 /** Each candidate's own wording of the message. A hidden artist gets none. */
-export async function address(tx: Db, own: { id: string; artistId: string; role: string }[], message: string) {
+export async function address(
+  tx: Db,
+  own: { id: string; artistId: string; role: string }[],
+  message: string,
+) {
   const names = await visibleNames(
     tx,
     own.map(({ artistId }) => artistId),

@@ -71,7 +71,11 @@ export const candidates = pgTable(
 /** The message that a recruiter last sent with each kind of decision. */
 export const wordings = pgTable(
   'wordings',
-  { recruiterId: recruiterRef(), kind: text({ enum: WORDING_KINDS }).notNull(), body: text().notNull() },
+  {
+    recruiterId: recruiterRef(),
+    kind: text({ enum: WORDING_KINDS }).notNull(),
+    body: text().notNull(),
+  },
   (table) => [primaryKey({ columns: [table.recruiterId, table.kind] })],
 );
 

@@ -51,13 +51,17 @@ export function CandidateScreen({ id }: { id: string }) {
             </View>
             <View className="gap-4 md:flex-1">
               <Verdict candidate={candidate} />
-              {candidate.callId && <Slots callId={candidate.callId} artistId={candidate.artistId} />}
+              {candidate.callId && (
+                <Slots callId={candidate.callId} artistId={candidate.artistId} />
+              )}
               <Messages candidate={candidate} />
               <OtherRoles candidate={candidate} />
               <Timeline history={candidate.history} />
             </View>
           </View>
-          {candidate.stage === 'applied' && candidate.applicationId && <OpensApplication id={candidate.applicationId} />}
+          {candidate.stage === 'applied' && candidate.applicationId && (
+            <OpensApplication id={candidate.applicationId} />
+          )}
         </Screen>
       )}
     </Loaded>

@@ -29,11 +29,17 @@ export function NextActions({ candidate }: { candidate: Candidate }) {
       case 'choose_role':
         return { ...contact('shortlist'), label: 'Choose a role' };
       case 'shortlist':
-        return { ...CONTACT_ACTIONS.shortlist, onPress: () => decide([candidate], { stage: 'shortlisted' }) };
+        return {
+          ...CONTACT_ACTIONS.shortlist,
+          onPress: () => decide([candidate], { stage: 'shortlisted' }),
+        };
       case 'open_call':
         return { label: 'Open the draft call', onPress: () => router.push(`/calls/${callId}`) };
       case 'open_slot':
-        return { label: 'Open the slot', onPress: () => router.push(`/slots/${futureSlots[0].id}`) };
+        return {
+          label: 'Open the slot',
+          onPress: () => router.push(`/slots/${futureSlots[0].id}`),
+        };
       case 'cast_board':
         return { label: 'Cast board', onPress: () => router.push(castLink(projectId)) };
       case 'invite':
@@ -57,7 +63,9 @@ export function NextActions({ candidate }: { candidate: Candidate }) {
           className="h-12 w-12"
         />
       )}
-      {callId && <Button label="Decide" variant="secondary" onPress={() => sheets.choose([candidate])} />}
+      {callId && (
+        <Button label="Decide" variant="secondary" onPress={() => sheets.choose([candidate])} />
+      )}
       <Button once {...buttonFor(step)} className="flex-1 md:max-w-[260px]" />
       {sheets.sheet}
     </View>

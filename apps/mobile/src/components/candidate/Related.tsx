@@ -51,7 +51,10 @@ export function Messages({ candidate: { artistId, artist } }: Props) {
         {latest.map(({ id, senderRole, body, sentAt }) => (
           <View key={id} className="gap-0.5 py-2.5">
             <Text variant="caption">
-              {dotted(senderRole === 'recruiter' ? 'You' : (artist?.stageName ?? 'Artist'), formatAgo(sentAt))}
+              {dotted(
+                senderRole === 'recruiter' ? 'You' : (artist?.stageName ?? 'Artist'),
+                formatAgo(sentAt),
+              )}
             </Text>
             <Text numberOfLines={4} className="text-[14px] leading-5">
               {body}
@@ -64,7 +67,9 @@ export function Messages({ candidate: { artistId, artist } }: Props) {
 }
 
 export function OtherRoles({ candidate: { id, artistId } }: Props) {
-  const standings = useArtistHistory([artistId]).get(artistId)?.filter((each) => each.id !== id);
+  const standings = useArtistHistory([artistId])
+    .get(artistId)
+    ?.filter((each) => each.id !== id);
   if (!standings?.length) return null;
   return (
     <Section title="Other roles">

@@ -1,4 +1,9 @@
-import { candidateChange, MAX_CANDIDATE_NOTE, RATINGS, type PipelineRow } from '@callboard/contract';
+import {
+  candidateChange,
+  MAX_CANDIDATE_NOTE,
+  RATINGS,
+  type PipelineRow,
+} from '@callboard/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -31,7 +36,8 @@ function Note({ candidate }: { candidate: PipelineRow }) {
     toInput: (change) => ({ rows: [candidate], change }),
     onSuccess(_outcome, { change }) {
       // Whatever was typed meanwhile stays, unsaved.
-      if (form.getValues('note')?.trim() === change.note) form.reset(change, { keepDirtyValues: false });
+      if (form.getValues('note')?.trim() === change.note)
+        form.reset(change, { keepDirtyValues: false });
     },
   });
   return (
@@ -48,7 +54,13 @@ function Note({ candidate }: { candidate: PipelineRow }) {
       />
       <FormError control={form.control} />
       {(isDirty || write.pending) && (
-        <WriteButton label="Save note" variant="secondary" size="sm" loading={write.pending} onPress={write.submit} />
+        <WriteButton
+          label="Save note"
+          variant="secondary"
+          size="sm"
+          loading={write.pending}
+          onPress={write.submit}
+        />
       )}
     </View>
   );

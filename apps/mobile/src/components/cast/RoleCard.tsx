@@ -57,9 +57,16 @@ function Vacancy({ role: { callId, title, waiting }, count }: { role: CastRole; 
     <Touchable
       label={`${plural(count, 'opening')} to fill: ${title}`}
       className={TILE}
-      onPress={() => router.navigate(waiting > 0 ? pipelineLink({ callId }) : talentLinkForCall(callId))}
+      onPress={() =>
+        router.navigate(waiting > 0 ? pipelineLink({ callId }) : talentLinkForCall(callId))
+      }
     >
-      <View className={cn(PHOTO, 'items-center justify-center gap-1.5 border border-dashed border-white/25')}>
+      <View
+        className={cn(
+          PHOTO,
+          'items-center justify-center gap-1.5 border border-dashed border-white/25',
+        )}
+      >
         <UserPlus size={22} color={colors.muted} />
         <Text variant="caption">{formatCount(count)} to fill</Text>
       </View>
@@ -80,7 +87,11 @@ export function RoleCard({ role, onFinish }: { role: CastRole; onFinish: () => v
           <Text variant="heading">{title}</Text>
           <Text variant="caption">{dotted(tally, formatDates(workStart, workEnd))}</Text>
         </View>
-        {isCast(role) ? <StatusBadge status="cast" tone="success" /> : status !== 'published' && <StatusBadge status={status} />}
+        {isCast(role) ? (
+          <StatusBadge status="cast" tone="success" />
+        ) : (
+          status !== 'published' && <StatusBadge status={status} />
+        )}
       </View>
       <View className="grow flex-row flex-wrap gap-2.5">
         {[...booked, ...offered, ...hold, ...reserve].map((row) => (
@@ -102,7 +113,9 @@ export function RoleCard({ role, onFinish }: { role: CastRole; onFinish: () => v
         className="min-h-11 flex-row items-center justify-between border-t border-line"
         onPress={() => router.push(pipelineLink({ callId }))}
       >
-        <Text variant="caption">{waiting > 0 ? `${formatCount(waiting)} in play` : 'Nobody waiting'}</Text>
+        <Text variant="caption">
+          {waiting > 0 ? `${formatCount(waiting)} in play` : 'Nobody waiting'}
+        </Text>
         <View className="flex-row items-center">
           <Text variant="label" className="text-accent">
             Pipeline

@@ -27,7 +27,11 @@ export function Recipients({ artists, detail }: { artists: Recipient[]; detail?:
         <Text variant="strong" numberOfLines={2}>
           {namesOf(artists)}
         </Text>
-        {detail ? <Text variant="caption" numberOfLines={1}>{detail}</Text> : null}
+        {detail ? (
+          <Text variant="caption" numberOfLines={1}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
     </View>
   );

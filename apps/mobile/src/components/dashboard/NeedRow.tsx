@@ -127,7 +127,9 @@ function detailOf({ kind, excerpt, callTitle, count, openings, at, backups }: Ne
 /** The only backup, or a choice of them on the dropout's page, or else everyone who is left. */
 function recastLink({ refId, callId, backups }: Need) {
   if (!callId || backups.length > 1) return candidateLink(refId);
-  return backups.length === 1 ? candidateLink(candidateIdOf(callId, backups[0].id)) : pipelineLink({ callId });
+  return backups.length === 1
+    ? candidateLink(candidateIdOf(callId, backups[0].id))
+    : pipelineLink({ callId });
 }
 
 export function NeedRow({ need }: { need: Need }) {
@@ -136,7 +138,8 @@ export function NeedRow({ need }: { need: Need }) {
   const contact = useContact();
   const readSlot = useSlotReader();
   const title = artistId ? nameOf(artist) : (need.callTitle ?? '');
-  const open = () => router.push(artist && candidateId && need.stage ? candidateLink(candidateId) : record(refId));
+  const open = () =>
+    router.push(artist && candidateId && need.stage ? candidateLink(candidateId) : record(refId));
 
   function act() {
     if (kind === 'closing_call') return router.navigate(talentLinkForCall(refId));

@@ -33,7 +33,9 @@ function Nobody({ callId, stage, rating }: PipelineFilters) {
   return (
     <EmptyState
       icon={Users}
-      title={rating ? 'Nobody with this rating' : stage ? 'Nobody at this stage' : 'Nobody in play yet'}
+      title={
+        rating ? 'Nobody with this rating' : stage ? 'Nobody at this stage' : 'Nobody in play yet'
+      }
       message="Artists appear here when they apply, or when you shortlist or invite them."
     >
       <Button label="Find talent" onPress={() => findTalentFor({ callId })} />

@@ -20,10 +20,7 @@ export function FaceFacts({ face }: { face: Face }) {
   const rated = rating && RATING_LOOKS[rating];
   return (
     <View className="gap-3">
-      <Touchable
-        label={`Open ${stageName}`}
-        onPress={() => router.push(candidateLink(face.id))}
-      >
+      <Touchable label={`Open ${stageName}`} onPress={() => router.push(candidateLink(face.id))}>
         <View className="flex-row items-center gap-1">
           <Text variant="title" role="none" testID="face" aria-live="polite" className="shrink">
             {stageName}

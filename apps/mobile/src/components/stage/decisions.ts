@@ -18,7 +18,12 @@ interface Look {
 export const DECISION_LOOKS: Record<Announced, Look> = {
   callback: { label: 'Call back', icon: Repeat, detail: 'See them again', done: 'called back' },
   hold: { label: 'Hold', icon: Pin, detail: 'Ask them to keep the dates', done: 'put on hold' },
-  offered: { label: 'Offer', icon: Handshake, detail: 'Offer them the role', done: 'offered the role' },
+  offered: {
+    label: 'Offer',
+    icon: Handshake,
+    detail: 'Offer them the role',
+    done: 'offered the role',
+  },
   booked: { label: 'Book', icon: BadgeCheck, detail: 'Fills an opening', done: 'booked' },
   released: { label: 'Release', icon: DoorOpen, detail: 'No longer needed', done: 'released' },
   rejected: { label: 'Reject', icon: Ban, detail: 'Not right for the role', done: 'rejected' },

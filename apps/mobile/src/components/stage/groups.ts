@@ -9,7 +9,11 @@ export interface StageGroup {
 export const LIVE_GROUPS: StageGroup[] = [
   { name: 'Applied', stages: ['applied'], fill: 'bg-accent' },
   { name: 'Shortlisted', stages: ['shortlisted'], fill: 'bg-info' },
-  { name: 'Auditions', stages: ['invited', 'accepted', 'scheduled', 'auditioned'], fill: 'bg-muted' },
+  {
+    name: 'Auditions',
+    stages: ['invited', 'accepted', 'scheduled', 'auditioned'],
+    fill: 'bg-muted',
+  },
   { name: 'Finalists', stages: ['callback', 'hold', 'offered'], fill: 'bg-waiting' },
   { name: 'Booked', stages: ['booked'], fill: 'bg-success' },
 ];

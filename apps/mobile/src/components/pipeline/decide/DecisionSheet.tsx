@@ -43,7 +43,9 @@ export function DecisionSheet({ stage, rows, onDecided, onClose }: Props) {
     form,
     toInput: () => ({ rows, change: { stage, message } }),
     onSuccess(outcome, { change }) {
-      const decided = rows.filter((row) => outcome.results.some(({ id, ok }) => ok && id === row.id));
+      const decided = rows.filter((row) =>
+        outcome.results.some(({ id, ok }) => ok && id === row.id),
+      );
       letter.remember(change.message);
       reportDecision(outcome, rows, done);
       onDecided(decided, canBookSlots && wantsSlots);

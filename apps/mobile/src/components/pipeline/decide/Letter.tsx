@@ -51,13 +51,21 @@ export function useLetter(kind: WordingKind, { isUsual, reader }: Options) {
   };
 }
 
-export function Letter({ letter, detail }: { letter: ReturnType<typeof useLetter>; detail?: string }) {
+export function Letter({
+  letter,
+  detail,
+}: {
+  letter: ReturnType<typeof useLetter>;
+  detail?: string;
+}) {
   const { form, isOn, switchTo, reader } = letter;
   return (
     <>
       <SwitchRow
         label="Send a message"
-        detail={isOn ? (detail ?? 'Your wording is kept for next time') : 'They get no message from you'}
+        detail={
+          isOn ? (detail ?? 'Your wording is kept for next time') : 'They get no message from you'
+        }
         value={isOn}
         onChange={switchTo}
       />

@@ -40,7 +40,10 @@ export function useDecisionSheets(onDecided?: () => void) {
       case 'decide': {
         const { stage, rows } = current;
         return (
-          <DecisionSheet {...{ stage, rows, onClose }} onDecided={(...done) => follow(stage, ...done)} />
+          <DecisionSheet
+            {...{ stage, rows, onClose }}
+            onDecided={(...done) => follow(stage, ...done)}
+          />
         );
       }
       case 'slots': {
