@@ -105,7 +105,12 @@ export function roleTitle(role: Role, needs: Needs): string {
   const labelled = role.lines.slice(1).find((line) => shapeOf(line) === 'labelled');
   const isBare = role.hasHead && shapeOf(role.lines[0]) === 'bare';
   const opening = openingWords(isBare && labelled ? labelled.findings : role.own);
-  const named = role.hasHead ? opening : nameOfPart(role, needs);
+  const [head] = role.lines;
+  // "Male 45-50" is all the title there is, unless the next line names the part.
+  const isUnnamed = isBare && !labelled && !openingWords(head.findings);
+  const below = role.lines.at(1)?.text ?? '';
+  const ofBare = /^[^\d:]{3,40}$/.test(below) && opening ? `${opening} (${head.text})` : head?.text;
+  const named = isUnnamed ? ofBare : role.hasHead ? opening : nameOfPart(role, needs);
   const isBilling = named && role.hasHead && ONLY_BILLS.test(named.toLowerCase());
   const name = isBilling
     ? /^[^:(,]*[:–—-] +(\p{Lu}[\p{L}.]+(?: \p{Lu}\p{L}+)?) ?[,(]/u.exec(role.lines[0].text)?.[1]

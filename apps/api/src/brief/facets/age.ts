@@ -45,7 +45,7 @@ const OF_A_CHILD = holds(`${CHILD}|sons?|daughters?|school\\w*|grand(?:son|daugh
 const COUNTS_THINGS =
   /^(?:(?![,:-]|(?:who|with|and|for|to|in|from) )\S+ ){0,2}?(?:(?!speaks|knows|looks|plays|lives|sings|needs|has|is|this|his|as|plus|fitness|glasses)[a-z]+[^s ]s|men|women|people|children)(?: |$)/;
 const NOT_AN_AGE = startsWith(
-  'ago|younger|older|later|earlier|of (?!age)\\S+|in (?:the|an?|prison|jail)|experience|exp|usage|buyout|rights|contract|licen[sc]e|term|all media|on|together|running|training|history|anniversary',
+  'ago|younger|older|later|earlier|of (?!age)\\S+|in (?!age)\\S+|experience|exp|usage|buyout|rights|contract|licen[sc]e|term|all media|on|together|running|training|history|anniversary',
 );
 const ERA_BEFORE = endsWith('the|early|late|from|in|of');
 const ERA_AFTER = startsWith(
@@ -209,7 +209,7 @@ export function decideAge(
     each.statement === first.statement &&
     each.kind === 'number' &&
     !/^\S+(?: (?:years?|yrs?|yo)(?: old)?)?$/.test(
-      each.statement.keys(each).replace(/^(?:aged?|about|around) /, ''),
+      each.statement.keys(each).replace(/^(?:aged?|about|around|from) /, ''),
     ) &&
     !/\bplay/.test(each.statement.before(each));
   const bounds = rest

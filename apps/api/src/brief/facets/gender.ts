@@ -48,7 +48,7 @@ const PHRASES = WORDS.map(([kind, source, genders]) => ({
   genders,
 }));
 const OF_A_THING = startsWith(
-  `(?:${PRODUCTION}|wear|clothing|fashion|apparel|audience|day|school|college|hostel|empowerment|led|centric|oriented|owned|roles are|and the)`,
+  `(?:${PRODUCTION}|wear|clothing|fashion|apparel|audience|day|school|college|hostel|empowerment|led|centric|oriented|owned|(?:roles?|parts?|leads?) (?:are|is|have|has)|and the)`,
 );
 const OWN_AGE = startsWith('(?:early|mid|late|teens|\\d0s)');
 const SUBJECT = /^(?:s?hes?)$/;
@@ -92,6 +92,7 @@ export function findGenders(statement: Statement, trades: TradeFinding[]): Gende
         ({ start, trade }) =>
           trade.isPerson && start >= span.end && start <= span.end + 3 && start < clause.end,
       );
+      if (trade && statement.isPossessive(trade.end - 1)) continue;
       const isOpen = stance === 'nice' || stance === 'waived';
       if (stance === 'unwanted' && !statement.isTyped) continue;
       found.push({
@@ -179,7 +180,7 @@ function scoreOf(finding: GenderFinding, decided: Categories) {
     Boolean(of) ||
     OF_PEOPLE.test(after) ||
     statement.label === 'gender' ||
-    (!before && !after) ||
+    (/^\d*$/.test(before) && !after) ||
     finding.genders === GENDERS;
   if (
     !isActing &&

@@ -42,7 +42,7 @@ const OF_SPEECH = holds(
   'dialogues?|lines|scenes?|speak\\w*|perform\\w*|sings?|sung|songs?|host\\w*|present\\w*|record\\w*|narrat\\w+|writ\\w+|scripts?|deliver\\w*|improvis\\w+|interview\\w*|content|posts?|dub\\w*|conducted|entirely|role|part|work\\w*',
 );
 const NEEDS_THE_LANGUAGE = holds(
-  'fluent|fluency|native|pronunciation|diction|(?:speak|understand|know|read) (?:it|the language|both|them)|(?:must|should|need to|have to) (?:speak|understand|know|read|follow)(?= ,|$| well)',
+  'fluent|fluency|native|pronunciation|diction|both (?:must|should|are (?:required|needed|essential))|(?:speak|understand|know|read) (?:it|the language|both|them)|(?:must|should|need to|have to) (?:speak|understand|know|read|follow)(?= ,|$| well)',
 );
 const JOINS = /^(?:,|and|or|\/|\+|, (?:and|or)|and either|and \/ or|as well as|plus|)$/;
 
@@ -70,6 +70,8 @@ function stanceOfLanguage(
     return undefined;
   const stance = stanceOf(statement, span, 2);
   if (stance && stance !== 'must') return stance;
+  // "Speaks English with a Russian accent" is about the accent.
+  if (/^with (?:\S+ ){1,4}accent/.test(after) && !isDemanded(statement, span) && /speaks$/.test(before)) return 'ofWork';
   const isOfTrade = trades.some(
     ({ start, standing }) =>
       standing >= STANDING.passing &&
@@ -101,6 +103,7 @@ function stanceOfLanguage(
     );
   }
   if (zone) return undefined;
+  if (list.end - list.start > 1 && NEEDS_THE_LANGUAGE.test(statement.after(list))) return 'must';
   if (stance) return stance;
   if (statement.isTyped) return OF_A_PERSON.test(after) ? 'ofTrade' : 'must';
   const isAlone =

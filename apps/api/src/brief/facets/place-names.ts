@@ -124,7 +124,8 @@ function placeAt(
   const before = statement.before(span);
   const hasTail = TAIL.test(statement.after(span));
   const isLabelled = statement.label === 'place' || statement.label === 'home';
-  const isCued = (CUE.test(before) && !NOT_WHERE.test(before)) || hasTail || isLabelled;
+  const isListed = /^(?:or|and|\/)$/.test(statement.keyAt(span.start - 1)) && cityNamed(statement.keyAt(span.start - 2))?.isOwnName;
+  const isCued = isListed || (CUE.test(before) && !NOT_WHERE.test(before)) || hasTail || isLabelled;
   if (!match) {
     const meant = misspeltAt(statement, name, isCued, knowledge);
     return meant && { ...meant, end: span.end, isMisspelt: true };

@@ -63,7 +63,7 @@ const HOME_BEFORE = endsWith(
     `(?:(?:${PEOPLE}|${GENDERED}|only|be|those|anyone|kids|children) )(?:only )?from)${AREA}`,
 );
 const HOME_AFTER = startsWith(
-  `(?:[^ ,]+ )?based|(?:area )?(?:locals?|residents?)|(?:area |region |side )?(?:(?:${PEOPLE}|${GENDERED}|kids|[a-z]+(?:ers|ors|ists|els|ians)) )?(?:only|please|pls)|(?:ke|wale|se hi)`,
+  `(?:[^ ,]+ )?based|base|address|(?:area )?(?:locals?|residents?)|(?:area |region |side )?(?:(?:${PEOPLE}|${GENDERED}|kids|[a-z]+(?:ers|ors|ists|els|ians)) )?(?:only|please|pls)|(?:ke|wale|se hi)`,
 );
 const OF_THE_COMPANY = startsWith(
   'based (?:[^ ,]+ ){0,2}(?:company|house|studio|agency|brand|label|start ?up|firm|band|theat(?:re|er)|group|collective|troupe|team|channel|client|charity|organi[sz]ation|platform|production|producers?|filmmaker|choir|orchestra|ensemble|business|magazine|network|podcast|festival|restaurant|school)',

@@ -199,6 +199,8 @@ function realRoles(blocks: Block[], lines: ReadLine[]) {
     const isLikeOthers = lookingLike(lookOf(block)) > 1;
     const hasTheirForm =
       formOf(head) !== undefined && formedLike(formOf(head)) > 1 && block.shape === 'named';
+    const isPreamble = at === 0 && blocks.length > 2 && block.shape === 'named' && blocks.slice(1).every(({ shape }) => shape === 'heading');
+    if (isPreamble) return false;
     if (has([head], hasAge) && (head.marker || !isBulleted || at > 0)) return true;
     if (isBulleted && !head.marker) return at > 0 && has(own, hasAge);
     if (

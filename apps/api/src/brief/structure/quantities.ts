@@ -14,7 +14,7 @@ const MEASURED =
 
 /** Pay, dates, sizes and stock phrases, whose numbers and words would pass for ages and skills. */
 const QUANTITIES = [
-  String.raw`\d+ x \d+(?: (?:mins?|secs?|s))?|\d+ (?<mark>[-/]) \d+ \k<mark> \d+|\d+ / \d+ (?:-|to) \d+ / \d+|[a-g]#? \d (?:-|to) [a-g][#b]? \d`,
+  String.raw`(?<!ft |age )\d\d? min(?! \d)|\d+ x \d+(?: (?:mins?|secs?|s))?|\d+ (?<mark>[-/]) \d+ \k<mark> \d+|\d+ / \d+ (?:-|to) \d+ / \d+|[a-g]#? \d (?:-|to) [a-g][#b]? \d`,
   String.raw`(?:${CURRENCY}|${MEASURED}) (?:of |is |: |- )?(?:\$ |uk |us |eu )?${NUMBERS}(?: \+)?(?! (?:(?:-|to|\+) \d* ?)?(?:years?|yrs?|ft|cms?|yo))`,
   String.raw`${NUMBERS}(?: \+)? (?:${COUNTED}|min (?!\d|age|height)[^ ,]+)`,
   String.raw`${NUMBERS} (?:of )?(?:${MONTH})|(?:${MONTH}) ${NUMBERS}(?! (?:years?|yrs?))`,

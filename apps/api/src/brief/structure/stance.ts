@@ -166,7 +166,7 @@ export function stanceOf(statement: Statement, span: Span, strays = 1): Stance |
   }
   const following = fromWhatFollows(statement, clause);
   const isDemanded = lead === 'must' && DEMAND_LEAD.test(before);
-  if (following && following !== 'must' && !isDemanded) return 'nice';
+  if (following && following !== 'must' && !isDemanded && !holdsVerdict(after)) return 'nice';
   if (statement.label === 'nice' && !isDemanded) return 'nice';
   const isItem = reaches(before, strays);
   const preceding = isItem && !lead ? fromWhatPrecedes(statement, clause) : undefined;

@@ -185,7 +185,7 @@ const OPENERS: Opener[] = [
     pattern: phrase(
       '(?<=^ )(?:our(?! ideal)|my|the(?= (?:client|star|brand|couple|band|director|producer|customer)))(?= (?:[^ ,]+ ){1,3}(?:is|are|has|have|was) (?!looking|seeking|casting|hiring|after|auditioning|in need|in search|an? (?:opening|vacancy)))',
     ),
-    open: (statement, { end }) => ['other', toSentenceEnd(statement, end)],
+    open: (statement, { end }) => ['other', until(statement, end, (_, rest) => /^(?:must|should) /.test(rest))],
   },
   {
     pattern: phrase(

@@ -51,6 +51,6 @@ export const SEEKING =
   '(?<!no |not |dont )(?:needs?|wants?|requires?)(?! to| not)|(?<=^|^ |[,:-] |urgently |urgent )(?:needed|wanted|required|requirement|req)|' +
   'hiring|hire|recruiting|(?<!the )casting(?! (?:directors?|team|office|by|assistant|associate))|' +
   'auditioning|(?<=are |were |be )seeing|calling(?: all)?|invit(?:es|ing)|booking|to (?:cast|find|book|meet|see)|(?:are|were|is|am|im) after|' +
-  'hear from|applications from|open (?:only )?to';
+  '(?:hear|applications|pitches|submissions|quotes|reels|profiles|treatments|tapes) from|open (?:only )?to';
 export const SOUGHT =
   'needed|wanted|required|sought|reqd?|requirements?|auditions?|casting|call|vacancy|chahiye';
