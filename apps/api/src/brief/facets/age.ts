@@ -69,6 +69,7 @@ function isAge(statement: Statement, measure: Measure) {
   const [before, after] = [statement.before(measure), statement.after(measure)];
   const [low, high] = [Number(first), Number(second ?? first)];
   if (NOT_AN_AGE.test(after) && hasUnit) return false;
+  if (keys.startsWith('from') && !second && !hasUnit) return false;
   if (low > high && !keys.startsWith('between')) return false;
   const isOfPerson = AFTER_PERSON.test(before);
   const countsThings = !hasUnit && COUNTS_THINGS.test(after);

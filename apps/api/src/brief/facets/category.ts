@@ -88,7 +88,7 @@ function standingOfTrade(statement: Statement, span: Span, trade: Trade): number
   // The opening words say whom a notice is for, whatever their verb: "is adding a comedian".
   const isIntroduced =
     statement.tokens[0].from < OPENING_LENGTH &&
-    INTRODUCED.test(before) &&
+    INTRODUCED.test(before) && !/^(?:s?he|her|his)\b/.test(statement.keyAt(0)) &&
     !/^(?:is|are|has|have|was|will)\b/.test(after) &&
     !/\b(?:im|am|are|were|is) an? (?:\S+ )?$/.test(`${before} `);
   return standing === STANDING.passing && trade.category !== 'actor' && !isIntroduced
@@ -220,7 +220,7 @@ function named(findings: TradeFinding[], isActed: boolean, description?: Stateme
       statement.label !== 'role';
     if (isPartsJob || isAfterword) return 0;
     const isHeadline =
-      statement.label === 'role' ||
+      (statement.label === 'role' && statement.opensLine) ||
       (statement.opensLine && statement.length <= 6 && statement.label === 'roles');
     return (
       (isHeadline ? STANDING.sought : standing) +

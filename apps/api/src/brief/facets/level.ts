@@ -22,7 +22,7 @@ const LEVELS: [words: string, Experience[]][] = [
   ],
   [
     '(?:new|fresh) (?:faces?|talent)|new ?comers?|freshers?|beginners?|novices?|amateurs?|debutante?s?|first timers?|aspiring|' +
-      'upcoming|up and coming|entry level|inexperienced|newbies?|junior(?! artist)|(?<=^ |, )new(?= ,| $)|new(?= (?:female|male|models?|actors?))',
+      'upcoming|up and coming|entry level|inexperienced|newbies?|junior(?! artist)|(?<=^ |, )new(?= ,| $)',
     ['new'],
   ],
   ['emerging|early career', ['new', 'mid']],
@@ -45,7 +45,7 @@ const OF_EXPERIENCE = startsWith(
   '(?:of )?(?:(?!old|with|no )[^ ,]+ ){0,3}(?:experience|exp)|in the (?:industry|business|field)|(?:as an?|of professional|working|professionally|behind the|on set|(?:of |in )?(?:editing|cutting|shooting|styling|writing|directing|hosting|anchoring|performing|gigging))',
 );
 const AFTER_EXPERIENCE = endsWith('(?:experience|exp|experienced)(?: of| [,:-])?');
-const OF_TRAINING = startsWith('(?:of )?(?:[^ ,]+ ){0,2}(?:training|practice|study)');
+const OF_TRAINING = startsWith('(?:of )?(?!(?:of )?professional)(?:[^ ,]+ ){0,2}(?:training|practice|study)');
 const levelAfter = (years: number) => (years < 2 ? 0 : years < 5 ? 1 : 2);
 
 /** "5+ years of experience" is a level, and must be taken before it passes for an age. */

@@ -41,13 +41,13 @@ const SIGNS = [
   [
     'open',
     phrase(
-      'anywhere|worldwide(?= ,| $)(?<=(?:from|talent|open|apply) \\w+)|nationwide|pan india|all over|any (?:city|location)|location (?:[:-] |is )?no bar|outstation (?:\\w+ )?(?:welcome|can|ok)',
+      'anywhere|worldwide(?= ,| $)(?<=(?:from|talent|open|apply) \\w+)|nationwide|pan india|all over|(?:any|every) (?:city|location|country|time ?zone)|all countries|location (?:[:-] |is )?no bar|outstation (?:\\w+ )?(?:welcome|can|ok)',
     ),
   ],
   [
     'local',
     phrase(
-      'locals?(?! (?:travel|transport|conveyance|language|dialect|accent|slang|business|brand|theatre|community|band|charity|pub|school|time|news|radio|tv|and))|locally|no outstation|' +
+      'locals?(?! (?:travel|transport|conveyance|language|dialect|accent|slang|business|brand|theatre|community|band|charity|pub|school|time|news|radio|tv|and))|locally|no outstation|(?:other cities|outstation|out of town|elsewhere)(?: \\S+){0,2} (?:will not|wont|need not|not|cannot|dont)|' +
         '(?:no|not|cannot|cant) (?:\\w+ ){0,2}(?:accommodation|relocation|housing|lodging|stay|flying)|(?:you should|must) be too|(?:so|as) (?:should|must) you|' +
         '(?:live|living|based|be) (?:there|here|nearby|close by|in (?:the|this) (?:city|area|region)|in town|within)|(?:commut\\w+|driving) distance|able to commute',
     ),
@@ -58,7 +58,7 @@ const AREA = '(?: (?:the|greater|central|north|south|east|west|downtown|metro))*
 const NEAR =
   '(?:in|at|near|around|out of|close to|outside)(?: (?:and|or|/) (?:around|near|close to|nearby))?';
 const HOME_BEFORE = endsWith(
-  `(?:(?:based|located|living|lives?|resid\\w+|stay(?:ing|s)?|settled|base|hires?|locals?|already|(?:must|should|needs? to|ha(?:s|ve) to)(?: already| currently| also)? be(?: available| present| already| currently| physically)?|(?:currently|presently)|(?:own )?(?:accommodation|housing|place to stay)) (?:locally )?${NEAR}|` +
+  `(?:(?:based|located|living|lives?|resid\\w+|stay(?:ing|s)?|settled|base|hires?|locals?|already|(?:must|should|needs? to|ha(?:s|ve) to)(?: already| currently| also)? be(?: available| present| already| currently| physically)?|(?:be|only|if|you are|${PEOPLE}) (?:currently|presently)|(?:own )?(?:accommodation|housing|place to stay)) (?:locally )?${NEAR}|` +
     `(?:local|close|closest|nearest|commutable|commute|native) to|(?:residents?|reach|distance|radius|hours?|minutes|mins|drive|commute) (?:of|from|to|around)|in (?:and|or) (?:around|near)|` +
     `(?:(?:${PEOPLE}|${GENDERED}|only|be|those|anyone|kids|children) )(?:only )?from)${AREA}`,
 );
@@ -170,7 +170,7 @@ export function findPlaces(
   for (const [kind, pattern] of SIGNS) {
     for (const span of statement.find(pattern)) {
       const zone = statement.zones[span.start];
-      const isRefusal = /^(?:no|not|cannot|cant) /.test(statement.keys(span));
+      const isRefusal = /\b(?:no|not|cannot|cant|wont|dont)\b/.test(statement.keys(span));
       const isMeant =
         zone !== 'story' &&
         zone !== 'character' &&

@@ -1,11 +1,14 @@
 import { holds } from '../text/sentence';
-import { PEOPLE } from '../text/words';
+import { CHILD, PEOPLE } from '../text/words';
 import type { Categories } from './category';
 import type { Finding } from './finding';
 
 const PLAYS_PARTS = ['actor', 'model', 'voice-artist'];
 const BRINGS_IN_ANOTHER = holds(
   `(?:the|our|my|her|his|their|an?|\\d+) (?!(?:ideal |right |successful |chosen )?(?:${PEOPLE})|(?:fe)?male|wom[ae]n|m[ae]n|guy|girl|lady|boy|young|age|min|years?|yrs?|ft|cm|to|and|or)[a-z]+`,
+);
+const OTHER_PEOPLE = holds(
+  `${CHILD}|cast|audiences?|class|group|band|couples?|famil(?:y|ies)|crowd|students?|team|guests?|bride|clients?|members|models?|dancers?|singers?|actors?|artists?`,
 );
 const RETURNS_TO_ARTIST = /^.*\b(?:you|youre|must|should|looking for|seeking|needs?|wants?)\b/;
 
@@ -22,13 +25,8 @@ export function mayBeTheirs({ statement, start }: Finding, categories: Categorie
   const mention = categories.mentions.findLast(
     (each) => each.statement === statement && each.start <= start + 4,
   );
-  const since = statement.tokens.filter(
-    (_, at) => at >= (mention?.end ?? 0) && at < start && !statement.zones[at],
-  );
-  return !BRINGS_IN_ANOTHER.test(
-    since
-      .map(({ key }) => key)
-      .join(' ')
-      .replace(RETURNS_TO_ARTIST, ''),
-  );
+  const since = statement.keys({ start: mention?.end ?? 0, end: start }).replace(RETURNS_TO_ARTIST, '');
+  const outsideAsides = statement.tokens.filter((_, at) => at >= (mention?.end ?? 0) && at < start && !statement.zones[at]);
+  const namesOthers = statement.zones.slice(mention?.end ?? 0, start).some(Boolean) && OTHER_PEOPLE.test(since);
+  return !namesOthers && !BRINGS_IN_ANOTHER.test(outsideAsides.map(({ key }) => key).join(' ').replace(RETURNS_TO_ARTIST, ''));
 }

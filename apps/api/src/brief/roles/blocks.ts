@@ -225,5 +225,10 @@ export function roleBlocks(lines: ReadLine[]): Block[] {
   const page = { lines, shapes: shapesOf(lines) };
   const marked = markedHeads(page);
   const blocks = blocksOf(page, marked);
-  return marked.size > 0 ? blocks : realRoles(blocks, lines);
+  if (marked.size > 0) return blocks;
+  const roles = realRoles(blocks, lines);
+  // Two lines of one paragraph that look nothing alike tell of one role.
+  const [first, second] = roles.map(({ lines: [head] }) => head);
+  const isOne = roles.length === 2 && !second.opensParagraph && !second.marker && (roles[0].shape !== roles[1].shape || formOf(first) !== formOf(second));
+  return isOne ? [] : roles;
 }

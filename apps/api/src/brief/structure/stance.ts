@@ -11,7 +11,7 @@ const DEMANDS =
 const ABILITY =
   'able to|ability to|can|knows?|knowing|knowledge|trained|certified|qualified|licensed|adept|capable|familiar|familiarity|training|skilled|skills|proficient|proficiency|fluent|fluency|native|speaks?|speaking|spoken|understands?|' +
   'experience|experienced|background|expert|expertise|specialis\\w+|specializ\\w+|versed|comfortable|confident|competent|command|mastery|grounding|' +
-  'strong|excellent|solid|advanced|good|great|exceptional|impeccable|perfect|sharp|proven|plays?|bilingual|trilingual|portfolio|credits|track record|(?:own|valid|full|clean)(?= |$)|who|with';
+  'strong|excellent|solid|advanced|good|great|exceptional|impeccable|perfect|sharp|proven|plays?|bilingual|trilingual|portfolio|credits|track record|valid|full|clean|(?:fast|quick|best|brilliant|skilful|talented) at|who|with';
 const BRIDGE = oneOf(
   'an?|the|be|to|in|on|at|of|with|from|off|fly|handle|handling|operating|flying|riding|reading|have|has|hold|do|is|are|how|both|either|also|very|really|well|fully|highly|real|genuine|some|basic|prior|previous|' +
     'professional|professionally|classical|classically|formal|formally|live|your|their|own|uk|least|level|high|read|write|and|or|/|use|using|shooting|doing|performing|working|' +
@@ -44,7 +44,7 @@ const WAIVED_TAIL = holds(
   `(?:not|isnt|arent|never) (?:\\w+ly |at all |be )?(?:${NEEDED}|a dealbreaker|an issue)|(?:doesnt|does not|dont) matter|no bar|(?:be|is|are) (?:provided|taught|supplied|given|dubbed)`,
 );
 const MUST_TAIL = startsWith(
-  `(?:(?:(?:and|or|/) [^ ]+(?: [^ ]+)?|${OF_A_SKILL}|well|fluently) )*(?:(?:(?:is|are|both|all|also|absolutely|strictly|very) )*(?:${NEEDED}|only)|(?:should|must|has to) be|aa?n[ai] chahiye)|` +
+  `(?:(?:(?:and|or|/|of) [^ ]+(?: [^ ]+)?|${OF_A_SKILL}|well|fluently) )*(?:(?:(?:is|are|both|all|also|absolutely|strictly|very) )*(?:${NEEDED}|only)|(?:should|must|has to) be|aa?n[ai] chahiye)|` +
     '(?:(?:and|or|/) [^ ]+(?: [^ ]+)? )*(?:(?:dance|makeup|music|[a-z]{4,}ing|[a-z]+graphy) )?(?:experience|credits?|background|training|trained|technique|skills|fluency|fluent|fluently|speaking|speakers?|proficiency|experts?|specialists?)',
 );
 const VERDICT = oneOf(

@@ -161,7 +161,7 @@ const OPENERS: Opener[] = [
           /^(?:someone|anyone|those|people|wom[ae]n|men|girls|boys|kids)\b/.test(
             statement.keys(statement.whole),
           ));
-      if (isOfArtist && (statement.isTyped || ABOUT_ARTIST.test(statement.after(span))))
+      if (isOfArtist && (statement.isTyped || SEEKS.test(statement.before(span)) || ABOUT_ARTIST.test(statement.after(span))))
         return undefined;
       return ['story', toSentenceEnd(statement, span.end)];
     },
@@ -183,7 +183,7 @@ const OPENERS: Opener[] = [
   },
   {
     pattern: phrase(
-      '(?<=^ )(?:our(?! ideal)|my|the(?= (?:client|star|brand|couple|band|director|producer|customer)))(?= (?:[^ ,]+ ){1,3}(?:is|are|has|have|was) (?!looking|seeking|casting|hiring|after|auditioning|in need|in search|an? (?:opening|vacancy)))',
+      '(?<=^ )(?:the |our )?(?:audience|crowd|guests|viewers|listeners)|(?<=^ )(?:our(?! ideal)|my|the(?= (?:client|star|brand|couple|band|director|producer|customer)))(?= (?:[^ ,]+ ){1,3}(?:is|are|has|have|was) (?!looking|seeking|casting|hiring|after|auditioning|in need|in search|an? (?:opening|vacancy)))',
     ),
     open: (statement, { end }) => ['other', until(statement, end, (_, rest) => /^(?:must|should) /.test(rest))],
   },

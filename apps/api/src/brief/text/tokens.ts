@@ -68,7 +68,7 @@ const KINDS: [pattern: string, keys: (text: string) => string[]][] = [
   ],
   // A hyphen inside a word only separates: "Hindi-speaking", "mid-30s", "25-year-old".
   [
-    String.raw`(?<=\p{L})(?<!\b(?:ft|yrs?|years?|teens)|\d ?(?:s|cm|m|in|k))[-‐‑](?=[\p{L}\d])|(?<=\d)[-‐‑](?=\p{L})(?!early|mid|late)`,
+    String.raw`(?<=\p{L})(?<!\b(?:ft|yrs?|years?|teens)|\d ?(?:s|cm|m|in|k))[-‐‑](?=[\p{L}\d])|[-‐‑](?=olds?\b)|(?<=\d)[-‐‑](?=\p{L})(?!early|mid|late)`,
     () => [],
   ],
   [String.raw`(?<=\d ?)~(?= ?\d)|:-|[\p{Pd}−]+`, (text) => [text === ':-' ? ':' : '-']],

@@ -50,7 +50,7 @@ export const SEEKING =
   'requirements?|openings?|vacancy|opportunity|hiring) for|in (?:search|need) of|seek(?:s|ing)?|' +
   '(?<!no |not |dont )(?:needs?|wants?|requires?)(?! to| not)|(?<=^|^ |[,:-] |urgently |urgent )(?:needed|wanted|required|requirement|req)|' +
   'hiring|hire|recruiting|(?<!the )casting(?! (?:directors?|team|office|by|assistant|associate))|' +
-  'auditioning|(?<=are |were |be )seeing|calling(?: all)?|invit(?:es|ing)|booking|to (?:cast|find|book|meet|see)|(?:are|were|is|am|im) after|' +
+  'auditioning|(?<=are |were |be )seeing|calling(?: all)?|invit(?:es?|ing)|booking|to (?:cast|find|book|meet|see)|(?:are|were|is|am|im) after|' +
   '(?:hear|applications|pitches|submissions|quotes|reels|profiles|treatments|tapes) from|open (?:only )?to';
 export const SOUGHT =
   'needed|wanted|required|sought|reqd?|requirements?|auditions?|casting|call|vacancy|chahiye';
