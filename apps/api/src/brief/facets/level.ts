@@ -60,7 +60,7 @@ export function findYearsOfExperience(statement: Statement): LevelFinding[] {
     if (OF_TRAINING.test(after)) statement.take(measure);
     // In a notice for crew, "3+ years" with no more said is never an age.
     const isTooFewForAnAge =
-      comparison === 'atLeast' &&
+      comparison === 'atLeast' && statement.keyAt(measure.start) !== 'from' &&
       Number(first) <= 10 &&
       statement.zones[measure.start] === undefined &&
       !/\b(?:kids?|child\w*|boys?|girls?)\b/.test(statement.keys(statement.whole));

@@ -26,7 +26,7 @@ const KIND_OF_JOB = oneOf(
 );
 const EVERYDAY = oneOf(
   'commercials?|print|products?|dialogues?|interviews?|travel|food|news|radio|beauty|fashion|sports?|editorial|theat(?:re|er)|documentar(?:y|ies)|animation|audiobooks?|' +
-    'weddings?|video games?|podcasts?|trailers?|e ?commerce|e ?learning|catalog(?:ue)?s?|portraits?|fitness|jewell?e?ry|gaming|comedy|drama|corporate|lifestyle|reels?|narration|musical(?: theat(?:re|er))?|soul|composition|adaptation|wigs?|lyrics',
+    'weddings?|video games?|podcasts?|trailers?|e ?commerce|e ?learning|catalog(?:ue)?s?|portraits?|fitness|jewell?e?ry|gaming|comedy|drama|corporate|lifestyle|reels?|narration|musical(?: theat(?:re|er))?|soul|composition|adaptation|wigs?|lyrics|hair|hands?|costumes?|country|street',
 );
 const BETWEEN_SKILL_AND_TRADE =
   /^(?:(?:and|or|\/|,) [^ ]+(?: [^ ]+)?(?: |$))*(?:(?:fe)?male|content|dance|background|backing|session|hair and|video|film|lead|trained|style)?$/;

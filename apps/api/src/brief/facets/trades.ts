@@ -85,7 +85,7 @@ const CRAFTS: Record<string, string> = {
 };
 
 const FEMALE = /(actress|heroine|songstress|ballerina|hostess|comedienne|woman|b ?girl)$/;
-const MALE = /^(hero|b ?boy|stunt ?man|frontman)$/;
+const MALE = /^(b ?boy|stunt ?man|frontman)$/;
 
 const pluralOf = (noun: string) =>
   /(ss|hero)$/.test(noun) ? `${noun}es` : noun.replace(/man$/, 'men').replace(/(?<!men)$/, 's');
