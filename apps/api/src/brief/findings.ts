@@ -12,6 +12,7 @@ import { findSkills } from './facets/skills';
 import { MAX_TRADE_WORDS } from './facets/trades';
 import type { Knowledge } from './knowledge';
 import { pacer } from './pacing';
+import { formOf, shapeOf, type Shape } from './roles/heads';
 import { linesOf, type Line } from './structure/layout';
 import { hideQuantities } from './structure/quantities';
 import type { Statement } from './structure/statement';
@@ -92,8 +93,13 @@ function findingsOf(statement: Statement, knowledge: Knowledge) {
 
 export type Findings = ReturnType<typeof findingsOf>;
 
-export interface ReadLine extends Line {
+export interface FoundLine extends Line {
   findings: Findings[];
+}
+
+export interface ReadLine extends FoundLine {
+  shape: Shape | undefined;
+  form: string | undefined;
 }
 
 /** The lines of a `plainText`, each with what its sentences may say. */
@@ -106,7 +112,8 @@ export async function readLines(text: string, knowledge: Knowledge): Promise<Rea
       findings.push(findingsOf(statement, knowledge));
       await pause();
     }
-    lines.push({ ...line, findings });
+    const read = { ...line, findings };
+    lines.push({ ...read, shape: shapeOf(read), form: formOf(read) });
   }
   return lines;
 }

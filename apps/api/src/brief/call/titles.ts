@@ -1,6 +1,6 @@
 import type { Findings, ReadLine } from '../findings';
 import type { Needs } from '../needs';
-import { hasAge, shapeOf, titleEnd } from '../roles/heads';
+import { hasAge, titleEnd } from '../roles/heads';
 import type { Role } from '../roles/split';
 import { STANDING } from '../structure/standing';
 import { isFiller } from '../text/english';
@@ -73,11 +73,11 @@ function afterSeeking(sentence: Sentence, { start, end }: Span): Span {
 }
 
 function nameOfPart({ lines, own }: Role, { categories, genders, age }: Needs) {
-  const labelled = lines.find((line) => shapeOf(line) === 'labelled' && line.findings.length > 0);
+  const labelled = lines.find((line) => line.shape === 'labelled' && line.findings.length > 0);
   if (labelled) return openingWords(labelled.findings);
   const [mention] = categories.mentions;
   const isActed = !mention || mention.trade.category === 'actor';
-  const head = lines.find((line) => shapeOf(line) === 'named' && line.findings.some(hasAge));
+  const head = lines.find((line) => line.shape === 'named' && line.findings.some(hasAge));
   const part = own
     .flatMap(({ parts }) => parts)
     .find(({ statement, start, isSure }) => isSure && statement.zones[start] === 'character');
@@ -102,8 +102,8 @@ function nameOfPart({ lines, own }: Role, { categories, genders, age }: Needs) {
 }
 
 export function roleTitle(role: Role, needs: Needs): string {
-  const labelled = role.lines.slice(1).find((line) => shapeOf(line) === 'labelled');
-  const isBare = role.hasHead && shapeOf(role.lines[0]) === 'bare';
+  const labelled = role.lines.slice(1).find((line) => line.shape === 'labelled');
+  const isBare = role.hasHead && role.lines[0].shape === 'bare';
   const opening = openingWords(isBare && labelled ? labelled.findings : role.own);
   const [head] = role.lines;
   // "Male 45-50" is all the title there is, unless the next line names the part.

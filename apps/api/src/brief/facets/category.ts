@@ -24,9 +24,9 @@ const SEEKS_SOMEONE = startsWith(
   '(?:[^ ,]+ ){0,3}?(?:(?:is |are |am )?(?:looking|searching) for|seeks?|(?:is |are )?(?:seeking|hiring|auditioning)|(?:needs?|requires?|wants?) (?!to)\\S+)',
 );
 const SOMEBODY_ELSES = endsWith(
-  '(?:our|my|your|their|same|other|fellow|former|retired|ex|failed|famous|well known|popular|award winning|leading|top|renowned|acclaimed|national award)(?: [^ ,]+)?(?: and)?',
+  '(?:with|our|my|your|their|same|other|fellow|former|retired|ex|failed|famous|well known|popular|award winning|leading|top|renowned|acclaimed|national award)(?: [^ ,]+)?(?: and)?',
 );
-const THE_ONE = endsWith('the(?: [^ ,]+)?');
+const THE_ONE = endsWith('the(?: [^ ,]+(?: and)?)?');
 const MUST_FOLLOWS = startsWith(
   '(?:must|should|needs? to|will need|ha(?:s|ve) to|only|please|pls)',
 );
@@ -258,7 +258,7 @@ export function decideCategories(
   const allParts = [...ownParts, ...parts.shared];
   const isActed = ownParts.some(({ category, isSure }) => category === 'actor' && isSure);
   let mentions = named(trades.own, isActed, description);
-  const ofProject = named(trades.shared, false);
+  const ofProject = named(trades.shared, isActed);
   if (mentions.length === 0 || (mentions.every(isOnlyAPart) && ofProject.length > 0)) {
     const actors = ofProject.filter(({ trade }) => trade.category === 'actor');
     mentions = ofProject.length > 1 && actors.length > 0 && description ? actors : ofProject;

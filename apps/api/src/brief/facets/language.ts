@@ -24,7 +24,7 @@ const SPOKEN_AFTER = startsWith(
   `${LIST}(?:language )?(?:speaking|speakers?|fluency|fluently|fluent|natives?|diction|pronunciation|proficiency|mother tongue|bilingual|bol\\w+|aa?n[ai])`,
 );
 export const NOT_A_LANGUAGE = startsWith(
-  `${LIST}(?:accents?|accented|horn|guitar|dance|dancers?|dancing|folk|classical|boxing|cuisine|cooking|food|braids?|manicure|looks?|looking|features|appearance|descent|origin|heritage|` +
+  `${LIST}(?:(?:kind|sort|type) of )?(?:accents?|accented|horn|guitar|dance|dancers?|dancing|folk|classical|boxing|cuisine|cooking|food|braids?|manicure|looks?|looking|features|appearance|descent|origin|heritage|` +
     'background|ethnicity|passports?|citizens?|citizenship|nationals?|nationality|rose|nadu|massage|subtitles|market|brand|company|family|household|wedding|bridal|style|community|culture|audiences?|' +
     'american|british|canadian|australian|immigrants?|restaurant|village|countryside|coast|riviera|alps|teacher|tourist|work permit|visa|residen\\w+|rock|pop|opera|repertoire|cinema|industry)',
 );

@@ -21,7 +21,7 @@ const LEVELS: [words: string, Experience[]][] = [
     ['mid'],
   ],
   [
-    '(?:new|fresh) (?:faces?|talent)|new ?comers?|freshers?|beginners?|novices?|amateurs?|debutante?s?|first timers?|aspiring|' +
+    '(?:new|fresh) (?:faces?|talent)|new ?comers?|freshers?|beginners?|novices?|amateurs?|debutante?s?|first timers?|first time(?= (?:\\w+(?:or|er|ist)s?))|aspiring|' +
       'upcoming|up and coming|entry level|inexperienced|newbies?|junior(?! artist)|(?<=^ |, )new(?= ,| $)',
     ['new'],
   ],

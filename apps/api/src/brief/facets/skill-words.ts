@@ -48,7 +48,7 @@ const OF_A_KIND = startsWith(
 /** "swim", "swims" and "swimmer" give "swimming". */
 function activitiesOf(word: string) {
   const stem = word.replace(/(?<!s)s$/, '').replace(/(?:er|e)$/, '');
-  return stem.length < 3
+  return stem.length < 3 || stem === 'rid'
     ? []
     : [`${stem}ing`, `${stem}${stem.slice(-1)}ing`, ...(/^danc/.test(word) ? ['dance'] : [])];
 }

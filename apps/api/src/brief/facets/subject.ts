@@ -8,7 +8,7 @@ const BRINGS_IN_ANOTHER = holds(
   `(?:the|our|my|her|his|their|an?|\\d+) (?!(?:ideal |right |successful |chosen )?(?:${PEOPLE})|(?:fe)?male|wom[ae]n|m[ae]n|guy|girl|lady|boy|young|age|min|years?|yrs?|ft|cm|to|and|or)[a-z]+`,
 );
 const OTHER_PEOPLE = holds(
-  `${CHILD}|cast|audiences?|class|group|band|couples?|famil(?:y|ies)|crowd|students?|team|guests?|bride|clients?|members|models?|dancers?|singers?|actors?|artists?`,
+  `${CHILD}|\\d{3,} [a-z]{3,}|staff|employees|delegates|people|cast|audiences?|class|group|band|couples?|famil(?:y|ies)|crowd|students?|team|guests?|bride|clients?|members|models?|dancers?|singers?|actors?|artists?`,
 );
 const RETURNS_TO_ARTIST = /^.*\b(?:you|youre|must|should|looking for|seeking|needs?|wants?)\b/;
 

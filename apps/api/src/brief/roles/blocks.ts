@@ -1,11 +1,9 @@
 import type { Findings, ReadLine } from '../findings';
 import {
   describesSomebody,
-  formOf,
   hasAge,
   hasGender,
   namesATrade,
-  shapeOf,
   type Shape,
 } from './heads';
 
@@ -47,7 +45,7 @@ function countsOf<Key>(keys: Key[]) {
 
 /** A role with no age or gender is known by looking like the others. */
 function shapesOf(lines: ReadLine[]) {
-  const [shapes, forms] = [lines.map(shapeOf), lines.map(formOf)];
+  const [shapes, forms] = [lines.map(({ shape }) => shape), lines.map(({ form }) => form)];
   const namedWith = countsOf(forms.filter((form, at) => form && shapes[at] === 'named'));
   const first = shapes.findIndex((shape, at) => shape === 'named' && namedWith(forms[at]) >= 2);
   const isInTheList = (at: number) =>
@@ -114,8 +112,8 @@ const isListItem = ({ lines, shapes }: Page, at: number) =>
   ((has([lines[at]], hasAge) && has([lines[at + 1]], hasAge)) ||
     (namesATrade(lines[at]) && namesATrade(lines[at + 1])) ||
     (shapes[at] === 'named' &&
-      formOf(lines[at]) === formOf(lines[at + 1]) &&
-      formOf(lines[at]) !== undefined));
+      lines[at].form === lines[at + 1].form &&
+      lines[at].form !== undefined));
 
 /** A line opens a new role when it says again what the last one has already said. */
 function opensRole(page: Page, at: number, last: Block | undefined) {
@@ -190,7 +188,7 @@ function realRoles(blocks: Block[], lines: ReadLine[]) {
     `${head.marker} ${shape === 'bare'} ${namesATrade(head)}`;
   const [lookingLike, formedLike] = [
     countsOf(blocks.map(lookOf)),
-    countsOf(blocks.map(({ lines: [head] }) => formOf(head))),
+    countsOf(blocks.map(({ lines: [head] }) => head.form)),
   ];
   const isBulleted = blocks.filter(({ lines: [head] }) => head.marker).length >= 2;
   return blocks.filter((block, at) => {
@@ -198,7 +196,7 @@ function realRoles(blocks: Block[], lines: ReadLine[]) {
     const own = block.lines.slice(0, LOOK_AHEAD);
     const isLikeOthers = lookingLike(lookOf(block)) > 1;
     const hasTheirForm =
-      formOf(head) !== undefined && formedLike(formOf(head)) > 1 && block.shape === 'named';
+      head.form !== undefined && formedLike(head.form) > 1 && block.shape === 'named';
     const isPreamble = at === 0 && blocks.length > 2 && block.shape === 'named' && blocks.slice(1).every(({ shape }) => shape === 'heading');
     if (isPreamble) return false;
     if (has([head], hasAge) && (head.marker || !isBulleted || at > 0)) return true;
@@ -229,6 +227,6 @@ export function roleBlocks(lines: ReadLine[]): Block[] {
   const roles = realRoles(blocks, lines);
   // Two lines of one paragraph that look nothing alike tell of one role.
   const [first, second] = roles.map(({ lines: [head] }) => head);
-  const isOne = roles.length === 2 && !second.opensParagraph && !second.marker && (roles[0].shape !== roles[1].shape || formOf(first) !== formOf(second));
+  const isOne = roles.length === 2 && !second.opensParagraph && !second.marker && (roles[0].shape !== roles[1].shape || first.form !== second.form);
   return isOne ? [] : roles;
 }

@@ -1,4 +1,4 @@
-import type { Findings, ReadLine } from '../findings';
+import type { Findings, FoundLine } from '../findings';
 import { STANDING } from '../structure/standing';
 import { holds, startsWith } from '../text/sentence';
 import { BILLING, GENDERED, PEOPLE } from '../text/words';
@@ -42,7 +42,7 @@ export function titleEnd({ statement }: Findings) {
   return end;
 }
 
-export function namesATrade(line: ReadLine) {
+export function namesATrade(line: FoundLine) {
   const [first] = line.findings;
   return Boolean(
     first?.trades.some(
@@ -53,7 +53,7 @@ export function namesATrade(line: ReadLine) {
 }
 
 /** The look of a line's start: its marker, its title's case, and the mark after that. */
-export function formOf(line: ReadLine) {
+export function formOf(line: FoundLine) {
   const [first] = line.findings;
   if (!first || line.label) return undefined;
   const { statement } = first;
@@ -72,7 +72,7 @@ export function formOf(line: ReadLine) {
     : undefined;
 }
 
-export function shapeOf(line: ReadLine): Shape | undefined {
+export function shapeOf(line: FoundLine): Shape | undefined {
   if (line.label === 'role' || line.label === 'character')
     return /^\W*character (?:br|de|sk|ty)|^\W*(?:category|profile|talent|artist)/i.test(line.text)
       ? undefined

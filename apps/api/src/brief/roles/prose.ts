@@ -1,3 +1,4 @@
+import { MAX_BREAKDOWN_ROLES } from '@callboard/contract';
 import type { Finding } from '../facets/finding';
 import type { Findings, ReadLine } from '../findings';
 import { STANDING } from '../structure/standing';
@@ -63,7 +64,7 @@ export function proseAsList(lines: ReadLine[]): string | undefined {
     .filter(({ statement }) => statement.label !== 'age');
   const [starts] = [true, false]
     .map((byAge) => {
-      const anchors = all.flatMap((findings) => anchorsOf(findings, byAge));
+      const anchors = all.flatMap((findings) => anchorsOf(findings, byAge)).slice(0, MAX_BREAKDOWN_ROLES);
       const kinds = anchors.map((each) => each.statement.keys(each).replace(/s$/, ''));
       const distinct = byAge ? anchors : anchors.filter((_, at) => kinds.indexOf(kinds[at]) === at);
       return distinct.flatMap((anchor, at) => {

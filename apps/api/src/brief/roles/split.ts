@@ -48,6 +48,7 @@ const keysOf = ({ statement }: Findings) => statement.keys(statement.whole);
 /** "Dancers must bring heels" and "Meera must swim" stand apart, but are not said of everyone. */
 function addresseesOf(findings: Findings, blocks: Block[]) {
   const keys = ` ${keysOf(findings)} `;
+  if (!/\b(?:must|should|needs?|have to|roles?|characters?|nos?|except|apart|other than)\b/.test(keys)) return blocks;
   const numbers = /\b(?:roles?|characters?|nos?) ((?:\d\d? (?:, |and |- )?)+)/
     .exec(keys)?.[1]
     .match(/\d+/g);
@@ -86,8 +87,11 @@ function addresseesOf(findings: Findings, blocks: Block[]) {
 }
 
 /** The roles that a text lists, in order. Where it lists no two, it is all one role. */
-export function rolesOf(lines: ReadLine[], most: number): Role[] {
-  const blocks = roleBlocks(lines).slice(0, most);
+export function rolesOf(all: ReadLine[], most: number): Role[] {
+  const found = roleBlocks(all);
+  const blocks = found.slice(0, most);
+  const surplus = new Set(found.slice(most).flatMap((block) => block.lines));
+  const lines = all.filter((line) => !surplus.has(line));
   if (blocks.length < 2)
     return [{ lines, hasHead: false, isCharacter: false, own: findingsIn(lines), shared: [] }];
   trimLast(blocks);

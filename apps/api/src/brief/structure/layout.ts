@@ -17,7 +17,7 @@ const TYPED = { words: 24, wordsInOneSentence: 40 };
 const MAX_SENTENCE_TOKENS = 90;
 const MIN_WRAPPED_LINE = 50;
 
-const NUMBER = /^[^\p{L}\p{N}]{0,6}(?:\d\d?(?:[.)\]:](?!\d\d?\b)| ?[-–] (?=\p{L}))|[a-h]\))\s*/iu;
+const NUMBER = /^[^\p{L}\p{N}]{0,6}(?:\d\d?(?:[.)\]:/](?!\d\d?\b)| ?[-–] (?=\p{L}))|[a-h]\))\s*/iu;
 const BULLET = /^\s*[^\p{L}\p{N}\s"“'‘([$£€₹]{1,6}\s*/u;
 const ABBREVIATION = oneOf(
   'mrs?|ms|dr|st|mt|sgt|det|capt|lt|col|prof|rev|insp|jr|sr|approx|rs|min|max|no|vs|feat|incl|est|exp|[a-z]',

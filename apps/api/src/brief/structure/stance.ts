@@ -9,7 +9,7 @@ const NEEDED =
 const DEMANDS =
   'must|should|needs?(?: to)?|ha(?:s|ve) to|required?s?(?: to)?|requiring|needed|essential|mandatory|compulsory|expected to|calls for|demands';
 const ABILITY =
-  'able to|ability to|can|knows?|knowing|knowledge|trained|certified|qualified|licensed|adept|capable|familiar|familiarity|training|skilled|skills|proficient|proficiency|fluent|fluency|native|speaks?|speaking|spoken|understands?|' +
+  'able to|ability to|can|knows?|knowing|knowledge|trained|certified|qualified|licensed|adept|rooted|steeped|ease|capable|familiar|familiarity|training|skilled|skills|proficient|proficiency|fluent|fluency|native|speaks?|speaking|spoken|understands?|' +
   'experience|experienced|background|expert|expertise|specialis\\w+|specializ\\w+|versed|comfortable|confident|competent|command|mastery|grounding|' +
   'strong|excellent|solid|advanced|good|great|exceptional|impeccable|perfect|sharp|proven|plays?|bilingual|trilingual|portfolio|credits|track record|valid|full|clean|(?:fast|quick|best|brilliant|skilful|talented) at|who|with';
 const BRIDGE = oneOf(
@@ -31,7 +31,7 @@ const WAIVED_LEAD = holds(
   '(?:dont|doesnt|not|no|never) (?:necessarily |actually |really )?(?:need|have to|require|required to|necessary|essential|expect|expected|matter|looking)|neednt|need not|regardless|even if',
 );
 const NEGATED = endsWith(
-  '(?:no|not|non|never|without|except|excluding|exclude|avoid|neither|other than|apart from|outside(?: of)?|rather than|instead of|dont|doesnt|isnt|arent|cant|cannot|shouldnt|mustnt)' +
+  '(?:no|(?<=with )little|not|non|never|without|except|excluding|exclude|avoid|neither|other than|apart from|outside(?: of)?|rather than|instead of|dont|doesnt|isnt|arent|cant|cannot|shouldnt|mustnt)' +
     '(?: (?:an?|the|any|for|to|be|too|from|in|near|based|want|have|know|speak|complete|absolute|total|prior|previous|formal|just|strictly))*(?: [^ ,]+(?: [^ ,]+)? (?:or|nor|/))*',
 );
 const NICE_TAIL = holds(
@@ -44,7 +44,7 @@ const WAIVED_TAIL = holds(
   `(?:not|isnt|arent|never) (?:\\w+ly |at all |be )?(?:${NEEDED}|a dealbreaker|an issue)|(?:doesnt|does not|dont) matter|no bar|(?:be|is|are) (?:provided|taught|supplied|given|dubbed)`,
 );
 const MUST_TAIL = startsWith(
-  `(?:(?:(?:and|or|/|of) [^ ]+(?: [^ ]+)?|${OF_A_SKILL}|well|fluently) )*(?:(?:(?:is|are|both|all|also|absolutely|strictly|very) )*(?:${NEEDED}|only)|(?:should|must|has to) be|aa?n[ai] chahiye)|` +
+  `(?:(?:(?:and|or|/|of) [^ ]+(?: [^ ]+)?|${OF_A_SKILL}|well|fluently) )*(?:(?:(?:is|are|both|all|also|absolutely|strictly|very) )*(?:${NEEDED}|only)|(?:should|must|has to) be|(?:\\S+ )?(?:aa?|ho)n[ai] chahiye)|` +
     '(?:(?:and|or|/) [^ ]+(?: [^ ]+)? )*(?:(?:dance|makeup|music|[a-z]{4,}ing|[a-z]+graphy) )?(?:experience|credits?|background|training|trained|technique|skills|fluency|fluent|fluently|speaking|speakers?|proficiency|experts?|specialists?)',
 );
 const VERDICT = oneOf(

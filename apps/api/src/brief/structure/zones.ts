@@ -17,7 +17,7 @@ const RELATIVE = `${FEMALE_PART}|${MALE_PART}|parents?|friends?|partner|boss|tea
 
 /** The notice turns back to the person wanted. */
 const RESUMES = startsWith(
-  `${SEEKING}|(?:you|actors?|artists?|applicants?|candidates?|talent|performers?) (?:must|should|needs?|will need|ha(?:ve|s) to)|so (?!many|much|far|that)\\S+`,
+  `${SEEKING}|(?:you|actors?|artists?|applicants?|candidates?|talent|performers?) (?:must|should|needs?|will need|ha(?:ve|s) to)|(?:but|and) we|so (?!many|much|far|that)\\S+`,
 );
 const RESUMES_CLAUSE = startsWith(
   `(?:[,:-]|but|so) (?:and )?(?:must|should|only|ideally|preferably|fluent|native|(?:playing )?age[ds]?|height|(?:${GENDERED})(?: ,| \\d| aged?| only| /|$))`,
