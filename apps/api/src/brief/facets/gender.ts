@@ -171,7 +171,7 @@ function scoreOf(finding: GenderFinding, decided: Categories) {
       ? 0
       : standing === STANDING.passing
         ? 1.2
-        : /^[,:-]? ?(?:aged? )?\d\d/.test(statement.after(finding))
+        : /^(?:rol+e? )?[,:-]? ?(?:aged? )?\d\d/.test(statement.after(finding))
           ? 2.7
           : 2.5;
   if (standing < STANDING.stated)

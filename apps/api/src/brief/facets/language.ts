@@ -30,7 +30,7 @@ export const NOT_A_LANGUAGE = startsWith(
 );
 const OF_A_PERSON = startsWith(`(?:${GENDERED}|${FEMALE_PART}|${MALE_PART})`);
 const OF_PRODUCTION = startsWith(
-  `${LIST}(?:(?:language|web|short|tv|music|period|indie|independent|daily|feature|devotional|comedy|stage|youtube|news|audio|radio|e learning) )*(?:${SPOKEN_PRODUCTION}|dub|dubbing|version|narration|content|theatre)`,
+  `${LIST}(?:(?:language|web|short|tv|music|period|indie|independent|daily|feature|devotional|comedy|stage|youtube|news|audio|radio|e learning) )*(?:${SPOKEN_PRODUCTION}|dub|dubbing|version|edition|translation|narration|content|theatre)`,
 );
 const OF_WORDS = startsWith(
   `${LIST}(?:dialogues?|lines|scripts?|lyrics|voices?|vocals|copy|set|mix)`,
@@ -180,7 +180,7 @@ export function decideLanguages(
   // Of "the Hindi version of a Korean drama", only the first is spoken.
   const isDubbed = ofWork.filter(
     (each) =>
-      /^(?:version|dub\w*|narration)/.test(each.statement.after(each)) ||
+      /^(?:version|edition|dub\w*|narration)/.test(each.statement.after(each)) ||
       /\b(?:in|into)$/.test(each.statement.before(each)),
   );
   const [first] = isDubbed.length > 0 ? isDubbed : ofWork;

@@ -10,7 +10,7 @@ const BRINGS_IN_ANOTHER = holds(
 const OTHER_PEOPLE = holds(
   `${CHILD}|\\d{3,} [a-z]{3,}|staff|employees|delegates|people|cast|audiences?|class|group|band|couples?|famil(?:y|ies)|crowd|students?|team|guests?|bride|clients?|members|models?|dancers?|singers?|actors?|artists?`,
 );
-const RETURNS_TO_ARTIST = /^.*\b(?:you|youre|must|should|looking for|seeking|needs?|wants?)\b/;
+const RETURNS_TO_ARTIST = /^.*\b(?:so|you|youre|must|should|looking for|seeking|needs?|wants?)\b/;
 
 /** A character's gender and age are these artists' own. A stylist's client's are not. */
 export const playsParts = ({ choices }: Categories) =>

@@ -84,7 +84,7 @@ const CRAFTS: Record<string, string> = {
   'stunt-performer': 'stunt, stunts',
 };
 
-const FEMALE = /(actress|heroine|songstress|ballerina|hostess|comedienne|woman|b ?girl)$/;
+const FEMALE = /(actress|songstress|ballerina|hostess|comedienne|woman|b ?girl)$/;
 const MALE = /^(b ?boy|stunt ?man|frontman)$/;
 
 const pluralOf = (noun: string) =>

@@ -107,13 +107,13 @@ export function rolesOf(all: ReadLine[], most: number): Role[] {
   const common = findingsIn(lines)
     .filter((findings) => !claimed.has(findings))
     .map((findings) => ({ findings, addressees: addresseesOf(findings, blocks) }));
-  const isACast =
-    blocks.filter(({ lines: own }) => !has(own, asksForATrade)).length * 2 > blocks.length;
+  const untraded = blocks.filter(({ lines: own }) => !has(own, asksForATrade));
+  const isInACast = (block: Block) => untraded.length * 2 + Number(untraded.includes(block)) > blocks.length;
   return blocks.map((block, at) => ({
     lines: block.lines,
     hasHead: true,
     isCharacter:
-      isACast &&
+      isInACast(block) &&
       has(block.lines, (each) => describesSomebody(each) || each.ages.length > 0) &&
       (!namesATrade(block.lines[0]) || has(block.lines, hasAge)),
     own: owns[at],

@@ -9,7 +9,7 @@ const NEEDED =
 const DEMANDS =
   'must|should|needs?(?: to)?|ha(?:s|ve) to|required?s?(?: to)?|requiring|needed|essential|mandatory|compulsory|expected to|calls for|demands';
 const ABILITY =
-  'able to|ability to|can|knows?|knowing|knowledge|trained|certified|qualified|licensed|adept|rooted|steeped|ease|capable|familiar|familiarity|training|skilled|skills|proficient|proficiency|fluent|fluency|native|speaks?|speaking|spoken|understands?|' +
+  'able to|ability to|can|knows?|knowing|knowledge|trained|certified|qualified|licensed|adept|(?:has|have) (?:shot|cut|edited|done|played|performed|worked)|rooted|steeped|ease|capable|familiar|familiarity|training|skilled|skills|proficient|proficiency|fluent|fluency|native|speaks?|speaking|spoken|understands?|' +
   'experience|experienced|background|expert|expertise|specialis\\w+|specializ\\w+|versed|comfortable|confident|competent|command|mastery|grounding|' +
   'strong|excellent|solid|advanced|good|great|exceptional|impeccable|perfect|sharp|proven|plays?|bilingual|trilingual|portfolio|credits|track record|valid|full|clean|(?:fast|quick|best|brilliant|skilful|talented) at|who|with';
 const BRIDGE = oneOf(

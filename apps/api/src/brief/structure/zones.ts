@@ -124,7 +124,7 @@ const OPENERS: Opener[] = [
   {
     pattern: phrase(
       `(?<!able |how |ability )to (?:play|portray|voice|double)(?: as| for)?|(?:will|youll|to) be playing|(?:will|youll|she|he|you) (?:also )?(?:plays?|voice|portray)|playing(?= an? | the )|` +
-        `(?:role|part|character) of|voice (?:of|for)(?! an? | the | our |$)|as(?= (?:an?|the) (?!local|plus|bonus|must|team))|character(?: name| is)?(?! (?:voices?|actors?|artists?|faces?))`,
+        `(?:role|part|character) of|(?:role|part) is(?= an? )|voice (?:of|for)(?! an? | the | our |$)|as(?= (?:an?|the) (?!local|plus|bonus|must|team))|character(?: name| is)?(?! (?:voices?|actors?|artists?|faces?))`,
     ),
     open(statement, span, people) {
       const next = statement.keyAt(
@@ -169,7 +169,7 @@ const OPENERS: Opener[] = [
   {
     pattern: phrase(
       `opposite|alongside|behind|accompany(?:ing)?|(?:${RELATIVE})(?= (?:of|to) (?!play|be ))|(?:with|under|by|join|joining|including|featuring)(?= (?:${ARTICLE}|\\d|${GENDERED}|children|kids) )|` +
-        `(?<!in |^ )(?:her|his|their)(?! (?:early|mid|late|teens|\\d0s|own|age))|audiences?|listeners|viewers|readers|guests|attendees|customers|(?<!cast |ensemble |crew |company |new )members|patients|contributors|celebrity(?! (?:stylist|makeup|make|photo|styling))|doubling|aimed at|target(?:ed|ing|s)?|reach|suitable for|followers|teach(?:ing)?|married to|in love with`,
+        `(?<!in |^ )(?:her|his|their)(?! (?:early|mid|late|teens|\\d0s|own|age))|audiences?|listeners|viewers|readers|guests|attendees|passengers|delegates|customers|(?<!cast |ensemble |crew |company |new )members|patients|contributors|celebrity(?! (?:stylist|makeup|make|photo|styling))|doubling|aimed at|target(?:ed|ing|s)?|reach|suitable for|followers|teach(?:ing)?|married to|in love with`,
     ),
     open(statement, span) {
       const end = toClauseEnd(statement, span.end + Number(statement.keyAt(span.end) === ':'));

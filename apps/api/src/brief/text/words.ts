@@ -49,7 +49,7 @@ export const SEEKING =
   '(?:look(?:ing|out)?|search(?:ing)?|hunt(?:ing)?|scouting|call(?: ?out)?|casting|auditions?|' +
   'requirements?|openings?|vacancy|opportunity|hiring) for|in (?:search|need) of|seek(?:s|ing)?|' +
   '(?<!no |not |dont )(?:needs?|wants?|requires?)(?! to| not)|(?<=^|^ |[,:-] |urgently |urgent )(?:needed|wanted|required|requirement|req)|' +
-  'hiring|hire|contracting|engaging(?= an? )|staffing|commissioning|recruiting|(?<!the )casting(?! (?:directors?|team|office|by|assistant|associate))|' +
+  'hiring|hire|contracting|engaging(?= an? )|staffing|(?<=is |are |were )(?:adding|scouting|signing|sourcing|selecting|taking on|bringing on)|commissioning|recruiting|(?<!the )casting(?! (?:directors?|team|office|by|assistant|associate))|' +
   'auditioning|(?<=are |were |be )seeing|calling(?: all)?|invit(?:es?|ing)|booking|to (?:cast|find|book|meet|see)|(?:are|were|is|am|im) after|' +
   '(?:hear|applications|pitches|submissions|quotes|reels|profiles|treatments|tapes) from|open (?:only )?to';
 export const SOUGHT =
