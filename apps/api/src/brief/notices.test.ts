@@ -5,14 +5,11 @@ import { awkwardTexts, BREAKDOWNS, crowd, faultsOf, NOTICES } from '../testing/n
 
 const api = await apiForFile();
 const recruiter = await api.signUp();
-await api.addArtists(
-  ...crowd(),
-  { stageName: 'Only Kathakali', skills: ['Kathakali'] },
-  { stageName: 'Spelt Long', skills: ['Kathak dance'] },
-);
+await api.addArtists(...crowd());
 const interpret = async (text) => (await recruiter.post('/artists/interpret', { text })).body;
 const readBreakdown = (text) => recruiter.post('/breakdowns/read', { text });
-const search = async (params) => (await recruiter.get(`/artists?${new URLSearchParams(params)}`)).body;
+const search = async (params) =>
+  (await recruiter.get(`/artists?${new URLSearchParams(params)}`)).body;
 
 // These ask for a skill in words that the reader takes for a wish, or name one in passing.
 const MISREAD = ['u3-r17', 'u4-r02', 'u4-r19'];
@@ -44,7 +41,13 @@ test('one language and either of two others', async () => {
 });
 
 test('a skill is that skill in any spelling, and an unknown name is nobody', async () => {
-  const names = (await search((await interpret('kathak')).params)).items.map((each) => each.stageName);
+  await api.addArtists(
+    { stageName: 'Only Kathakali', skills: ['Kathakali'] },
+    { stageName: 'Spelt Long', skills: ['Kathak dance'] },
+  );
+  const names = (await search((await interpret('kathak')).params)).items.map(
+    (each) => each.stageName,
+  );
   expect(names).toContain('Spelt Long');
   expect(names).not.toContain('Only Kathakali');
   expect((await search((await interpret('Xanthippe Qwyzzle')).params)).total).toBe(0);
@@ -62,20 +65,50 @@ Shoot 12-14 March
 Rs 5,000 per day
 Apply by 20 February`);
   await api.setTime();
-  const terms = { city: 'Pune', languages: ['mr'], payNote: 'Rs 5,000 per day', deadline: '2027-02-20', workStart: '2027-03-12', workEnd: '2027-03-14' };
+  const terms = {
+    city: 'Pune',
+    languages: ['mr'],
+    payNote: 'Rs 5,000 per day',
+    deadline: '2027-02-20',
+    workStart: '2027-03-12',
+    workEnd: '2027-03-14',
+  };
   expect(body).toMatchObject({
     title: 'Paper Boats',
     roles: [
-      { call: { ...terms, title: 'Asha', categoryId: 'actor', gender: 'female', ageMin: 30, ageMax: 35, openings: 1 } },
-      { call: { ...terms, title: 'Dancers', categoryId: 'dancer', gender: 'any', heightMin: 168, openings: 4 } },
+      {
+        call: {
+          ...terms,
+          title: 'Asha',
+          categoryId: 'actor',
+          gender: 'female',
+          ageMin: 30,
+          ageMax: 35,
+          openings: 1,
+        },
+      },
+      {
+        call: {
+          ...terms,
+          title: 'Dancers',
+          categoryId: 'dancer',
+          gender: 'any',
+          heightMin: 168,
+          openings: 4,
+        },
+      },
     ],
   });
   const project = await recruiter.post('/projects', { title: body.title });
-  const call = await recruiter.post('/calls', { ...body.roles[0].call, projectId: project.body.id });
+  const call = await recruiter.post('/calls', {
+    ...body.roles[0].call,
+    projectId: project.body.id,
+  });
   expect(call.body).toMatchObject({ title: 'Asha', status: 'draft' });
 });
 
 test('any text within the limit is read, and a longer one refused', async () => {
-  for (const text of awkwardTexts(MAX_BREAKDOWN_LENGTH)) expect((await readBreakdown(text)).status).toBe(200);
+  for (const text of awkwardTexts(MAX_BREAKDOWN_LENGTH))
+    expect((await readBreakdown(text)).status).toBe(200);
   expect((await readBreakdown('a'.repeat(MAX_BREAKDOWN_LENGTH + 1))).status).toBe(422);
 }, 60_000);

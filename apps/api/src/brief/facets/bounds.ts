@@ -60,7 +60,9 @@ export function measureFinder(value: string, label: string, unit: string) {
       return {
         start,
         end,
-        comparison: groups.second ? 'range' : (stated?.[0] ?? (groups.between === 'from' ? 'atLeast' : 'exactly')),
+        comparison: groups.second
+          ? 'range'
+          : (stated?.[0] ?? (groups.between === 'from' ? 'atLeast' : 'exactly')),
         first: groups.first ?? '',
         second: groups.second,
         isLabelled: Boolean(groups.label1 ?? groups.label2),

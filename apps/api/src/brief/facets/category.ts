@@ -88,7 +88,8 @@ function standingOfTrade(statement: Statement, span: Span, trade: Trade): number
   // The opening words say whom a notice is for, whatever their verb: "is adding a comedian".
   const isIntroduced =
     statement.tokens[0].from < OPENING_LENGTH &&
-    INTRODUCED.test(before) && !/^(?:s?he|her|his)\b/.test(statement.keyAt(0)) &&
+    INTRODUCED.test(before) &&
+    !/^(?:s?he|her|his)\b/.test(statement.keyAt(0)) &&
     !/^(?:is|are|has|have|was|will)\b/.test(after) &&
     !/\b(?:im|am|are|were|is) an? (?:\S+ )?$/.test(`${before} `);
   return standing === STANDING.passing && trade.category !== 'actor' && !isIntroduced

@@ -226,7 +226,9 @@ export function decideGenders(
     if (isForAll) top = ofProject;
   }
   // "Female" outweighs the "boy" of a title, unless they are offered together.
-  const formal = top.filter((each) => each.genders === GENDERS || IS_FORMAL.test(each.statement.keys(each)));
+  const formal = top.filter(
+    (each) => each.genders === GENDERS || IS_FORMAL.test(each.statement.keys(each)),
+  );
   if (formal.length > 0) top = formal;
   const [first] = top;
   if (!first) return [];

@@ -2,7 +2,7 @@ import { everydayLanguageNamed } from '../../reference/languages';
 import { isDemanded, stanceOf, type Stance } from '../structure/stance';
 import { STANDING, standingOf } from '../structure/standing';
 import type { Statement } from '../structure/statement';
-import { isOrdinary } from '../text/english';
+import { isFiller, isGlue, isOrdinary } from '../text/english';
 import { endsWith, holds, startsWith, type Span } from '../text/sentence';
 import { FEMALE_PART, GENDERED, MALE_PART, SPOKEN_PRODUCTION } from '../text/words';
 import { gather, type Abilities, type Ability } from './abilities';
@@ -71,7 +71,12 @@ function stanceOfLanguage(
   const stance = stanceOf(statement, span, 2);
   if (stance && stance !== 'must') return stance;
   // "Speaks English with a Russian accent" is about the accent.
-  if (/^with (?:\S+ ){1,4}accent/.test(after) && !isDemanded(statement, span) && /speaks$/.test(before)) return 'ofWork';
+  if (
+    /^with (?:\S+ ){1,4}accent/.test(after) &&
+    !isDemanded(statement, span) &&
+    /speaks$/.test(before)
+  )
+    return 'ofWork';
   const isOfTrade = trades.some(
     ({ start, standing }) =>
       standing >= STANDING.passing &&
@@ -118,8 +123,10 @@ function stanceOfLanguage(
 }
 
 export function findLanguages(statement: Statement, trades: TradeFinding[]): LanguageFinding[] {
-  const mentions = statement.lookUp(MAX_NAME_WORDS, (keys) =>
-    /\d/.test(keys) ? undefined : everydayLanguageNamed(keys),
+  const mentions = statement.lookUp(MAX_NAME_WORDS, (keys, { start, end }) =>
+    /\d/.test(keys) || isFiller(statement.keyAt(start)) || isGlue(statement.keyAt(end - 1))
+      ? undefined
+      : everydayLanguageNamed(keys),
   );
   const lists: (typeof mentions)[] = [];
   for (const mention of mentions) {

@@ -45,7 +45,9 @@ const OF_EXPERIENCE = startsWith(
   '(?:of )?(?:(?!old|with|no )[^ ,]+ ){0,3}(?:experience|exp)|in the (?:industry|business|field)|(?:as an?|of professional|working|professionally|behind the|on set|(?:of |in )?(?:editing|cutting|shooting|styling|writing|directing|hosting|anchoring|performing|gigging))',
 );
 const AFTER_EXPERIENCE = endsWith('(?:experience|exp|experienced)(?: of| [,:-])?');
-const OF_TRAINING = startsWith('(?:of )?(?!(?:of )?professional)(?:[^ ,]+ ){0,2}(?:training|practice|study)');
+const OF_TRAINING = startsWith(
+  '(?:of )?(?!(?:of )?professional)(?:[^ ,]+ ){0,2}(?:training|practice|study)',
+);
 const levelAfter = (years: number) => (years < 2 ? 0 : years < 5 ? 1 : 2);
 
 /** "5+ years of experience" is a level, and must be taken before it passes for an age. */
@@ -60,7 +62,8 @@ export function findYearsOfExperience(statement: Statement): LevelFinding[] {
     if (OF_TRAINING.test(after)) statement.take(measure);
     // In a notice for crew, "3+ years" with no more said is never an age.
     const isTooFewForAnAge =
-      comparison === 'atLeast' && statement.keyAt(measure.start) !== 'from' &&
+      comparison === 'atLeast' &&
+      statement.keyAt(measure.start) !== 'from' &&
       Number(first) <= 10 &&
       statement.zones[measure.start] === undefined &&
       !/\b(?:kids?|child\w*|boys?|girls?)\b/.test(statement.keys(statement.whole));

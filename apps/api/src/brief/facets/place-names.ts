@@ -3,7 +3,7 @@ import { cityNamed, isArea, largeCityNames, largestPopulationIn } from '../../re
 import { everydayLanguageNamed } from '../../reference/languages';
 import type { Knowledge } from '../knowledge';
 import type { Statement } from '../structure/statement';
-import { isFiller, isOrdinary } from '../text/english';
+import { isFiller, isGlue, isOrdinary } from '../text/english';
 import { endsWith, startsWith, type Span } from '../text/sentence';
 import { nearestSpelling } from '../text/spelling';
 
@@ -119,12 +119,21 @@ function placeAt(
 ): Omit<PlaceName, 'start'> | undefined {
   if (/\d/.test(name) || isFiller(name) || /^(?:an?|and|or|in|at|to|for|with|is) /.test(name))
     return undefined;
+  // Most of a notice is everyday words in lower case, which are not worth looking up.
+  const isProse =
+    !statement.isTyped &&
+    !statement.startsUpperCase(span.start) &&
+    isOrdinary(statement.keyAt(span.start)) &&
+    !/^(?:new|san|cape|long|ho)$/.test(statement.keyAt(span.start));
+  if (isProse || isGlue(statement.keyAt(span.end - 1))) return undefined;
   const match = cityNamed(name);
   if (!match && name.includes(' ')) return undefined;
   const before = statement.before(span);
   const hasTail = TAIL.test(statement.after(span));
   const isLabelled = statement.label === 'place' || statement.label === 'home';
-  const isListed = /^(?:or|and|\/)$/.test(statement.keyAt(span.start - 1)) && cityNamed(statement.keyAt(span.start - 2))?.isOwnName;
+  const isListed =
+    /^(?:or|and|\/)$/.test(statement.keyAt(span.start - 1)) &&
+    cityNamed(statement.keyAt(span.start - 2))?.isOwnName;
   const isCued = isListed || (CUE.test(before) && !NOT_WHERE.test(before)) || hasTail || isLabelled;
   if (!match) {
     const meant = misspeltAt(statement, name, isCued, knowledge);

@@ -2,7 +2,7 @@ import { isArea } from '../../reference/cities';
 import { everydayLanguageNamed } from '../../reference/languages';
 import type { Knowledge } from '../knowledge';
 import type { Statement } from '../structure/statement';
-import { isFiller, isOrdinary } from '../text/english';
+import { isFiller, isGlue, isOrdinary } from '../text/english';
 import { endsWith, oneOf, startsWith, type Span } from '../text/sentence';
 import { NOT_A_LANGUAGE } from './language';
 import type { Skill, SkillIndex } from './skill-index';
@@ -111,7 +111,10 @@ export function skillMentions(statement: Statement, knowledge: Knowledge, onlyLo
   return statement.lookUp(MAX_SKILL_WORDS, (keys, span) => {
     const first = statement.keyAt(span.start);
     const isLong = span.end - span.start > 1;
-    if (isLong !== onlyLong || (isLong && /^(?:and|or|the|in|of|to|for|with)$/.test(first)))
+    if (
+      isLong !== onlyLong ||
+      (isLong && ((isGlue(first) && first !== 'a') || isGlue(statement.keyAt(span.end - 1))))
+    )
       return undefined;
     // "Urdu diction" asks for the language, and "French horn" does not.
     const isLanguage =

@@ -73,7 +73,13 @@ function stanceOfSkill(
   // Artists seldom list their equipment, so those who have not are not ruled out.
   if (span.found.id === 'homestudio' && !statement.isTyped) return 'nice';
   // "Plays guitar at the barbecue" tells of the character.
-  if (!statement.isTyped && /^(?:plays|sings|knows|loves)$/.test(before) && after && !isDemanded(statement, span)) return 'nice';
+  if (
+    !statement.isTyped &&
+    /^(?:plays|sings|knows|loves)$/.test(before) &&
+    after &&
+    !isDemanded(statement, span)
+  )
+    return 'nice';
   if (zone === 'job') return KIND_OF_JOB.test(keys) ? undefined : 'ofWork';
   if (zone === 'terms' || zone === 'character')
     return stance && isDemanded(statement, span) && !isEveryday ? stance : undefined;

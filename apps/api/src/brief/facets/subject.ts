@@ -25,8 +25,21 @@ export function mayBeTheirs({ statement, start }: Finding, categories: Categorie
   const mention = categories.mentions.findLast(
     (each) => each.statement === statement && each.start <= start + 4,
   );
-  const since = statement.keys({ start: mention?.end ?? 0, end: start }).replace(RETURNS_TO_ARTIST, '');
-  const outsideAsides = statement.tokens.filter((_, at) => at >= (mention?.end ?? 0) && at < start && !statement.zones[at]);
-  const namesOthers = statement.zones.slice(mention?.end ?? 0, start).some(Boolean) && OTHER_PEOPLE.test(since);
-  return !namesOthers && !BRINGS_IN_ANOTHER.test(outsideAsides.map(({ key }) => key).join(' ').replace(RETURNS_TO_ARTIST, ''));
+  const since = statement
+    .keys({ start: mention?.end ?? 0, end: start })
+    .replace(RETURNS_TO_ARTIST, '');
+  const outsideAsides = statement.tokens.filter(
+    (_, at) => at >= (mention?.end ?? 0) && at < start && !statement.zones[at],
+  );
+  const namesOthers =
+    statement.zones.slice(mention?.end ?? 0, start).some(Boolean) && OTHER_PEOPLE.test(since);
+  return (
+    !namesOthers &&
+    !BRINGS_IN_ANOTHER.test(
+      outsideAsides
+        .map(({ key }) => key)
+        .join(' ')
+        .replace(RETURNS_TO_ARTIST, ''),
+    )
+  );
 }

@@ -1,11 +1,5 @@
 import type { Findings, ReadLine } from '../findings';
-import {
-  describesSomebody,
-  hasAge,
-  hasGender,
-  namesATrade,
-  type Shape,
-} from './heads';
+import { describesSomebody, hasAge, hasGender, namesATrade, type Shape } from './heads';
 
 /** The lines of one role. */
 export interface Block {
@@ -197,7 +191,11 @@ function realRoles(blocks: Block[], lines: ReadLine[]) {
     const isLikeOthers = lookingLike(lookOf(block)) > 1;
     const hasTheirForm =
       head.form !== undefined && formedLike(head.form) > 1 && block.shape === 'named';
-    const isPreamble = at === 0 && blocks.length > 2 && block.shape === 'named' && blocks.slice(1).every(({ shape }) => shape === 'heading');
+    const isPreamble =
+      at === 0 &&
+      blocks.length > 2 &&
+      block.shape === 'named' &&
+      blocks.slice(1).every(({ shape }) => shape === 'heading');
     if (isPreamble) return false;
     if (has([head], hasAge) && (head.marker || !isBulleted || at > 0)) return true;
     if (isBulleted && !head.marker) return at > 0 && has(own, hasAge);
@@ -227,6 +225,10 @@ export function roleBlocks(lines: ReadLine[]): Block[] {
   const roles = realRoles(blocks, lines);
   // Two lines of one paragraph that look nothing alike tell of one role.
   const [first, second] = roles.map(({ lines: [head] }) => head);
-  const isOne = roles.length === 2 && !second.opensParagraph && !second.marker && (roles[0].shape !== roles[1].shape || first.form !== second.form);
+  const isOne =
+    roles.length === 2 &&
+    !second.opensParagraph &&
+    !second.marker &&
+    (roles[0].shape !== roles[1].shape || first.form !== second.form);
   return isOne ? [] : roles;
 }

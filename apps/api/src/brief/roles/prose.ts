@@ -64,7 +64,9 @@ export function proseAsList(lines: ReadLine[]): string | undefined {
     .filter(({ statement }) => statement.label !== 'age');
   const [starts] = [true, false]
     .map((byAge) => {
-      const anchors = all.flatMap((findings) => anchorsOf(findings, byAge)).slice(0, MAX_BREAKDOWN_ROLES);
+      const anchors = all
+        .flatMap((findings) => anchorsOf(findings, byAge))
+        .slice(0, MAX_BREAKDOWN_ROLES);
       const kinds = anchors.map((each) => each.statement.keys(each).replace(/s$/, ''));
       const distinct = byAge ? anchors : anchors.filter((_, at) => kinds.indexOf(kinds[at]) === at);
       return distinct.flatMap((anchor, at) => {

@@ -48,7 +48,10 @@ const keysOf = ({ statement }: Findings) => statement.keys(statement.whole);
 /** "Dancers must bring heels" and "Meera must swim" stand apart, but are not said of everyone. */
 function addresseesOf(findings: Findings, blocks: Block[]) {
   const keys = ` ${keysOf(findings)} `;
-  if (!/\b(?:must|should|needs?|have to|roles?|characters?|nos?|except|apart|other than)\b/.test(keys)) return blocks;
+  if (
+    !/\b(?:must|should|needs?|have to|roles?|characters?|nos?|except|apart|other than)\b/.test(keys)
+  )
+    return blocks;
   const numbers = /\b(?:roles?|characters?|nos?) ((?:\d\d? (?:, |and |- )?)+)/
     .exec(keys)?.[1]
     .match(/\d+/g);
@@ -108,7 +111,8 @@ export function rolesOf(all: ReadLine[], most: number): Role[] {
     .filter((findings) => !claimed.has(findings))
     .map((findings) => ({ findings, addressees: addresseesOf(findings, blocks) }));
   const untraded = blocks.filter(({ lines: own }) => !has(own, asksForATrade));
-  const isInACast = (block: Block) => untraded.length * 2 + Number(untraded.includes(block)) > blocks.length;
+  const isInACast = (block: Block) =>
+    untraded.length * 2 + Number(untraded.includes(block)) > blocks.length;
   return blocks.map((block, at) => ({
     lines: block.lines,
     hasHead: true,

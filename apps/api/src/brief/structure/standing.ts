@@ -66,7 +66,9 @@ export function standingOf(statement: Statement, span: Span): number {
   const isBare = `${inClause} ${after}`.trim().split(' ').length <= 3;
   const isInAStory =
     !isSeeking && !isBare && NARRATES.test(statement.keys({ start: 0, end: span.start }));
-  return isInAStory && !(statement.opensLine && DESCRIBING_LABELS.has(statement.label)) ? STANDING.passing : STANDING.stated;
+  return isInAStory && !(statement.opensLine && DESCRIBING_LABELS.has(statement.label))
+    ? STANDING.passing
+    : STANDING.stated;
 }
 
 const SEEKS = holds(SEEKING);

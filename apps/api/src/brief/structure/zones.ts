@@ -32,9 +32,10 @@ const ABOUT_ARTIST = startsWith(
   '(?:also |really |genuinely )?(?:can|could|must|should|knows?|speaks?|understands?|looks?|lives?|identif\\w+|sounds?|plays?|sings?|swims?|dances?|rides?|' +
     'reads?|speciali[sz]es?|ha(?:s|ve)|is|are)',
 );
+const IS_SOMEBODY = oneOf(`${GENDERED}|${RELATIVE}|${BILLING}|young(?:er)?|old(?:er)?|\\d.*`);
 const SEEKS = holds(SEEKING);
 const OFFERS = holds(
-  'jobs?|gig|work|opportunity|opening|vacancy|position|role|part|contract|spot|slot|place|room',
+  'jobs?|gig|commission|work|opportunity|opening|vacancy|position|role|part|contract|spot|slot|place|room',
 );
 const JUST_SOUGHT = endsWith(SEEKING);
 
@@ -117,7 +118,7 @@ const OPENERS: Opener[] = [
   },
   {
     pattern: phrase(
-      '(?<!would |id |wed |d )like(?= (?:an?|the|[a-z]+ [a-z]+))|think|similar to|resembling|(?:directed|produced|written|created|led|choreographed) by|starring|dreams of|wants to (?:be|become)|used to be|was once',
+      '(?<!would |id |wed |d )like(?= (?:an?|the|[a-z]+ [a-z]+))|think|similar to|resembling|(?:directed|produced|written|created|led|choreographed) by|starring|dreams of|wants to (?:be|become)|used to be|was once|once(?= an? )|formerly',
     ),
     open: (statement, { end }) => ['story', toClauseEnd(statement, end)],
   },
@@ -141,9 +142,7 @@ const OPENERS: Opener[] = [
         next === statement.keyAt(span.end) &&
         isOrdinary(next) &&
         !statement.startsUpperCase(span.end);
-      const isPerson = new RegExp(
-        `^(?:${GENDERED}|${RELATIVE}|${BILLING}|young(?:er)?|old(?:er)?|\\d.*)$`,
-      ).test(next);
+      const isPerson = IS_SOMEBODY.test(next);
       if ((playsMusic || isBareThing) && !isPerson) return undefined;
       return ['character', toCharacterEnd(statement, span.end)];
     },
@@ -161,7 +160,12 @@ const OPENERS: Opener[] = [
           /^(?:someone|anyone|those|people|wom[ae]n|men|girls|boys|kids)\b/.test(
             statement.keys(statement.whole),
           ));
-      if (isOfArtist && (statement.isTyped || SEEKS.test(statement.before(span)) || ABOUT_ARTIST.test(statement.after(span))))
+      if (
+        isOfArtist &&
+        (statement.isTyped ||
+          SEEKS.test(statement.before(span)) ||
+          ABOUT_ARTIST.test(statement.after(span)))
+      )
         return undefined;
       return ['story', toSentenceEnd(statement, span.end)];
     },
@@ -169,15 +173,15 @@ const OPENERS: Opener[] = [
   {
     pattern: phrase(
       `opposite|alongside|behind|accompany(?:ing)?|(?:${RELATIVE})(?= (?:of|to) (?!play|be ))|(?:with|under|by|join|joining|including|featuring)(?= (?:${ARTICLE}|\\d|${GENDERED}|children|kids) )|` +
-        `(?<!in |^ )(?:her|his|their)(?! (?:early|mid|late|teens|\\d0s|own|age))|audiences?|listeners|viewers|readers|guests|attendees|passengers|delegates|customers|(?<!cast |ensemble |crew |company |new )members|patients|contributors|celebrity(?! (?:stylist|makeup|make|photo|styling))|doubling|aimed at|target(?:ed|ing|s)?|reach|suitable for|followers|teach(?:ing)?|married to|in love with`,
+        `(?<!in |^ )(?:her|his|their)(?! (?:early|mid|late|teens|\\d0s|own|age))|audiences?|listeners|viewers|readers|guests|attendees|passengers|visitors|delegates|customers|(?<!cast |ensemble |crew |company |new )members|patients|contributors|celebrity(?! (?:stylist|makeup|make|photo|styling))|doubling|aimed at|target(?:ed|ing|s)?|reach|suitable for|followers|teach(?:ing)?|married to|in love with`,
     ),
     open(statement, span) {
       const end = toClauseEnd(statement, span.end + Number(statement.keyAt(span.end) === ':'));
       // The bracket of "our lead (42)" is theirs too.
       const hasBracket =
         statement.text({ start: end, end: end + 1 }) === '(' &&
-        /^(?:\d|age)/.test(statement.keyAt(end + 1)) &&
-        !/^(?:with|by|under|of|her|his)$/.test(statement.keyAt(span.start));
+        /^(?:\d|age|(?:fe)?male)/.test(statement.keyAt(end + 1)) &&
+        !/^(?:with|by|under|of)$/.test(statement.keyAt(span.start));
       return ['other', hasBracket ? toClauseEnd(statement, end + 1) : end];
     },
   },
@@ -185,7 +189,10 @@ const OPENERS: Opener[] = [
     pattern: phrase(
       '(?<=^ )(?:the |our )?(?:audience|crowd|guests|viewers|listeners)|(?<=^ )(?:our(?! ideal)|my|the(?= (?:client|star|brand|couple|band|director|producer|customer)))(?= (?:[^ ,]+ ){1,3}(?:is|are|has|have|was) (?!looking|seeking|casting|hiring|after|auditioning|in need|in search|an? (?:opening|vacancy)))',
     ),
-    open: (statement, { end }) => ['other', until(statement, end, (_, rest) => /^(?:must|should) /.test(rest))],
+    open: (statement, { end }) => [
+      'other',
+      until(statement, end, (_, rest) => /^(?:must|should) /.test(rest)),
+    ],
   },
   {
     pattern: phrase(
@@ -203,8 +210,8 @@ const OPENERS: Opener[] = [
   },
 ];
 
-function zoneOfLabel({ label, opensLine }: Statement): Zone | undefined {
-  if (label === 'story') return 'story';
+function zoneOfLabel({ label, opensLine, tokens }: Statement): Zone | undefined {
+  if (label === 'story') return opensLine || tokens[0].key !== 'we' ? 'story' : undefined;
   if (label === 'character' && opensLine) return 'character';
   if (label === 'look') return 'other';
   if (label === 'title') return 'job';
