@@ -70,7 +70,7 @@ export const SCREENS: Record<string, (records: Records) => Visit> = {
       [/^View photo 1/, '1 of 2'],
     ],
   }),
-  compare: () => ({ url: '/compare?ids=asha,kabir,long', shows: 'Kabir Shah' }),
+  compare: () => ({ url: '/compare?a=asha&b=kabir&c=long', shows: 'Kabir Shah' }),
   'saved-searches': () => ({
     url: '/saved-searches',
     shows: 'Kathak dancers',
