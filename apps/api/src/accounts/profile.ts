@@ -9,7 +9,7 @@ import type { Core } from '../core';
 import type { Db } from '../db/database';
 import { businessProfiles, recruiters } from '../db/schema';
 import { HttpError, invalid, unauthorized } from '../http/errors';
-import { holdUploads } from '../media/access';
+import { holdsUploadsOf } from '../media/access';
 import { mediaUrl, type Site } from '../media/urls';
 
 const MAX_PUSH_TOKENS = 20;
@@ -43,7 +43,7 @@ export async function readMe({ db, settings }: Core, site: Site, recruiterId: st
 }
 
 async function holdLogo(tx: Db, recruiterId: string, logoPath?: string | null) {
-  if (logoPath && !(await holdUploads(tx, recruiterId, [logoPath])).has(logoPath)) {
+  if (logoPath && !(await holdsUploadsOf(tx, recruiterId, 'image', [logoPath]))) {
     throw invalid({ logoPath: 'Choose the logo again.' });
   }
 }

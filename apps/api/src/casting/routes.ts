@@ -6,6 +6,7 @@ import { callRoutes } from './calls/routes';
 import { decisionRoutes } from './candidates/routes';
 import { inviteRoutes } from './invites/routes';
 import { projectRoutes } from './projects/routes';
+import { requestRoutes } from './requests/routes';
 import { shortlistRoutes } from './shortlist/routes';
 import { slotRoutes } from './slots/routes';
 
@@ -15,6 +16,7 @@ const SUBJECTS: Routes<NeedsSortKeys>[] = [
   applicationRoutes,
   shortlistRoutes,
   inviteRoutes,
+  requestRoutes,
   slotRoutes,
   decisionRoutes,
   artistSideRoutes,

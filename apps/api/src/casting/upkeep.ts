@@ -1,7 +1,7 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Core } from '../core';
 import { queryRows, type Db } from '../db/database';
-import { artistFeed, calls, events, invites, slots } from '../db/schema';
+import { artistFeed, calls, events, invites, requests, slots } from '../db/schema';
 import { lockOwner } from '../records';
 import { callHasLapsed, callIsOpen, inviteHasLapsed, slotIsOver, slotIsToCome } from './status';
 
@@ -56,7 +56,7 @@ export async function forgetOldEvents({ db }: Core) {
     and not exists (select from artist_feed where event_id = events.id)`);
 }
 
-/** Closes a departing recruiter's calls and cancels their future slots. */
+/** Closes a departing recruiter's calls and cancels their open requests and future slots. */
 export async function windDownRecruiter(tx: Db, recruiterId: string) {
   await tx
     .update(calls)
@@ -66,4 +66,8 @@ export async function windDownRecruiter(tx: Db, recruiterId: string) {
     .update(slots)
     .set({ status: 'cancelled' })
     .where(and(eq(slots.recruiterId, recruiterId), slotIsToCome));
+  await tx
+    .update(requests)
+    .set({ status: 'cancelled' })
+    .where(and(eq(requests.recruiterId, recruiterId), eq(requests.status, 'sent')));
 }

@@ -54,6 +54,15 @@ const CLASHES = sql<
     and other.id <> candidates.id and stage_rank(other.stage) > 0 and production.status <> 'archived'
     and not lower_inf(days) and days && ${workingDays('calls')}) end`;
 
+const overAnswers = (total: SQL) => sql<number>`(select coalesce(${total}, 0)::int from requests
+  where ${ofCandidate('requests')} and requests.status = 'answered'
+    and (select visible from artists where artists.id = requests.artist_id))`;
+
+const ANSWERS = {
+  answeredRequests: overAnswers(sql`count(*)`),
+  takeCount: overAnswers(sql`sum(cardinality(take_paths))`),
+};
+
 const ofProject = eq(projects.id, candidates.projectId);
 const ofCall = eq(calls.id, candidates.callId);
 
@@ -78,6 +87,7 @@ export async function readRows(core: Core, viewer: Viewer, ids: SQL) {
           and other.call_id is not null and stage_rank(other.stage) > 0
           and other.project_id not in ${archivedProjects(recruiterId)})`,
       needs: ROLE_NEEDS,
+      ...ANSWERS,
       place: CALL_PLACE,
       business: { lat: businessProfiles.lat, lng: businessProfiles.lng },
     })

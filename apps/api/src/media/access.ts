@@ -1,6 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { queryRows, type Db } from '../db/database';
 import { media } from '../db/schema';
+import { isKind, type MediaKind } from './formats';
 
 export const isAmong = (paths: string[]) => sql`${media.path} = any(${sql.param(paths)}::text[])`;
 
@@ -12,6 +13,12 @@ export async function holdUploads(tx: Db, uploader: string, paths: string[]) {
     .where(and(isAmong(paths), eq(media.uploader, uploader)))
     .for('key share');
   return new Set(held.map(({ path }) => path));
+}
+
+/** `holdUploads`, for files that must all be the uploader's and of one kind. */
+export async function holdsUploadsOf(tx: Db, uploader: string, kind: MediaKind, paths: string[]) {
+  const held = await holdUploads(tx, uploader, paths);
+  return paths.every((path) => held.has(path) && isKind(path, kind));
 }
 
 /** What was found out about each of these videos when it was stored. */

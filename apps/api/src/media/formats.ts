@@ -1,3 +1,4 @@
+import { MAX_SIDES_MB } from '@callboard/contract';
 import { fileTypeFromFile } from 'file-type';
 
 const MEGABYTE = 1024 * 1024;
@@ -15,6 +16,12 @@ export const KINDS = {
     advice: 'an MP4, MOV or WebM video',
     maxBytes: 500 * MEGABYTE,
     storedAs: 'mp4',
+  },
+  document: {
+    accepts: ['pdf'],
+    advice: 'a PDF',
+    maxBytes: MAX_SIDES_MB * MEGABYTE,
+    storedAs: 'pdf',
   },
 };
 export type MediaKind = keyof typeof KINDS;

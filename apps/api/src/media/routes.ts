@@ -5,7 +5,7 @@ import type { Routes } from '../http/routes';
 import { countUnusedUploads, mayServe } from './access';
 import { allowTransfers, receiveUpload, sendMedia } from './transfer';
 
-const MAX_UNUSED_LOGOS = 100;
+const MAX_UNUSED_UPLOADS = 100;
 
 export const mediaRoutes: Routes = async (app, { context }) => {
   await allowTransfers(app, context);
@@ -15,10 +15,10 @@ export const mediaRoutes: Routes = async (app, { context }) => {
   };
 
   app.post('/media', { schema }, async (request, reply) => {
-    if ((await countUnusedUploads(context.db, request.recruiterId)) >= MAX_UNUSED_LOGOS) {
-      throw tooFast('You have uploaded too many images today. Try again tomorrow.');
+    if ((await countUnusedUploads(context.db, request.recruiterId)) >= MAX_UNUSED_UPLOADS) {
+      throw tooFast('You have uploaded too many files today. Try again tomorrow.');
     }
-    return reply.code(201).send(await receiveUpload(context, reply, ['image']));
+    return reply.code(201).send(await receiveUpload(context, reply, ['image', 'document']));
   });
 
   app.post('/artist-app/media', { schema, config: { access: 'artist-app' } }, async (_, reply) =>

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { stat } from 'node:fs/promises';
+import { copyFile, stat } from 'node:fs/promises';
+import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import type { Core } from '../core';
 import { media } from '../db/schema';
@@ -15,6 +16,7 @@ export const IMPORT = 'import';
 const CONVERTERS: Record<MediaKind, (job: Job) => Promise<Facts>> = {
   image: convertImage,
   reel: convertVideo,
+  document: ({ source, folder }) => copyFile(source, join(folder, 'full')).then(() => ({})),
 };
 
 export interface StoredMedia extends Facts {

@@ -11,7 +11,7 @@ import { callerOf } from '../http/access';
 import { HttpError, invalid, notFound, tooLarge } from '../http/errors';
 import { createOnce } from '../http/idempotency';
 import { inScratchFolder, mediaDir, shelfPath } from './files';
-import { KINDS, MediaRefusal, overByteLimit, type MediaKind } from './formats';
+import { isKind, KINDS, MediaRefusal, overByteLimit, type MediaKind } from './formats';
 import { storeMedia } from './store';
 import { discardMedia } from './sweep';
 import { mediaUrl, parseFileName } from './urls';
@@ -87,5 +87,7 @@ export async function sendMedia(
 ) {
   const file = parseFileName(name);
   if (!file || !(await mayServe(file.path))) throw notFound('This file is no longer available.');
+  // A document is stored as it came, so it never opens as one of this site's pages.
+  if (isKind(file.path, 'document')) reply.header('content-disposition', 'attachment');
   return reply.header('cache-control', cacheControl).sendFile(shelfPath(file.path, file.size));
 }

@@ -23,3 +23,7 @@ export const mediaUrl = (site: Site, path: string, size: ImageSize = 'full') =>
 /** Names the artist, so that the URL dies with their profile even if others share the file. */
 export const artistMediaUrl = (site: Site, artistId: string, path: string, size: ImageSize) =>
   `${mediaUrl(site, path, size)}?artist=${encodeURIComponent(artistId)}`;
+
+/** Sides and takes are served only through their request. */
+export const requestFileUrl = (site: Site, requestId: string, path: string, size: ImageSize) =>
+  `${site.protocol}://${site.host}/api/requests/${encodeURIComponent(requestId)}/files/${fileName(path, size)}`;

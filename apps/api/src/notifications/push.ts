@@ -20,6 +20,7 @@ export const TOGGLES: Record<Notification['kind'], keyof NotifyPrefs> = {
   application: 'applications',
   invite_response: 'responses',
   slot_response: 'responses',
+  request_response: 'responses',
   message: 'messages',
 };
 

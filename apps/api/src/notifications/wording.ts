@@ -11,6 +11,9 @@ const PREDICATES: Partial<Record<EventKind, (detail: Row['detail']) => string>> 
   invite_declined: ({ role }) => `declined your invite for ${role}`,
   slot_confirmed: ({ role, type }) => `confirmed the ${type} for ${role}`,
   slot_declined: ({ role, type }) => `declined the ${type} for ${role}`,
+  request_answered: ({ role, takes }) =>
+    `${takes ? 'sent a self-tape' : 'answered your questions'} for ${role}`,
+  request_declined: ({ role }) => `declined your request for ${role}`,
   message_received: () => 'sent you a message',
 };
 

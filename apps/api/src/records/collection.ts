@@ -70,12 +70,14 @@ export function collection<Item>(
       );
     },
 
-    remove(rule: Rule<[id: string], void>) {
+    /** `afterwards` runs once the removal has committed. */
+    remove(rule: Rule<[id: string], void>, afterwards?: () => Promise<void>) {
       app.delete<One>(
         `${path}/:id`,
         { schema: { params, response: { 200: acknowledged } } },
         async (request) => {
           await db.transaction((tx) => rule(tx, request.recruiterId, request.params.id));
+          await afterwards?.();
           return OK;
         },
       );

@@ -4,6 +4,7 @@ import { maskContacts } from '../artists/mask-contacts';
 import type { Db } from '../db/database';
 import { artists } from '../db/schema';
 import { conflict, HttpError, notFound } from '../http/errors';
+import { sentenceFor } from '../http/refusals';
 
 /** What an action did for one artist: the record that it made, or why it made none. */
 export type Outcome = { artistId: string; id: string } | { artistId: string; code: SkipCode };
@@ -14,6 +15,9 @@ export const REFUSALS: Record<SkipCode, () => HttpError> = {
     conflict('already_invited', 'This artist already has an open invite to this call.'),
   already_shortlisted: () =>
     conflict('already_shortlisted', 'This artist is already on the shortlist.'),
+  already_asked: () => conflict('already_asked', 'This artist has yet to answer the same request.'),
+  call_closed: () => conflict('call_closed', sentenceFor('call_closed')),
+  call_not_published: () => conflict('call_not_published', sentenceFor('call_not_published')),
   too_long: () => new HttpError(422, 'too_long', 'The text would be too long. Shorten it.'),
 };
 

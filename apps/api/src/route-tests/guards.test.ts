@@ -61,6 +61,7 @@ describe('access', () => {
         "GET /health",
         "GET /media/:name",
         "GET /openapi.json",
+        "GET /requests/:id/files/:name",
         "GET /unsubscribe",
         "POST /auth/login",
         "POST /auth/register",
@@ -192,6 +193,7 @@ describe('conventions', () => {
       [
         "GET /media/:name",
         "GET /openapi.json",
+        "GET /requests/:id/files/:name",
       ]
     `);
   });
@@ -269,7 +271,7 @@ describe('privacy', () => {
 
   test('on day 28 after deletion, no table or file holds anything of the recruiter', async () => {
     const { recruiter, marker, ids } = await openStudio(api);
-    const traces = [marker, ids.recruiterId, ids.logoPath];
+    const traces = [marker, ids.recruiterId, ids.logoPath, ids.sidesPath];
     const logoFiles = async () =>
       (await allFiles()).filter((file) => file.includes(path.parse(ids.logoPath).name));
     await recruiter.post('/projects', { title: marker }, { 'idempotency-key': marker });

@@ -27,6 +27,7 @@ test('with no new contacts left, no route reaches an artist', async () => {
     expect.arrayContaining([
       '/invites',
       '/invites/bulk',
+      '/requests/bulk',
       '/slots',
       '/audition-days',
       '/messages',

@@ -31,6 +31,7 @@ const fieldValues = (studio: Studio): Record<string, unknown> => ({
   exceptId: studio.ids.slotId,
   callIds: [studio.ids.callId],
   ids: [studio.ids.candidateId],
+  requestIds: [studio.ids.requestId],
   applicationIds: [studio.ids.applicationId],
   artistId: studio.newArtistId,
   artistIds: [studio.newArtistId],

@@ -3,7 +3,9 @@ import sharp from 'sharp';
 import type { ApiClient } from '../testing/client';
 import { PROFILE } from '../testing/fixtures';
 import { mailedCodes } from '../testing/mail';
+import { A_PDF, upload } from '../testing/media-files';
 import type { TestApi } from '../testing/test-api';
+import { artistActions, askArtist } from '../testing/workflow';
 
 export const ARTIST_POINT = { lat: 19.231234, lng: 72.964321 };
 export const CONTACT_DETAILS = ['98200 12345', 'meera@artist.example'];
@@ -87,6 +89,14 @@ export async function openStudio(api: TestApi) {
   };
   await done(api.artistApp.post('/artist-app/messages', { threadId, body: `Re: ${marker}` }));
   await done(patch(`/pipeline/${ids.candidateId}`, { note: marker, rating: 'yes', backup: true }));
+  ids.sidesPath = (await upload(recruiter, '/media', A_PDF)).path;
+  const questions = [{ text: marker, kind: 'text' }];
+  const ask = { wantsTape: false, instructions: marker, sidesPath: ids.sidesPath, questions };
+  ids.requestId = (await askArtist(recruiter, callId, artistId, ask)).id;
+  await artistActions(api.artistApp).answerRequest(ids.requestId, {
+    answers: [`${stageName}, on ${contact}`],
+    note: `${stageName}, on ${contact}`,
+  });
   ids.notificationId = (await done(get('/notifications'))).items[0].id;
   return { recruiter, marker, ids, artistId, newArtistId, stageName };
 }

@@ -1,5 +1,6 @@
 import type {
   Application,
+  ArtistRequest,
   CastingCall,
   Invite,
   Message,
@@ -8,6 +9,7 @@ import type {
 } from '@callboard/contract';
 import type { ApiClient } from './client';
 import { MUMBAI } from './fixtures';
+import { sampleFile, upload } from './media-files';
 
 type Changes = Record<string, unknown>;
 
@@ -73,6 +75,23 @@ export const proposeSlot = (
   changes: Changes = {},
 ) => bodyOf<SlotWithOverlaps>(recruiter.post('/slots', { callId, artistId, ...aSlot(changes) }));
 
+/** Asks for a self-tape, due in two days, unless `changes` say otherwise. */
+export async function askArtist(
+  recruiter: ApiClient,
+  callId: string,
+  artistId: string,
+  changes: Changes = {},
+) {
+  const ask = { callId, artistIds: [artistId], dueAt: hoursFromNow(48), wantsTape: true };
+  await bodyOf(recruiter.post('/requests/bulk', { ...ask, ...changes }));
+  const open = recruiter.get(`/requests?callId=${callId}&artistId=${artistId}&status=sent`);
+  return (await bodyOf<{ items: ArtistRequest[] }>(open)).items[0];
+}
+
+/** The path of a two-second video. */
+export const uploadTake = async (artistApp: ApiClient): Promise<string> =>
+  (await upload(artistApp, '/artist-app/media', await sampleFile('iphone.mov'))).path;
+
 export const messageArtist = (recruiter: ApiClient, artistId: string, body = 'Hello') =>
   bodyOf<Message>(recruiter.post('/messages', { artistId, body }));
 
@@ -86,6 +105,10 @@ export const artistActions = (artistApp: ApiClient) => ({
     bodyOf<Application>(artistApp.patch(`/artist-app/applications/${id}`, { status: 'withdrawn' })),
   answerInvite: (id: string, status: 'accepted' | 'declined') =>
     bodyOf<Invite>(artistApp.patch(`/artist-app/invites/${id}`, { status })),
+  answerRequest: (id: string, answer: Changes) =>
+    bodyOf<ArtistRequest>(
+      artistApp.patch(`/artist-app/requests/${id}`, { status: 'answered', ...answer }),
+    ),
   answerSlot: (id: string, status: 'confirmed' | 'declined', start?: string) =>
     bodyOf<SlotWithOverlaps>(artistApp.patch(`/artist-app/slots/${id}`, { status, start })),
   reply: (threadId: string, body = 'Thank you') =>

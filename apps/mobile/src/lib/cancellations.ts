@@ -15,12 +15,15 @@ const PROMISES: Partial<Record<Stage, string>> = {
   booked: 'the booking',
 };
 
-export const hasCommitments = ({ openInvite, futureSlots }: Commitments) =>
-  openInvite !== null || futureSlots.length > 0;
+export const hasCommitments = ({ openInvite, openRequests, futureSlots }: Commitments) =>
+  openInvite !== null || openRequests > 0 || futureSlots.length > 0;
 
-const cancelledFor = ({ stage, openInvite, futureSlots }: Committed) => [
+const cancelledFor = ({ stage, openInvite, openRequests, futureSlots }: Committed) => [
   ...(stage && PROMISES[stage] ? [PROMISES[stage]] : []),
   ...(openInvite ? [`the ${openInvite.status === 'sent' ? 'unanswered' : 'accepted'} invite`] : []),
+  ...(openRequests > 0
+    ? [openRequests === 1 ? 'the unanswered request' : `${openRequests} unanswered requests`]
+    : []),
   ...futureSlots.map(
     ({ status, type, start }) => `the ${status} ${type} (${formatDateTime(start)})`,
   ),

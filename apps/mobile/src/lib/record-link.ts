@@ -3,6 +3,7 @@ import type { Notification } from '@callboard/contract';
 const ROUTES: Record<Notification['refType'], string> = {
   application: 'applications',
   invite: 'invites',
+  request: 'requests',
   slot: 'slots',
   thread: 'messages',
 };

@@ -4,6 +4,7 @@ import { application } from './application';
 import { castingCall } from './call';
 import { invite } from './invite';
 import { message, messageBody } from './message';
+import { artistRequest } from './request';
 import { plausibleInstant } from './shared';
 import { slot } from './slot';
 
@@ -34,7 +35,7 @@ export const applicationForArtist = application.omit({
   distanceKm: true,
   misses: true,
 });
-/** An invite carries it, since an invite-only call is in no list. */
+/** An invite or request carries it, since an invite-only call is in no list. */
 export const roleForArtist = castingCall.pick({
   projectTitle: true,
   description: true,
@@ -49,6 +50,13 @@ export type RoleForArtist = z.infer<typeof roleForArtist>;
 export const inviteForArtist = invite
   .omit({ artist: true, candidate: true, slot: true })
   .extend({ ...sender, role: roleForArtist.nullable() });
+export const requestForArtist = artistRequest
+  .omit({ artist: true, seen: true })
+  .extend({
+    ...sender,
+    role: roleForArtist.nullable(),
+    takes: z.array(z.object({ path: z.string() })),
+  });
 export const slotForArtist = slot.omit({ artist: true, notes: true }).extend(sender);
 export const messageForArtist = message.extend({ recruiterId: z.string(), ...sender });
 
@@ -62,6 +70,7 @@ export const inboxQuery = z.object({
 export const artistInbox = z.object({
   applications: z.array(applicationForArtist),
   invites: z.array(inviteForArtist),
+  requests: z.array(requestForArtist),
   slots: z.array(slotForArtist),
   messages: z.array(messageForArtist),
   /** Some list has older records on the next page. */

@@ -50,6 +50,8 @@ export const candidateIdOf = (callId: string, artistId: string) => `${callId}:${
 /** What rejecting or releasing the candidate would cancel. */
 export const commitments = z.object({
   openInvite: z.object({ id: z.string(), status: z.enum(['sent', 'accepted']) }).nullable(),
+  /** How many requests await their answer. */
+  openRequests: z.int(),
   /** Soonest first. */
   futureSlots: z.array(
     slot.pick({ id: true, type: true, start: true, durationMin: true, status: true }),

@@ -17,6 +17,11 @@ export const HISTORY_KINDS = [
   'invite_declined',
   'invite_cancelled',
   'invite_expired',
+  'requested',
+  'request_reminded',
+  'request_answered',
+  'request_declined',
+  'request_cancelled',
   'slot_proposed',
   'slot_moved',
   'slot_relocated',
@@ -39,7 +44,7 @@ export type EventKind =
   HistoryKind | 'application_changed' | 'slot_awaits_invite' | 'message_sent' | 'message_received';
 
 export const eventDetail = z
-  .object({ type: z.enum(SLOT_TYPES), start: instant, rating: rating.nullable() })
+  .object({ type: z.enum(SLOT_TYPES), start: instant, rating: rating.nullable(), takes: z.int() })
   .partial();
 export type EventDetail = z.infer<typeof eventDetail>;
 
@@ -47,7 +52,7 @@ export const historyEvent = z.object({
   id: z.string(),
   kind: z.enum(HISTORY_KINDS),
   at: instant,
-  /** The application, invite or slot. */
+  /** The application, invite, request or slot. */
   refId: z.string().nullable(),
   detail: eventDetail,
 });

@@ -8,6 +8,7 @@ export * from './invite';
 export * from './message';
 export * from './notification';
 export * from './project';
+export * from './request';
 export * from './shared';
 export * from './shortlist';
 export * from './slot';

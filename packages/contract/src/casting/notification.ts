@@ -5,9 +5,10 @@ export const NOTIFICATION_KINDS = [
   'application',
   'invite_response',
   'slot_response',
+  'request_response',
   'message',
 ] as const;
-export const NOTIFICATION_REF_TYPES = ['application', 'invite', 'slot', 'thread'] as const;
+export const NOTIFICATION_REF_TYPES = ['application', 'invite', 'slot', 'request', 'thread'] as const;
 
 export const notification = z.object({
   id: z.string(),
@@ -42,6 +43,7 @@ export const REFRESH_SUBJECTS = [
   'applications',
   'shortlist',
   'invites',
+  'requests',
   'slots',
   'threads',
   'notifications',

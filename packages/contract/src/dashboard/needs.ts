@@ -9,6 +9,7 @@ export const NEED_KINDS = [
   'unread_reply',
   'accepted_invite',
   'declined_slot',
+  'new_answers',
   'new_applications',
   'undecided',
   'standing_decision',
@@ -37,7 +38,7 @@ export const need = z.object({
   callId: z.string().nullable(),
   callTitle: z.string().nullable(),
   openings: z.int().nullable(),
-  /** Unread messages, new applications, undecided auditions, or openings that nobody is in the running for. */
+  /** Unread messages, new answers or applications, undecided auditions, or openings that nobody is in the running for. */
   count: z.int(),
   /** The start of the latest reply. */
   excerpt: z.string().nullable(),

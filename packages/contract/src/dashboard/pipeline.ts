@@ -81,6 +81,9 @@ export const pipelineRow = standing.extend({
   roleCount: z.int(),
   applicationId: z.string().nullable(),
   coverNote: z.string(),
+  /** How many requests they have answered for this role. */
+  answeredRequests: z.int(),
+  takeCount: z.int(),
   /** What the artist lacks of the role's needs, each fit to show. */
   misses: z.array(z.string()),
   applicationStatus: z.enum(APPLICATION_STATUSES).nullable(),

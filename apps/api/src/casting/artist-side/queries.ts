@@ -10,30 +10,33 @@ import {
   invites,
   messages,
   projects,
+  requests,
   slots,
   threads,
 } from '../../db/schema';
 import { offsetOf } from '../../http/routes';
+import type { Site } from '../../media/urls';
 import { APPLICATION_COLUMNS } from '../applications/queries';
 import { CALL_COLUMNS } from '../calls/queries';
 import { INVITE_COLUMNS } from '../invites/queries';
 import { found, onePage, pageWith } from '../../records';
+import { REQUEST_COLUMNS, sidesUrlOf } from '../requests/queries';
 import { SLOT_COLUMNS } from '../slots/queries';
 import { callIsOpen } from '../status';
 
 /** About 1 km. A call's place may be a freelancer's home. */
 const CALL_POINT_DECIMALS = 2;
 
-const companyOf = (table: 'calls' | 'invites' | 'slots' | 'messages') => ({
+const companyOf = (table: 'calls' | 'invites' | 'requests' | 'slots' | 'messages') => ({
   companyName: sql<string | null>`(select company_name from business_profiles
     where business_profiles.recruiter_id = ${sql.raw(table)}.recruiter_id)`,
 });
 
-const ROLE_OF_INVITE = sql<RoleForArtist | null>`(
+const roleOf = (table: 'invites' | 'requests') => sql<RoleForArtist | null>`(
   select json_build_object('projectTitle', projects.title, 'description', calls.description,
     'city', calls.city, 'mode', calls.mode, 'payNote', calls.pay_note, 'deadline', calls.deadline,
     'workStart', calls.work_start, 'workEnd', calls.work_end)
-  from calls join projects on projects.id = calls.project_id where calls.id = invites.call_id)`;
+  from calls join projects on projects.id = calls.project_id where calls.id = ${sql.raw(table)}.call_id)`;
 
 export function listOpenCalls(db: Db, query: PageQuery) {
   const isListed = and(callIsOpen, eq(calls.listed, true));
@@ -59,11 +62,25 @@ export const applicationsWhere = (db: Db, where: SQL) =>
 
 export const invitesWhere = (db: Db, where: SQL) =>
   db
-    .select({ ...INVITE_COLUMNS, ...companyOf('invites'), role: ROLE_OF_INVITE })
+    .select({ ...INVITE_COLUMNS, ...companyOf('invites'), role: roleOf('invites') })
     .from(invites)
     .where(where)
     .orderBy(desc(invites.sentAt), invites.id)
     .$dynamic();
+
+export const requestsWhere = (db: Db, where: SQL) =>
+  db
+    .select({ ...REQUEST_COLUMNS, ...companyOf('requests'), role: roleOf('requests') })
+    .from(requests)
+    .where(where)
+    .orderBy(desc(requests.sentAt), requests.id)
+    .$dynamic();
+
+export const withFiles = <Row extends typeof requests.$inferSelect>(site: Site, row: Row) => ({
+  ...row,
+  sidesUrl: sidesUrlOf(site, row),
+  takes: row.takePaths.map((path) => ({ path })),
+});
 
 export const slotsWhere = (db: Db, where: SQL) =>
   db
@@ -81,7 +98,7 @@ export const messagesWhere = (db: Db, where: SQL) =>
     .orderBy(desc(messages.sequence))
     .$dynamic();
 
-export async function readInbox(db: Db, artistId: string, query: PageQuery) {
+export async function readInbox(db: Db, site: Site, artistId: string, query: PageQuery) {
   found(
     'profile',
     await db.select({ id: artists.id }).from(artists).where(eq(artists.id, artistId)),
@@ -96,14 +113,16 @@ export async function readInbox(db: Db, artistId: string, query: PageQuery) {
   const lists = await Promise.all([
     page(applicationsWhere(db, eq(applications.artistId, artistId))),
     page(invitesWhere(db, eq(invites.artistId, artistId))),
+    page(requestsWhere(db, eq(requests.artistId, artistId))),
     page(slotsWhere(db, eq(slots.artistId, artistId))),
     page(messagesWhere(db, inArray(messages.threadId, theirThreads))),
   ]);
   const oldestFirst = <Row>(rows: Row[]) => rows.slice(0, query.pageSize).reverse();
-  const [applied, invited, scheduled, written] = lists;
+  const [applied, invited, asked, scheduled, written] = lists;
   return {
     applications: oldestFirst(applied),
     invites: oldestFirst(invited),
+    requests: oldestFirst(asked).map((row) => withFiles(site, row)),
     slots: oldestFirst(scheduled),
     messages: oldestFirst(written).map(withBody),
     hasMore: lists.some((rows) => rows.length > query.pageSize),

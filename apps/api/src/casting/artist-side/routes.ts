@@ -13,16 +13,19 @@ import {
   pageOf,
   pageQuery,
   replyInput,
+  requestAnswer,
+  requestForArtist,
   slotAnswer,
   slotForArtist,
   withdrawal,
 } from '@callboard/contract';
 import { eq } from 'drizzle-orm';
 import { withBody } from '../../conversations/notices';
-import { applications, invites, messages, slots } from '../../db/schema';
+import { applications, invites, messages, requests, slots } from '../../db/schema';
 import { createOnce } from '../../http/idempotency';
 import type { Routes } from '../../http/routes';
 import { found } from '../../records';
+import { answerRequest } from '../requests/answer';
 import { answerInvite, answerSlot, apply, replyToRecruiter, withdraw } from './actions';
 import { readFeed } from './feed';
 import {
@@ -31,7 +34,9 @@ import {
   listOpenCalls,
   messagesWhere,
   readInbox,
+  requestsWhere,
   slotsWhere,
+  withFiles,
 } from './queries';
 
 export const artistSideRoutes: Routes = async (app, { context: { db } }) => {
@@ -49,7 +54,7 @@ export const artistSideRoutes: Routes = async (app, { context: { db } }) => {
   app.get(
     '/artist-app/artists/:id/inbox',
     { config, schema: { params, querystring: inboxQuery, response: { 200: artistInbox } } },
-    (request) => readInbox(db, request.params.id, request.query),
+    (request) => readInbox(db, request, request.params.id, request.query),
   );
 
   app.get(
@@ -82,6 +87,16 @@ export const artistSideRoutes: Routes = async (app, { context: { db } }) => {
     async ({ params: { id }, body }) => {
       await db.transaction((tx) => answerInvite(tx, id, body.status, body.start));
       return found('invite', await invitesWhere(db, eq(invites.id, id)));
+    },
+  );
+
+  app.patch(
+    '/artist-app/requests/:id',
+    { config, schema: { params, body: requestAnswer, response: { 200: requestForArtist } } },
+    async (request) => {
+      const { id } = request.params;
+      await db.transaction((tx) => answerRequest(tx, id, request.body));
+      return withFiles(request, found('request', await requestsWhere(db, eq(requests.id, id))));
     },
   );
 

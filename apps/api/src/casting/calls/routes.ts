@@ -10,12 +10,14 @@ import {
 } from '@callboard/contract';
 import { createOnce } from '../../http/idempotency';
 import type { Routes } from '../../http/routes';
+import { tidyMedia } from '../../media/sweep';
 import { collection } from '../../records/collection';
 import { readProject } from '../projects/queries';
 import { listCalls, readCall } from './queries';
 import { changeCall, copyCall, createCall, createDrafts, deleteCall } from './rules';
 
-export const callRoutes: Routes = async (app, { context: { db } }) => {
+export const callRoutes: Routes = async (app, { context }) => {
+  const { db } = context;
   const calls = collection(app, db, '/calls', castingCall, ({ recruiterId }, id) =>
     readCall(db, recruiterId, id),
   );
@@ -24,7 +26,7 @@ export const callRoutes: Routes = async (app, { context: { db } }) => {
   );
   calls.create(newCall, createCall);
   calls.change(callChange, changeCall);
-  calls.remove(deleteCall);
+  calls.remove(deleteCall, () => tidyMedia(context));
 
   app.post(
     '/calls/:id/copy',

@@ -29,12 +29,18 @@ interface Invite {
   slot?: Slot;
 }
 
+interface Request {
+  id?: string;
+  status: string;
+}
+
 export class Pair {
   stage?: string;
   application?: string;
   isLinked = false;
   hasDroppedOut = false;
   invites: Invite[] = [];
+  requests: Request[] = [];
   slots: Slot[] = [];
   messages = 0;
   notifications = 0;
@@ -65,16 +71,17 @@ export class Pair {
     const counts = (slot: Slot) =>
       slot.status === 'confirmed' ||
       (slot.status === 'proposed' && !slot.isUnanswered && !this.waitsForInvite(slot));
+    const hasRequest = (wanted: string) => this.requests.some(({ status }) => status === wanted);
     const holds: Record<string, unknown> = {
       auditioned: this.slots.some(({ status }) => status === 'done'),
       scheduled: this.slots.some(counts),
-      accepted: this.openInvite?.status === 'accepted',
-      invited: this.openInvite?.status === 'sent',
+      accepted: this.openInvite?.status === 'accepted' || hasRequest('answered'),
+      invited: this.openInvite?.status === 'sent' || hasRequest('sent'),
       shortlisted: this.isLinked,
       applied: ['new', 'viewed', 'shortlisted'].includes(this.application ?? ''),
       declined:
         this.application === 'withdrawn' ||
-        [...this.invites, ...this.slots].some(({ status }) => status === 'declined'),
+        [...this.invites, ...this.requests, ...this.slots].some(({ status }) => status === 'declined'),
       rejected: this.application === 'rejected',
     };
     return Object.keys(holds).find((stage) => holds[stage] && rank(stage) <= rank(this.stage));
@@ -107,6 +114,8 @@ export class Pair {
       if (isHeld && slot.start > this.clock.now) this.release(slot, stage !== 'declined');
     }
     if (this.openInvite) this.endInvite(this.openInvite, 'cancelled');
+    for (const request of this.requests)
+      if (request.status === 'sent') request.status = 'cancelled';
     if (stage === 'declined') return;
     if (this.application && this.application !== 'withdrawn') this.application = 'rejected';
     this.isLinked = false;
@@ -171,6 +180,24 @@ export class Pair {
       if (invite.slot?.status === 'proposed' && invite.slot.start > this.clock.now)
         this.confirm(invite.slot);
     }
+    return true;
+  }
+
+  ask() {
+    if (!this.isOpen && !this.stage) return false;
+    this.requests.push({ status: 'sent' });
+    this.forward('invited');
+    return true;
+  }
+
+  setRequest(request: Request, status: string) {
+    if (request.status === status) return true;
+    if (request.status !== 'sent') return false;
+    request.status = status;
+    if (status !== 'cancelled') this.notifications++;
+    if (status === 'answered') this.forward('accepted');
+    else if (status === 'declined') this.end('declined');
+    else this.undo();
     return true;
   }
 

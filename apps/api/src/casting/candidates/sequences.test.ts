@@ -20,7 +20,7 @@ const total = (list, count) => list.reduce((sum, each) => sum + Number(count(eac
 const viaRoute = async (request) => {
   const { status, body } = await request;
   expect(status, JSON.stringify(body)).toBeLessThan(500);
-  return status < 300 && (body.id ?? true);
+  return status < 300 && (body.id ?? body.results?.[0].ok ?? true);
 };
 const viaSql = (statement) =>
   api.db.execute(statement).then(
@@ -40,14 +40,17 @@ function actionsFor(me, pair, random) {
     const [client, prefix] = artists.includes(status) ? [api.artistApp, '/artist-app'] : [me, ''];
     const slot = table === 'slots' &&
       client !== me && { start: iso(pair.slots.find((each) => each.id === id).start) };
+    const answer = status === 'answered' && { answers: ['yes'] };
     return [
       `${table} ${status}`,
       () => step(status),
-      () => client.patch(`${prefix}/${table}/${id}`, { status, ...slot }),
-      sql`update ${sql.raw(table)} set status = ${status} where id = ${id}`,
+      () => client.patch(`${prefix}/${table}/${id}`, { status, ...slot, ...answer }),
+      sql`update ${sql.raw(table)} set status = ${status}${answer ? sql`, answers = '{yes}'` : sql``} where id = ${id}`,
     ];
   };
   const [invite, slot] = [pair.invites.at(-1), pick(pair.slots.slice(-2))];
+  const request = pick(pair.requests.slice(-2));
+  const questions = [{ text: `Free at ${start}?`, kind: 'yes_no' }];
   const stage = pick([
     'shortlisted',
     'callback',
@@ -82,6 +85,27 @@ function actionsFor(me, pair, random) {
   return [
     ...answers,
     ...answers,
+    request &&
+      setStatus(
+        'requests',
+        request.id,
+        ['answered', 'answered', 'declined', 'cancelled', 'cancelled'],
+        ['answered', 'declined'],
+        (status) => pair.setRequest(request, status),
+      ),
+    [
+      'ask',
+      () => pair.ask(),
+      () =>
+        me.post('/requests/bulk', {
+          callId,
+          artistIds: [artistId],
+          dueAt: iso(start),
+          wantsTape: false,
+          questions,
+        }),
+      sql`insert into requests (call_id, artist_id, due_at, wants_tape, questions) values (${callId}, ${artistId}, ${iso(start)}, false, ${JSON.stringify(questions)})`,
+    ],
     !pair.application && [
       'apply',
       () => pair.apply(),
@@ -142,12 +166,13 @@ async function readStory(me, pairs) {
     'pipeline',
     'applications',
     'invites',
+    'requests',
     'slots',
     'shortlist',
     'messages',
     'notifications',
   ];
-  const [rows, applications, invites, slots, entries, messages, notifications] = await Promise.all(
+  const [rows, applications, invites, requests, slots, entries, messages, notifications] = await Promise.all(
     paths.map(async (path) => (await me.get(`/${path}?pageSize=100`)).body),
   );
   const { counts, stages, needs } = (await me.get('/dashboard')).body;
@@ -164,6 +189,7 @@ async function readStory(me, pairs) {
           (entry) => entry.artistId === artistId && entry.callIds.includes(callId),
         ),
         invites: statuses(invites),
+        requests: statuses(requests),
         slots: statuses(slots),
       };
     }),
@@ -190,6 +216,7 @@ function expectedStory(pairs, calls, now) {
         application,
         isLinked,
         invites: statuses(pair.invites),
+        requests: statuses(pair.requests),
         slots: statuses(pair.slots),
       };
     }),
@@ -255,6 +282,11 @@ test.each(SEEDS)(
       expect(Boolean(written), steps.join('\n')).toBe(inModel());
 
       if (written && name === 'apply') pair.applicationId = written;
+      if (written && name === 'ask') {
+        const { items } = (await me.get(`/requests?callId=${pair.callId}&pageSize=100`)).body;
+        const known = pairs.flatMap(({ requests }) => requests.map(({ id }) => id));
+        pair.requests.at(-1).id = items.find(({ id }) => !known.includes(id)).id;
+      }
       if (written && name === 'propose') pair.slots.at(-1).id = written;
       if (written && name.match(/^invite\b/)) {
         const invite = Object.assign(pair.invites.at(-1), { id: written });

@@ -5,7 +5,7 @@ import { sql, type SQL } from 'drizzle-orm';
 export const isoText = (instant: SQL) =>
   sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-/** Joins a table of applications, invites, slots or events, by its alias, to `candidates`. */
+/** Joins a table of applications, invites, requests, slots or events, by its alias, to `candidates`. */
 export const ofCandidate = (alias: string) =>
   sql.raw(`${alias}.call_id = candidates.call_id and ${alias}.artist_id = candidates.artist_id`);
 
@@ -22,6 +22,8 @@ export const COMMITMENTS = {
   openInvite: sql<Commitments['openInvite']>`(
     select json_build_object('id', open.id, 'status', open.status) from invites as open
     where ${ofCandidate('open')} and invite_is_open(open))`,
+  openRequests: sql<number>`(
+    select count(*)::int from requests as asked where ${ofCandidate('asked')} and asked.status = 'sent')`,
   futureSlots: sql<Commitments['futureSlots']>`(
     select coalesce(json_agg(json_build_object('id', held.id, 'type', held.type, 'status', held.status,
       'start', ${isoText(sql`held.start`)}, 'durationMin', held.duration_min) order by held.start, held.id), '[]')
@@ -32,5 +34,6 @@ export const COMMITMENTS = {
 export const candidateOf = (table: 'applications' | 'invites') =>
   sql<Application['candidate']>`(
     select json_build_object('id', candidates.id, 'stage', candidates.stage,
-      'openInvite', ${COMMITMENTS.openInvite}, 'futureSlots', ${COMMITMENTS.futureSlots})
+      'openInvite', ${COMMITMENTS.openInvite}, 'openRequests', ${COMMITMENTS.openRequests},
+      'futureSlots', ${COMMITMENTS.futureSlots})
     from candidates where candidates.id = ${sql.raw(`candidate_id(${table}.call_id, ${table}.artist_id)`)})`;

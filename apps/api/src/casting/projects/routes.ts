@@ -1,10 +1,12 @@
 import { pageOf, project, projectChange, projectInput, projectQuery } from '@callboard/contract';
 import type { Routes } from '../../http/routes';
+import { tidyMedia } from '../../media/sweep';
 import { collection } from '../../records/collection';
 import { listProjects, readProject } from './queries';
 import { changeProject, createProject, deleteProject } from './rules';
 
-export const projectRoutes: Routes = async (app, { context: { db } }) => {
+export const projectRoutes: Routes = async (app, { context }) => {
+  const { db } = context;
   const projects = collection(app, db, '/projects', project, ({ recruiterId }, id) =>
     readProject(db, recruiterId, id),
   );
@@ -13,5 +15,5 @@ export const projectRoutes: Routes = async (app, { context: { db } }) => {
   );
   projects.create(projectInput, createProject);
   projects.change(projectChange, changeProject);
-  projects.remove(deleteProject);
+  projects.remove(deleteProject, () => tidyMedia(context));
 };

@@ -4,6 +4,7 @@ SELECT recruiter_id, artist_id, since FROM candidates WHERE stage IS NOT NULL
 UNION ALL SELECT recruiter_id, artist_id, created_at FROM applications
 UNION ALL SELECT recruiter_id, artist_id, added_at FROM shortlist_entries
 UNION ALL SELECT recruiter_id, artist_id, sent_at FROM invites
+UNION ALL SELECT recruiter_id, artist_id, sent_at FROM requests
 UNION ALL SELECT recruiter_id, artist_id, created_at FROM slots
 UNION ALL SELECT recruiter_id, artist_id, last_message_at FROM threads;
 
@@ -35,6 +36,7 @@ DECLARE
 BEGIN
   FOR source IN SELECT * FROM (VALUES
     ('candidates', person, '{insert, delete}'::text[]), ('applications', person, '{delete}'),
+    ('requests', person, '{insert, delete}'),
     ('invites', person, '{insert, delete}'), ('slots', person, '{insert, delete}'), ('threads', person, every),
     ('shortlist_entries', person || ARRAY['note', itself], every),
     ('messages', ARRAY['thread', 'SELECT recruiter_id, thread_id FROM changed'], every),

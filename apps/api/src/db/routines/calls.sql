@@ -87,6 +87,7 @@ BEGIN
   END IF;
   UPDATE slots SET status = 'cancelled' WHERE call_id = OLD.id AND slot_is_to_come(slots);
   DELETE FROM invites WHERE call_id = OLD.id AND responded_at IS NULL;
+  DELETE FROM requests WHERE call_id = OLD.id;
   UPDATE invites SET status = 'cancelled' WHERE call_id = OLD.id AND status = 'accepted';
   UPDATE slots SET call_id = NULL, call_title = OLD.title, awaits_new_time = false WHERE call_id = OLD.id;
   UPDATE invites SET call_id = NULL, call_title = OLD.title WHERE call_id = OLD.id;

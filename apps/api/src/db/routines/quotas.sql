@@ -50,7 +50,10 @@ FOR EACH STATEMENT EXECUTE FUNCTION count_approaches();
 CREATE TRIGGER slots_count_approaches AFTER INSERT ON slots REFERENCING NEW TABLE AS added
 FOR EACH STATEMENT EXECUTE FUNCTION count_approaches();
 
--- An automatic notice follows a slot, so it is never a first approach.
+CREATE TRIGGER requests_count_approaches AFTER INSERT ON requests REFERENCING NEW TABLE AS added
+FOR EACH STATEMENT EXECUTE FUNCTION count_approaches();
+
+-- An automatic notice follows a slot or a request, so it is never a first approach.
 CREATE FUNCTION count_messages() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM count_contacts(threads.recruiter_id, array_agg(threads.artist_id))

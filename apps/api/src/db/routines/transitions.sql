@@ -10,6 +10,8 @@ CREATE VIEW transitions (kind, move, stage) AS VALUES
   ('reconsidered',        'forward', 'applied'),
   ('shortlisted',         'forward', 'shortlisted'),
   ('invited',             'forward', 'invited'),
+  ('requested',           'forward', 'invited'),
+  ('request_answered',    'forward', 'accepted'),
   ('invite_accepted',     'forward', 'accepted'),
   ('slot_proposed',       'forward', 'scheduled'),
   ('slot_moved',          'forward', 'scheduled'),
@@ -19,6 +21,7 @@ CREATE VIEW transitions (kind, move, stage) AS VALUES
   ('unshortlisted',       'undo',    NULL),
   ('invite_cancelled',    'undo',    NULL),
   ('invite_expired',      'undo',    NULL),
+  ('request_cancelled',   'undo',    NULL),
   ('slot_awaits_invite',  'undo',    NULL),
   ('slot_declined',       'undo',    NULL),
   ('slot_cancelled',      'undo',    NULL),
@@ -30,6 +33,7 @@ CREATE VIEW transitions (kind, move, stage) AS VALUES
   ('booked',              'set',     'booked'),
   ('withdrew',            'end',     'declined'),
   ('invite_declined',     'end',     'declined'),
+  ('request_declined',    'end',     'declined'),
   ('rejected',            'end',     'rejected'),
   ('released',            'end',     'released');
 
@@ -44,6 +48,10 @@ UNION ALL
 SELECT call_id, artist_id,
   CASE status WHEN 'sent' THEN 'invited' WHEN 'accepted' THEN 'accepted' WHEN 'declined' THEN 'declined' END
 FROM invites
+UNION ALL
+SELECT call_id, artist_id,
+  CASE status WHEN 'sent' THEN 'invited' WHEN 'answered' THEN 'accepted' WHEN 'declined' THEN 'declined' END
+FROM requests
 UNION ALL
 SELECT call_id, artist_id, CASE
   WHEN status = 'done' THEN 'auditioned'
@@ -61,6 +69,8 @@ BEGIN
   WHERE (slots.call_id, slots.artist_id) = (event.call_id, event.artist_id) AND awaits_new_time;
   UPDATE invites SET status = 'cancelled' FROM unnest(ended) AS event
   WHERE (invites.call_id, invites.artist_id) = (event.call_id, event.artist_id) AND invite_is_open(invites);
+  UPDATE requests SET status = 'cancelled' FROM unnest(ended) AS event
+  WHERE (requests.call_id, requests.artist_id) = (event.call_id, event.artist_id) AND status = 'sent';
   IF NOT by_artist THEN
     UPDATE applications SET status = 'rejected' FROM unnest(ended) AS event
     WHERE (applications.call_id, applications.artist_id) = (event.call_id, event.artist_id)

@@ -36,8 +36,17 @@ export const threads = pgTable(
   ],
 );
 
-/** The facts of an automatic message about a slot. The call's are null once it is deleted. */
-export interface Notice {
+/** The facts of an automatic message. */
+export type Notice = SlotNotice | Reminder;
+
+interface Reminder extends Pick<SlotNotice, 'role' | 'city' | 'timeZone'> {
+  kind: 'request_reminded';
+  wantsTape: boolean;
+  dueAt: string;
+}
+
+/** The call's facts are null once it is deleted. */
+interface SlotNotice {
   kind: 'slot_cancelled' | 'slot_moved' | 'slot_relocated';
   type: string;
   role: string;

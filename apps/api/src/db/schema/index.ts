@@ -6,5 +6,6 @@ export * from './casting';
 export * from './conversations';
 export * from './dashboard';
 export * from './media';
+export * from './requests';
 export * from './saved-searches';
 export * from './upkeep';

@@ -2,7 +2,7 @@ import { isNotNull } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant, key } from './columns';
 
-/** One row a stored image or reel. It is written before its files and deleted after them. */
+/** One row a stored image, video or document. It is written before its files and deleted after them. */
 export const media = pgTable(
   'media',
   {
@@ -20,12 +20,12 @@ export const media = pgTable(
   ],
 );
 
-/** Kept by triggers on artists and business profiles. */
+/** Kept by triggers on artists, business profiles and requests. */
 export const mediaUses = pgTable(
   'media_uses',
   {
-    kind: text({ enum: ['artist', 'logo'] }).notNull(),
-    /** The artist's or the recruiter's id. */
+    kind: text({ enum: ['artist', 'logo', 'request'] }).notNull(),
+    /** The artist's, the recruiter's or the request's id. */
     holderId: key().notNull(),
     path: key()
       .notNull()

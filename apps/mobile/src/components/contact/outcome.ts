@@ -6,6 +6,9 @@ import { toast } from '@/stores/toast';
 const REASONS: Partial<Record<string, string>> = {
   not_found: 'no longer available',
   already_invited: 'already invited',
+  already_asked: 'already asked this',
+  call_closed: 'not up for this closed call',
+  call_not_published: 'not up for this draft call',
   already_shortlisted: 'already shortlisted',
   already_booked: 'already booked',
   wrong_state: 'not in play for a role',

@@ -9,8 +9,9 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pin from 'lucide-react-native/icons/pin';
 import UserMinus from 'lucide-react-native/icons/user-minus';
+import Video from 'lucide-react-native/icons/video';
 import { View } from 'react-native';
-import { applicantsReviewLink, candidateLink, pipelineLink } from '@/components/stage/stages';
+import { answersLink, applicantsReviewLink, candidateLink, pipelineLink } from '@/components/stage/stages';
 import { nameOf } from '@/components/ui/ArtistRow';
 import { Button } from '@/components/ui/Button';
 import { Headshot } from '@/components/ui/Headshot';
@@ -85,6 +86,14 @@ export const NEEDS: Record<NeedKind, Look> = {
     record: (id) => `/slots/${id}`,
     says: () => 'Declined the slot',
   },
+  new_answers: {
+    group: 'Tapes and answers',
+    icon: Video,
+    tone: 'success',
+    action: 'Open',
+    record: answersLink,
+    says: ({ count }) => plural(count, 'new answer'),
+  },
   new_applications: {
     group: 'To review',
     icon: Inbox,
@@ -116,7 +125,7 @@ function detailOf({ kind, excerpt, callTitle, count, openings, at, backups }: Ne
     const names = backups.map(nameOf).join(', ');
     return names ? `${backups.length > 1 ? 'Backups' : 'Backup'}: ${names}` : 'No backup marked';
   }
-  if (kind === 'new_applications' || kind === 'undecided') return `Oldest ${formatAgo(at)}`;
+  if (kind === 'new_applications' || kind === 'new_answers' || kind === 'undecided') return `Oldest ${formatAgo(at)}`;
   if (kind === 'closing_call') {
     const all = openings ?? count;
     return `${formatCount(all - count)} in the running for ${plural(all, 'opening')}`;

@@ -5,6 +5,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Video from 'lucide-react-native/icons/video';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -20,6 +21,7 @@ const KINDS: Record<Notification['kind'], { icon: LucideIcon; tone: Tone }> = {
   application: { icon: Inbox, tone: 'accent' },
   invite_response: { icon: MailCheck, tone: 'waiting' },
   slot_response: { icon: CalendarCheck, tone: 'waiting' },
+  request_response: { icon: Video, tone: 'waiting' },
   message: { icon: MessageCircle, tone: 'info' },
 };
 

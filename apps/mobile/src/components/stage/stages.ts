@@ -42,3 +42,6 @@ export const applicantsReviewLink = ({
     rating: 'none',
     sort: 'waiting',
   });
+
+/** Who has answered a role's requests, and what. */
+export const answersLink = (callId: string) => ({ pathname: '/requests', params: { callId } });
