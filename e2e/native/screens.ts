@@ -110,6 +110,8 @@ export const SCREENS: Record<string, (records: Records) => Visit> = {
     shows: 'Asha Rao',
     opens: [[/^Edit note/, 'Up for']],
   }),
+  requests: ({ call }) => ({ url: `/requests?callId=${call.id}`, shows: 'Can you swim?' }),
+  'requests/[id]': ({ request }) => ({ url: `/requests/${request.id}`, shows: 'Can you swim?' }),
   invites: () => ({ url: '/invites', shows: 'Kabir Shah' }),
   'invites/[id]': ({ invite }) => ({ url: `/invites/${invite.id}`, shows: invite.message }),
 

@@ -5,6 +5,7 @@ import { anArtist } from '../../../apps/api/src/testing/fixtures';
 import { startTestApi, type TestApi } from '../../../apps/api/src/testing/test-api';
 import {
   artistActions,
+  askArtist,
   inviteArtist,
   messageArtist,
   proposeSlot,
@@ -86,12 +87,14 @@ export async function addRecords(account: Account) {
   const invite = await inviteArtist(recruiter, call.id, 'kabir', {
     message: 'Please read for us.',
   });
+  const questions = [{ text: 'Can you swim?', kind: 'yes_no' }];
+  const request = await askArtist(recruiter, call.id, 'kabir', { questions });
   const slot = await proposeSlot(recruiter, call.id, 'asha', { place: 'Studio 4, Andheri West' });
   await artists.answerSlot(slot.id, 'confirmed');
   const { threadId } = await messageArtist(recruiter, 'asha');
   await artists.reply(threadId, 'Which day?');
   await recruiter.post('/saved-searches', { name: 'Kathak dancers', params: { skills: 'kathak' } });
-  return { ...account, application, invite, slot, threadId };
+  return { ...account, application, invite, request, slot, threadId };
 }
 
 export type Records = Awaited<ReturnType<typeof addRecords>>;

@@ -1,5 +1,6 @@
 import { isLive, STAGES, type PipelineQuery, type PipelineSort } from '@callboard/contract';
 import { and, count, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { ofCandidate } from '../casting/candidates/summary';
 import { archivedProjects } from '../casting/status';
 import { catchUpWithTime } from '../casting/upkeep';
 import type { Core } from '../core';
@@ -11,7 +12,7 @@ import { catchUpSortKeys } from './backlog';
 import { readRows } from './pipeline-rows';
 import { tally } from './tally';
 
-type PipelineFilters = Pick<PipelineQuery, 'projectId' | 'callId' | 'artistId' | 'rating'>;
+type PipelineFilters = Pick<PipelineQuery, 'projectId' | 'callId' | 'artistId' | 'rating' | 'answered'>;
 
 // Hidden artists have no name or distance, and so come last.
 const ORDERS: Record<PipelineSort, SQL> = {
@@ -23,7 +24,8 @@ const ORDERS: Record<PipelineSort, SQL> = {
 const usesSortKeys = (sort: PipelineSort) => sort === 'name' || sort === 'distance';
 
 /** A call is checked once, not on each row, so that counting its stages reads only an index. */
-function within(recruiterId: string, { projectId, callId, artistId, rating }: PipelineFilters) {
+function within(recruiterId: string, filters: PipelineFilters) {
+  const { projectId, callId, artistId, rating, answered } = filters;
   const inPlay = (table: typeof calls | typeof candidates) =>
     and(
       eq(table.recruiterId, recruiterId),
@@ -39,6 +41,8 @@ function within(recruiterId: string, { projectId, callId, artistId, rating }: Pi
       : inPlay(candidates),
     isNotNull(candidates.stage),
     matching(candidates.artistId, artistId),
+    answered &&
+      sql`exists (select from requests where ${ofCandidate('requests')} and requests.status = 'answered')`,
     rating ? among(sql`coalesce(${candidates.rating}, 'none')`, rating.split(',')) : undefined,
   );
 }

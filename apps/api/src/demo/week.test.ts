@@ -3,6 +3,7 @@ import { CRAFTS } from './artists/crafts';
 import { apiForFile } from '../testing/api-for-file';
 import {
   artistActions,
+  askArtist,
   aSlot,
   inviteArtist,
   messageArtist,
@@ -82,6 +83,9 @@ test('simulated artists apply, answer and reply, once', async () => {
   const invite = await inviteArtist(me, call.id, asha, { slot: aSlot() });
   const slot = await proposeSlot(me, call.id, ben);
   const { threadId } = await messageArtist(me, ben, 'Are you free tomorrow?');
+  const questions = [{ text: 'Can you swim?', kind: 'yes_no' }];
+  const request = await askArtist(me, (await publishCall(me)).id, asha, { questions });
+  await me.post('/requests/reminders', { callId: request.callId });
   await simulate(8);
 
   const { items } = await get(`/applications?callId=${call.id}`);
@@ -89,6 +93,10 @@ test('simulated artists apply, answer and reply, once', async () => {
     Array(6).fill({ artist: { categories: ['singer'], gender: 'male' } }),
   );
   expect((await get(`/invites/${invite.id}`)).status).toMatch(/accepted|declined/);
+  expect(await get(`/requests/${request.id}`)).toMatchObject({
+    answers: [expect.stringMatching(/yes|no/)],
+    takes: [{ durationSec: 6 }, { durationSec: 6 }],
+  });
   expect((await get(`/slots/${slot.id}`)).status).toMatch(/confirmed|declined/);
   expect((await get(`/threads/${threadId}`)).unreadForRecruiter).toBe(1);
 });

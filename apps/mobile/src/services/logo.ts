@@ -1,12 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
-import { api } from './api';
-
-declare global {
-  interface FormData {
-    /** React Native reads the file at `uri` as it sends the form. */
-    append(name: string, file: Blob | { uri: string; name: string; type: string }): void;
-  }
-}
+import { uploadFile } from './upload';
 
 export async function pickLogo() {
   const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
@@ -22,11 +15,5 @@ export async function pickLogo() {
   return assets?.[0];
 }
 
-export function uploadLogo({ file, uri, fileName, mimeType }: ImagePicker.ImagePickerAsset) {
-  const form = new FormData();
-  form.append(
-    'file',
-    file ?? { uri, name: fileName ?? 'logo.jpg', type: mimeType ?? 'image/jpeg' },
-  );
-  return api.post('/media', { form });
-}
+export const uploadLogo = ({ file, uri, fileName, mimeType }: ImagePicker.ImagePickerAsset) =>
+  uploadFile(file ?? { uri, name: fileName ?? 'logo.jpg', type: mimeType ?? 'image/jpeg' });

@@ -3,12 +3,14 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Send from 'lucide-react-native/icons/send';
 import Star from 'lucide-react-native/icons/star';
+import Video from 'lucide-react-native/icons/video';
 import { create } from 'zustand';
 import { onSessionEnd } from './session';
 
 export const CONTACT_ACTIONS = {
   shortlist: { label: 'Shortlist', icon: Star },
   invite: { label: 'Invite', icon: Send },
+  ask: { label: 'Ask', icon: Video },
   message: { label: 'Message', icon: MessageCircle },
   schedule: { label: 'Schedule', icon: CalendarPlus },
 };

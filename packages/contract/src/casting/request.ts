@@ -18,10 +18,8 @@ export const question = z.object({
 });
 export type Question = z.infer<typeof question>;
 
-export const requestBulkInput = z
+export const requestDetails = z
   .object({
-    callId: id,
-    artistIds,
     dueAt: plausibleInstant,
     wantsTape: z.boolean('Say whether you want a self-tape.'),
     instructions: text(0, MAX_INSTRUCTIONS).nullish(),
@@ -36,6 +34,7 @@ export const requestBulkInput = z
     path: ['questions'],
     error: 'Ask for a self-tape, or add a question.',
   });
+export const requestBulkInput = requestDetails.safeExtend({ callId: id, artistIds });
 export type RequestBulkInput = z.infer<typeof requestBulkInput>;
 
 export const requestChange = z.object({ status: z.literal('cancelled') });

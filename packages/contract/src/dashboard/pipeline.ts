@@ -34,6 +34,8 @@ export const pipelineQuery = pageQuery.extend({
   callId: id.optional(),
   artistId: id.optional(),
   stage: anyOf(STAGES).optional(),
+  /** Only those who have answered a request. */
+  answered: z.literal('true').optional(),
   /** `none` finds the unrated. */
   rating: anyOf([...RATINGS, 'none']).optional(),
   sort: z.enum(PIPELINE_SORTS).default('activity'),

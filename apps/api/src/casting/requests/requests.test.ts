@@ -62,6 +62,7 @@ test('asking invites; an answer accepts, is masked, notifies and waits in Needs 
   expect(items[0]).toMatchObject({ id: request.id, late: false, seen: false });
   expect(items[0].answers).toEqual(['yes', expect.stringMatching(/^Ring \D+$/)]);
   expect(await rowOf(asha)).toMatchObject({ stage: 'accepted', answeredRequests: 1 });
+  expect((await me.get('/pipeline?answered=true')).body.items).toMatchObject([{ artistId: asha }]);
   expect((await me.get('/notifications')).body.items[0]).toMatchObject({
     text: 'Asha Rao answered your questions for Lead actor',
     refType: 'request',

@@ -35,7 +35,7 @@ export function Reel({ reel, name }: Props) {
   useEffect(() => () => stop(id), [id, online, focused]);
 
   const play = () => {
-    if (!online) return toast('You’re still offline. Reconnect to play reels.');
+    if (!online) return toast('You’re still offline. Reconnect to play videos.');
     setFailed(false);
     usePlaying.setState({ id });
   };
@@ -63,7 +63,7 @@ export function Reel({ reel, name }: Props) {
           ) : (
             <View className="flex-1 items-center justify-center gap-1.5 bg-black/80 px-2">
               <Text variant="label" numberOfLines={1}>
-                {online ? 'This reel didn’t load' : 'Can’t play offline'}
+                {online ? 'This video didn’t load' : 'Can’t play offline'}
               </Text>
               <Button
                 label="Retry"

@@ -5,6 +5,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import Star from 'lucide-react-native/icons/star';
+import Video from 'lucide-react-native/icons/video';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Passage } from '@/components/ui/Facts';
@@ -44,6 +45,7 @@ function People({ call: { id, projectId, status, applicationCount } }: { call: C
         label="Shortlist"
         href={`/shortlist?projectId=${projectId}&callId=${id}`}
       />
+      <LinkRow icon={Video} label="Tapes and answers" href={`/requests?callId=${id}`} />
       {status !== 'draft' && (
         <>
           <LinkRow icon={Send} label="Invites" href={`/invites?callId=${id}`} />

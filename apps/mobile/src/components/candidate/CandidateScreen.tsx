@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { ClashWarning } from '@/components/pipeline/decide/Warnings';
 import { SELECTION_ACTIONS, selectedOf } from '@/components/pipeline/selection-actions';
 import { isInPlay } from '@/components/stage/decisions';
+import { CandidateRequests } from '@/components/requests/CandidateRequests';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { nameOf } from '@/components/ui/ArtistRow';
 import { Misses } from '@/components/stage/Misses';
@@ -48,6 +49,7 @@ export function CandidateScreen({ id }: { id: string }) {
               {isInPlay(candidate) && <ClashWarning rows={[candidate]} />}
               {candidate.stage === 'declined' && <Backups candidate={candidate} />}
               <Passage label="Cover note" text={candidate.coverNote} />
+              <CandidateRequests candidate={candidate} />
             </View>
             <View className="gap-4 md:flex-1">
               <Verdict candidate={candidate} />

@@ -2,6 +2,7 @@ import { ArtistLine } from '@/components/ui/ArtistRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useContactSheet, type OpenSheet } from '@/stores/contact';
 import { AnnotationSheet, TagSheet } from './AnnotationSheets';
+import { AskSheet } from './AskSheet';
 import { InviteSheet } from './InviteSheet';
 import { MessageSheet } from './MessageSheet';
 import { ShortlistSheet } from './ShortlistSheet';
@@ -10,6 +11,7 @@ import { RescheduleSheet, ScheduleSheet } from './SlotSheets';
 const FORMS = {
   shortlist: ShortlistSheet,
   invite: InviteSheet,
+  ask: AskSheet,
   message: MessageSheet,
   schedule: ScheduleSheet,
 };

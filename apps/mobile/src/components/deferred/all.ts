@@ -25,6 +25,8 @@ export { PipelineScreen } from '@/components/pipeline/PipelineScreen';
 export { ProjectDetail } from '@/components/projects/ProjectDetail';
 export { EditProject, ProjectEditor } from '@/components/projects/ProjectEditor';
 export { ProjectsScreen } from '@/components/projects/ProjectsScreen';
+export { AnswersScreen } from '@/components/requests/AnswersScreen';
+export { RequestScreen } from '@/components/requests/RequestScreen';
 export { ReviewScreen } from '@/components/review/ReviewScreen';
 export { SavedSearchesScreen } from '@/components/saved-searches/SavedSearchesScreen';
 export { ScheduleScreen } from '@/components/schedule/ScheduleScreen';

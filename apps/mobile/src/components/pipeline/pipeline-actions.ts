@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Search from 'lucide-react-native/icons/search';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { castLink } from '@/components/stage/stages';
+import Video from 'lucide-react-native/icons/video';
+import { answersLink, castLink } from '@/components/stage/stages';
 import type { MenuAction } from '@/components/ui/ActionMenu';
 import type { PipelineFilters } from '@/hooks/usePipeline';
 import { talentLink, talentLinkForCall } from '@/lib/talent/links';
@@ -24,6 +25,12 @@ export const PIPELINE_ACTIONS: MenuAction<Listed>[] = [
     label: 'Cast board',
     when: ({ projectId }) => projectId,
     run: ({ projectId }) => projectId && router.push(castLink(projectId)),
+  },
+  {
+    icon: Video,
+    label: 'Tapes and answers',
+    when: ({ filters }) => filters.callId,
+    run: ({ filters }) => filters.callId && router.push(answersLink(filters.callId)),
   },
   {
     icon: Megaphone,

@@ -28,6 +28,12 @@ export const selectedOf = (rows: PipelineRow[], onDone = () => {}): Selected => 
 /** Under "More" in the pipeline's selection bar, and in the menu of a candidate's page. */
 export const SELECTION_ACTIONS: MenuAction<Selected>[] = [
   {
+    icon: CONTACT_ACTIONS.ask.icon,
+    label: 'Ask for a tape or answers',
+    run: ({ artists, callId, onDone }) =>
+      useContactSheet.getState().open({ action: 'ask', artists, callId, onDone }),
+  },
+  {
     icon: CalendarRange,
     label: 'Book an audition day',
     Sheet: ({ artists, callId, onClose, onDone }) => (

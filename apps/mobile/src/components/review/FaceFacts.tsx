@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { Tags } from '@/components/artist/Tags';
 import { Misses } from '@/components/stage/Misses';
+import { CandidateAnswers } from '@/components/requests/CandidateRequests';
 import { RATING_LOOKS } from '@/components/stage/ratings';
 import { candidateLink } from '@/components/stage/stages';
 import { StatusBadge } from '@/components/ui/StatusBadge';
@@ -47,6 +48,7 @@ export function FaceFacts({ face }: { face: Face }) {
         </View>
       )}
       <Misses misses={face.misses} />
+      <CandidateAnswers candidate={face} />
       {coverNote ? <Text>“{coverNote}”</Text> : null}
       <Tags names={artist.skills} />
       {note ? <Text variant="caption">Your note: {note}</Text> : null}

@@ -10,17 +10,26 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useArtists } from '@/hooks/useArtist';
 import { useKeys } from '@/hooks/useKeys';
 import { useOnline } from '@/hooks/useOnline';
+import { useRequestsOf } from '@/hooks/useRequests';
 import type { Face } from '@/hooks/useReview';
 import { cn } from '@/lib/cn';
 import { toast } from '@/stores/toast';
 
 const DRAWN_AHEAD = 3;
 
-/** What can be played of a candidate. A clip has no `url` until their profile has been read. */
-function useClips({ artistId, artist, callId }: Face) {
+/** What can be played of a candidate. A clip has no `url` until its record has been read. */
+function useClips(face: Face) {
+  const { artistId, artist, callId, takeCount } = face;
+  const requests = useRequestsOf(face, takeCount > 0).data?.items;
+  const takes =
+    requests?.flatMap((request) => request.takes) ??
+    Array.from({ length: takeCount }, () => ({ url: undefined }));
   const { artists } = useArtists(artist.hasReel ? [artistId] : [], { callId: callId ?? undefined });
   const reels = artists[0]?.query.data?.reels ?? (artist.hasReel ? [{ url: undefined }] : []);
-  return reels.map(({ url }, at) => ({ label: at > 0 ? `Reel ${at + 1}` : 'Reel', url }));
+  return [
+    ...takes.map(({ url }, at) => ({ label: `Take ${at + 1}`, url })),
+    ...reels.map(({ url }, at) => ({ label: at > 0 ? `Reel ${at + 1}` : 'Reel', url })),
+  ];
 }
 
 function Clips({ face }: { face: Face }) {

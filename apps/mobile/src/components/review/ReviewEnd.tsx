@@ -13,7 +13,7 @@ import { dotted } from '@/lib/talent/labels';
 /** The pass's tally, and where to go from it. */
 export function ReviewEnd({ review, filters }: { review: Review; filters: PipelineFilters }) {
   const { rating, ...anyRating } = filters;
-  const { stage, sort, ...scope } = anyRating;
+  const { stage, sort, answered, ...scope } = anyRating;
   const maybeFilters = { ...anyRating, rating: 'maybe' };
   const maybes = usePipeline(maybeFilters).first?.total ?? 0;
   const tally = RATINGS.map((each) => {

@@ -35,7 +35,9 @@ export function SelectionAction({ icon: Icon, label, primary, ...props }: Action
   );
 }
 
-const CONTACTS = ['shortlist', 'invite', 'message'] as const;
+const CONTACTS = ['shortlist', 'invite', 'ask', 'message'] as const;
+/** Beside a main action, the others are in its menu. */
+const FEW_CONTACTS = ['invite', 'message'] as const;
 
 interface Props {
   artists: Recipient[];
@@ -69,7 +71,7 @@ export function SelectionBar({ artists, onClear, callId, many, main, children }:
       </View>
       <View className="max-w-full flex-row flex-wrap gap-1.5 md:gap-2">
         {main}
-        {CONTACTS.slice(main ? 1 : 0).map((action) => (
+        {(main ? FEW_CONTACTS : CONTACTS).map((action) => (
           <SelectionAction
             key={action}
             {...CONTACT_ACTIONS[action]}
