@@ -95,10 +95,12 @@ describe("another recruiter's records", async () => {
   const [owner, stranger] = [await openStudio(api), await openStudio(api)];
   const secrets = [owner.marker, ...Object.values(owner.ids)];
   // The stranger may save a search that quotes a call's id, which gives no access to the call.
+  // They may also ask a question that quotes the marker.
+  const isStrangers = (row) =>
+    (row.startsWith('saved_searches') && !row.includes(owner.recruiter.id)) ||
+    (row.startsWith('requests') && !Object.values(owner.ids).some((id) => row.includes(id)));
   const ownersRows = async () =>
-    (await rowsHolding(api, secrets)).filter(
-      (row) => !row.startsWith('saved_searches') || row.includes(owner.recruiter.id),
-    );
+    (await rowsHolding(api, secrets)).filter((row) => !isStrangers(row));
   const before = await ownersRows();
 
   each(repeatable)('are out of reach of %s', async (_name, operation) => {
