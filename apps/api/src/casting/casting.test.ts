@@ -538,7 +538,14 @@ describe('upkeep', () => {
     await inviteArtist(recruiter, call.id, asha, { slot: aSlot() });
     return { recruiter, lead, call };
   }
-  const EMPTY_INBOX = { applications: [], invites: [], requests: [], slots: [], messages: [], hasMore: false };
+  const EMPTY_INBOX = {
+    applications: [],
+    invites: [],
+    requests: [],
+    slots: [],
+    messages: [],
+    hasMore: false,
+  };
 
   test('a deleted account leaves cancellations for artists to see, until day 28', async () => {
     const { recruiter, lead, call } = await busyRecruiter();

@@ -30,7 +30,9 @@ export const NEED_SOURCES: Record<NeedKind, (me: string) => SQL> = {
   declined_slot: (me) => sql`select id, updated_at, artist_id, call_id, 1 from slots
     where recruiter_id = ${me} and awaits_new_time`,
 
-  new_answers: (me) => sql`select requests.call_id, min(responded_at), null::text, requests.call_id, count(*)
+  new_answers: (
+    me,
+  ) => sql`select requests.call_id, min(responded_at), null::text, requests.call_id, count(*)
     from requests join candidates on candidates.id = candidate_id(requests.call_id, requests.artist_id)
     where requests.recruiter_id = ${me} and status = 'answered' and not seen and stage_rank(stage) > 0
       and (select visible from artists where artists.id = requests.artist_id)

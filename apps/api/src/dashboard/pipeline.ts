@@ -12,7 +12,10 @@ import { catchUpSortKeys } from './backlog';
 import { readRows } from './pipeline-rows';
 import { tally } from './tally';
 
-type PipelineFilters = Pick<PipelineQuery, 'projectId' | 'callId' | 'artistId' | 'rating' | 'answered'>;
+type PipelineFilters = Pick<
+  PipelineQuery,
+  'projectId' | 'callId' | 'artistId' | 'rating' | 'answered'
+>;
 
 // Hidden artists have no name or distance, and so come last.
 const ORDERS: Record<PipelineSort, SQL> = {

@@ -10,7 +10,9 @@ export const picture = (width = 40, height = 30) =>
 
 export const aJpeg = () => picture().jpeg().toBuffer();
 
-export const A_PDF = Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n');
+export const A_PDF = Buffer.from(
+  '%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n',
+);
 
 export function asForm(content: Buffer | string, name = 'logo.jpg', field = 'file') {
   const form = new FormData();

@@ -25,7 +25,13 @@ export const defineWrite = <Input = void, Result = unknown>(write: Write<Input, 
 export const STANDING = ['candidates', 'applications', 'shortlist'] as const satisfies Subject[];
 
 /** One step for a candidate can cancel, release or announce any of their other records. */
-export const CANDIDACY = [...STANDING, 'invites', 'requests', 'slots', 'threads'] as const satisfies Subject[];
+export const CANDIDACY = [
+  ...STANDING,
+  'invites',
+  'requests',
+  'slots',
+  'threads',
+] as const satisfies Subject[];
 
 /** Resolves to each artist's outcome, or to null for one artist, whose refusal is an error. */
 export type ContactWrite<Fields> = Write<

@@ -1367,7 +1367,7 @@ export interface paths {
       responses: {
         200: {
           content: {
-            "application/json": components["schemas"]["pipelinePage"];
+            "application/json": components["schemas"]["requestPage"];
           };
         };
       };
@@ -1621,6 +1621,151 @@ export interface paths {
           content: {
             "application/json": components["schemas"]["candidateOutcomes"];
           };
+        };
+      };
+    };
+  };
+  "/requests/{id}": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        path: {
+          id: string;
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["artistRequest"];
+          };
+        };
+      };
+    };
+    patch: {
+      parameters: {
+        path: {
+          id: string;
+        };
+      };
+      requestBody: {
+        content: {
+          "application/json": {
+            status: "cancelled";
+          };
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["artistRequest"];
+          };
+        };
+      };
+    };
+  };
+  "/requests": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        query?: {
+          page?: number;
+          pageSize?: number;
+          projectId?: string;
+          callId?: string;
+          artistId?: string;
+          status?: "sent" | "answered" | "declined" | "cancelled";
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": {
+              items: components["schemas"]["artistRequest"][];
+              total: number;
+              page: number;
+              pageSize: number;
+              counts: {
+                sent: number;
+                answered: number;
+                declined: number;
+                cancelled: number;
+              };
+            };
+          };
+        };
+      };
+    };
+    patch: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["requestsSeen"];
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["acknowledged"];
+          };
+        };
+      };
+    };
+  };
+  "/requests/bulk": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["requestBulkInput"];
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["candidateOutcomes"];
+          };
+        };
+      };
+    };
+  };
+  "/requests/reminders": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["reminderInput"];
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["reminderOutcome"];
+          };
+        };
+      };
+    };
+  };
+  "/requests/{id}/files/{name}": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        path: {
+          id: string;
+          name: string;
+        };
+      };
+      responses: {
+        200: {
         };
       };
     };
@@ -1931,7 +2076,7 @@ export interface paths {
         query?: {
           page?: number;
           pageSize?: number;
-          kind?: "dropout" | "unread_reply" | "accepted_invite" | "declined_slot" | "new_applications" | "undecided" | "standing_decision" | "expiring_invite" | "closing_call";
+          kind?: "dropout" | "unread_reply" | "accepted_invite" | "declined_slot" | "new_answers" | "new_applications" | "undecided" | "standing_decision" | "expiring_invite" | "closing_call";
         };
       };
       responses: {
@@ -1947,6 +2092,7 @@ export interface paths {
                 unread_reply: number;
                 accepted_invite: number;
                 declined_slot: number;
+                new_answers: number;
                 new_applications: number;
                 undecided: number;
                 standing_decision: number;
@@ -2047,6 +2193,7 @@ export interface paths {
           callId?: string;
           artistId?: string;
           stage?: string;
+          answered?: "true";
           rating?: string;
           sort?: "activity" | "waiting" | "distance" | "name";
         };
@@ -2116,6 +2263,7 @@ export interface paths {
           projectId?: string;
           callId?: string;
           artistId?: string;
+          answered?: "true";
           rating?: string;
           sort?: "activity" | "waiting" | "distance" | "name";
         };
@@ -2556,8 +2704,8 @@ export interface components {
     notification: {
       id: string;
       recruiterId: string;
-      kind: "application" | "invite_response" | "slot_response" | "message";
-      refType: "application" | "invite" | "slot" | "thread";
+      kind: "application" | "invite_response" | "slot_response" | "request_response" | "message";
+      refType: "application" | "invite" | "slot" | "request" | "thread";
       refId: string;
       text: string;
       createdAt: string;
@@ -2766,6 +2914,7 @@ export interface components {
           id: string;
           status: "sent" | "accepted";
         } | null;
+        openRequests: number;
         futureSlots: {
           id: string;
           type: "audition" | "interview";
@@ -2786,7 +2935,7 @@ export interface components {
     withdrawal: {
       status: "new" | "viewed" | "shortlisted" | "rejected" | "withdrawn";
     };
-    pipelinePage: {
+    requestPage: {
       items: components["schemas"]["application"][];
       total: number;
       page: number;
@@ -2845,6 +2994,7 @@ export interface components {
           id: string;
           status: "sent" | "accepted";
         } | null;
+        openRequests: number;
         futureSlots: {
           id: string;
           type: "audition" | "interview";
@@ -2897,6 +3047,58 @@ export interface components {
       message?: string;
       slot?: components["schemas"]["slotDetails"] | null;
       artistIds: string[];
+    };
+    question: {
+      text: string;
+      kind: "yes_no" | "text";
+    };
+    artistRequest: {
+      id: string;
+      recruiterId: string;
+      callId: string;
+      callTitle: string;
+      artistId: string;
+      artist: components["schemas"]["artistCard"] | null;
+      status: "sent" | "answered" | "declined" | "cancelled";
+      dueAt: string;
+      wantsTape: boolean;
+      instructions: string;
+      sidesUrl: string | null;
+      questions: components["schemas"]["question"][];
+      answers: string[];
+      takes: {
+        url: string;
+        thumbUrl: string | null;
+        durationSec: number;
+      }[];
+      note: string;
+      late: boolean;
+      seen: boolean;
+      sentAt: string;
+      remindedAt: string | null;
+      respondedAt: string | null;
+    };
+    requestsSeen: {
+      requestIds: string[];
+      seen: true;
+    };
+    requestBulkInput: {
+      dueAt: string;
+      wantsTape: boolean;
+      instructions?: string | null;
+      sidesPath?: string | null;
+      questions?: {
+        text: string;
+        kind: "yes_no" | "text";
+      }[];
+      callId: string;
+      artistIds: string[];
+    };
+    reminderInput: {
+      callId: string;
+    };
+    reminderOutcome: {
+      reminded: number;
     };
     slot: {
       id: string;
@@ -2988,7 +3190,7 @@ export interface components {
     };
     need: {
       id: string;
-      kind: "dropout" | "unread_reply" | "accepted_invite" | "declined_slot" | "new_applications" | "undecided" | "standing_decision" | "expiring_invite" | "closing_call";
+      kind: "dropout" | "unread_reply" | "accepted_invite" | "declined_slot" | "new_answers" | "new_applications" | "undecided" | "standing_decision" | "expiring_invite" | "closing_call";
       refId: string;
       at: string;
       artistId: string | null;
@@ -3038,6 +3240,7 @@ export interface components {
           unread_reply: number;
           accepted_invite: number;
           declined_slot: number;
+          new_answers: number;
           new_applications: number;
           undecided: number;
           standing_decision: number;
@@ -3117,10 +3320,11 @@ export interface components {
       type?: "audition" | "interview";
       start?: string;
       rating?: ("yes" | "maybe" | "no") | null;
+      takes?: number;
     };
     historyEvent: {
       id: string;
-      kind: "applied" | "withdrew" | "application_removed" | "reconsidered" | "shortlisted" | "unshortlisted" | "rated" | "invited" | "invite_accepted" | "invite_declined" | "invite_cancelled" | "invite_expired" | "slot_proposed" | "slot_moved" | "slot_relocated" | "slot_confirmed" | "slot_declined" | "slot_cancelled" | "slot_missed" | "slot_done" | "callback" | "hold" | "offered" | "booked" | "taken_back" | "rejected" | "released";
+      kind: "applied" | "withdrew" | "application_removed" | "reconsidered" | "shortlisted" | "unshortlisted" | "rated" | "invited" | "invite_accepted" | "invite_declined" | "invite_cancelled" | "invite_expired" | "requested" | "request_reminded" | "request_answered" | "request_declined" | "request_cancelled" | "slot_proposed" | "slot_moved" | "slot_relocated" | "slot_confirmed" | "slot_declined" | "slot_cancelled" | "slot_missed" | "slot_done" | "callback" | "hold" | "offered" | "booked" | "taken_back" | "rejected" | "released";
       at: string;
       refId: string | null;
       detail: components["schemas"]["eventDetail"];
@@ -3140,6 +3344,7 @@ export interface components {
         id: string;
         status: "sent" | "accepted";
       } | null;
+      openRequests: number;
       futureSlots: {
         id: string;
         type: "audition" | "interview";
@@ -3168,6 +3373,8 @@ export interface components {
       roleCount: number;
       applicationId: string | null;
       coverNote: string;
+      answeredRequests: number;
+      takeCount: number;
       misses: string[];
       applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
       history: components["schemas"]["historyEvent"][];
@@ -3194,6 +3401,7 @@ export interface components {
         id: string;
         status: "sent" | "accepted";
       } | null;
+      openRequests: number;
       futureSlots: {
         id: string;
         type: "audition" | "interview";
@@ -3222,6 +3430,8 @@ export interface components {
       roleCount: number;
       applicationId: string | null;
       coverNote: string;
+      answeredRequests: number;
+      takeCount: number;
       misses: string[];
       applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
     };

@@ -50,13 +50,11 @@ export type RoleForArtist = z.infer<typeof roleForArtist>;
 export const inviteForArtist = invite
   .omit({ artist: true, candidate: true, slot: true })
   .extend({ ...sender, role: roleForArtist.nullable() });
-export const requestForArtist = artistRequest
-  .omit({ artist: true, seen: true })
-  .extend({
-    ...sender,
-    role: roleForArtist.nullable(),
-    takes: z.array(z.object({ path: z.string() })),
-  });
+export const requestForArtist = artistRequest.omit({ artist: true, seen: true }).extend({
+  ...sender,
+  role: roleForArtist.nullable(),
+  takes: z.array(z.object({ path: z.string() })),
+});
 export const slotForArtist = slot.omit({ artist: true, notes: true }).extend(sender);
 export const messageForArtist = message.extend({ recruiterId: z.string(), ...sender });
 

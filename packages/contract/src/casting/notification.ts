@@ -8,7 +8,13 @@ export const NOTIFICATION_KINDS = [
   'request_response',
   'message',
 ] as const;
-export const NOTIFICATION_REF_TYPES = ['application', 'invite', 'slot', 'request', 'thread'] as const;
+export const NOTIFICATION_REF_TYPES = [
+  'application',
+  'invite',
+  'slot',
+  'request',
+  'thread',
+] as const;
 
 export const notification = z.object({
   id: z.string(),

@@ -26,7 +26,14 @@ export const artistIds = z
   .max(MAX_BULK_ARTISTS, `Choose at most ${MAX_BULK_ARTISTS} artists.`);
 
 /** Why a bulk action passed over an artist. The single action fails with the same code. */
-export type SkipCode = 'not_found' | 'already_invited' | 'already_shortlisted' | 'too_long' | 'already_asked' | 'call_closed' | 'call_not_published';
+export type SkipCode =
+  | 'not_found'
+  | 'already_invited'
+  | 'already_shortlisted'
+  | 'too_long'
+  | 'already_asked'
+  | 'call_closed'
+  | 'call_not_published';
 
 export const bulkOutcome = z.object({
   results: z.array(

@@ -7,7 +7,15 @@ import {
 } from '@callboard/contract';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { applications, calls, invites, messages, slots, threads, type requests } from '../../db/schema';
+import {
+  applications,
+  calls,
+  invites,
+  messages,
+  slots,
+  threads,
+  type requests,
+} from '../../db/schema';
 import { conflict } from '../../http/errors';
 import { requireVisible } from '../../records/outcomes';
 import { found, lockOwner } from '../../records';
@@ -15,7 +23,13 @@ import { selectSlots } from '../slots/queries';
 
 // Each action only writes its row. Triggers refuse what is too late, and do the rest.
 
-type Target = typeof calls | typeof applications | typeof invites | typeof requests | typeof slots | typeof threads;
+type Target =
+  | typeof calls
+  | typeof applications
+  | typeof invites
+  | typeof requests
+  | typeof slots
+  | typeof threads;
 
 export async function lockOwnerOf(tx: Db, noun: string, table: Target, id: string) {
   const owner = tx.select({ id: table.recruiterId }).from(table).where(eq(table.id, id));

@@ -81,7 +81,9 @@ export class Pair {
       applied: ['new', 'viewed', 'shortlisted'].includes(this.application ?? ''),
       declined:
         this.application === 'withdrawn' ||
-        [...this.invites, ...this.requests, ...this.slots].some(({ status }) => status === 'declined'),
+        [...this.invites, ...this.requests, ...this.slots].some(
+          ({ status }) => status === 'declined',
+        ),
       rejected: this.application === 'rejected',
     };
     return Object.keys(holds).find((stage) => holds[stage] && rank(stage) <= rank(this.stage));

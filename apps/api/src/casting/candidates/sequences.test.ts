@@ -172,9 +172,8 @@ async function readStory(me, pairs) {
     'messages',
     'notifications',
   ];
-  const [rows, applications, invites, requests, slots, entries, messages, notifications] = await Promise.all(
-    paths.map(async (path) => (await me.get(`/${path}?pageSize=100`)).body),
-  );
+  const [rows, applications, invites, requests, slots, entries, messages, notifications] =
+    await Promise.all(paths.map(async (path) => (await me.get(`/${path}?pageSize=100`)).body));
   const { counts, stages, needs } = (await me.get('/dashboard')).body;
   return {
     pairs: pairs.map(({ callId, artistId }) => {

@@ -35,7 +35,9 @@ async function asShown(
     ),
   ]);
   return shown.map((row) => {
-    const { answers, takePaths, note } = row.artist ? row : { answers: [], takePaths: [], note: '' };
+    const { answers, takePaths, note } = row.artist
+      ? row
+      : { answers: [], takePaths: [], note: '' };
     return {
       ...row,
       sidesUrl: sidesUrlOf(viewer, row),

@@ -27,7 +27,13 @@ async function setUp(role = {}) {
   const { id: callId, projectId } = await publishCall(me, role);
   const [asha, bela] = await api.addArtists({ stageName: 'Asha Rao' }, { stageName: 'Bela Sen' });
   const ask = (artistIds, changes = {}) =>
-    me.post('/requests/bulk', { callId, artistIds, dueAt: hoursFromNow(48), ...ASKING, ...changes });
+    me.post('/requests/bulk', {
+      callId,
+      artistIds,
+      dueAt: hoursFromNow(48),
+      ...ASKING,
+      ...changes,
+    });
   const rowOf = async (artistId) => (await me.get(`/pipeline/${callId}:${artistId}`)).body;
   return { me, callId, projectId, asha, bela, ask, rowOf };
 }
@@ -178,7 +184,11 @@ describe('sides and takes', () => {
     const part = await fetch(request.takes[0].url, { headers: { range: 'bytes=0-9' } });
     expect(part.status).toBe(206);
     const other = await askArtist(me, callId, bela);
-    const elsewhere = [sides.url, `${api.url}/media/${path}`, `${api.url}/media/${path}?artist=${asha}`];
+    const elsewhere = [
+      sides.url,
+      `${api.url}/media/${path}`,
+      `${api.url}/media/${path}?artist=${asha}`,
+    ];
     for (const url of [...elsewhere, request.takes[0].url.replace(request.id, other.id)])
       expect(await statusOf(url), url).toBe(404);
     expect((await me.get(`/artists/${asha}`)).body.reels).toEqual([]);

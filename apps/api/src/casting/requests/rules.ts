@@ -14,7 +14,10 @@ import { catchUpWithTime } from '../upkeep';
 
 const isOpen = eq(requests.status, 'sent');
 
-type Ask = Pick<typeof requests.$inferSelect, 'wantsTape' | 'instructions' | 'sidesPath' | 'questions'>;
+type Ask = Pick<
+  typeof requests.$inferSelect,
+  'wantsTape' | 'instructions' | 'sidesPath' | 'questions'
+>;
 const gistOf = (ask: Ask) => [ask.wantsTape, ask.instructions, ask.sidesPath, ask.questions];
 
 const candidatesAmong = (tx: Db, callId: string, artistIds: string[]) =>

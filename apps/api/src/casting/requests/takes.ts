@@ -37,7 +37,8 @@ export async function readTakes(db: Db, candidateIds: string[]) {
     rows.flatMap(({ paths }) => paths),
   );
   const takes = new Map<string, Take[]>();
-  for (const { id, paths } of rows) takes.set(id, [...(takes.get(id) ?? []), ...paths.map(describe)]);
+  for (const { id, paths } of rows)
+    takes.set(id, [...(takes.get(id) ?? []), ...paths.map(describe)]);
   return takes;
 }
 

@@ -59,7 +59,12 @@ export function SidesField({ sides }: { sides: ReturnType<typeof useSides> }) {
           <Text numberOfLines={1} className="flex-1">
             {sides.name}
           </Text>
-          <IconButton icon={X} label="Remove the sides" color={colors.muted} onPress={sides.remove} />
+          <IconButton
+            icon={X}
+            label="Remove the sides"
+            color={colors.muted}
+            onPress={sides.remove}
+          />
         </View>
       ) : (
         <WriteButton

@@ -11,7 +11,12 @@ import Pin from 'lucide-react-native/icons/pin';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import Video from 'lucide-react-native/icons/video';
 import { View } from 'react-native';
-import { answersLink, applicantsReviewLink, candidateLink, pipelineLink } from '@/components/stage/stages';
+import {
+  answersLink,
+  applicantsReviewLink,
+  candidateLink,
+  pipelineLink,
+} from '@/components/stage/stages';
 import { nameOf } from '@/components/ui/ArtistRow';
 import { Button } from '@/components/ui/Button';
 import { Headshot } from '@/components/ui/Headshot';
@@ -125,7 +130,8 @@ function detailOf({ kind, excerpt, callTitle, count, openings, at, backups }: Ne
     const names = backups.map(nameOf).join(', ');
     return names ? `${backups.length > 1 ? 'Backups' : 'Backup'}: ${names}` : 'No backup marked';
   }
-  if (kind === 'new_applications' || kind === 'new_answers' || kind === 'undecided') return `Oldest ${formatAgo(at)}`;
+  if (kind === 'new_applications' || kind === 'new_answers' || kind === 'undecided')
+    return `Oldest ${formatAgo(at)}`;
   if (kind === 'closing_call') {
     const all = openings ?? count;
     return `${formatCount(all - count)} in the running for ${plural(all, 'opening')}`;

@@ -58,7 +58,10 @@ function Person({ request, height }: { request: ArtistRequest; height: string })
   return (
     <Touchable
       label={`${nameOf(artist)}, ${label}`}
-      className={cn('flex-row items-center gap-2 border-t border-line px-2 md:gap-3 md:px-3', height)}
+      className={cn(
+        'flex-row items-center gap-2 border-t border-line px-2 md:gap-3 md:px-3',
+        height,
+      )}
       onPress={() => open(request)}
     >
       <Headshot
