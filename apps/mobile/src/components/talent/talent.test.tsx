@@ -8,7 +8,9 @@ jest.mock('expo-location', () => ({ Accuracy: {}, requestForegroundPermissionsAs
 const skill = `juggling${Math.random().toString(36).slice(2)}`;
 const ravi = anArtist({ stageName: 'Ravi Menon', gender: 'male', heightCm: 183, skills: [skill] });
 const leela = anArtist({ stageName: 'Leela Nair', heightCm: 160, skills: [skill] });
-const card = (name: string) => screen.queryByRole('button', { name: new RegExp(`^${name}, age`) });
+// The other platform's namesakes lack only that skill, and so are near misses.
+const labelOf = (name: string) => new RegExp(`^${name}, age(?!.*, No )`);
+const card = (name: string) => screen.queryByRole('button', { name: labelOf(name) });
 
 let recruiter;
 beforeAll(() => artistApp.put('/artist-app/artists', { artists: [ravi, leela] }));
@@ -59,7 +61,7 @@ test('an artist who left after the search reads as unavailable, with no contact'
   await openApp(`/talent?skills=${skill}`, recruiter);
   await screen.findByText('2 artists');
   await artistApp.delete(`/artist-app/artists/${leela.id}`);
-  await tap(/^Leela Nair, age/);
+  await tap(labelOf('Leela Nair'));
   await screen.findByText('Profile no longer available');
   expect(screen.queryByRole('button', { name: 'Invite to audition' })).toBeNull();
   await tap('Back');
