@@ -5,7 +5,8 @@ import { artistFeed, calls, events, invites, requests, slots } from '../db/schem
 import { lockOwner } from '../records';
 import { callHasLapsed, callIsOpen, inviteHasLapsed, slotIsOver, slotIsToCome } from './status';
 
-const slotIsMissed = sql`(slots.status = 'proposed' and not slots.missed and slots.start <= app_now())`;
+const slotIsMissed = sql`(slots.status = 'proposed' and not slots.missed and slots.start <= app_now()
+  and slots.attendance is null)`;
 
 /** What time does to records, in the order in which to store it. */
 const LAPSES = [

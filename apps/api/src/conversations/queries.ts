@@ -1,5 +1,5 @@
 import type { MessageQuery, ThreadQuery } from '@callboard/contract';
-import { and, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { withArtists } from '../artists/cards';
 import type { Core } from '../core';
 import type { Db } from '../db/database';
@@ -45,7 +45,10 @@ const threadsOf = (recruiterId: string, artistId?: string) =>
   and(eq(threads.recruiterId, recruiterId), matching(threads.artistId, artistId));
 
 export async function listThreads(core: Core, viewer: Viewer, query: ThreadQuery) {
-  const where = threadsOf(viewer.recruiterId, query.artistId);
+  const where = and(
+    threadsOf(viewer.recruiterId, query.artistId),
+    query.unread && gt(threads.unreadForRecruiter, 0),
+  );
   const sorted = selectThreads(core.db, where).orderBy(desc(threads.lastMessageAt), threads.id);
   const unread = sql<number>`coalesce(sum(${threads.unreadForRecruiter}), 0)`;
   const [items, [totals]] = await Promise.all([
@@ -64,15 +67,17 @@ export async function readMessage(db: Db, recruiterId: string, id: string) {
 }
 
 export function listMessages(db: Db, recruiterId: string, query: MessageQuery) {
-  const { threadId, artistId } = query;
+  const { threadId, artistId, fromMessageId } = query;
   const chosenThread = db
     .select({ id: threads.id })
     .from(threads)
     .where(and(threadsOf(recruiterId, artistId), matching(threads.id, threadId)));
-  const where =
-    threadId || artistId
-      ? eq(messages.threadId, chosenThread)
-      : eq(messages.recruiterId, recruiterId);
+  const sequenceOf = (id: string) =>
+    db.select({ sequence: messages.sequence }).from(messages).where(owned(messages, recruiterId, id));
+  const where = and(
+    threadId || artistId ? eq(messages.threadId, chosenThread) : eq(messages.recruiterId, recruiterId),
+    fromMessageId ? lte(messages.sequence, sequenceOf(fromMessageId)) : undefined,
+  );
   const sorted = db.select().from(messages).where(where).orderBy(desc(messages.sequence));
   const items = onePage(sorted.$dynamic(), query).then((rows) => rows.map(withBody));
   return pageWith(query, items, db.$count(messages, where));

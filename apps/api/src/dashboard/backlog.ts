@@ -1,3 +1,4 @@
+import { FINDER_KINDS } from '@callboard/contract';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Core } from '../core';
 import { queryRows, type Db } from '../db/database';
@@ -13,7 +14,7 @@ type Kind = typeof dashboardBacklog.$inferSelect.kind;
 const BATCH = 250;
 const LOCK = 0xda5b;
 const PEOPLE: Kind[] = ['person', 'cast'];
-const TEXTS: TextKind[] = ['project', 'call', 'note', 'thread'];
+const TEXTS: TextKind[] = FINDER_KINDS.filter((kind) => kind !== 'person');
 
 const backlogOf = (recruiterId: string, kinds: Kind[]) =>
   and(eq(dashboardBacklog.recruiterId, recruiterId), inArray(dashboardBacklog.kind, kinds));
@@ -59,8 +60,8 @@ function deriveBatch(core: Core, recruiterId: string, kinds: Kind[]) {
     if (casts.length > 0) await notePeople(db, sql`candidates where ${among(sql`call_id`, casts)}`);
     if (people.length > 0) await derivePeople({ ...core, db }, recruiterId, people);
     for (const kind of TEXTS.filter((each) => noted(each).length > 0)) {
-      const sources = (await SOURCES[kind](db, noted(kind))).map(({ id, at, title, passages }) => {
-        return { id, at, text: [title, ...passages].join(' ') };
+      const sources = (await SOURCES[kind](db, noted(kind))).map(({ title, passages, ...source }) => {
+        return { ...source, text: [title, ...passages].join(' ') };
       });
       await replaceEntries(db, recruiterId, kind, noted(kind), sources);
     }

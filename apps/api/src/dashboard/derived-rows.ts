@@ -25,7 +25,7 @@ export async function replaceEntries(
   recruiterId: string,
   kind: FinderKind,
   ids: string[],
-  sources: { id: string; at: string; text: string }[],
+  sources: { id: string; at: string; text: string; artistId?: string }[],
 ) {
   await db
     .delete(finderEntries)
@@ -36,9 +36,9 @@ export async function replaceEntries(
         eq(finderEntries.recruiterId, recruiterId),
       ),
     );
-  const entries = sources.map(({ id, at, text }) => {
+  const entries = sources.map(({ id, at, text, artistId }) => {
     const words = ['', ...new Set(wordsOf(text))].join(' ');
-    return { recruiterId, kind, refId: id, at, words };
+    return { recruiterId, kind, refId: id, artistId, at, words };
   });
   await insertMany(db, finderEntries, entries);
 }

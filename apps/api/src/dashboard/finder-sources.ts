@@ -1,8 +1,10 @@
 import type { FinderKind } from '@callboard/contract';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql, type Column } from 'drizzle-orm';
+import { maskContacts } from '../artists/mask-contacts';
 import { withBody } from '../conversations/notices';
 import type { Db } from '../db/database';
-import { calls, messages, projects, shortlistEntries, threads } from '../db/schema';
+import { applications, calls, candidates, invites, messages, projects, shortlistEntries, slots, threads } from '../db/schema';
+import { toInstant } from '../db/schema/columns';
 import { among } from '../records';
 
 export type TextKind = Exclude<FinderKind, 'person'>;
@@ -16,9 +18,24 @@ interface Source {
   title?: string;
   /** The searched text, in the order in which to look for an excerpt. */
   passages: string[];
+  /** In a thread, each passage's message. */
+  messageIds?: string[];
   /** Shown when only the title matches. */
   context?: string;
 }
+
+/** Reads the records of a table about artists that have any text in these columns. */
+const textOf =
+  (table: typeof candidates | typeof slots | typeof invites | typeof applications, at: Column, ...columns: Column[]) =>
+  async (db: Db, ids: string[]): Promise<Source[]> => {
+    const passages = sql<string[]>`array_remove(array_remove(array[${sql.join(columns, sql`, `)}], null), '')`;
+    return db
+      .select({ id: table.id, at: sql`${at}`.mapWith(toInstant), refId: table.id, artistId: table.artistId, passages })
+      .from(table)
+      .where(and(among(table.id, ids), sql`${passages} <> '{}'`));
+  };
+
+const coverNotes = textOf(applications, applications.createdAt, applications.coverNote);
 
 /** Reads the text of each kind of record, both to index it and to show a hit. */
 export const SOURCES: Record<TextKind, (db: Db, ids: string[]) => Promise<Source[]>> = {
@@ -54,6 +71,11 @@ export const SOURCES: Record<TextKind, (db: Db, ids: string[]) => Promise<Source
       })
       .from(shortlistEntries)
       .where(and(among(shortlistEntries.id, ids), ne(shortlistEntries.note, ''))),
+  candidate: textOf(candidates, candidates.activityAt, candidates.note),
+  slot: textOf(slots, slots.start, slots.notes, slots.instructions, slots.place),
+  invite: textOf(invites, invites.sentAt, invites.message),
+  application: async (db, ids) =>
+    (await coverNotes(db, ids)).map((note) => ({ ...note, passages: note.passages.map((text) => maskContacts(text)) })),
   thread: async (db, ids) =>
     (
       await db
@@ -62,6 +84,7 @@ export const SOURCES: Record<TextKind, (db: Db, ids: string[]) => Promise<Source
           at: threads.lastMessageAt,
           refId: threads.id,
           artistId: threads.artistId,
+          messageIds: sql<string[]>`array_agg(${messages.id} order by ${messages.sequence} desc)`,
           written: sql<Parameters<typeof withBody>[0][]>`json_agg(json_build_object(
           'body', ${messages.body}, 'notice', ${messages.notice}) order by ${messages.sequence} desc)`,
         })

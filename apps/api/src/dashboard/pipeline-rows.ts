@@ -34,7 +34,7 @@ const STANDING = {
   slotStart: sql<string | null>`(
     select ${isoText(sql`coalesce(min(start) filter (where start > app_now()), max(start))`)} from slots
     where ${ofCandidate('slots')} and stage_rank(candidates.stage) >= stage_rank('scheduled')
-      and (slot_is_held(slots) or slots.status = 'done') and not missed)`,
+      and ((slot_is_held(slots) and not missed) or slot_took_place(slots)))`,
 };
 
 /** A role with only one of its working dates works on that day. */

@@ -10,6 +10,8 @@ import {
   needsQuery,
   openCallPage,
   pageQuery,
+  runningOrder,
+  runningOrderQuery,
 } from '@callboard/contract';
 import type { Routes } from '../http/routes';
 import { catchUpWithTime } from '../casting/upkeep';
@@ -17,6 +19,7 @@ import { find } from './finder';
 import { listNeeds } from './needs';
 import { listOpenCalls, readCounts, readDashboard } from './overview';
 import { readStandings } from './pipeline-rows';
+import { readRunningOrder } from './running-order';
 import { pipelineRoutes } from './pipeline-routes';
 
 export const dashboardRoutes: Routes = async (app, { context }) => {
@@ -53,6 +56,12 @@ export const dashboardRoutes: Routes = async (app, { context }) => {
     '/dashboard/find',
     { schema: { querystring: finderQuery, response: { 200: finderResults } } },
     (request) => find(context, request, request.query),
+  );
+
+  app.get(
+    '/dashboard/running-order',
+    { schema: { querystring: runningOrderQuery, response: { 200: runningOrder } } },
+    (request) => readRunningOrder(context, request, request.query),
   );
 
   app.post(

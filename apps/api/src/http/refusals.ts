@@ -24,6 +24,7 @@ const SENTENCES: Record<string, string | undefined> = {
   slot_done: 'This slot has already taken place.',
   slot_cancelled: 'This slot was cancelled.',
   slot_declined: 'This slot was declined. It needs a new time.',
+  slot_to_come: 'It is too early to say. This slot is still to come.',
   slot_started: 'The time of this slot has passed.',
   recruiter_deleted: 'This recruiter has closed their account.',
 };

@@ -28,6 +28,7 @@ const fieldValues = (studio: Studio): Record<string, unknown> => ({
   ...studio.ids,
   notContactedFor: studio.ids.callId,
   refId: studio.ids.applicationId,
+  fromMessageId: studio.ids.messageId,
   exceptId: studio.ids.slotId,
   callIds: [studio.ids.callId],
   ids: [studio.ids.candidateId],
@@ -60,6 +61,8 @@ const fieldValues = (studio: Studio): Record<string, unknown> => ({
   // Blank, so that a search with every parameter still finds the studio's artist.
   ...{ credit: '', tag: '', after: '', newOnly: false },
   start: daysAhead(3),
+  end: daysAhead(4),
+  slots: [{ slotId: studio.ids.slotId, start: studio.slotStart }],
   deadline: daysAhead(30).slice(0, 10),
   timeZone: 'Asia/Kolkata',
   website: 'https://studio.example',

@@ -98,7 +98,7 @@ export async function openStudio(api: TestApi) {
     note: `${stageName}, on ${contact}`,
   });
   ids.notificationId = (await done(get('/notifications'))).items[0].id;
-  return { recruiter, marker, ids, artistId, newArtistId, stageName };
+  return { recruiter, marker, ids, artistId, newArtistId, stageName, slotStart: slot.start };
 }
 
 export type Studio = Awaited<ReturnType<typeof openStudio>>;

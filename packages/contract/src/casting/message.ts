@@ -12,7 +12,12 @@ export type MessageInput = z.infer<typeof messageInput>;
 export const messageBulkInput = z.object({ artistIds, body: messageBody, callId: id.nullish() });
 export type MessageBulkInput = z.infer<typeof messageBulkInput>;
 /** Newest first. */
-export const messageQuery = pageQuery.extend({ threadId: id.optional(), artistId: id.optional() });
+export const messageQuery = pageQuery.extend({
+  threadId: id.optional(),
+  artistId: id.optional(),
+  /** Begins at this message, and leaves out newer ones. */
+  fromMessageId: id.optional(),
+});
 export type MessageQuery = z.output<typeof messageQuery>;
 
 export const message = z.object({
@@ -28,7 +33,7 @@ export type Message = z.infer<typeof message>;
 export const threadInput = z.object({ artistId: id });
 /** Marks the thread as read. */
 export const threadChange = z.object({ unreadForRecruiter: z.literal(0) });
-export const threadQuery = pageQuery.extend({ artistId: id.optional() });
+export const threadQuery = pageQuery.extend({ artistId: id.optional(), unread: z.literal('true').optional() });
 export type ThreadQuery = z.output<typeof threadQuery>;
 
 export const thread = z.object({

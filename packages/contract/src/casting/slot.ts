@@ -9,6 +9,9 @@ export type SlotStatus = z.infer<typeof status>;
 /** Such a slot takes up the recruiter's time. */
 export const isHeld = (slot: { status: SlotStatus }) =>
   slot.status === 'proposed' || slot.status === 'confirmed';
+export const ATTENDANCES = ['came', 'no_show'] as const;
+const attendance = z.enum(ATTENDANCES).nullable();
+export type Attendance = z.infer<typeof attendance>;
 export const UPCOMING_HOURS = 168;
 
 export const MAX_SLOT_MINUTES = 240;
@@ -21,12 +24,15 @@ export const slotDetails = z.object({
   durationMin,
   place: text(0, 300).nullish(),
   videoLink: webLink.nullish(),
+  /** The artist sees these. */
+  instructions: text(0, 1000).nullish(),
+  /** Private. */
   notes: text(0, 1000).nullish(),
 });
 export type SlotDetails = z.infer<typeof slotDetails>;
 export const slotInput = slotDetails.extend({ artistId: id, callId: id });
 export type SlotInput = z.infer<typeof slotInput>;
-export const slotChange = slotDetails.extend({ status: z.literal('cancelled') }).partial();
+export const slotChange = slotDetails.extend({ status: z.literal('cancelled'), attendance }).partial();
 export type SlotChange = z.infer<typeof slotChange>;
 
 export const slotQuery = pageQuery.extend({
@@ -34,6 +40,10 @@ export const slotQuery = pageQuery.extend({
   callId: id.optional(),
   artistId: id.optional(),
   status: status.optional(),
+  withoutCancelled: z.literal('true').optional(),
+  /** Only slots that start at or after `from`, and before `to`. */
+  from: plausibleInstant.optional(),
+  to: plausibleInstant.optional(),
   /** `upcoming` is the dashboard's count; `future` has no end; `past` runs backwards. */
   when: z.enum(['upcoming', 'future', 'past']).optional(),
 });
@@ -60,8 +70,12 @@ export const slot = z.object({
   durationMin: z.int(),
   place: z.string().nullable(),
   videoLink: z.string().nullable(),
+  instructions: z.string().nullable(),
   notes: z.string().nullable(),
   status,
+  /** A marked slot is done, whatever the time. */
+  attendance,
+  createdAt: instant,
 });
 export type Slot = z.infer<typeof slot>;
 

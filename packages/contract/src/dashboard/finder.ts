@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { artistCard } from '../artist';
 import { text } from '../common';
 
-export const FINDER_KINDS = ['person', 'call', 'project', 'note', 'thread'] as const;
+export const FINDER_KINDS = ['person', 'call', 'project', 'note', 'candidate', 'thread', 'slot', 'invite', 'application'] as const;
 const kind = z.enum(FINDER_KINDS);
 export type FinderKind = z.infer<typeof kind>;
 
@@ -13,8 +13,10 @@ export const finderQuery = z.object({ q: text(0, MAX_FINDER_TEXT), kind: kind.op
 export type FinderQuery = z.infer<typeof finderQuery>;
 
 export const finderHit = z.object({
-  /** What to open: the artist, call, project or thread, or a note's project. */
+  /** What to open: the record of that kind, or a shortlist note's project. */
   refId: z.string(),
+  /** In a thread, the message that matches best. */
+  messageId: z.string().optional(),
   artist: artistCard.nullable(),
   /** The call's or project's title. */
   title: z.string().nullable(),

@@ -64,13 +64,17 @@ const slotMoved = () =>
 
 const isSameTime = (seen: string, start: string) => Date.parse(seen) === Date.parse(start);
 
-/** `seen` is the start of the invite's slot, as the artist saw it. */
+/** `seen` is the start of the invite's slot, as the artist saw it. Without it, a moved slot stays proposed. */
 export async function answerInvite(tx: Db, id: string, status: InviteAnswer, seen?: string) {
   await lockOwnerOf(tx, 'invite', invites, id);
   if (seen && status === 'accepted') {
     const itsSlot = tx.select({ id: invites.slotId }).from(invites).where(eq(invites.id, id));
     const [slot] = await selectSlots(tx, eq(slots.id, itsSlot)).for('no key update');
-    if (slot?.status === 'proposed' && !isSameTime(seen, slot.start)) throw slotMoved();
+    if (slot?.status === 'proposed') {
+      if (!isSameTime(seen, slot.start)) throw slotMoved();
+      // The artist has seen where it moved to, so accepting may confirm it.
+      if (slot.wasMoved) await tx.update(slots).set({ wasMoved: false }).where(eq(slots.id, slot.id));
+    }
   }
   await tx.update(invites).set({ status }).where(eq(invites.id, id));
 }

@@ -15,6 +15,7 @@ export interface ModelCall {
   pairs: Pair[];
 }
 interface Slot {
+  wasMoved?: boolean;
   id?: string;
   status: string;
   start: number;
@@ -179,8 +180,10 @@ export class Pair {
     if (status !== 'accepted') this.endInvite(invite, status);
     else {
       this.forward('accepted');
-      if (invite.slot?.status === 'proposed' && invite.slot.start > this.clock.now)
-        this.confirm(invite.slot);
+      if (invite.slot?.status === 'proposed' && invite.slot.start > this.clock.now) {
+        if (invite.slot.wasMoved) this.forward('scheduled');
+        else this.confirm(invite.slot);
+      }
     }
     return true;
   }
@@ -222,6 +225,7 @@ export class Pair {
 
   move(slot: Slot, start: number) {
     if (slot.status === 'done' || slot.status === 'cancelled') return false;
+    slot.wasMoved = true;
     Object.assign(slot, { status: 'proposed', start, isUnanswered: false, needsNewTime: false });
     if (slot.everConfirmed) this.messages++;
     this.forward('scheduled');

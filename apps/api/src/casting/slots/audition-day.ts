@@ -1,4 +1,5 @@
 import {
+  endOf,
   MAX_SLOT_MINUTES,
   planBackToBack,
   type AuditionDayInput,
@@ -7,7 +8,7 @@ import {
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { slots } from '../../db/schema';
-import { conflict } from '../../http/errors';
+import { conflict, invalid } from '../../http/errors';
 import { readCall } from '../calls/queries';
 import { visibleNames } from '../../records/outcomes';
 import { among, inUtc, lockRecruiter } from '../../records';
@@ -17,6 +18,9 @@ import { slotIsToCome } from '../status';
 
 const MINUTE_MS = 60_000;
 
+export const planChanged = () =>
+  conflict('plan_changed', 'Your schedule has changed. Check the new times, then send again.');
+
 /** Stepping around slots pushes the end later, so this reads on until no more are in the way. */
 async function findStarts(db: Db, recruiterId: string, input: AuditionDayInput, count: number) {
   const gapMs = input.gapMin * MINUTE_MS;
@@ -25,12 +29,12 @@ async function findStarts(db: Db, recruiterId: string, input: AuditionDayInput, 
     const readTo = Date.parse(input.start) + minutes * MINUTE_MS;
     const held = await heldSlotsBetween(db, recruiterId, from, new Date(readTo));
     const starts = planBackToBack(input, count, held);
-    const end = Date.parse(starts.at(-1) ?? input.start) + input.durationMin * MINUTE_MS + gapMs;
+    const end = endOf({ ...input, start: starts.at(-1) ?? input.start }) + gapMs;
     if (end <= readTo) return { starts, busy: held.filter(({ start }) => Date.parse(start) < end) };
   }
 }
 
-/** Leaves out artists who are hidden, or who already hold a coming slot of this type for the call. */
+/** Leaves out artists who are hidden, hold a coming slot of this type for the call, or do not fit. */
 export async function planAuditionDay(
   db: Db,
   recruiterId: string,
@@ -40,6 +44,9 @@ export async function planAuditionDay(
   const { callId, type } = input;
   await readCall(db, recruiterId, callId);
   checkStart(input.start, now);
+  if (input.end && Date.parse(input.end) < endOf(input)) {
+    throw invalid({ end: 'The day ends before its first slot does.' });
+  }
   const artistIds = [...new Set(input.artistIds)];
   const visible = await visibleNames(db, artistIds);
   const holding = await selectSlots(
@@ -53,11 +60,13 @@ export async function planAuditionDay(
   );
   const free = [...visible.keys()].filter((id) => !holding.some(({ artistId }) => artistId === id));
   const { starts, busy } = await findStarts(db, recruiterId, input, free.length);
-  const results = artistIds.map((artistId) =>
-    free.includes(artistId)
-      ? { artistId, ok: true, start: starts[free.indexOf(artistId)] }
-      : { artistId, ok: false, code: visible.has(artistId) ? 'already_booked' : 'not_found' },
-  );
+  const results = artistIds.map((artistId) => {
+    if (!free.includes(artistId)) {
+      return { artistId, ok: false, code: visible.has(artistId) ? 'already_booked' : 'not_found' };
+    }
+    const start = starts.at(free.indexOf(artistId));
+    return start ? { artistId, ok: true, start } : { artistId, ok: false, code: 'no_time_left' };
+  });
   return { results, busy };
 }
 
@@ -68,10 +77,7 @@ export async function bookAuditionDay(tx: Db, recruiterId: string, input: Auditi
   );
   const expected = input.expectedStarts?.map(inUtc).join();
   if (expected !== undefined && expected !== proposals.map(({ start }) => start).join()) {
-    throw conflict(
-      'plan_changed',
-      'Your schedule has changed. Check the new times, then send again.',
-    );
+    throw planChanged();
   }
   await proposeSlots(tx, recruiterId, input.callId, proposals);
   return plan;

@@ -6,7 +6,7 @@ import {
   type PageQuery,
   type SlotQuery,
 } from '@callboard/contract';
-import { and, desc, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { withArtists } from '../../artists/cards';
 import type { Core } from '../../core';
 import type { Db } from '../../db/database';
@@ -47,14 +47,16 @@ const WHEN = {
   past: sql`${slotEnd} <= app_now()`,
 };
 
-/** The recruiter's held slots that share time with a span. Slots that only touch it do not. */
-const heldDuring = (recruiterId: string, from: string, to: string) =>
+/** The recruiter's slots that share time with a span. Slots that only touch it do not. */
+export const slotsDuring = (recruiterId: string, from: string, to: string) =>
   and(
     eq(slots.recruiterId, recruiterId),
     sql`slots.start > ${from}::timestamptz - make_interval(mins => ${MAX_SLOT_MINUTES})`,
     sql`slots.start < ${to} and ${slotEnd} > ${from}`,
-    slotIsHeld,
   );
+
+const heldDuring = (recruiterId: string, from: string, to: string) =>
+  and(slotsDuring(recruiterId, from, to), slotIsHeld);
 
 export const heldSlotsBetween = (db: Db, recruiterId: string, from: Date, to: Date) =>
   selectSlots(db, heldDuring(recruiterId, from.toISOString(), to.toISOString())).orderBy(
@@ -80,6 +82,9 @@ export function listSlots(core: Core, viewer: Viewer, query: SlotQuery) {
   const where = and(
     aboutCallAndArtist(core.db, slots, viewer.recruiterId, query),
     matching(slotStatus, query.status),
+    query.withoutCancelled && ne(slotStatus, 'cancelled'),
+    query.from ? gte(slots.start, inUtc(query.from)) : undefined,
+    query.to ? lt(slots.start, inUtc(query.to)) : undefined,
     query.when && WHEN[query.when],
     query.when === 'upcoming' && !isNarrowed(query)
       ? outsideArchive(viewer.recruiterId, slots.callId)

@@ -1,6 +1,8 @@
 import {
   auditionDayInput,
   auditionDayPlan,
+  bulkOutcome,
+  delayInput,
   overlapQuery,
   pageOf,
   slot,
@@ -14,6 +16,7 @@ import type { Routes } from '../../http/routes';
 import { collection } from '../../records/collection';
 import { soleId } from '../../records/outcomes';
 import { bookAuditionDay, planAuditionDay } from './audition-day';
+import { delaySlots } from './delay';
 import { listOverlaps, listSlots, readSlot } from './queries';
 import { changeSlot, deleteSlot, proposeSlots } from './rules';
 
@@ -53,5 +56,12 @@ export const slotRoutes: Routes = async (app, { context }) => {
       );
       return reply.code(201).send(plan);
     },
+  );
+
+  app.post(
+    '/audition-days/delay',
+    { schema: { body: delayInput, response: { 200: bulkOutcome } } },
+    (request) =>
+      createOnce(context.db, request, (tx) => delaySlots(tx, request.recruiterId, request.body)),
   );
 };

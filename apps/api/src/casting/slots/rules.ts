@@ -15,13 +15,14 @@ export function checkStart(start: string, now: Date, field = 'start') {
   if (problem) throw invalid({ [field]: problem });
 }
 
-const toColumns = ({ type, start, durationMin, place, videoLink, notes }: SlotDetails) => ({
-  type,
-  start: inUtc(start),
-  durationMin,
-  place: place || null,
-  videoLink: videoLink || null,
-  notes: notes || null,
+const toColumns = (details: SlotDetails) => ({
+  type: details.type,
+  start: inUtc(details.start),
+  durationMin: details.durationMin,
+  place: details.place || null,
+  videoLink: details.videoLink || null,
+  instructions: details.instructions || null,
+  notes: details.notes || null,
 });
 
 /** Proposes one slot to each artist. Overlaps are allowed. */
@@ -64,7 +65,7 @@ export async function changeSlot(tx: Db, recruiterId: string, id: string, change
   }
   await tx
     .update(slots)
-    .set({ ...columns, status: isOfferedAgain ? 'proposed' : change.status })
+    .set({ ...columns, attendance: change.attendance, status: isOfferedAgain ? 'proposed' : change.status })
     .where(eq(slots.id, id));
 }
 

@@ -30,14 +30,18 @@ DO $$
 DECLARE
   person CONSTANT text[] := ARRAY['person', 'SELECT recruiter_id, artist_id FROM changed'];
   itself CONSTANT text := 'SELECT recruiter_id, id FROM changed';
+  cover_notes CONSTANT text[] := ARRAY['application', itself || ' WHERE cover_note <> '''''];
   every CONSTANT text[] := ARRAY['insert', 'update', 'delete'];
   source record;
   event text;
 BEGIN
   FOR source IN SELECT * FROM (VALUES
-    ('candidates', person, '{insert, delete}'::text[]), ('applications', person, '{delete}'),
+    ('candidates', person, '{insert}'::text[]),
+    ('candidates', person || ARRAY['candidate', itself || ' WHERE note <> '''''], '{delete}'),
+    ('applications', cover_notes, '{insert}'), ('applications', person || cover_notes, '{delete}'),
+    ('invites', person || ARRAY['invite', itself], '{insert, delete}'),
+    ('slots', person || ARRAY['slot', itself], '{insert, delete}'), ('threads', person, every),
     ('requests', person, '{insert, delete}'),
-    ('invites', person, '{insert, delete}'), ('slots', person, '{insert, delete}'), ('threads', person, every),
     ('shortlist_entries', person || ARRAY['note', itself], every),
     ('messages', ARRAY['thread', 'SELECT recruiter_id, thread_id FROM changed'], every),
     ('projects', ARRAY['project', itself], every)
@@ -63,6 +67,18 @@ END $$;
 
 CREATE TRIGGER calls_backlog AFTER INSERT OR UPDATE OF title, description, city OR DELETE ON calls
 FOR EACH ROW EXECUTE FUNCTION add_row_to_backlog('call');
+
+CREATE TRIGGER candidates_backlog AFTER UPDATE OF note ON candidates FOR EACH ROW
+WHEN (OLD.note <> NEW.note) EXECUTE FUNCTION add_row_to_backlog('candidate');
+
+CREATE TRIGGER applications_backlog AFTER UPDATE OF cover_note ON applications
+FOR EACH ROW EXECUTE FUNCTION add_row_to_backlog('application');
+
+CREATE TRIGGER invites_backlog AFTER UPDATE OF message ON invites
+FOR EACH ROW EXECUTE FUNCTION add_row_to_backlog('invite');
+
+CREATE TRIGGER slots_backlog AFTER UPDATE OF start, place, instructions, notes ON slots
+FOR EACH ROW EXECUTE FUNCTION add_row_to_backlog('slot');
 
 -- A 'cast' is everyone who is up for a call.
 CREATE TRIGGER calls_backlog_moved AFTER UPDATE OF lat, lng, mode ON calls FOR EACH ROW

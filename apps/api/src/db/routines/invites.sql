@@ -55,6 +55,7 @@ CREATE TRIGGER invites_guard BEFORE UPDATE OF status, sent_at ON invites
 FOR EACH ROW EXECUTE FUNCTION guard_invite();
 
 -- Records what happened to invites. Accepting one confirms its proposed slot, and any other end releases it.
+-- A slot that has been moved stays proposed, since the artist may have seen only its old time.
 CREATE FUNCTION follow_invites() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   changed invites[];
@@ -87,7 +88,12 @@ BEGIN
   UPDATE slots SET status = CASE WHEN is_accepted THEN 'confirmed' ELSE 'cancelled' END,
     updated_at = CASE WHEN is_accepted THEN coalesce(responded_at, app_now()) ELSE app_now() END
   FROM (SELECT slot_id, responded_at, TG_OP <> 'DELETE' AND status = 'accepted' AS is_accepted FROM unnest(changed)) AS invite
-  WHERE slots.id = slot_id AND status = 'proposed' AND (start > app_now() OR NOT is_accepted);
+  WHERE slots.id = slot_id AND status = 'proposed' AND attendance IS NULL
+    AND (NOT is_accepted OR (start > app_now() AND NOT was_moved));
+  INSERT INTO events (kind, recruiter_id, call_id, artist_id, ref_id)
+  SELECT 'slot_stands', slots.recruiter_id, slots.call_id, slots.artist_id, slots.id
+  FROM unnest(changed) AS invite JOIN slots ON slots.id = invite.slot_id
+  WHERE invite.status = 'accepted' AND slots.status = 'proposed' AND slot_is_to_come(slots);
   RETURN NULL;
 END $$;
 

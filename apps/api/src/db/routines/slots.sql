@@ -14,10 +14,14 @@ END $$;
 -- A slot that nobody answered stays proposed, so that it can still be moved.
 CREATE FUNCTION slot_status(slot slots) RETURNS text LANGUAGE sql STABLE AS $$
   SELECT CASE
-    WHEN slot_is_over(slot) THEN 'done'
+    WHEN slot.attendance IS NOT NULL OR slot_is_over(slot) THEN 'done'
     WHEN slot.status = 'proposed' AND slot_lost_invite(slot.id) THEN 'cancelled'
     ELSE slot.status END
 $$;
+
+-- The artist was seen: marked so, or else their confirmed slot has ended.
+CREATE FUNCTION slot_took_place(slot slots) RETURNS boolean LANGUAGE sql IMMUTABLE
+AS $$ SELECT coalesce(slot.attendance = 'came', slot.status = 'done') $$;
 
 -- Such a slot takes up the recruiter's time.
 CREATE FUNCTION slot_is_held(slot slots) RETURNS boolean LANGUAGE sql STABLE
@@ -106,12 +110,22 @@ END $$;
 CREATE TRIGGER slots_follow_insert AFTER INSERT ON slots REFERENCING NEW TABLE AS added
 FOR EACH STATEMENT EXECUTE FUNCTION follow_new_slots();
 
+CREATE FUNCTION send_slot_notice(kind text, slot slots, was_type text, was_start timestamptz) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM send_notice(slot.recruiter_id, slot.artist_id, jsonb_build_object(
+    'kind', kind, 'type', was_type, 'was', was_start, 'start', slot.start, 'durationMin', slot.duration_min,
+    'place', slot.place, 'videoLink', slot.video_link,
+    'role', coalesce(title, slot.call_title), 'city', city, 'timeZone', time_zone))
+  FROM (SELECT) AS always LEFT JOIN calls ON id = slot.call_id;
+END $$;
+
 -- Records what happened to a slot, and tells an artist who had ever confirmed it.
 CREATE FUNCTION follow_slot() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   slot slots := coalesce(NEW, OLD);
   kind text := CASE
-    WHEN OLD.status IN ('cancelled', 'done') THEN NULL
+    WHEN OLD.status IN ('cancelled', 'done') OR OLD.attendance IS NOT NULL THEN NULL
     WHEN TG_OP = 'DELETE' OR NEW.status = 'cancelled' THEN 'slot_cancelled'
     WHEN (NEW.start, NEW.duration_min) <> (OLD.start, OLD.duration_min) THEN 'slot_moved'
     WHEN NEW.status <> OLD.status THEN 'slot_' || NEW.status
@@ -135,11 +149,7 @@ BEGIN
   IF kind IN ('slot_cancelled', 'slot_moved', 'slot_relocated') AND (OLD.was_confirmed OR OLD.status = 'confirmed')
     AND NOT slot.released_by_artist AND slot_end(slot) > app_now()
   THEN
-    PERFORM send_notice(slot.recruiter_id, slot.artist_id, jsonb_build_object(
-      'kind', kind, 'type', OLD.type, 'was', OLD.start, 'start', slot.start, 'durationMin', slot.duration_min,
-      'place', slot.place, 'videoLink', slot.video_link,
-      'role', coalesce(title, slot.call_title), 'city', city, 'timeZone', time_zone))
-    FROM (SELECT) AS always LEFT JOIN calls ON id = slot.call_id;
+    PERFORM send_slot_notice(kind, slot, OLD.type, OLD.start);
   END IF;
   RETURN NULL;
 END $$;

@@ -16,6 +16,7 @@ CREATE VIEW transitions (kind, move, stage) AS VALUES
   ('slot_proposed',       'forward', 'scheduled'),
   ('slot_moved',          'forward', 'scheduled'),
   ('slot_confirmed',      'forward', 'scheduled'),
+  ('slot_stands',         'forward', 'scheduled'),
   ('slot_done',           'advance', 'auditioned'),
   ('application_removed', 'undo',    NULL),
   ('unshortlisted',       'undo',    NULL),
@@ -26,6 +27,8 @@ CREATE VIEW transitions (kind, move, stage) AS VALUES
   ('slot_declined',       'undo',    NULL),
   ('slot_cancelled',      'undo',    NULL),
   ('slot_missed',         'undo',    NULL),
+  ('slot_no_show',        'undo',    NULL),
+  ('slot_unmarked',       'undo',    NULL),
   ('taken_back',          'revoke',  NULL),
   ('callback',            'set',     'callback'),
   ('hold',                'set',     'hold'),
@@ -54,7 +57,8 @@ SELECT call_id, artist_id,
 FROM requests
 UNION ALL
 SELECT call_id, artist_id, CASE
-  WHEN status = 'done' THEN 'auditioned'
+  WHEN slot_took_place(slots) THEN 'auditioned'
+  WHEN attendance = 'no_show' THEN NULL
   WHEN status = 'declined' THEN 'declined'
   WHEN status = 'confirmed' OR (status = 'proposed' AND NOT missed AND NOT slot_awaits_invite(id)) THEN 'scheduled' END
 FROM slots;

@@ -1,5 +1,6 @@
 import {
   APPLICATION_STATUSES,
+  ATTENDANCES,
   CALL_GENDERS,
   CALL_MODES,
   CALL_STATUSES,
@@ -180,11 +181,14 @@ export const slots = pgTable(
     durationMin: integer().notNull(),
     place: text(),
     videoLink: text(),
+    instructions: text(),
     notes: text(),
+    /** What the recruiter marked on the day. `status` is kept, so that the mark can be cleared. */
+    attendance: text({ enum: ATTENDANCES }),
     status: text({ enum: SLOT_STATUSES }).notNull().default('proposed'),
     /** From the first confirmation on, the artist is told of each change. */
     wasConfirmed: boolean().notNull().default(false),
-    /** From the first move on, a confirmation must name the time. */
+    /** After a move, a confirmation must name the time. */
     wasMoved: boolean().notNull().default(false),
     /** Its start passed with no answer. */
     missed: boolean().notNull().default(false),
@@ -209,6 +213,7 @@ export const slots = pgTable(
       .on(table.recruiterId)
       .where(sql`awaits_new_time`),
     check('slots_duration', sql`duration_min between 15 and 240`),
+    check('slots_attendance', oneOf('attendance', ATTENDANCES)),
     check('slots_status', oneOf('status', SLOT_STATUSES)),
   ],
 );

@@ -47,6 +47,8 @@ export const finderEntries = pgTable(
     recruiterId: recruiterRef(),
     kind: text({ enum: FINDER_KINDS }).notNull(),
     refId: key().notNull(),
+    /** Whom the record is about. Their name is in their own entry. */
+    artistId: key(),
     /** Distinct folded words, each after a space. */
     words: key().notNull(),
     at: instant().notNull(),

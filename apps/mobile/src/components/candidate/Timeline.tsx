@@ -32,6 +32,8 @@ const SENTENCES: Record<HistoryKind, string> = {
   slot_cancelled: '{slot} cancelled',
   slot_missed: '{slot} missed',
   slot_done: '{slot} took place',
+  slot_no_show: '{slot}: did not come',
+  slot_unmarked: '{slot}: attendance cleared',
   callback: 'Called back',
   hold: 'Put on hold',
   offered: 'Offered the role',

@@ -67,8 +67,12 @@ function Groups({ groups, only, onOnly }: GroupsProps) {
 
 export function FinderScreen() {
   const [text, setText] = useState('');
-  const [only, setOnly] = useState<FinderKind>();
   const typed = text.trim();
+  const [only, setOnly] = useState<FinderKind>();
+  function search(next: string) {
+    if (next.trim() !== typed) setOnly(undefined);
+    setText(next);
+  }
   const query = useFinder({ q: useDebounced(typed), kind: only });
   return (
     <Screen width="form" scroll={false}>
@@ -88,7 +92,7 @@ export function FinderScreen() {
               : undefined
           }
           value={text}
-          onChangeText={setText}
+          onChangeText={search}
           className="flex-1"
         />
       </View>

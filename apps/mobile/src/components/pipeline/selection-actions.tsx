@@ -2,7 +2,7 @@ import type { PipelineRow } from '@callboard/contract';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { MenuAction } from '@/components/ui/ActionMenu';
 import { CONTACT_ACTIONS, useContactSheet, type Recipient } from '@/stores/contact';
-import { AuditionDaySheet } from './AuditionDaySheet';
+import { AuditionDaySheet } from '@/components/audition/AuditionDaySheet';
 
 /** The candidates that an action is for. */
 export interface Selected {
