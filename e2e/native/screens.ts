@@ -120,6 +120,11 @@ export const SCREENS: Record<string, (records: Records) => Visit> = {
     shows: 'Asha Rao',
     opens: [['New slot', 'Choose an artist']],
   }),
+  'running-order': ({ slot }) => ({
+    url: `/running-order?date=${new Date(slot.start).toLocaleDateString('sv')}`,
+    shows: 'Asha Rao',
+    opens: [[/show marks$/, /^Private note/, 'Save note']],
+  }),
   slots: ({ call }) => ({ url: `/slots?callId=${call.id}`, shows: 'Asha Rao' }),
   'slots/[id]': ({ slot }) => ({
     url: `/slots/${slot.id}`,

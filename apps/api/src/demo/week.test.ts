@@ -5,6 +5,7 @@ import {
   artistActions,
   askArtist,
   aSlot,
+  hoursFromNow,
   inviteArtist,
   messageArtist,
   proposeSlot,
@@ -70,6 +71,13 @@ test('the demo week has work of every kind, in the order that it happened', asyn
   ).toHaveLength(1);
   const times = (await get('/notifications?pageSize=100')).items.map(({ createdAt }) => createdAt);
   expect(times).toEqual(times.toSorted().reverse());
+});
+
+test('the demo has an audition day under way', async () => {
+  const now = new Date().toISOString();
+  const { slots } = await get(`/dashboard/running-order?from=${now}&to=${hoursFromNow(1)}`);
+  const theirs = slots.filter(({ callTitle }) => callTitle.startsWith('Anjali'));
+  expect(theirs.map(({ start }) => start <= now)).toEqual([true, false, false]);
 });
 
 test('simulated artists leave the week alone', async () => {

@@ -18,8 +18,9 @@ export const useThreads = (filters: Filters<ThreadQuery>) =>
 
 export const useThread = (id: string) => useRecord(threadKeys, id, threads.get);
 
-export const useMessages = (filters: Filters<MessageQuery>) =>
+export const useMessages = (filters: Filters<MessageQuery>, enabled = true) =>
   useList({
+    enabled,
     queryKey: messagesKey(filters),
     fetch: (paging, signal) => messages.list({ ...filters, ...paging }, signal),
   });
@@ -37,6 +38,10 @@ export function useThreadMessages(thread: Thread) {
     hasGap: ahead && !query.isFetching,
   };
 }
+
+/** The latest thread with unread messages, other than this one. */
+export const useNextUnread = (threadId: string) =>
+  useThreads({ unread: 'true' }).items.find(({ id }) => id !== threadId);
 
 export const useUnreadMessages = () =>
   useQuery({

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 const MINUTE_MS = 60_000;
 const thisMinute = () => Math.floor(Date.now() / MINUTE_MS);
 
-/** Draws the caller again each minute, so that "just now" and "Today" age. Lists and reads call it. */
+/** Draws the caller again each minute, so that "just now" and "Today" age. Returns the minute's start. */
 export function useMinute(ticking = true) {
   const [minute, setMinute] = useState(thisMinute);
   useEffect(() => {
@@ -18,4 +18,5 @@ export function useMinute(ticking = true) {
       stopOnFocus();
     };
   }, [minute, ticking]);
+  return minute * MINUTE_MS;
 }

@@ -8,7 +8,7 @@ import {
 import { keepPreviousData, skipToken, useQueryClient } from '@tanstack/react-query';
 import { auditionDays, slots } from '@/services/slots';
 import { keepRecord, keysOf, useRecord } from './records';
-import { useList, type Filters } from './useList';
+import { listAll, useList, type Filters } from './useList';
 import { useRead } from './useRead';
 import { CANDIDACY, defineWrite } from './write';
 
@@ -18,6 +18,16 @@ export const useSlots = (filters: Filters<SlotQuery>) =>
   useList({
     queryKey: keys.list(filters),
     fetch: (paging, signal) => slots.list({ ...filters, ...paging }, signal),
+  });
+
+/** Every slot that fits, for a week or an artist. */
+export const useAllSlots = (filters: Filters<SlotQuery>) =>
+  useRead({
+    queryKey: keys.list({ all: filters }),
+    queryFn: async ({ signal }) => ({
+      items: await listAll((paging) => slots.list({ ...filters, ...paging }, signal)),
+    }),
+    meta: { offline: 'lists' },
   });
 
 /** A list's copy of a slot has no `overlaps`. */

@@ -24,6 +24,8 @@ export interface ContactRequest {
   artists: Recipient[];
   callId?: string | null;
   projectId?: string | null;
+  /** What a message begins as. */
+  draft?: string;
   /** Runs after a successful send. */
   onDone?: () => void;
 }

@@ -1,29 +1,29 @@
-import type { AuditionDayPlan } from '@callboard/contract';
+import type { AuditionDayInput, AuditionDayPlan } from '@callboard/contract';
 import dayjs from 'dayjs';
 import { View } from 'react-native';
+import { formatSpan } from '@/components/contact/slot-text';
 import { Avatar } from '@/components/ui/Headshot';
 import { Text } from '@/components/ui/Text';
+import { cn } from '@/lib/cn';
 import { formatDay, formatTime, plural } from '@/lib/format';
 import type { Recipient } from '@/stores/contact';
 
 const LEFT_OUT: Record<string, string> = {
   already_booked: 'Already booked',
+  no_time_left: 'No time left',
   not_found: 'Unavailable',
 };
 
 interface Props {
   plan: AuditionDayPlan;
   artists: Recipient[];
+  pause: AuditionDayInput['break'];
 }
 
 /** The planned slots by day, then whoever is left out. */
-export function RunningOrder({ plan: { results, busy }, artists }: Props) {
+export function RunningOrder({ plan: { results, busy }, artists, pause }: Props) {
   const lines = [...results.filter(({ ok }) => ok), ...results.filter(({ ok }) => !ok)];
   const headings = lines.map(({ start }) => (start ? formatDay(start) : 'Left out'));
-  const heldBetween = (after: string | undefined, before: string) =>
-    busy.filter(
-      ({ start }) => dayjs(start).isBefore(before) && (!after || dayjs(start).isAfter(after)),
-    ).length;
   return (
     <View
       role="list"
@@ -32,12 +32,20 @@ export function RunningOrder({ plan: { results, busy }, artists }: Props) {
     >
       {lines.map(({ artistId, start, code }, at) => {
         const artist = artists.find(({ id }) => id === artistId);
-        const held = start ? heldBetween(lines[at - 1]?.start, start) : 0;
+        const previous = lines[at - 1]?.start;
+        const comesBefore = (span: { start: string }) =>
+          start && dayjs(span.start).isBefore(start) && (!previous || dayjs(span.start).isAfter(previous));
+        const held = busy.filter(comesBefore).length;
         return (
           <View key={artistId} role="listitem">
             {headings[at] !== headings[at - 1] && (
               <Text variant="eyebrow" className="pb-1 pt-3">
                 {headings[at]}
+              </Text>
+            )}
+            {pause && comesBefore(pause) && (
+              <Text variant="caption" className="py-1.5 text-info">
+                Break, {formatSpan(pause)}
               </Text>
             )}
             {held > 0 && (
@@ -47,7 +55,7 @@ export function RunningOrder({ plan: { results, busy }, artists }: Props) {
             )}
             <View className="min-h-10 flex-row items-center gap-2.5">
               {start && (
-                <Text variant="label" className="min-w-[66px]">
+                <Text variant="label" className={cn('min-w-[66px]', start === previous && 'text-muted')}>
                   {formatTime(start)}
                 </Text>
               )}

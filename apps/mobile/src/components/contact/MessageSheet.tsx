@@ -12,11 +12,11 @@ import { useContactWrite } from './useContactWrite';
 const schema = messageInput.pick({ body: true });
 
 export function MessageSheet({ request }: { request: ContactRequest }) {
-  const { artists } = request;
+  const { artists, draft = '' } = request;
   const many = artists.length > 1;
   const choice = useCallChoice(request.callId);
   const role = choice.call?.title;
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { body: '' } });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { body: draft } });
   const { control } = form;
   const template = useWatch({ control, name: 'body' });
   const namesRole = template.includes('{role}');
@@ -37,7 +37,7 @@ export function MessageSheet({ request }: { request: ContactRequest }) {
       {...{ request, artists }}
       title="New message"
       gate="send messages"
-      dirty={template.trim() !== ''}
+      dirty={template.trim() !== draft}
       notices={<FormError control={control} />}
       submit={{ label: 'Send message', loading: write.pending, onPress: write.submit }}
     >

@@ -44,7 +44,15 @@ export function SlotFields({
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <FormText control={control} name="notes" label="Notes" multiline />
+      <FormText
+        control={control}
+        name="instructions"
+        label="Instructions"
+        hint="The artist sees these, with the time, place and link"
+        placeholder="What to prepare or bring"
+        multiline
+      />
+      <FormText control={control} name="notes" label="Private note" hint="Only you see this" multiline />
     </>
   );
 }

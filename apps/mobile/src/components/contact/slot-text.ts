@@ -1,5 +1,6 @@
 import type { Slot } from '@callboard/contract';
-import dayjs from 'dayjs';
+import dayjs, { type ConfigType } from 'dayjs';
+import type { Href } from 'expo-router';
 import { nameOf } from '@/components/ui/ArtistRow';
 import { formatTime } from '@/lib/format';
 
@@ -7,6 +8,18 @@ export const SLOT_TYPE_NAMES = { audition: 'Audition', interview: 'Interview' };
 
 export const formatSpan = ({ start, durationMin }: Pick<Slot, 'start' | 'durationMin'>) =>
   `${formatTime(start)} – ${formatTime(dayjs(start).add(durationMin, 'minute'))}`;
+
+/** How a slot stands, for its badge. */
+export function slotState({ status, attendance }: Pick<Slot, 'status' | 'attendance'>) {
+  return attendance === 'no_show' ? 'no-show' : (attendance ?? status);
+}
+
+export const toDay = (date?: ConfigType) => dayjs(date).format('YYYY-MM-DD');
+
+export const runningOrderLink = (date?: ConfigType): Href => ({
+  pathname: '/running-order',
+  params: { date: toDay(date) },
+});
 
 const MAX_NAMED = 3;
 

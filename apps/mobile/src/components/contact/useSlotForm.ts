@@ -17,6 +17,7 @@ const blankSlot = (): SlotDetails => ({
   durationMin: 30,
   place: '',
   videoLink: '',
+  instructions: '',
   notes: '',
 });
 

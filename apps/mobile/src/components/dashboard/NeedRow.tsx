@@ -17,6 +17,7 @@ import {
   candidateLink,
   pipelineLink,
 } from '@/components/stage/stages';
+import { reminderOf } from '@/components/invites/invite-text';
 import { nameOf } from '@/components/ui/ArtistRow';
 import { Button } from '@/components/ui/Button';
 import { Headshot } from '@/components/ui/Headshot';
@@ -160,6 +161,10 @@ export function NeedRow({ need }: { need: Need }) {
     if (kind === 'closing_call') return router.navigate(talentLinkForCall(refId));
     if (kind === 'dropout') return router.push(recastLink(need));
     if (!artist || kind === 'unread_reply') return open();
+    if (kind === 'expiring_invite') {
+      const draft = reminderOf(artist.stageName, need.callTitle, need.at);
+      return contact({ action: 'message', artists: [artist], callId, draft });
+    }
     if (kind !== 'declined_slot') {
       const action = kind === 'accepted_invite' ? 'schedule' : 'message';
       return contact({ action, artists: [artist], callId });

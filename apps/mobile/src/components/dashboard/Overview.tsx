@@ -1,4 +1,5 @@
 import type { Dashboard } from '@callboard/contract';
+import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,6 +17,7 @@ import { useMinute } from '@/hooks/useMinute';
 import { AgendaRow } from './AgendaRow';
 import { Casts } from './Casts';
 import { CountTiles, UPCOMING_SLOTS } from './CountTiles';
+import { DayLink } from './DayLink';
 import { Funnel } from './Funnel';
 import { ApplicationsChart, ReplyRate } from './Insights';
 import { NeedRow } from './NeedRow';
@@ -54,6 +56,8 @@ export const Overview = memo(function Overview({ data }: { data: Dashboard }) {
   const { wide, split } = useBreakpoint();
   useMinute();
   const { hasProjects, counts, needs, stages, notifications } = data;
+  const next = data.agenda.at(0);
+  const isNextToday = dayjs().isSame(next?.start, 'day');
 
   const queue = (
     <Section title="Needs you" more={{ href: '/needs-you', total: needs.total }}>
@@ -90,6 +94,11 @@ export const Overview = memo(function Overview({ data }: { data: Dashboard }) {
       <CountTiles counts={counts} />
       <View className="gap-4 lg:flex-row lg:gap-6">
         <View className="gap-4 lg:flex-1">
+          {next && isNextToday && (
+            <Card className="border-accent/40 px-3.5 py-0.5">
+              <DayLink next={next} />
+            </Card>
+          )}
           {queue}
           <Later>
             {!split && <Casts casts={data.casts} />}
@@ -111,9 +120,10 @@ export const Overview = memo(function Overview({ data }: { data: Dashboard }) {
               more={{ href: UPCOMING_SLOTS, total: counts.upcomingSlots }}
             >
               <Rows empty="Nothing booked. Select artists in the pipeline to plan an audition day.">
-                {data.agenda.map((slot) => (
-                  <AgendaRow key={slot.id} slot={slot} />
-                ))}
+                {next && [
+                  <DayLink key="day" next={next} />,
+                  ...data.agenda.map((slot) => <AgendaRow key={slot.id} slot={slot} />),
+                ]}
               </Rows>
             </Section>
             <Section title="Insights">

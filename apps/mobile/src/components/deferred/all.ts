@@ -6,6 +6,7 @@ export { SettingsScreen } from '@/components/account/SettingsScreen';
 export { ApplicationDetail } from '@/components/applications/ApplicationDetail';
 export { ApplicationsScreen } from '@/components/applications/ApplicationsScreen';
 export { BreakdownScreen } from '@/components/breakdown/BreakdownScreen';
+export { RunningOrderScreen } from '@/components/audition/RunningOrderScreen';
 export { CallDetail } from '@/components/calls/CallDetail';
 export { EditCall, NewCall } from '@/components/calls/CallEditor';
 export { CallsScreen } from '@/components/calls/CallsScreen';

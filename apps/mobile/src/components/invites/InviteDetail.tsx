@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { View } from 'react-native';
 import { ContactButton } from '@/components/contact/ContactButton';
 import { SLOT_TYPE_NAMES } from '@/components/contact/slot-text';
+import { Button } from '@/components/ui/Button';
 import { CallLink } from '@/components/ui/CallLink';
 import { Card } from '@/components/ui/Card';
 import { DangerButton } from '@/components/ui/DangerButton';
@@ -15,10 +16,12 @@ import { StatusBadge } from '@/components/ui/StatusBadge';
 import { cancelInvite, useInvite } from '@/hooks/useInvites';
 import { useSeen } from '@/hooks/useNotifications';
 import { formatDateTime } from '@/lib/format';
-import { describeInvite } from './invite-text';
+import { useContact } from '@/stores/contact';
+import { describeInvite, reminderOf } from './invite-text';
 
 function InviteView({ invite }: { invite: Invite }) {
   const { id, artist, callId, status, candidate } = invite;
+  const contact = useContact();
   const isOpen = status === 'sent' || status === 'accepted';
   const ahead = candidate?.futureSlots ?? [];
   // The slot that was offered with the invite shows whatever became of it.
@@ -53,6 +56,13 @@ function InviteView({ invite }: { invite: Invite }) {
           />
         ))}
       </Card>
+      {artist && status === 'sent' && (
+        <Button
+          label="Remind"
+          variant="secondary"
+          onPress={() => contact({ action: 'message', artists: [artist], callId, draft: reminderOf(artist.stageName, invite.callTitle, invite.expiresAt) })}
+        />
+      )}
       <Passage label="Your message" text={invite.message} />
       {isOpen && (
         <DangerButton

@@ -15,9 +15,10 @@ interface Props {
   /** Buttons under the bubble. */
   children?: ReactNode;
   pending?: boolean;
+  isFound?: boolean;
 }
 
-function Bubble({ body, mine, note, pending, children }: Props) {
+function Bubble({ body, mine, note, pending, isFound, children }: Props) {
   const filled = mine && !pending;
   return (
     <View className={cn('py-1', mine ? 'items-end' : 'items-start')}>
@@ -27,6 +28,7 @@ function Bubble({ body, mine, note, pending, children }: Props) {
           mine ? 'rounded-br-md' : 'rounded-bl-md bg-raised',
           filled && 'bg-accent',
           pending && 'border-accent/60 bg-accent/15',
+          isFound && 'border-2 border-ink',
         )}
       >
         <Text selectable className={cn(filled && 'text-on-accent')}>
@@ -45,12 +47,15 @@ function Bubble({ body, mine, note, pending, children }: Props) {
 
 export function MessageBubble({
   message: { body, senderRole, sentAt, readAt },
+  isFound,
 }: {
   message: Message;
+  /** The finder led here. */
+  isFound: boolean;
 }) {
   const mine = senderRole === 'recruiter';
   return (
-    <Bubble {...{ body, mine }} note={formatTime(sentAt) + (mine && readAt ? ' · Read' : '')} />
+    <Bubble {...{ body, mine, isFound }} note={formatTime(sentAt) + (mine && readAt ? ' · Read' : '')} />
   );
 }
 

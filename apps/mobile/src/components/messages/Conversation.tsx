@@ -1,32 +1,51 @@
-import type { Message, Thread } from '@callboard/contract';
-import { router } from 'expo-router';
+import type { Thread } from '@callboard/contract';
+import { router, useLocalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { nameOf } from '@/components/ui/ArtistRow';
+import { Button } from '@/components/ui/Button';
 import { DayHeading } from '@/components/ui/DayHeading';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Avatar } from '@/components/ui/Headshot';
-import { DetailScreen } from '@/components/ui/ListDetail';
+import { DetailScreen, useOpenInstead } from '@/components/ui/ListDetail';
 import { Loaded } from '@/components/ui/Loaded';
 import { QueryState } from '@/components/ui/QueryState';
 import { Spinner } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { useThread } from '@/hooks/useMessages';
+import { useMessages, useNextUnread, useThread } from '@/hooks/useMessages';
 import { artistLink } from '@/lib/talent/links';
 import { MessageBubble, UnsentBubble } from './Bubble';
 import { Composer } from './Composer';
+import { InviteLine, SlotLine, ThreadRoles } from './ThreadRecords';
 import { useConversation } from './useConversation';
+import { useThreadEntries, type Entry } from './useThreadEntries';
+
+function NextUnread({ after }: { after: string }) {
+  const next = useNextUnread(after);
+  const open = useOpenInstead((id) => `/messages/${id}`);
+  if (!next) return null;
+  return (
+    <Button once label="Next unread" spoken={`Next unread: ${nameOf(next.artist)}`} variant="secondary" size="sm" onPress={() => open(next.id)} />
+  );
+}
 
 function ConversationView({ thread }: { thread: Thread }) {
-  const { id, artist } = thread;
+  const { id, artist, artistId, lastMessage } = thread;
   const { gutter } = useBreakpoint();
   const { list, unsent, send, retry, discard } = useConversation(thread);
-  const { query, items, hasGap } = list;
-  const log = useRef<FlatList<Message>>(null);
+  // A found message is the last one shown, until the newer ones are asked for.
+  const { at: foundId } = useLocalSearchParams<{ at?: string }>();
+  const [showsLatest, setShowsLatest] = useState(false);
+  const hasNewer = foundId !== undefined && foundId !== lastMessage?.id && !showsLatest;
+  const upToFound = useMessages({ threadId: id, fromMessageId: foundId }, hasNewer);
+  const { query, items: messages } = hasNewer ? upToFound : list;
+  const items = useThreadEntries(artistId, messages, { hasOlder: query.hasNextPage || !query.data, hasNewer });
+  const log = useRef<FlatList<Entry>>(null);
   function sendInSight(body: string) {
+    setShowsLatest(true);
     send(body);
     log.current?.scrollToOffset({ offset: 0, animated: false });
   }
@@ -36,11 +55,14 @@ function ConversationView({ thread }: { thread: Thread }) {
       back="/messages"
       scroll={false}
       actions={
-        artist && (
-          <Touchable label="View profile" onPress={() => router.push(artistLink(artist.id))}>
-            <Avatar name={artist.stageName} url={artist.photoUrl} />
-          </Touchable>
-        )
+        <>
+          <NextUnread after={id} />
+          {artist && (
+            <Touchable label="View profile" onPress={() => router.push(artistLink(artist.id))}>
+              <Avatar name={artist.stageName} url={artist.photoUrl} />
+            </Touchable>
+          )}
+        </>
       }
       footer={
         artist ? (
@@ -52,7 +74,8 @@ function ConversationView({ thread }: { thread: Thread }) {
         )
       }
     >
-      {items.length + unsent.length === 0 ? (
+      <ThreadRoles artistId={artistId} />
+      {(query.data ? items : messages).length + unsent.length === 0 ? (
         <QueryState query={query} skeleton={null}>
           {() => (
             <EmptyState
@@ -76,6 +99,7 @@ function ConversationView({ thread }: { thread: Thread }) {
           onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
           ListHeaderComponent={
             <View>
+              {hasNewer && <Button label="Show newer messages" variant="ghost" size="sm" onPress={() => setShowsLatest(true)} />}
               {unsent.map((message) => (
                 <UnsentBubble
                   key={message.id}
@@ -89,17 +113,19 @@ function ConversationView({ thread }: { thread: Thread }) {
           ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
           renderItem={({ item, index }) => (
             <View>
-              {hasGap && index === 0 && (
+              {list.hasGap && item.id === list.items[0].id && (
                 <Text variant="caption" className="py-2 text-center">
                   Messages before this one may not have loaded.
                 </Text>
               )}
               <DayHeading
-                date={item.sentAt}
-                previous={items[index + 1]?.sentAt}
+                date={item.at}
+                previous={items[index + 1]?.at}
                 className="pt-4 text-center"
               />
-              <MessageBubble message={item} />
+              {'message' in item && <MessageBubble message={item.message} isFound={item.id === foundId} />}
+              {'invite' in item && <InviteLine invite={item.invite} />}
+              {'slot' in item && <SlotLine slot={item.slot} />}
             </View>
           )}
         />

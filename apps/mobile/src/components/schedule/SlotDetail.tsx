@@ -1,15 +1,17 @@
-import { isHeld, type Slot, type SlotStatus } from '@callboard/contract';
+import { isHeld, type Slot } from '@callboard/contract';
 import dayjs from 'dayjs';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Video from 'lucide-react-native/icons/video';
 import { Linking, View } from 'react-native';
 import { ContactButton } from '@/components/contact/ContactButton';
-import { describeOverlaps, formatSpan, SLOT_TYPE_NAMES } from '@/components/contact/slot-text';
+import { describeOverlaps, formatSpan, runningOrderLink, SLOT_TYPE_NAMES, slotState } from '@/components/contact/slot-text';
 import { Button } from '@/components/ui/Button';
 import { CallLink } from '@/components/ui/CallLink';
 import { Card } from '@/components/ui/Card';
 import { DangerButton } from '@/components/ui/DangerButton';
 import { Facts } from '@/components/ui/Facts';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { DetailScreen } from '@/components/ui/ListDetail';
 import { ListRow } from '@/components/ui/ListRow';
 import { Loaded } from '@/components/ui/Loaded';
@@ -19,21 +21,24 @@ import { useSeen } from '@/hooks/useNotifications';
 import { cancelSlot, useSlot } from '@/hooks/useSlots';
 import { useContact } from '@/stores/contact';
 
-const RESPONSES: Record<SlotStatus, string> = {
+const RESPONSES: Record<ReturnType<typeof slotState>, string> = {
   proposed: 'Waiting for an answer',
   confirmed: 'Will be there',
   declined: 'Can’t make this time',
   cancelled: 'The time was released',
   done: 'The time has passed',
+  came: 'Was seen',
+  'no-show': 'Did not come',
 };
 
 function SlotView({ slot }: { slot: Slot & { overlaps?: Slot[] } }) {
   const { id, artist, callId, status, videoLink, overlaps = [] } = slot;
   const contact = useContact();
   const held = isHeld(slot);
+  const state = slotState(slot);
   return (
     <DetailScreen title={SLOT_TYPE_NAMES[slot.type]} back="/schedule">
-      <RecordArtist record={slot} caption={RESPONSES[status]} />
+      <RecordArtist record={{ ...slot, status: state }} caption={RESPONSES[state]} />
       {artist && (
         <View className="flex-row gap-2">
           {callId && (held || status === 'declined') && (
@@ -54,7 +59,8 @@ function SlotView({ slot }: { slot: Slot & { overlaps?: Slot[] } }) {
           Day: dayjs(slot.start).format('dddd D MMMM YYYY'),
           Time: formatSpan(slot),
           Place: slot.place,
-          Notes: slot.notes,
+          'For the artist': slot.instructions,
+          'Private note': slot.notes,
         }}
       />
       <Card className="py-1">
@@ -67,6 +73,7 @@ function SlotView({ slot }: { slot: Slot & { overlaps?: Slot[] } }) {
             onPress={() => Linking.openURL(videoLink)}
           />
         ) : null}
+        <LinkRow icon={ListOrdered} label="The day’s running order" href={runningOrderLink(slot.start)} />
         <CallLink callId={callId} callTitle={slot.callTitle} />
       </Card>
       {(held || status === 'declined') && (

@@ -7,13 +7,17 @@ import { controlBox, Field } from './Field';
 const INPUTS = {
   date: { type: 'date', format: 'YYYY-MM-DD', max: '9999-12-31' },
   datetime: { type: 'datetime-local', format: 'YYYY-MM-DDTHH:mm', max: '9999-12-31T23:59' },
+  time: { type: 'time', format: 'HH:mm', max: undefined },
 };
 
 export function DateField({ mode = 'date', value, onChange, ...field }: DateFieldProps) {
   const { type, format, max } = INPUTS[mode];
   const [typed, setTyped] = useState('');
   // While a year is being typed it reads 0002, then 0020, which dayjs would move to the 1900s.
-  const valueOf = (text: string) => (text >= '1000' ? toDateValue(text, mode) : '');
+  const valueOf = (text: string) => {
+    const dated = mode === 'time' && text ? `${dayjs().format('YYYY-MM-DD')}T${text}` : text;
+    return dated >= '1000' ? toDateValue(dated, mode) : '';
+  };
   const current = value ? dayjs(value).format(format) : '';
   return (
     <Field {...field}>

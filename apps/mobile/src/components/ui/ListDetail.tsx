@@ -59,6 +59,12 @@ export function DetailScreen({ back, ...props }: ComponentProps<typeof Screen>) 
   return <Screen back={use(InPane) ? undefined : back} {...props} />;
 }
 
+/** Returns the function that shows another record of the list in this one's place. */
+export function useOpenInstead(linkTo: (id: string) => Href) {
+  const inPane = use(InPane);
+  return (id: string) => (inPane ? router.setParams({ open: id }) : router.replace(linkTo(id)));
+}
+
 /** Returns the function that leaves a record, after it was deleted for example. */
 export function useLeave(list: Href) {
   const inPane = use(InPane);

@@ -21,6 +21,8 @@ const STATUS_TONES: Record<string, Tone> = {
   hold: 'waiting',
   offered: 'waiting',
   booked: 'success',
+  came: 'success',
+  'no-show': 'danger',
   rejected: 'danger',
   declined: 'danger',
 };

@@ -1,7 +1,7 @@
 import type { Announced, CastRole, PipelineRow } from '@callboard/contract';
 import { useState } from 'react';
 import { useFilledRoles } from '@/hooks/useCast';
-import { AuditionDaySheet } from '../AuditionDaySheet';
+import { AuditionDaySheet } from '@/components/audition/AuditionDaySheet';
 import { selectedOf } from '../selection-actions';
 import { ChoiceSheet } from './ChoiceSheet';
 import { DecisionSheet } from './DecisionSheet';
