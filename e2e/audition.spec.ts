@@ -21,7 +21,10 @@ test.describe('an audition day', () => {
       await artists.apply(call.id, id);
     }
     const choose = (group: string, name: string) =>
-      page.getByRole('radiogroup', { name: group }).getByRole('radio', { name, exact: true }).click();
+      page
+        .getByRole('radiogroup', { name: group })
+        .getByRole('radio', { name, exact: true })
+        .click();
 
     await openLive(page, `/pipeline?callId=${call.id}&sort=name`);
     await button(/^Select all/).click();
@@ -44,7 +47,9 @@ test.describe('an audition day', () => {
     await api.setTime(`${tomorrow}T12:05:00Z`);
     await page.clock.setSystemTime(`${tomorrow}T12:05:00Z`);
     await page.goto('/dashboard');
-    await button(/^Today’s running order/).first().click();
+    await button(/^Today’s running order/)
+      .first()
+      .click();
     const part = (name: string) => page.getByRole('region', { name, exact: true });
     const mark = (name: string) => page.getByRole('checkbox', { name, exact: true });
     await expect(part('On now')).toContainText('Ana');
@@ -58,7 +63,10 @@ test.describe('an audition day', () => {
     await expect(text('6 slots · 1 came · 1 no-show')).toBeVisible();
     await expect
       .poll(async () => (await listed('/pipeline?sort=name')).slice(0, 2))
-      .toMatchObject([{ stage: 'auditioned', rating: 'yes', note: 'Luminous' }, { stage: 'applied' }]);
+      .toMatchObject([
+        { stage: 'auditioned', rating: 'yes', note: 'Luminous' },
+        { stage: 'applied' },
+      ]);
     await expectAccessible(page);
 
     await button('Running late').click();
@@ -81,15 +89,24 @@ test.describe('an audition day', () => {
   });
 });
 
-test('a thread opens at a found message, shows the role’s records, and leads on', async ({ page, api }) => {
+test('a thread opens at a found message, shows the role’s records, and leads on', async ({
+  page,
+  api,
+}) => {
   const { call, artists, recruiter, asha, kabir } = await startCasting(page, api);
   const { button, field, text } = controlsOf(page);
   const { threadId } = await messageArtist(recruiter, asha, 'Can you ride a bicycle?');
   for (let line = 1; line <= 25; line++) await messageArtist(recruiter, asha, `Line ${line}`);
-  const invite = await inviteArtist(recruiter, call.id, asha, { message: 'Join us', slot: aSlot() });
+  const invite = await inviteArtist(recruiter, call.id, asha, {
+    message: 'Join us',
+    slot: aSlot(),
+  });
   await artists.reply((await messageArtist(recruiter, kabir)).threadId, 'A question');
   for (let day = 2; day <= 6; day++) {
-    await proposeSlot(recruiter, call.id, kabir, { start: hoursFromNow(24 * day), place: 'Mehboob' });
+    await proposeSlot(recruiter, call.id, kabir, {
+      start: hoursFromNow(24 * day),
+      place: 'Mehboob',
+    });
   }
 
   await page.setViewportSize(PHONE);
@@ -109,7 +126,9 @@ test('a thread opens at a found message, shows the role’s records, and leads o
   await button('Invited for Lead actor, Join us').click();
   await expect(page).toHaveURL(new RegExp(invite.id));
   await button('Remind').click();
-  await expect(field('Message')).toHaveValue(/^Hello Asha Rao, .* for Lead actor\. .* open until \d/);
+  await expect(field('Message')).toHaveValue(
+    /^Hello Asha Rao, .* for Lead actor\. .* open until \d/,
+  );
   await button('Send message').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.goBack();

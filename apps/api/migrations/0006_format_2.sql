@@ -1,4 +1,4 @@
--- Made by `npm run generate`, from routines a9620ae67a92fe7212e0b7e5b6192c5b02487792.
+-- Made by `npm run generate`, from routines 7406b3683df92c7f18e2d71722d06bf7ae1fae3b.
 SET LOCAL check_function_bodies = off;
 --> statement-breakpoint
 DROP FUNCTION IF EXISTS note_first_visible CASCADE;
@@ -224,6 +224,8 @@ ALTER TABLE "notifications" ADD COLUMN "event_kind" text;
 --> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "detail" jsonb;
 --> statement-breakpoint
+ALTER TABLE "finder_entries" ADD COLUMN "artist_id" text COLLATE "C";
+--> statement-breakpoint
 ALTER TABLE "media" ADD COLUMN "duration_sec" integer;
 --> statement-breakpoint
 ALTER TABLE "media" ADD COLUMN "has_poster" boolean DEFAULT false NOT NULL;
@@ -253,6 +255,10 @@ ALTER TABLE "projects" ADD COLUMN "archived_from" text;
 ALTER TABLE "shortlist_calls" ADD COLUMN "recruiter_id" text COLLATE "C";
 --> statement-breakpoint
 ALTER TABLE "shortlist_calls" ADD COLUMN "artist_id" text COLLATE "C";
+--> statement-breakpoint
+ALTER TABLE "slots" ADD COLUMN "instructions" text;
+--> statement-breakpoint
+ALTER TABLE "slots" ADD COLUMN "attendance" text;
 --> statement-breakpoint
 ALTER TABLE "slots" ADD COLUMN "was_confirmed" boolean DEFAULT false NOT NULL;
 --> statement-breakpoint
@@ -438,6 +444,35 @@ BEGIN
   IF current_setting('callboard.importing', true) IS DISTINCT FROM 'on' THEN
     PERFORM log_change('artist', ARRAY(SELECT id FROM changed));
   END IF;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+-- Someone may be seen early on the day, but is no no-show before their time.
+CREATE FUNCTION guard_attendance() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF NEW.status IN ('cancelled', 'declined') THEN
+    PERFORM refuse('slot_' || NEW.status);
+  ELSIF slot_status(OLD) = 'cancelled' THEN
+    PERFORM refuse('slot_cancelled');
+  ELSIF NEW.start > app_now() + (CASE NEW.attendance WHEN 'came' THEN 12 ELSE 0 END) * interval '1 hour' THEN
+    PERFORM refuse('slot_to_come');
+  END IF;
+  RETURN NEW;
+END $$;
+--> statement-breakpoint
+CREATE FUNCTION follow_attendance() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF slot_took_place(OLD) AND slot_took_place(NEW) THEN
+    RETURN NULL;
+  END IF;
+  -- A no-show or a missed answer may have taken the candidate out of the pipeline. An ending stays.
+  INSERT INTO events (kind, recruiter_id, call_id, artist_id, ref_id)
+  SELECT 'slot_stands', recruiter_id, call_id, artist_id, NEW.id FROM candidates
+  WHERE id = candidate_id(NEW.call_id, NEW.artist_id) AND (stage IS NULL OR stage_rank(stage) > 0);
+  INSERT INTO events (kind, recruiter_id, call_id, artist_id, ref_id, detail)
+  VALUES (
+    CASE WHEN slot_took_place(NEW) THEN 'slot_done' WHEN NEW.attendance = 'no_show' THEN 'slot_no_show' ELSE 'slot_unmarked' END,
+    NEW.recruiter_id, NEW.call_id, NEW.artist_id, NEW.id, slot_detail(NEW));
   RETURN NULL;
 END $$;
 --> statement-breakpoint
@@ -791,6 +826,7 @@ BEGIN
 END $$;
 --> statement-breakpoint
 -- Records what happened to invites. Accepting one confirms its proposed slot, and any other end releases it.
+-- A slot that has been moved stays proposed, since the artist may have seen only its old time.
 CREATE FUNCTION follow_invites() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   changed invites[];
@@ -823,7 +859,12 @@ BEGIN
   UPDATE slots SET status = CASE WHEN is_accepted THEN 'confirmed' ELSE 'cancelled' END,
     updated_at = CASE WHEN is_accepted THEN coalesce(responded_at, app_now()) ELSE app_now() END
   FROM (SELECT slot_id, responded_at, TG_OP <> 'DELETE' AND status = 'accepted' AS is_accepted FROM unnest(changed)) AS invite
-  WHERE slots.id = slot_id AND status = 'proposed' AND (start > app_now() OR NOT is_accepted);
+  WHERE slots.id = slot_id AND status = 'proposed' AND attendance IS NULL
+    AND (NOT is_accepted OR (start > app_now() AND NOT was_moved));
+  INSERT INTO events (kind, recruiter_id, call_id, artist_id, ref_id)
+  SELECT 'slot_stands', slots.recruiter_id, slots.call_id, slots.artist_id, slots.id
+  FROM unnest(changed) AS invite JOIN slots ON slots.id = invite.slot_id
+  WHERE invite.status = 'accepted' AND slots.status = 'proposed' AND slot_is_to_come(slots);
   RETURN NULL;
 END $$;
 --> statement-breakpoint
@@ -1183,10 +1224,14 @@ END $$;
 -- A slot that nobody answered stays proposed, so that it can still be moved.
 CREATE FUNCTION slot_status(slot slots) RETURNS text LANGUAGE sql STABLE AS $$
   SELECT CASE
-    WHEN slot_is_over(slot) THEN 'done'
+    WHEN slot.attendance IS NOT NULL OR slot_is_over(slot) THEN 'done'
     WHEN slot.status = 'proposed' AND slot_lost_invite(slot.id) THEN 'cancelled'
     ELSE slot.status END
 $$;
+--> statement-breakpoint
+-- The artist was seen: marked so, or else their confirmed slot has ended.
+CREATE FUNCTION slot_took_place(slot slots) RETURNS boolean LANGUAGE sql IMMUTABLE
+AS $$ SELECT coalesce(slot.attendance = 'came', slot.status = 'done') $$;
 --> statement-breakpoint
 -- Such a slot takes up the recruiter's time.
 CREATE FUNCTION slot_is_held(slot slots) RETURNS boolean LANGUAGE sql STABLE
@@ -1266,12 +1311,22 @@ BEGIN
   RETURN NULL;
 END $$;
 --> statement-breakpoint
+CREATE FUNCTION send_slot_notice(kind text, slot slots, was_type text, was_start timestamptz) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM send_notice(slot.recruiter_id, slot.artist_id, jsonb_build_object(
+    'kind', kind, 'type', was_type, 'was', was_start, 'start', slot.start, 'durationMin', slot.duration_min,
+    'place', slot.place, 'videoLink', slot.video_link,
+    'role', coalesce(title, slot.call_title), 'city', city, 'timeZone', time_zone))
+  FROM (SELECT) AS always LEFT JOIN calls ON id = slot.call_id;
+END $$;
+--> statement-breakpoint
 -- Records what happened to a slot, and tells an artist who had ever confirmed it.
 CREATE FUNCTION follow_slot() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   slot slots := coalesce(NEW, OLD);
   kind text := CASE
-    WHEN OLD.status IN ('cancelled', 'done') THEN NULL
+    WHEN OLD.status IN ('cancelled', 'done') OR OLD.attendance IS NOT NULL THEN NULL
     WHEN TG_OP = 'DELETE' OR NEW.status = 'cancelled' THEN 'slot_cancelled'
     WHEN (NEW.start, NEW.duration_min) <> (OLD.start, OLD.duration_min) THEN 'slot_moved'
     WHEN NEW.status <> OLD.status THEN 'slot_' || NEW.status
@@ -1295,11 +1350,7 @@ BEGIN
   IF kind IN ('slot_cancelled', 'slot_moved', 'slot_relocated') AND (OLD.was_confirmed OR OLD.status = 'confirmed')
     AND NOT slot.released_by_artist AND slot_end(slot) > app_now()
   THEN
-    PERFORM send_notice(slot.recruiter_id, slot.artist_id, jsonb_build_object(
-      'kind', kind, 'type', OLD.type, 'was', OLD.start, 'start', slot.start, 'durationMin', slot.duration_min,
-      'place', slot.place, 'videoLink', slot.video_link,
-      'role', coalesce(title, slot.call_title), 'city', city, 'timeZone', time_zone))
-    FROM (SELECT) AS always LEFT JOIN calls ON id = slot.call_id;
+    PERFORM send_slot_notice(kind, slot, OLD.type, OLD.start);
   END IF;
   RETURN NULL;
 END $$;
@@ -1409,6 +1460,7 @@ CREATE VIEW transitions (kind, move, stage) AS VALUES
   ('slot_proposed',       'forward', 'scheduled'),
   ('slot_moved',          'forward', 'scheduled'),
   ('slot_confirmed',      'forward', 'scheduled'),
+  ('slot_stands',         'forward', 'scheduled'),
   ('slot_done',           'advance', 'auditioned'),
   ('application_removed', 'undo',    NULL),
   ('unshortlisted',       'undo',    NULL),
@@ -1419,6 +1471,8 @@ CREATE VIEW transitions (kind, move, stage) AS VALUES
   ('slot_declined',       'undo',    NULL),
   ('slot_cancelled',      'undo',    NULL),
   ('slot_missed',         'undo',    NULL),
+  ('slot_no_show',        'undo',    NULL),
+  ('slot_unmarked',       'undo',    NULL),
   ('taken_back',          'revoke',  NULL),
   ('callback',            'set',     'callback'),
   ('hold',                'set',     'hold'),
@@ -1447,7 +1501,8 @@ SELECT call_id, artist_id,
 FROM requests
 UNION ALL
 SELECT call_id, artist_id, CASE
-  WHEN status = 'done' THEN 'auditioned'
+  WHEN slot_took_place(slots) THEN 'auditioned'
+  WHEN attendance = 'no_show' THEN NULL
   WHEN status = 'declined' THEN 'declined'
   WHEN status = 'confirmed' OR (status = 'proposed' AND NOT missed AND NOT slot_awaits_invite(id)) THEN 'scheduled' END
 FROM slots;
@@ -1544,6 +1599,13 @@ WHERE status = 'declined' AND call_id IS NOT NULL
 --> statement-breakpoint
 INSERT INTO dashboard_backlog (recruiter_id, kind, ref_id) SELECT DISTINCT recruiter_id, 'person', artist_id FROM candidates;
 --> statement-breakpoint
+-- The finder reads more kinds of record, and knows whom each is about.
+INSERT INTO dashboard_backlog (recruiter_id, kind, ref_id)
+SELECT recruiter_id, kind, ref_id FROM finder_entries WHERE kind IN ('note', 'thread')
+UNION ALL SELECT recruiter_id, 'slot', id FROM slots
+UNION ALL SELECT recruiter_id, 'invite', id FROM invites
+UNION ALL SELECT recruiter_id, 'application', id FROM applications WHERE cover_note <> '';
+--> statement-breakpoint
 -- In format 1 a bar and a hyphen only divided words. Now one joins and the other may exclude.
 UPDATE saved_searches SET params = params || (
   SELECT jsonb_object_agg(key, btrim(regexp_replace(value, '[|｜]|(?<![A-Za-z0-9])[-－]', ' ', 'g')))
@@ -1592,6 +1654,8 @@ ALTER TABLE "recruiters" ADD CONSTRAINT "recruiters_unsubscribe_key" UNIQUE("uns
 --> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_content" CHECK ((body is null) <> (notice is null));
 --> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_attendance" CHECK (attendance in ('came', 'no_show'));
+--> statement-breakpoint
 CREATE TRIGGER applications_admit BEFORE INSERT ON applications
 FOR EACH ROW EXECUTE FUNCTION admit_application();
 --> statement-breakpoint
@@ -1625,18 +1689,28 @@ FOR EACH STATEMENT EXECUTE FUNCTION log_artist_changes();
 CREATE TRIGGER artists_deleted AFTER DELETE ON artists REFERENCING OLD TABLE AS changed
 FOR EACH STATEMENT EXECUTE FUNCTION log_artist_changes();
 --> statement-breakpoint
+CREATE TRIGGER slots_guard_attendance BEFORE UPDATE OF attendance ON slots FOR EACH ROW
+WHEN (NEW.attendance IS NOT NULL AND NEW.attendance IS DISTINCT FROM OLD.attendance) EXECUTE FUNCTION guard_attendance();
+--> statement-breakpoint
+CREATE TRIGGER slots_follow_attendance AFTER UPDATE OF attendance ON slots FOR EACH ROW
+WHEN (NEW.attendance IS DISTINCT FROM OLD.attendance) EXECUTE FUNCTION follow_attendance();
+--> statement-breakpoint
 DO $$
 DECLARE
   person CONSTANT text[] := ARRAY['person', 'SELECT recruiter_id, artist_id FROM changed'];
   itself CONSTANT text := 'SELECT recruiter_id, id FROM changed';
+  cover_notes CONSTANT text[] := ARRAY['application', itself || ' WHERE cover_note <> '''''];
   every CONSTANT text[] := ARRAY['insert', 'update', 'delete'];
   source record;
   event text;
 BEGIN
   FOR source IN SELECT * FROM (VALUES
-    ('candidates', person, '{insert, delete}'::text[]), ('applications', person, '{delete}'),
+    ('candidates', person, '{insert}'::text[]),
+    ('candidates', person || ARRAY['candidate', itself || ' WHERE note <> '''''], '{delete}'),
+    ('applications', cover_notes, '{insert}'), ('applications', person || cover_notes, '{delete}'),
+    ('invites', person || ARRAY['invite', itself], '{insert, delete}'),
+    ('slots', person || ARRAY['slot', itself], '{insert, delete}'), ('threads', person, every),
     ('requests', person, '{insert, delete}'),
-    ('invites', person, '{insert, delete}'), ('slots', person, '{insert, delete}'), ('threads', person, every),
     ('shortlist_entries', person || ARRAY['note', itself], every),
     ('messages', ARRAY['thread', 'SELECT recruiter_id, thread_id FROM changed'], every),
     ('projects', ARRAY['project', itself], every)
@@ -1654,6 +1728,18 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER calls_backlog AFTER INSERT OR UPDATE OF title, description, city OR DELETE ON calls
 FOR EACH ROW EXECUTE FUNCTION add_row_to_backlog('call');
+--> statement-breakpoint
+CREATE TRIGGER candidates_backlog AFTER UPDATE OF note ON candidates FOR EACH ROW
+WHEN (OLD.note <> NEW.note) EXECUTE FUNCTION add_row_to_backlog('candidate');
+--> statement-breakpoint
+CREATE TRIGGER applications_backlog AFTER UPDATE OF cover_note ON applications
+FOR EACH ROW EXECUTE FUNCTION add_row_to_backlog('application');
+--> statement-breakpoint
+CREATE TRIGGER invites_backlog AFTER UPDATE OF message ON invites
+FOR EACH ROW EXECUTE FUNCTION add_row_to_backlog('invite');
+--> statement-breakpoint
+CREATE TRIGGER slots_backlog AFTER UPDATE OF start, place, instructions, notes ON slots
+FOR EACH ROW EXECUTE FUNCTION add_row_to_backlog('slot');
 --> statement-breakpoint
 -- A 'cast' is everyone who is up for a call.
 CREATE TRIGGER calls_backlog_moved AFTER UPDATE OF lat, lng, mode ON calls FOR EACH ROW

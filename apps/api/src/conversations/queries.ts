@@ -73,9 +73,14 @@ export function listMessages(db: Db, recruiterId: string, query: MessageQuery) {
     .from(threads)
     .where(and(threadsOf(recruiterId, artistId), matching(threads.id, threadId)));
   const sequenceOf = (id: string) =>
-    db.select({ sequence: messages.sequence }).from(messages).where(owned(messages, recruiterId, id));
+    db
+      .select({ sequence: messages.sequence })
+      .from(messages)
+      .where(owned(messages, recruiterId, id));
   const where = and(
-    threadId || artistId ? eq(messages.threadId, chosenThread) : eq(messages.recruiterId, recruiterId),
+    threadId || artistId
+      ? eq(messages.threadId, chosenThread)
+      : eq(messages.recruiterId, recruiterId),
     fromMessageId ? lte(messages.sequence, sequenceOf(fromMessageId)) : undefined,
   );
   const sorted = db.select().from(messages).where(where).orderBy(desc(messages.sequence));

@@ -60,9 +60,11 @@ function deriveBatch(core: Core, recruiterId: string, kinds: Kind[]) {
     if (casts.length > 0) await notePeople(db, sql`candidates where ${among(sql`call_id`, casts)}`);
     if (people.length > 0) await derivePeople({ ...core, db }, recruiterId, people);
     for (const kind of TEXTS.filter((each) => noted(each).length > 0)) {
-      const sources = (await SOURCES[kind](db, noted(kind))).map(({ title, passages, ...source }) => {
-        return { ...source, text: [title, ...passages].join(' ') };
-      });
+      const sources = (await SOURCES[kind](db, noted(kind))).map(
+        ({ title, passages, ...source }) => {
+          return { ...source, text: [title, ...passages].join(' ') };
+        },
+      );
       await replaceEntries(db, recruiterId, kind, noted(kind), sources);
     }
     return notes.length === BATCH || casts.length > 0;

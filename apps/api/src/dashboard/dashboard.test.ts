@@ -215,7 +215,10 @@ test('the finder reads slots, invites, cover notes and candidates’ notes, with
   const [asha, ben] = ids;
   const application = await artist.apply(call.id, asha, 'I ride horses. Ring 98200 12345');
   const invite = await inviteArtist(me, call.id, asha, { message: 'Prepare a sonnet' });
-  const slot = await proposeSlot(me, call.id, asha, { place: 'Mehboob', instructions: 'Wear white' });
+  const slot = await proposeSlot(me, call.id, asha, {
+    place: 'Mehboob',
+    instructions: 'Wear white',
+  });
   await me.patch(`/pipeline/${call.id}:${asha}`, { note: 'Luminous' });
   const first = await messageArtist(me, asha, 'Asha, are you there?');
   const wanted = await messageArtist(me, asha, 'Saturday then');

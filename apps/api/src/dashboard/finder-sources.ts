@@ -3,7 +3,17 @@ import { and, eq, ne, sql, type Column } from 'drizzle-orm';
 import { maskContacts } from '../artists/mask-contacts';
 import { withBody } from '../conversations/notices';
 import type { Db } from '../db/database';
-import { applications, calls, candidates, invites, messages, projects, shortlistEntries, slots, threads } from '../db/schema';
+import {
+  applications,
+  calls,
+  candidates,
+  invites,
+  messages,
+  projects,
+  shortlistEntries,
+  slots,
+  threads,
+} from '../db/schema';
 import { toInstant } from '../db/schema/columns';
 import { among } from '../records';
 
@@ -26,11 +36,23 @@ interface Source {
 
 /** Reads the records of a table about artists that have any text in these columns. */
 const textOf =
-  (table: typeof candidates | typeof slots | typeof invites | typeof applications, at: Column, ...columns: Column[]) =>
+  (
+    table: typeof candidates | typeof slots | typeof invites | typeof applications,
+    at: Column,
+    ...columns: Column[]
+  ) =>
   async (db: Db, ids: string[]): Promise<Source[]> => {
-    const passages = sql<string[]>`array_remove(array_remove(array[${sql.join(columns, sql`, `)}], null), '')`;
+    const passages = sql<
+      string[]
+    >`array_remove(array_remove(array[${sql.join(columns, sql`, `)}], null), '')`;
     return db
-      .select({ id: table.id, at: sql`${at}`.mapWith(toInstant), refId: table.id, artistId: table.artistId, passages })
+      .select({
+        id: table.id,
+        at: sql`${at}`.mapWith(toInstant),
+        refId: table.id,
+        artistId: table.artistId,
+        passages,
+      })
       .from(table)
       .where(and(among(table.id, ids), sql`${passages} <> '{}'`));
   };
@@ -75,7 +97,10 @@ export const SOURCES: Record<TextKind, (db: Db, ids: string[]) => Promise<Source
   slot: textOf(slots, slots.start, slots.notes, slots.instructions, slots.place),
   invite: textOf(invites, invites.sentAt, invites.message),
   application: async (db, ids) =>
-    (await coverNotes(db, ids)).map((note) => ({ ...note, passages: note.passages.map((text) => maskContacts(text)) })),
+    (await coverNotes(db, ids)).map((note) => ({
+      ...note,
+      passages: note.passages.map((text) => maskContacts(text)),
+    })),
   thread: async (db, ids) =>
     (
       await db

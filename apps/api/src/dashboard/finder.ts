@@ -89,7 +89,14 @@ export async function find(core: Core, viewer: Viewer, { q, kind: only }: Finder
     const entries = await core.db
       .select({ id: finderEntries.refId })
       .from(finderEntries)
-      .leftJoin(person, and(eq(person.refId, finderEntries.artistId), eq(person.kind, 'person'), eq(person.recruiterId, viewer.recruiterId)))
+      .leftJoin(
+        person,
+        and(
+          eq(person.refId, finderEntries.artistId),
+          eq(person.kind, 'person'),
+          eq(person.recruiterId, viewer.recruiterId),
+        ),
+      )
       .where(
         and(
           eq(finderEntries.recruiterId, viewer.recruiterId),

@@ -19,7 +19,9 @@ export async function readRunningOrder(core: Core, viewer: Viewer, day: RunningO
       notInArray(slotStatus, ['cancelled', 'declined']),
     ),
   ).orderBy(slots.start, slots.id);
-  const ids = rows.flatMap(({ callId, artistId }) => (callId ? candidateIdOf(callId, artistId) : []));
+  const ids = rows.flatMap(({ callId, artistId }) =>
+    callId ? candidateIdOf(callId, artistId) : [],
+  );
   const theirs = and(
     eq(candidates.recruiterId, recruiterId),
     among(candidates.id, ids),

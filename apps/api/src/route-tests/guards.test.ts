@@ -22,7 +22,7 @@ afterEach(() => api.setTime());
 
 const FILLS = ['required', 'all'];
 const ENDS_SESSION = ['POST /auth/logout', 'DELETE /account'];
-const UNPAGED = ['GET /pipeline/board', 'POST /dashboard/history'];
+const UNPAGED = ['GET /dashboard/running-order', 'GET /pipeline/board', 'POST /dashboard/history'];
 const forRecruiters = operations.filter(({ access }) => access === 'recruiter');
 const repeatable = forRecruiters.filter(({ name }) => !ENDS_SESSION.includes(name));
 const reads = forRecruiters.filter(

@@ -21,7 +21,11 @@ export function useRunningOrder(date: string) {
 function showMark(client: QueryClient, id: string, attendance: Attendance) {
   client.setQueriesData<RunningOrder>(
     { queryKey: candidateKeys.list({ runningOrder: {} }) },
-    (day) => day && { ...day, slots: day.slots.map((slot) => (slot.id === id ? { ...slot, attendance } : slot)) },
+    (day) =>
+      day && {
+        ...day,
+        slots: day.slots.map((slot) => (slot.id === id ? { ...slot, attendance } : slot)),
+      },
   );
 }
 

@@ -974,6 +974,7 @@ export interface paths {
           page?: number;
           pageSize?: number;
           artistId?: string;
+          unread?: "true";
         };
       };
       responses: {
@@ -1035,6 +1036,7 @@ export interface paths {
           pageSize?: number;
           threadId?: string;
           artistId?: string;
+          fromMessageId?: string;
         };
       };
       responses: {
@@ -1833,6 +1835,9 @@ export interface paths {
           callId?: string;
           artistId?: string;
           status?: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+          withoutCancelled?: "true";
+          from?: string;
+          to?: string;
           when?: "upcoming" | "future" | "past";
         };
       };
@@ -1928,6 +1933,26 @@ export interface paths {
         201: {
           content: {
             "application/json": components["schemas"]["auditionDayPlan"];
+          };
+        };
+      };
+    };
+  };
+  "/audition-days/delay": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["delayInput"];
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["candidateOutcomes"];
           };
         };
       };
@@ -2112,13 +2137,32 @@ export interface paths {
       parameters: {
         query: {
           q: string;
-          kind?: "person" | "call" | "project" | "note" | "thread";
+          kind?: "person" | "call" | "project" | "note" | "candidate" | "thread" | "slot" | "invite" | "application";
         };
       };
       responses: {
         200: {
           content: {
             "application/json": components["schemas"]["finderResults"];
+          };
+        };
+      };
+    };
+  };
+  "/dashboard/running-order": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        query: {
+          from: string;
+          to: string;
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["runningOrder"];
           };
         };
       };
@@ -2480,7 +2524,7 @@ export interface components {
       tags?: string[];
       isNew?: boolean;
     };
-    correction: {
+    runningOrderQuery: {
       from: string;
       to: string;
     };
@@ -2563,7 +2607,7 @@ export interface components {
       page: number;
       pageSize: number;
       next: string | null;
-      corrections: components["schemas"]["correction"][];
+      corrections: components["schemas"]["runningOrderQuery"][];
       facets?: components["schemas"]["searchFacets"];
       relax?: components["schemas"]["relaxation"][];
       nearMisses?: components["schemas"]["nearMiss"][];
@@ -2594,7 +2638,7 @@ export interface components {
       skills: components["schemas"]["tagCount"][];
       categories: components["schemas"]["tagCount"][];
       cities: components["schemas"]["city"][];
-      corrections: components["schemas"]["correction"][];
+      corrections: components["schemas"]["runningOrderQuery"][];
     };
     goneRequest: {
       ids: string[];
@@ -2614,7 +2658,7 @@ export interface components {
       place: components["schemas"]["city"] | null;
       nearMeKm: number | null;
       ignored: string[];
-      corrections: components["schemas"]["correction"][];
+      corrections: components["schemas"]["runningOrderQuery"][];
       roleCount: number;
     };
     briefRequest: {
@@ -3019,8 +3063,11 @@ export interface components {
         durationMin: number;
         place: string | null;
         videoLink: string | null;
+        instructions: string | null;
         notes: string | null;
         status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+        attendance: ("came" | "no_show") | null;
+        createdAt: string;
       } | null;
       status: "sent" | "accepted" | "declined" | "expired" | "cancelled";
       sentAt: string;
@@ -3033,6 +3080,7 @@ export interface components {
       durationMin: number;
       place?: string | null;
       videoLink?: string | null;
+      instructions?: string | null;
       notes?: string | null;
     };
     inviteInput: {
@@ -3112,8 +3160,11 @@ export interface components {
       durationMin: number;
       place: string | null;
       videoLink: string | null;
+      instructions: string | null;
       notes: string | null;
       status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+      attendance: ("came" | "no_show") | null;
+      createdAt: string;
     };
     slotWithOverlaps: {
       id: string;
@@ -3127,8 +3178,11 @@ export interface components {
       durationMin: number;
       place: string | null;
       videoLink: string | null;
+      instructions: string | null;
       notes: string | null;
       status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+      attendance: ("came" | "no_show") | null;
+      createdAt: string;
       overlaps: components["schemas"]["slot"][];
     };
     slotChange: {
@@ -3137,8 +3191,10 @@ export interface components {
       durationMin?: number;
       place?: string | null;
       videoLink?: string | null;
+      instructions?: string | null;
       notes?: string | null;
       status?: "cancelled";
+      attendance?: ("came" | "no_show") | null;
     };
     slotInput: {
       type: "audition" | "interview";
@@ -3146,6 +3202,7 @@ export interface components {
       durationMin: number;
       place?: string | null;
       videoLink?: string | null;
+      instructions?: string | null;
       notes?: string | null;
       artistId: string;
       callId: string;
@@ -3156,10 +3213,17 @@ export interface components {
       durationMin: number;
       place?: string | null;
       videoLink?: string | null;
+      instructions?: string | null;
       notes?: string | null;
       callId: string;
       artistIds: string[];
       gapMin: number;
+      groupSize?: number;
+      break?: {
+        start: string;
+        durationMin: number;
+      } | null;
+      end?: string | null;
       expectedStarts?: string[];
     };
     auditionDayPlan: {
@@ -3173,6 +3237,13 @@ export interface components {
         start: string;
         durationMin: number;
       }[];
+    };
+    delayInput: {
+      slots: {
+        slotId: string;
+        start: string;
+      }[];
+      minutes: number;
     };
     regretsInput: {
       message?: string;
@@ -3287,16 +3358,70 @@ export interface components {
     };
     finderHit: {
       refId: string;
+      messageId?: string;
       artist: components["schemas"]["artistCard"] | null;
       title: string | null;
       excerpt: string | null;
     };
     finderResults: {
       groups: {
-        kind: "person" | "call" | "project" | "note" | "thread";
+        kind: "person" | "call" | "project" | "note" | "candidate" | "thread" | "slot" | "invite" | "application";
         hits: components["schemas"]["finderHit"][];
         more: boolean;
       }[];
+    };
+    pipelineRow: {
+      id: string;
+      projectId: string;
+      projectTitle: string;
+      callId: string | null;
+      callTitle: string | null;
+      stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+      since: string;
+      slotStart: string | null;
+      artistId: string;
+      artist: components["schemas"]["artistCard"] | null;
+      openInvite: {
+        id: string;
+        status: "sent" | "accepted";
+      } | null;
+      openRequests: number;
+      futureSlots: {
+        id: string;
+        type: "audition" | "interview";
+        start: string;
+        durationMin: number;
+        status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
+      }[];
+      rating: ("yes" | "maybe" | "no") | null;
+      note: string;
+      backup: boolean;
+      votes: {
+        reviewer: string;
+        vote: "yes" | "maybe" | "no";
+        comment: string;
+      }[];
+      clashes: {
+        id: string;
+        callTitle: string;
+        projectTitle: string;
+        stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+        workStart: string;
+        workEnd: string;
+      }[];
+      knowsOfRole: boolean;
+      activityAt: string;
+      roleCount: number;
+      applicationId: string | null;
+      coverNote: string;
+      answeredRequests: number;
+      takeCount: number;
+      misses: string[];
+      applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
+    };
+    runningOrder: {
+      slots: components["schemas"]["slot"][];
+      items: components["schemas"]["pipelineRow"][];
     };
     historyInput: {
       artistIds: string[];
@@ -3324,7 +3449,7 @@ export interface components {
     };
     historyEvent: {
       id: string;
-      kind: "applied" | "withdrew" | "application_removed" | "reconsidered" | "shortlisted" | "unshortlisted" | "rated" | "invited" | "invite_accepted" | "invite_declined" | "invite_cancelled" | "invite_expired" | "requested" | "request_reminded" | "request_answered" | "request_declined" | "request_cancelled" | "slot_proposed" | "slot_moved" | "slot_relocated" | "slot_confirmed" | "slot_declined" | "slot_cancelled" | "slot_missed" | "slot_done" | "callback" | "hold" | "offered" | "booked" | "taken_back" | "rejected" | "released";
+      kind: "applied" | "withdrew" | "application_removed" | "reconsidered" | "shortlisted" | "unshortlisted" | "rated" | "invited" | "invite_accepted" | "invite_declined" | "invite_cancelled" | "invite_expired" | "requested" | "request_reminded" | "request_answered" | "request_declined" | "request_cancelled" | "slot_proposed" | "slot_moved" | "slot_relocated" | "slot_confirmed" | "slot_declined" | "slot_cancelled" | "slot_missed" | "slot_done" | "slot_no_show" | "slot_unmarked" | "callback" | "hold" | "offered" | "booked" | "taken_back" | "rejected" | "released";
       at: string;
       refId: string | null;
       detail: components["schemas"]["eventDetail"];
@@ -3385,55 +3510,6 @@ export interface components {
       note?: string;
       backup?: boolean;
       message?: string;
-    };
-    pipelineRow: {
-      id: string;
-      projectId: string;
-      projectTitle: string;
-      callId: string | null;
-      callTitle: string | null;
-      stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-      since: string;
-      slotStart: string | null;
-      artistId: string;
-      artist: components["schemas"]["artistCard"] | null;
-      openInvite: {
-        id: string;
-        status: "sent" | "accepted";
-      } | null;
-      openRequests: number;
-      futureSlots: {
-        id: string;
-        type: "audition" | "interview";
-        start: string;
-        durationMin: number;
-        status: "proposed" | "confirmed" | "declined" | "cancelled" | "done";
-      }[];
-      rating: ("yes" | "maybe" | "no") | null;
-      note: string;
-      backup: boolean;
-      votes: {
-        reviewer: string;
-        vote: "yes" | "maybe" | "no";
-        comment: string;
-      }[];
-      clashes: {
-        id: string;
-        callTitle: string;
-        projectTitle: string;
-        stage: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
-        workStart: string;
-        workEnd: string;
-      }[];
-      knowsOfRole: boolean;
-      activityAt: string;
-      roleCount: number;
-      applicationId: string | null;
-      coverNote: string;
-      answeredRequests: number;
-      takeCount: number;
-      misses: string[];
-      applicationStatus: ("new" | "viewed" | "shortlisted" | "rejected" | "withdrawn") | null;
     };
     candidateBulkChange: {
       stage?: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";

@@ -21,7 +21,8 @@ export const slots = {
 
 export const auditionDays = {
   preview: (body: AuditionDayInput) => api.post('/audition-days/preview', { body }),
-  read: (query: RunningOrderQuery, signal?: AbortSignal) => api.get('/dashboard/running-order', { query, signal }),
+  read: (query: RunningOrderQuery, signal?: AbortSignal) =>
+    api.get('/dashboard/running-order', { query, signal }),
   delay: (body: DelayInput, key: string) => api.post('/audition-days/delay', { body, key }),
   book: (body: AuditionDayInput, key: string) => api.post('/audition-days', { body, key }),
 };

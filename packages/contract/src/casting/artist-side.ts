@@ -55,7 +55,9 @@ export const requestForArtist = artistRequest.omit({ artist: true, seen: true })
   role: roleForArtist.nullable(),
   takes: z.array(z.object({ path: z.string() })),
 });
-export const slotForArtist = slot.omit({ artist: true, notes: true, attendance: true }).extend(sender);
+export const slotForArtist = slot
+  .omit({ artist: true, notes: true, attendance: true })
+  .extend(sender);
 export const messageForArtist = message.extend({ recruiterId: z.string(), ...sender });
 
 export const MAX_INBOX_ITEMS = 1000;

@@ -43,7 +43,12 @@ export const HISTORY_KINDS = [
 export type HistoryKind = (typeof HISTORY_KINDS)[number];
 
 export type EventKind =
-  HistoryKind | 'application_changed' | 'slot_awaits_invite' | 'slot_stands' | 'message_sent' | 'message_received';
+  | HistoryKind
+  | 'application_changed'
+  | 'slot_awaits_invite'
+  | 'slot_stands'
+  | 'message_sent'
+  | 'message_received';
 
 export const eventDetail = z
   .object({ type: z.enum(SLOT_TYPES), start: instant, rating: rating.nullable(), takes: z.int() })

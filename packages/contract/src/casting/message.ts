@@ -33,7 +33,10 @@ export type Message = z.infer<typeof message>;
 export const threadInput = z.object({ artistId: id });
 /** Marks the thread as read. */
 export const threadChange = z.object({ unreadForRecruiter: z.literal(0) });
-export const threadQuery = pageQuery.extend({ artistId: id.optional(), unread: z.literal('true').optional() });
+export const threadQuery = pageQuery.extend({
+  artistId: id.optional(),
+  unread: z.literal('true').optional(),
+});
 export type ThreadQuery = z.output<typeof threadQuery>;
 
 export const thread = z.object({

@@ -32,7 +32,9 @@ export const slotDetails = z.object({
 export type SlotDetails = z.infer<typeof slotDetails>;
 export const slotInput = slotDetails.extend({ artistId: id, callId: id });
 export type SlotInput = z.infer<typeof slotInput>;
-export const slotChange = slotDetails.extend({ status: z.literal('cancelled'), attendance }).partial();
+export const slotChange = slotDetails
+  .extend({ status: z.literal('cancelled'), attendance })
+  .partial();
 export type SlotChange = z.infer<typeof slotChange>;
 
 export const slotQuery = pageQuery.extend({

@@ -2,7 +2,17 @@ import * as z from 'zod';
 import { artistCard } from '../artist';
 import { text } from '../common';
 
-export const FINDER_KINDS = ['person', 'call', 'project', 'note', 'candidate', 'thread', 'slot', 'invite', 'application'] as const;
+export const FINDER_KINDS = [
+  'person',
+  'call',
+  'project',
+  'note',
+  'candidate',
+  'thread',
+  'slot',
+  'invite',
+  'application',
+] as const;
 const kind = z.enum(FINDER_KINDS);
 export type FinderKind = z.infer<typeof kind>;
 

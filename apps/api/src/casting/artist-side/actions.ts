@@ -73,7 +73,8 @@ export async function answerInvite(tx: Db, id: string, status: InviteAnswer, see
     if (slot?.status === 'proposed') {
       if (!isSameTime(seen, slot.start)) throw slotMoved();
       // The artist has seen where it moved to, so accepting may confirm it.
-      if (slot.wasMoved) await tx.update(slots).set({ wasMoved: false }).where(eq(slots.id, slot.id));
+      if (slot.wasMoved)
+        await tx.update(slots).set({ wasMoved: false }).where(eq(slots.id, slot.id));
     }
   }
   await tx.update(invites).set({ status }).where(eq(invites.id, id));

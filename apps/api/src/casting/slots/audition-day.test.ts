@@ -4,7 +4,14 @@ import { eq } from 'drizzle-orm';
 import { afterEach, describe, expect, test } from 'vitest';
 import { artists, invites } from '../../db/schema';
 import { apiForFile } from '../../testing/api-for-file';
-import { aSlot, artistActions, hoursFromNow, inviteArtist, proposeSlot, publishCall } from '../../testing/workflow';
+import {
+  aSlot,
+  artistActions,
+  hoursFromNow,
+  inviteArtist,
+  proposeSlot,
+  publishCall,
+} from '../../testing/workflow';
 
 const api = await apiForFile();
 const artist = artistActions(api.artistApp);
@@ -115,17 +122,23 @@ describe('on the day', () => {
 
     await me.patch(`/pipeline/${call.id}:${asha}`, { stage: 'rejected' });
     expect(await mark(asha, 'came')).toBe('rejected');
-    const day = await read(`/dashboard/running-order?from=${later(start, 10)}&to=${later(start, 600)}`);
+    const day = await read(
+      `/dashboard/running-order?from=${later(start, 10)}&to=${later(start, 600)}`,
+    );
     expect(day.slots.map(({ status, attendance }) => `${status} ${attendance}`)).toEqual(
       Array(3).fill('done came'),
     );
     expect(day.items.map(({ artistId }) => artistId).sort()).toEqual(ids.toSorted());
-    expect((await me.get(`/dashboard/running-order?from=${start}&to=${later(start, 9000)}`)).status).toBe(422);
+    expect(
+      (await me.get(`/dashboard/running-order?from=${start}&to=${later(start, 9000)}`)).status,
+    ).toBe(422);
   });
 
   test('a marked slot outlasts the invite that it came with', async () => {
     const { me, call, ids, read, stageOf } = await casting([{}]);
-    const { slotId } = await inviteArtist(me, call.id, ids[0], { slot: aSlot({ start: hoursFromNow(1) }) });
+    const { slotId } = await inviteArtist(me, call.id, ids[0], {
+      slot: aSlot({ start: hoursFromNow(1) }),
+    });
     await me.patch(`/slots/${slotId}`, { attendance: 'came' });
     await api.setTime(hoursFromNow(15 * 24));
     expect(await stageOf(ids[0])).toBe('auditioned');
@@ -141,18 +154,25 @@ describe('on the day', () => {
     }
     await artist.answerSlot(made[1].id, 'confirmed');
     await changeArtist(ids[3], { visible: false });
-    const delay = { minutes: 20, slots: made.slice(1).map(({ id, start }) => ({ slotId: id, start })) };
+    const delay = {
+      minutes: 20,
+      slots: made.slice(1).map(({ id, start }) => ({ slotId: id, start })),
+    };
     expect((await (await api.signUp()).post('/audition-days/delay', delay)).status).toBe(404);
     const key = { 'idempotency-key': randomUUID() };
     await me.post('/audition-days/delay', delay, key);
     const { results } = (await me.post('/audition-days/delay', delay, key)).body;
-    expect(results.filter(({ ok }) => !ok)).toEqual([{ artistId: ids[3], ok: false, code: 'not_found' }]);
+    expect(results.filter(({ ok }) => !ok)).toEqual([
+      { artistId: ids[3], ok: false, code: 'not_found' },
+    ]);
     expect((await me.post('/audition-days/delay', delay)).body.code).toBe('plan_changed');
 
     expect((await read('/slots')).items.map((slot) => slot.start)).toEqual(
       [0, 50, 80, 90].map((minutes) => later(start, minutes)),
     );
-    const told = await Promise.all(ids.map(async (id) => (await inbox(id)).messages.map(({ body }) => body)));
+    const told = await Promise.all(
+      ids.map(async (id) => (await inbox(id)).messages.map(({ body }) => body)),
+    );
     const moved = [expect.stringContaining('has been moved to')];
     expect(told).toEqual([[], moved, moved, []]);
   });
@@ -166,8 +186,12 @@ describe('on the day', () => {
     expect(seen).toContain('Wear white');
     expect(seen).not.toMatch(/Too tall|attendance/);
 
-    await me.patch(`/slots/${(await proposeSlot(me, call.id, ids[0])).id}`, { status: 'cancelled' });
-    expect((await read('/slots?withoutCancelled=true')).items).toMatchObject([{ id, notes: 'Too tall?' }]);
+    await me.patch(`/slots/${(await proposeSlot(me, call.id, ids[0])).id}`, {
+      status: 'cancelled',
+    });
+    expect((await read('/slots?withoutCancelled=true')).items).toMatchObject([
+      { id, notes: 'Too tall?' },
+    ]);
   });
 });
 

@@ -65,7 +65,11 @@ export async function changeSlot(tx: Db, recruiterId: string, id: string, change
   }
   await tx
     .update(slots)
-    .set({ ...columns, attendance: change.attendance, status: isOfferedAgain ? 'proposed' : change.status })
+    .set({
+      ...columns,
+      attendance: change.attendance,
+      status: isOfferedAgain ? 'proposed' : change.status,
+    })
     .where(eq(slots.id, id));
 }
 

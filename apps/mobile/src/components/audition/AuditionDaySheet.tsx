@@ -49,7 +49,8 @@ export function AuditionDaySheet({ artists: selected, callId, onClose, onBooked 
   const starts = plan?.results.flatMap((result) => result.start ?? []);
   const last = starts?.at(-1);
   const unplaced = plan?.results.filter(({ code }) => code === 'no_time_left').length ?? 0;
-  const isPlanning = isLoading || (day !== undefined && (preview.isLoading || preview.isPlaceholderData));
+  const isPlanning =
+    isLoading || (day !== undefined && (preview.isLoading || preview.isPlaceholderData));
 
   const booking = useFormWrite(bookAuditionDay, {
     form: slot.form,
@@ -81,7 +82,13 @@ export function AuditionDaySheet({ artists: selected, callId, onClose, onBooked 
           )}
           {unplaced > 0 && <Notice message={`No time left for ${plural(unplaced, 'artist')}.`} />}
           {day && preview.error && (
-            <Notice tone="danger" message={preview.error.message} action={<Button label="Retry" variant="ghost" size="sm" onPress={() => preview.refetch()} />} />
+            <Notice
+              tone="danger"
+              message={preview.error.message}
+              action={
+                <Button label="Retry" variant="ghost" size="sm" onPress={() => preview.refetch()} />
+              }
+            />
           )}
           {last && (
             <Text variant="caption" className="text-center">
@@ -105,7 +112,9 @@ export function AuditionDaySheet({ artists: selected, callId, onClose, onBooked 
         {plan ? (
           <RunningOrder plan={plan} artists={artists} pause={day?.break} />
         ) : (
-          !day && <Text variant="caption">Choose a call and valid times to see the running order.</Text>
+          !day && (
+            <Text variant="caption">Choose a call and valid times to see the running order.</Text>
+          )
         )}
       </SlotFields>
     </Sheet>

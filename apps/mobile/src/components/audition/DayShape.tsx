@@ -4,7 +4,8 @@ import { ChoiceField } from '@/components/ui/ChoiceField';
 import { DateField } from '@/components/ui/DateField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 
-const choices = (values: number[]) => values.map((value) => ({ value, label: value ? `${value}` : 'None' }));
+const choices = (values: number[]) =>
+  values.map((value) => ({ value, label: value ? `${value}` : 'None' }));
 const GAPS = choices([0, 5, 10, 15, 30]);
 const GROUPS = choices([1, 2, 3, 4, 6, 8, 12, 20]);
 const BREAKS = choices([0, 15, 30, 45, 60, 90]);
@@ -24,7 +25,9 @@ export function useDayShape(start: string) {
   const [isDirty, setDirty] = useState(false);
   const { gapMin, groupSize, breakMin, breakAt, hasEnd, endAt } = shape;
   const onTheDay = (time: string) =>
-    start && time && dayjs(start).hour(dayjs(time).hour()).minute(dayjs(time).minute()).toISOString();
+    start &&
+    time &&
+    dayjs(start).hour(dayjs(time).hour()).minute(dayjs(time).minute()).toISOString();
   return {
     ...shape,
     isDirty,
@@ -47,15 +50,47 @@ export function DayShapeFields({ shape }: { shape: ReturnType<typeof useDayShape
   const { gapMin, groupSize, breakMin, breakAt, hasEnd, endAt, change } = shape;
   return (
     <>
-      <ChoiceField label="Gap in minutes" options={GAPS} value={gapMin} onChange={(gapMin) => change({ gapMin })} />
-      <ChoiceField label="People at once" options={GROUPS} value={groupSize} onChange={(groupSize) => change({ groupSize })} />
-      <ChoiceField label="Break in minutes" options={BREAKS} value={breakMin} onChange={(breakMin) => change({ breakMin })} />
+      <ChoiceField
+        label="Gap in minutes"
+        options={GAPS}
+        value={gapMin}
+        onChange={(gapMin) => change({ gapMin })}
+      />
+      <ChoiceField
+        label="People at once"
+        options={GROUPS}
+        value={groupSize}
+        onChange={(groupSize) => change({ groupSize })}
+      />
+      <ChoiceField
+        label="Break in minutes"
+        options={BREAKS}
+        value={breakMin}
+        onChange={(breakMin) => change({ breakMin })}
+      />
       {breakMin > 0 && (
-        <DateField mode="time" label="Break starts" value={breakAt} error={problemOf(breakAt)} onChange={(breakAt) => change({ breakAt })} />
+        <DateField
+          mode="time"
+          label="Break starts"
+          value={breakAt}
+          error={problemOf(breakAt)}
+          onChange={(breakAt) => change({ breakAt })}
+        />
       )}
-      <SwitchRow label="Finish by a set time" value={hasEnd} onChange={(hasEnd) => change({ hasEnd })} />
+      <SwitchRow
+        label="Finish by a set time"
+        value={hasEnd}
+        onChange={(hasEnd) => change({ hasEnd })}
+      />
       {hasEnd && (
-        <DateField mode="time" label="Day ends" hint="Whoever does not fit is left for another day" value={endAt} error={problemOf(endAt)} onChange={(endAt) => change({ endAt })} />
+        <DateField
+          mode="time"
+          label="Day ends"
+          hint="Whoever does not fit is left for another day"
+          value={endAt}
+          error={problemOf(endAt)}
+          onChange={(endAt) => change({ endAt })}
+        />
       )}
     </>
   );

@@ -30,7 +30,15 @@ export function NoteSheet({ candidate, onClose }: { candidate: PipelineRow; onCl
         </>
       }
     >
-      <FormText control={form.control} name="note" label="Private note" hint="Only you see this" autoFocus multiline limit={MAX_CANDIDATE_NOTE} />
+      <FormText
+        control={form.control}
+        name="note"
+        label="Private note"
+        hint="Only you see this"
+        autoFocus
+        multiline
+        limit={MAX_CANDIDATE_NOTE}
+      />
     </Sheet>
   );
 }

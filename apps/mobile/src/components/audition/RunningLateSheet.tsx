@@ -18,7 +18,8 @@ import { colors } from '@/theme';
 
 const DELAYS = [5, 10, 15, 20, 30, 45, 60].map((value) => ({ value, label: `${value}` }));
 
-export const canBeDelayed = (slot: Slot) => isHeld(slot) && !slot.attendance && slot.artist !== null && slot.callId !== null;
+export const canBeDelayed = (slot: Slot) =>
+  isHeld(slot) && !slot.attendance && slot.artist !== null && slot.callId !== null;
 
 interface Props {
   slots: Slot[];
@@ -31,13 +32,19 @@ export function RunningLateSheet({ slots, now, onClose }: Props) {
   const [minutes, setMinutes] = useState(15);
   const [openedAt] = useState(now);
   const [choices, setChoices] = useState<Partial<Record<string, boolean>>>({});
-  const offered = slots.filter((slot) => canBeDelayed(slot) && Date.parse(delayed(slot.start, minutes)) > now);
+  const offered = slots.filter(
+    (slot) => canBeDelayed(slot) && Date.parse(delayed(slot.start, minutes)) > now,
+  );
   const moving = offered
     .filter(({ id, start }) => choices[id] ?? Date.parse(start) > openedAt)
     .slice(0, MAX_BULK_ARTISTS);
   const write = useWrite(delaySlots, {
     onSuccess(outcome) {
-      reportOutcome(outcome, slots.flatMap(({ artist }) => artist ?? []), 'moved and told');
+      reportOutcome(
+        outcome,
+        slots.flatMap(({ artist }) => artist ?? []),
+        'moved and told',
+      );
       onClose();
     },
   });
@@ -55,7 +62,9 @@ export function RunningLateSheet({ slots, now, onClose }: Props) {
             label={`Move ${plural(moving.length, 'slot')}`}
             disabled={moving.length === 0}
             loading={write.pending}
-            onPress={() => write.run({ minutes, slots: moving.map(({ id, start }) => ({ slotId: id, start })) })}
+            onPress={() =>
+              write.run({ minutes, slots: moving.map(({ id, start }) => ({ slotId: id, start })) })
+            }
           />
         </>
       }
@@ -71,9 +80,19 @@ export function RunningLateSheet({ slots, now, onClose }: Props) {
               role="checkbox"
               aria-checked={moves}
               label={nameOf(artist)}
-              detail={moves ? `${formatTime(delayed(start, minutes))}, was ${formatTime(start)}` : `Stays at ${formatTime(start)}`}
+              detail={
+                moves
+                  ? `${formatTime(delayed(start, minutes))}, was ${formatTime(start)}`
+                  : `Stays at ${formatTime(start)}`
+              }
               leading={<Avatar name={nameOf(artist)} url={artist?.photoUrl} size={36} />}
-              trailing={moves ? <SquareCheck size={22} color={colors.accent} /> : <Square size={22} color={colors.muted} />}
+              trailing={
+                moves ? (
+                  <SquareCheck size={22} color={colors.accent} />
+                ) : (
+                  <Square size={22} color={colors.muted} />
+                )
+              }
               onPress={() => setChoices({ ...choices, [id]: !moves })}
             />
           );

@@ -34,7 +34,9 @@ export function RunningOrder({ plan: { results, busy }, artists, pause }: Props)
         const artist = artists.find(({ id }) => id === artistId);
         const previous = lines[at - 1]?.start;
         const comesBefore = (span: { start: string }) =>
-          start && dayjs(span.start).isBefore(start) && (!previous || dayjs(span.start).isAfter(previous));
+          start &&
+          dayjs(span.start).isBefore(start) &&
+          (!previous || dayjs(span.start).isAfter(previous));
         const held = busy.filter(comesBefore).length;
         return (
           <View key={artistId} role="listitem">
@@ -55,7 +57,10 @@ export function RunningOrder({ plan: { results, busy }, artists, pause }: Props)
             )}
             <View className="min-h-10 flex-row items-center gap-2.5">
               {start && (
-                <Text variant="label" className={cn('min-w-[66px]', start === previous && 'text-muted')}>
+                <Text
+                  variant="label"
+                  className={cn('min-w-[66px]', start === previous && 'text-muted')}
+                >
                   {formatTime(start)}
                 </Text>
               )}

@@ -24,7 +24,8 @@ import { OnNowCard, TurnCard } from './TurnCard';
 import { sortIntoTurns } from './turns';
 
 function summaryOf(slots: Slot[]) {
-  const marked = (mark: Slot['attendance']) => slots.filter(({ attendance }) => attendance === mark).length;
+  const marked = (mark: Slot['attendance']) =>
+    slots.filter(({ attendance }) => attendance === mark).length;
   return dotted(
     plural(slots.length, 'slot'),
     marked('came') > 0 && `${marked('came')} came`,
@@ -92,8 +93,15 @@ export function RunningOrderScreen() {
         </View>
       }
       footer={
-        isToday && slots.some(canBeDelayed) && (
-          <WriteButton label="Running late" icon={Timer} variant="secondary" className="md:self-end" onPress={() => setLate(true)} />
+        isToday &&
+        slots.some(canBeDelayed) && (
+          <WriteButton
+            label="Running late"
+            icon={Timer}
+            variant="secondary"
+            className="md:self-end"
+            onPress={() => setLate(true)}
+          />
         )
       }
     >
@@ -102,7 +110,11 @@ export function RunningOrderScreen() {
           day.slots.length > 0 ? (
             <Day key={date} {...{ day, isToday }} />
           ) : (
-            <EmptyState icon={CalendarDays} title="Nobody on this day" message="Select artists in the pipeline to book an audition day." />
+            <EmptyState
+              icon={CalendarDays}
+              title="Nobody on this day"
+              message="Select artists in the pipeline to book an audition day."
+            />
           )
         }
       </QueryState>

@@ -39,13 +39,24 @@ function Marks({ slot, candidate, onNote }: Props) {
   const { decide } = useDecide();
   const now = useMinute();
   const name = nameOf(slot.artist);
-  const mark = (value: Attendance) => run({ slot, attendance: slot.attendance === value ? null : value });
+  const mark = (value: Attendance) =>
+    run({ slot, attendance: slot.attendance === value ? null : value });
   return (
     <View>
-      {slot.notes ? <Text variant="caption" className="pb-1">{slot.notes}</Text> : null}
+      {slot.notes ? (
+        <Text variant="caption" className="pb-1">
+          {slot.notes}
+        </Text>
+      ) : null}
       <ChipRow>
         {MARKS.filter(({ value }) => canMark(slot, value, now)).map(({ value, label, icon }) => (
-          <Chip key={value} {...{ label, icon }} spoken={`${label}: ${name}`} selected={slot.attendance === value} onPress={() => mark(value)} />
+          <Chip
+            key={value}
+            {...{ label, icon }}
+            spoken={`${label}: ${name}`}
+            selected={slot.attendance === value}
+            onPress={() => mark(value)}
+          />
         ))}
       </ChipRow>
       {candidate && (
@@ -57,20 +68,45 @@ function Marks({ slot, candidate, onNote }: Props) {
               icon={RATING_LOOKS[rating].icon}
               spoken={`${RATING_LOOKS[rating].label}: ${name}`}
               selected={candidate.rating === rating}
-              onPress={() => decide([candidate], { rating: candidate.rating === rating ? null : rating })}
+              onPress={() =>
+                decide([candidate], { rating: candidate.rating === rating ? null : rating })
+              }
             />
           ))}
         </ChipRow>
       )}
-      {candidate?.note ? <Text selectable className="py-1 text-[14px]">{candidate.note}</Text> : null}
+      {candidate?.note ? (
+        <Text selectable className="py-1 text-[14px]">
+          {candidate.note}
+        </Text>
+      ) : null}
       <View className="-mx-3 -mb-2 flex-row flex-wrap">
         {candidate && (
           <>
-            <Button label={candidate.note ? 'Edit note' : 'Add note'} spoken={`Private note: ${name}`} icon={NotebookPen} variant="ghost" size="sm" onPress={() => onNote(candidate)} />
-            <Button label="Candidate" spoken={`Candidate: ${name}`} variant="ghost" size="sm" onPress={() => router.push(candidateLink(candidate.id))} />
+            <Button
+              label={candidate.note ? 'Edit note' : 'Add note'}
+              spoken={`Private note: ${name}`}
+              icon={NotebookPen}
+              variant="ghost"
+              size="sm"
+              onPress={() => onNote(candidate)}
+            />
+            <Button
+              label="Candidate"
+              spoken={`Candidate: ${name}`}
+              variant="ghost"
+              size="sm"
+              onPress={() => router.push(candidateLink(candidate.id))}
+            />
           </>
         )}
-        <Button label="Slot" spoken={`Slot: ${name}`} variant="ghost" size="sm" onPress={() => router.push(`/slots/${slot.id}`)} />
+        <Button
+          label="Slot"
+          spoken={`Slot: ${name}`}
+          variant="ghost"
+          size="sm"
+          onPress={() => router.push(`/slots/${slot.id}`)}
+        />
       </View>
     </View>
   );
@@ -82,13 +118,19 @@ export function OnNowCard(props: Props) {
   return (
     <Card className="gap-2 border-accent/60 p-3">
       <View className="flex-row gap-3">
-        <Headshot name={artist?.stageName ?? ''} url={artist?.photoUrl} className="h-[132px] w-[104px]" />
+        <Headshot
+          name={artist?.stageName ?? ''}
+          url={artist?.photoUrl}
+          className="h-[132px] w-[104px]"
+        />
         <View className="flex-1 justify-center gap-1">
           <Text variant="heading" role="none" numberOfLines={2}>
             {nameOf(artist)}
           </Text>
           <Text variant="label">{formatSpan(props.slot)}</Text>
-          <Text variant="caption" numberOfLines={2}>{callTitle}</Text>
+          <Text variant="caption" numberOfLines={2}>
+            {callTitle}
+          </Text>
           {artist && <Text variant="caption">{formatBuild(artist)}</Text>}
           <StatusBadge status={slotState(props.slot)} />
         </View>

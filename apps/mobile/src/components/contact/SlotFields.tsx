@@ -52,7 +52,13 @@ export function SlotFields({
         placeholder="What to prepare or bring"
         multiline
       />
-      <FormText control={control} name="notes" label="Private note" hint="Only you see this" multiline />
+      <FormText
+        control={control}
+        name="notes"
+        label="Private note"
+        hint="Only you see this"
+        multiline
+      />
     </>
   );
 }

@@ -15,7 +15,10 @@ const REASONS: Partial<Record<string, string>> = {
   wrong_state: 'not in play for a role',
   openings_full: 'with no opening left',
   too_long: 'too long with their name',
-} satisfies Record<SkipCode | 'no_time_left' | 'already_booked' | 'wrong_state' | 'openings_full', string>;
+} satisfies Record<
+  SkipCode | 'no_time_left' | 'already_booked' | 'wrong_state' | 'openings_full',
+  string
+>;
 
 /** Says "18 invited, 2 already invited", and on request who was left out. `done` is "invited". */
 export function reportOutcome({ results }: BulkOutcome, artists: Recipient[], done: string) {

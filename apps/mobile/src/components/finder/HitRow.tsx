@@ -11,7 +11,10 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { artistLink } from '@/lib/talent/links';
 
-export const GROUPS: Record<FinderKind, { title: string; link: (refId: string, messageId?: string) => Href }> = {
+export const GROUPS: Record<
+  FinderKind,
+  { title: string; link: (refId: string, messageId?: string) => Href }
+> = {
   person: { title: 'People', link: (id) => artistLink(id) },
   call: { title: 'Calls', link: (id) => `/calls/${id}` },
   project: { title: 'Projects', link: (id) => `/projects/${id}` },

@@ -60,7 +60,14 @@ function InviteView({ invite }: { invite: Invite }) {
         <Button
           label="Remind"
           variant="secondary"
-          onPress={() => contact({ action: 'message', artists: [artist], callId, draft: reminderOf(artist.stageName, invite.callTitle, invite.expiresAt) })}
+          onPress={() =>
+            contact({
+              action: 'message',
+              artists: [artist],
+              callId,
+              draft: reminderOf(artist.stageName, invite.callTitle, invite.expiresAt),
+            })
+          }
         />
       )}
       <Passage label="Your message" text={invite.message} />

@@ -55,7 +55,10 @@ export function MessageBubble({
 }) {
   const mine = senderRole === 'recruiter';
   return (
-    <Bubble {...{ body, mine, isFound }} note={formatTime(sentAt) + (mine && readAt ? ' · Read' : '')} />
+    <Bubble
+      {...{ body, mine, isFound }}
+      note={formatTime(sentAt) + (mine && readAt ? ' · Read' : '')}
+    />
   );
 }
 

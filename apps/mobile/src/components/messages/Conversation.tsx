@@ -28,7 +28,14 @@ function NextUnread({ after }: { after: string }) {
   const open = useOpenInstead((id) => `/messages/${id}`);
   if (!next) return null;
   return (
-    <Button once label="Next unread" spoken={`Next unread: ${nameOf(next.artist)}`} variant="secondary" size="sm" onPress={() => open(next.id)} />
+    <Button
+      once
+      label="Next unread"
+      spoken={`Next unread: ${nameOf(next.artist)}`}
+      variant="secondary"
+      size="sm"
+      onPress={() => open(next.id)}
+    />
   );
 }
 
@@ -42,7 +49,10 @@ function ConversationView({ thread }: { thread: Thread }) {
   const hasNewer = foundId !== undefined && foundId !== lastMessage?.id && !showsLatest;
   const upToFound = useMessages({ threadId: id, fromMessageId: foundId }, hasNewer);
   const { query, items: messages } = hasNewer ? upToFound : list;
-  const items = useThreadEntries(artistId, messages, { hasOlder: query.hasNextPage || !query.data, hasNewer });
+  const items = useThreadEntries(artistId, messages, {
+    hasOlder: query.hasNextPage || !query.data,
+    hasNewer,
+  });
   const log = useRef<FlatList<Entry>>(null);
   function sendInSight(body: string) {
     setShowsLatest(true);
@@ -99,7 +109,14 @@ function ConversationView({ thread }: { thread: Thread }) {
           onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
           ListHeaderComponent={
             <View>
-              {hasNewer && <Button label="Show newer messages" variant="ghost" size="sm" onPress={() => setShowsLatest(true)} />}
+              {hasNewer && (
+                <Button
+                  label="Show newer messages"
+                  variant="ghost"
+                  size="sm"
+                  onPress={() => setShowsLatest(true)}
+                />
+              )}
               {unsent.map((message) => (
                 <UnsentBubble
                   key={message.id}
@@ -123,7 +140,9 @@ function ConversationView({ thread }: { thread: Thread }) {
                 previous={items[index + 1]?.at}
                 className="pt-4 text-center"
               />
-              {'message' in item && <MessageBubble message={item.message} isFound={item.id === foundId} />}
+              {'message' in item && (
+                <MessageBubble message={item.message} isFound={item.id === foundId} />
+              )}
               {'invite' in item && <InviteLine invite={item.invite} />}
               {'slot' in item && <SlotLine slot={item.slot} />}
             </View>

@@ -23,7 +23,11 @@ export function ThreadRoles({ artistId }: { artistId: string }) {
     <View className="px-5 md:px-10">
       <ChipRow scroll={!wide}>
         {standings.map(({ id, callTitle, projectTitle, stage }) => (
-          <Chip key={id} label={`${callTitle ?? projectTitle} · ${stageName(stage)}`} onPress={() => router.push(candidateLink(id))} />
+          <Chip
+            key={id}
+            label={`${callTitle ?? projectTitle} · ${stageName(stage)}`}
+            onPress={() => router.push(candidateLink(id))}
+          />
         ))}
       </ChipRow>
     </View>
@@ -39,7 +43,13 @@ function RecordLine({ status, ...row }: ComponentProps<typeof LinkRow> & { statu
 }
 
 export const InviteLine = ({ invite: { id, callTitle, message, status } }: { invite: Invite }) => (
-  <RecordLine icon={Send} label={`Invited for ${callTitle}`} detail={message} status={status} href={`/invites/${id}`} />
+  <RecordLine
+    icon={Send}
+    label={`Invited for ${callTitle}`}
+    detail={message}
+    status={status}
+    href={`/invites/${id}`}
+  />
 );
 
 export const SlotLine = ({ slot }: { slot: Slot }) => (

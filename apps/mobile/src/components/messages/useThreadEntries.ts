@@ -2,7 +2,9 @@ import type { Invite, Message, Slot } from '@callboard/contract';
 import { useInvites } from '@/hooks/useInvites';
 import { useAllSlots } from '@/hooks/useSlots';
 
-export type Entry = { id: string; at: string } & ({ message: Message } | { invite: Invite } | { slot: Slot });
+export type Entry = { id: string; at: string } & (
+  { message: Message } | { invite: Invite } | { slot: Slot }
+);
 
 /**
  * Messages with the artist's invites and slots among them, newest first. `hasOlder` and `hasNewer`
@@ -20,7 +22,8 @@ export function useThreadEntries(
     ...slots.map((slot) => ({ id: slot.id, at: slot.createdAt, slot })),
     ...invites.map((invite) => ({ id: invite.id, at: invite.sentAt, invite })),
   ].filter(({ at }) => (!hasOlder || at >= oldest) && (!hasNewer || at <= newest));
-  return [...messages.map((message) => ({ id: message.id, at: message.sentAt, message })), ...records].sort(
-    (a, b) => Date.parse(b.at) - Date.parse(a.at),
-  );
+  return [
+    ...messages.map((message) => ({ id: message.id, at: message.sentAt, message })),
+    ...records,
+  ].sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
 }

@@ -20,10 +20,30 @@ import { Week } from './Week';
 type SlotFilters = Filters<SlotQuery>;
 
 const LISTS: { value: string; label: string; empty: string; filters: SlotFilters }[] = [
-  { value: 'future', label: 'All ahead', empty: 'Nothing scheduled', filters: { when: 'future', withoutCancelled: 'true' } },
-  { value: 'upcoming', label: 'Next 7 days', empty: 'Nothing in the next 7 days', filters: { when: 'upcoming' } },
-  { value: 'past', label: 'Past', empty: 'No past slots', filters: { when: 'past', withoutCancelled: 'true' } },
-  { value: 'cancelled', label: 'Cancelled', empty: 'Nothing cancelled', filters: { status: 'cancelled' } },
+  {
+    value: 'future',
+    label: 'All ahead',
+    empty: 'Nothing scheduled',
+    filters: { when: 'future', withoutCancelled: 'true' },
+  },
+  {
+    value: 'upcoming',
+    label: 'Next 7 days',
+    empty: 'Nothing in the next 7 days',
+    filters: { when: 'upcoming' },
+  },
+  {
+    value: 'past',
+    label: 'Past',
+    empty: 'No past slots',
+    filters: { when: 'past', withoutCancelled: 'true' },
+  },
+  {
+    value: 'cancelled',
+    label: 'Cancelled',
+    empty: 'Nothing cancelled',
+    filters: { status: 'cancelled' },
+  },
 ];
 const WEEK = { value: 'week', label: 'Week' };
 
@@ -43,12 +63,22 @@ function Frame({ scope, back, view, children }: Props & { view: string; children
       width="page"
       actions={
         <>
-          <IconButton icon={ListOrdered} label="Today’s running order" variant="raised" onPress={() => router.push(runningOrderLink())} />
+          <IconButton
+            icon={ListOrdered}
+            label="Today’s running order"
+            variant="raised"
+            onPress={() => router.push(runningOrderLink())}
+          />
           <ContactSomeone label="New slot" action="schedule" callId={scope.callId} />
         </>
       }
     >
-      <FilterChips label="Period" param="when" value={view} filters={split ? [WEEK, ...LISTS] : LISTS} />
+      <FilterChips
+        label="Period"
+        param="when"
+        value={view}
+        filters={split ? [WEEK, ...LISTS] : LISTS}
+      />
       {children}
     </Screen>
   );
@@ -80,5 +110,7 @@ export function ScheduleScreen({ back }: { back?: Href }) {
       </Frame>
     );
   }
-  return <Listed {...{ scope, back }} period={LISTS.find(({ value }) => value === when) ?? LISTS[0]} />;
+  return (
+    <Listed {...{ scope, back }} period={LISTS.find(({ value }) => value === when) ?? LISTS[0]} />
+  );
 }

@@ -5,7 +5,13 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Video from 'lucide-react-native/icons/video';
 import { Linking, View } from 'react-native';
 import { ContactButton } from '@/components/contact/ContactButton';
-import { describeOverlaps, formatSpan, runningOrderLink, SLOT_TYPE_NAMES, slotState } from '@/components/contact/slot-text';
+import {
+  describeOverlaps,
+  formatSpan,
+  runningOrderLink,
+  SLOT_TYPE_NAMES,
+  slotState,
+} from '@/components/contact/slot-text';
 import { Button } from '@/components/ui/Button';
 import { CallLink } from '@/components/ui/CallLink';
 import { Card } from '@/components/ui/Card';
@@ -73,7 +79,11 @@ function SlotView({ slot }: { slot: Slot & { overlaps?: Slot[] } }) {
             onPress={() => Linking.openURL(videoLink)}
           />
         ) : null}
-        <LinkRow icon={ListOrdered} label="The day’s running order" href={runningOrderLink(slot.start)} />
+        <LinkRow
+          icon={ListOrdered}
+          label="The day’s running order"
+          href={runningOrderLink(slot.start)}
+        />
         <CallLink callId={callId} callTitle={slot.callTitle} />
       </Card>
       {(held || status === 'declined') && (

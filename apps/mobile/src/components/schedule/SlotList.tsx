@@ -3,7 +3,12 @@ import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { View } from 'react-native';
-import { formatSpan, runningOrderLink, SLOT_TYPE_NAMES, slotState } from '@/components/contact/slot-text';
+import {
+  formatSpan,
+  runningOrderLink,
+  SLOT_TYPE_NAMES,
+  slotState,
+} from '@/components/contact/slot-text';
 import { ArtistRow } from '@/components/ui/ArtistRow';
 import { Button } from '@/components/ui/Button';
 import { DayHeading } from '@/components/ui/DayHeading';
@@ -51,7 +56,11 @@ export function SlotList({ list, empty, selectedId, onOpen }: Props) {
         </>
       )}
       empty={
-        <EmptyState icon={CalendarDays} title={empty} message="Propose an audition or an interview with New slot, or from an artist’s profile." />
+        <EmptyState
+          icon={CalendarDays}
+          title={empty}
+          message="Propose an audition or an interview with New slot, or from an artist’s profile."
+        />
       }
     />
   );

@@ -88,16 +88,31 @@ export function Week({ filters }: { filters: Filters<SlotQuery> }) {
         <Text variant="heading" className="flex-1">
           {formatDate(first)} – {formatDate(days[6])}
         </Text>
-        {weeksAhead !== 0 && <Button label="Today" variant="ghost" size="sm" onPress={() => setWeeksAhead(0)} />}
-        <IconButton icon={ChevronLeft} label="Previous week" onPress={() => setWeeksAhead(weeksAhead - 1)} />
-        <IconButton icon={ChevronRight} label="Next week" onPress={() => setWeeksAhead(weeksAhead + 1)} />
+        {weeksAhead !== 0 && (
+          <Button label="Today" variant="ghost" size="sm" onPress={() => setWeeksAhead(0)} />
+        )}
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous week"
+          onPress={() => setWeeksAhead(weeksAhead - 1)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label="Next week"
+          onPress={() => setWeeksAhead(weeksAhead + 1)}
+        />
       </View>
       <ScrollView>
         <QueryState query={query}>
           {({ items }) => (
             <View className="flex-row gap-2 px-10 pb-8">
               {days.map((day) => (
-                <DayColumn key={day.valueOf()} day={day} isToday={day.isSame(today)} slots={items.filter(({ start }) => day.isSame(start, 'day'))} />
+                <DayColumn
+                  key={day.valueOf()}
+                  day={day}
+                  isToday={day.isSame(today)}
+                  slots={items.filter(({ start }) => day.isSame(start, 'day'))}
+                />
               ))}
             </View>
           )}
