@@ -3,7 +3,7 @@ import { calendarDate, geo, text } from './common';
 import { city } from './reference';
 import { searchParams } from './search';
 import { correction } from './search-results';
-import { CALL_GENDERS, CALL_MODES } from './casting/call';
+import { CALL_GENDERS, CALL_MODES, roleInput } from './casting/call';
 
 export const MAX_BRIEF_LENGTH = 5000;
 export const MAX_BREAKDOWN_LENGTH = 20_000;
@@ -47,6 +47,11 @@ export const briefReading = searchReading.extend({
   roleCount: z.int(),
 });
 export type BriefReading = z.infer<typeof briefReading>;
+
+/** `POST /skills/read`: a role's skills as search parameters. */
+export const skillsRequest = roleInput.pick({ skills: true, niceSkills: true });
+export type SkillsRequest = z.infer<typeof skillsRequest>;
+export const skillsReading = z.object({ skills: z.string(), prefer: z.string() });
 
 /** Fields for `POST /calls`. Those that the text does not give are absent. */
 export const callFromNotice = z.object({

@@ -3,12 +3,15 @@ import {
   breakdownRequest,
   briefReading,
   briefRequest,
+  skillsReading,
+  skillsRequest,
 } from '@callboard/contract';
 import type { Routes } from '../http/routes';
 import type { SearchContext } from '../search/service';
 import { knowledgeOf } from './knowledge';
 import { readBreakdown } from './read-breakdown';
 import { readBrief } from './read-brief';
+import { readSkills } from './read-skills';
 
 export const briefRoutes: Routes<SearchContext> = async (app, { context: { search } }) => {
   const interpret = async ({ text }: { text: string }) =>
@@ -20,6 +23,11 @@ export const briefRoutes: Routes<SearchContext> = async (app, { context: { searc
   );
   app.post('/artists/interpret', { schema: { body: briefRequest, response } }, ({ body }) =>
     interpret(body),
+  );
+  app.post(
+    '/skills/read',
+    { schema: { body: skillsRequest, response: { 200: skillsReading } } },
+    async ({ body }) => readSkills(body, (await knowledgeOf(search)).skills),
   );
   app.post(
     '/breakdowns/read',

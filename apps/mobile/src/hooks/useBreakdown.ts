@@ -1,10 +1,13 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { calls } from '@/services/calls';
+import { searchForRole } from '@/services/role-search';
 import { useDebounced } from './useDebounced';
 import { defineWrite } from './write';
 
-/** It stores nothing, but is sent and retried as a form is. */
+/** These two store nothing, but are sent and retried as changes are. */
 export const readBreakdown = defineWrite({ send: calls.readBreakdown, touches: [] });
+
+export const readRoleSearch = defineWrite({ send: searchForRole, touches: [] });
 
 export const createDrafts = defineWrite({
   send: calls.createDrafts,

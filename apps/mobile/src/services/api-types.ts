@@ -728,6 +728,26 @@ export interface paths {
       };
     };
   };
+  "/skills/read": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["skillsRequest"];
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["skillsReading"];
+          };
+        };
+      };
+    };
+  };
   "/breakdowns/read": {
     parameters: {
     };
@@ -2663,6 +2683,14 @@ export interface components {
     };
     briefRequest: {
       text?: string;
+    };
+    skillsRequest: {
+      skills?: string[];
+      niceSkills?: string[];
+    };
+    skillsReading: {
+      skills: string;
+      prefer: string;
     };
     callFromNotice: {
       title: string;

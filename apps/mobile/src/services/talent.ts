@@ -4,11 +4,10 @@ import { isNotFound } from '@/lib/api-error';
 import { NoLocation } from '@/lib/talent/no-location';
 import { atCity, fromApiParams, NEAR_ME, tidy, type Search } from '@/lib/talent/search';
 import { searchOfReading } from '@/lib/talent/places';
-import { searchOfRole } from '@/lib/talent/role-search';
 import { api } from './api';
 import { calls } from './calls';
 import { locateDevice } from './location';
-import { findNearestCity } from './reference';
+import { searchForRole } from './role-search';
 
 const locate = () =>
   locateDevice().catch((error: Error) => Promise.reject(new NoLocation(error.message)));
@@ -90,9 +89,7 @@ export async function readBrief(text: string) {
 }
 export type Brief = Awaited<ReturnType<typeof readBrief>>;
 
-/** A call's point may be where the device once stood, so the search takes its city's instead. */
-export async function searchForCall(callId: string): Promise<Search> {
-  const call = await calls.get(callId);
-  const city = call.mode === 'remote' ? null : await findNearestCity(call.geo);
-  return { ...searchOfRole(call, city), callId };
-}
+export const searchForCall = async (callId: string): Promise<Search> => ({
+  ...(await searchForRole(await calls.get(callId))),
+  callId,
+});

@@ -79,6 +79,20 @@ test('a role’s needs block no application, and each row says what is missed', 
   expect(Object.keys(backwards.body.fields)).toEqual(['workEnd']);
 });
 
+test('a role’s skills find those who meet them, and no others', async () => {
+  const me = await api.signUp();
+  const [rider] = await api.addArtists(
+    { skills: ['Odissi dance', 'Camel trekking'] },
+    { skills: ['Odissimo', 'Trekking'] },
+  );
+  const { body } = await me.post('/skills/read', {
+    skills: ['odissi', 'Camel'],
+    niceSkills: ['%'],
+  });
+  const found = (await me.get(`/artists?${new URLSearchParams(body)}`)).body.items;
+  expect(found.map(({ id }) => id)).toEqual([rider]);
+});
+
 test('an invite-only call is unlisted, and only those invited can read the role and apply', async () => {
   const me = await api.signUp();
   const role = { description: 'A secret pilot', payNote: '₹9,000 a day', workStart: '2031-03-01' };

@@ -9,6 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { readRoleSearch } from '@/hooks/useBreakdown';
+import { useWrite } from '@/hooks/useWrite';
 import { formatDate, plural } from '@/lib/format';
 import { dotted } from '@/lib/talent/labels';
 import { talentLink } from '@/lib/talent/links';
@@ -27,6 +29,8 @@ interface Props extends ReadRole {
 
 export function RoleCard({ call, search, onEdit, onRemove }: Props) {
   const facts = useRoleFacts(call);
+  const open = (found: NonNullable<typeof search>) => router.push(talentLink(found));
+  const reading = useWrite(readRoleSearch, { onSuccess: open });
   const issue = roleInput.safeParse(call).error?.issues[0];
   const hasAges = call.ageMin > 0 || call.ageMax < 99;
   return (
@@ -73,7 +77,8 @@ export function RoleCard({ call, search, onEdit, onRemove }: Props) {
           icon={Search}
           variant="ghost"
           size="sm"
-          onPress={() => router.push(talentLink(search))}
+          loading={reading.pending}
+          onPress={() => (search ? open(search) : reading.run(call))}
         />
         <IconButton
           once

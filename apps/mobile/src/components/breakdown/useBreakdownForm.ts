@@ -15,15 +15,14 @@ import { useKeptForm } from '@/hooks/useKeptForm';
 import { useMe } from '@/hooks/useMe';
 import { plural } from '@/lib/format';
 import { searchOfReading } from '@/lib/talent/places';
-import { searchOfRole } from '@/lib/talent/role-search';
 import type { Search } from '@/lib/talent/search';
 import { useBreakdownText } from '@/stores/breakdown';
 import { toast } from '@/stores/toast';
 
-/** A search can say more than a call, such as "singer or dancer", so each is kept. */
+/** A search can say more than a call, such as "singer or dancer", so it is kept until the role is corrected. */
 export interface ReadRole {
   call: RoleInput;
-  search: Search;
+  search?: Search;
 }
 
 interface Values {
@@ -89,11 +88,8 @@ export function useBreakdownForm(projectId: string | undefined) {
   });
 
   function correct(place: number, call: RoleInput) {
-    const city = call.mode === 'remote' ? null : { name: call.city, geo: call.geo };
     form.clearErrors('root');
-    setRoles(
-      roles.map((role, at) => (at === place ? { call, search: searchOfRole(call, city) } : role)),
-    );
+    setRoles(roles.map((role, at) => (at === place ? { call } : role)));
   }
 
   return { form, roles, setRoles, correct, reading, saving };
