@@ -17,3 +17,15 @@ await build({
   external: Object.keys(manifest.dependencies),
   logLevel: 'warning',
 });
+
+await build({
+  entryPoints: ['apps/review-page/page.ts', 'apps/review-page/page.css'],
+  outdir: 'dist/review-page',
+  assetNames: 'fonts/[name]-[hash]',
+  publicPath: '/review',
+  loader: { '.woff2': 'file' },
+  bundle: true,
+  minify: true,
+  target: ['chrome90', 'firefox98', 'safari15.4'],
+  logLevel: 'warning',
+});

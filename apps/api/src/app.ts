@@ -1,7 +1,7 @@
 import { health } from '@callboard/contract';
 import swagger from '@fastify/swagger';
 import { sql } from 'drizzle-orm';
-import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -30,6 +30,9 @@ import { notificationRoutes } from './notifications/routes';
 import { streamRoutes } from './notifications/stream';
 import { unsubscribeRoutes } from './notifications/unsubscribe';
 import { referenceRoutes } from './reference/routes';
+import { findLiveLink } from './review-links/links';
+import { reviewPage } from './review-links/page/routes';
+import { reviewLinkRoutes } from './review-links/routes';
 import { savedSearchRoutes } from './saved-searches/routes';
 import { searchRoutes } from './search/routes';
 
@@ -48,17 +51,30 @@ const SUBJECTS: Routes<Context>[] = [
   conversationRoutes,
   castingRoutes,
   dashboardRoutes,
+  reviewLinkRoutes,
 ];
 
-const api: Routes<Context> = async (app, { context }) => {
-  await guardRoutes(app, context, sessionReader(context.db));
+async function guard(app: FastifyInstance, context: Context) {
+  await guardRoutes(app, context, {
+    sessions: sessionReader(context.db),
+    findReviewLink: (token) => findLiveLink(context.db, token),
+  });
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
   app.addHook('preValidation', async ({ params, query, body, routeOptions }) => {
     [params, query, routeOptions.config.checksOwnBody || body].forEach(refuseUnfitText);
   });
+}
 
+/** What the server draws itself, at addresses that people see. */
+const pages: Routes<Context> = async (app, { context }) => {
+  await guard(app, context);
+  await app.register(reviewPage, { context });
+};
+
+const api: Routes<Context> = async (app, { context }) => {
+  await guard(app, context);
   const config = { access: 'public' } as const;
   app.get('/health', { config, schema: { response: { 200: health } } }, async () => {
     await context.db.execute(sql`select 1`);
@@ -102,11 +118,12 @@ export async function buildApp(context: Context) {
     },
     transform(route) {
       const described = jsonSchemaTransform(route);
-      const isOpen = ['public', 'sign-in'].includes(route.route.config?.access ?? '');
+      const isOpen = ['public', 'sign-in', 'reviewer'].includes(route.route.config?.access ?? '');
       return isOpen ? { ...described, schema: { ...described.schema, security: [] } } : described;
     },
   });
   await app.register(api, { prefix: '/api', context });
+  await app.register(pages, { context });
   await serveWebApp(app);
   return app;
 }

@@ -8,6 +8,7 @@ const packageRoot = path.dirname(createRequire(import.meta.url).resolve('callboa
 export const packageFile = (relativePath: string) => path.join(packageRoot, relativePath);
 
 export const WEB_APP_DIR = packageFile('apps/mobile/dist');
+export const REVIEW_PAGE_DIR = packageFile('dist/review-page');
 export const MIGRATIONS_DIR = packageFile('apps/api/migrations');
 
 /** Folders inside DATA_DIR. */

@@ -1,7 +1,7 @@
 // Redraws this folder's pictures: npx tsx apps/mobile/assets/draw.mts
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { MARK } from '../src/components/ui/mark';
+import { MARK } from '@callboard/contract/look';
 import { colors } from '../src/theme';
 
 const COLOURED = `

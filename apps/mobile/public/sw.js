@@ -1,6 +1,8 @@
 // Lets the web app open without a connection. It keeps the app's own files, never the API's replies.
 const CACHE = 'callboard-app';
 const APP_FILE = /^\/(_expo|assets)\//;
+/** The server draws these itself. A review link's page is private, and ends with its link. */
+const NOT_THE_APP = /^\/(api|review)\//;
 
 /** Stores the page with every script of its build, dropping those of an earlier one. */
 async function keepPage(response) {
@@ -33,8 +35,10 @@ async function file({ request }) {
 }
 
 self.addEventListener('install', (event) => {
-  // Where the browser can, the API's requests pass without waking this worker.
-  event.addRoutes?.({ condition: { urlPattern: '/api/*' }, source: 'network' });
+  // Where the browser can, the API's requests and review pages pass without waking this worker.
+  event.addRoutes?.(
+    ['/api/*', '/review/*'].map((urlPattern) => ({ condition: { urlPattern }, source: 'network' })),
+  );
   event.waitUntil(
     fetch('/')
       .then(keepPage)
@@ -45,6 +49,6 @@ self.addEventListener('install', (event) => {
 self.addEventListener('fetch', (event) => {
   const { pathname } = new URL(event.request.url);
   if (APP_FILE.test(pathname)) event.respondWith(file(event));
-  else if (event.request.mode === 'navigate' && !pathname.startsWith('/api/'))
+  else if (event.request.mode === 'navigate' && !NOT_THE_APP.test(pathname))
     event.respondWith(page(event));
 });

@@ -1,23 +1,7 @@
+import { colors } from '@callboard/contract/look';
+
 /** The design tokens. Tailwind reads them too, so `colors.accent` is also `bg-accent`. */
-export const colors = {
-  page: '#000000',
-  bar: '#09090B',
-  card: '#0E0E10',
-  sheet: '#18181B',
-  raised: '#27272A',
-  track: '#52525B',
-  plate: '#B4B4BB',
-  line: 'rgba(255, 255, 255, 0.1)',
-  ink: '#FFFFFF',
-  muted: '#A1A1AA',
-  accent: '#FF6B35',
-  'accent-soft': '#FF8C42',
-  'on-accent': '#09090B',
-  waiting: '#FBBF24',
-  info: '#60A5FA',
-  success: '#34D399',
-  danger: '#F87171',
-} as const;
+export { colors };
 
 export const fonts = {
   regular: 'Inter_400Regular',

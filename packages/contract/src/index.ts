@@ -6,6 +6,7 @@ export * from './common';
 export * from './dashboard';
 export * from './distance';
 export * from './reference';
+export * from './review-link';
 export * from './saved-search';
 export * from './search';
 export * from './search-grammar';

@@ -4,6 +4,7 @@ import {
   type CandidateDetail,
   type Clash,
   type Geo,
+  type PipelineRow,
   type Stage,
 } from '@callboard/contract';
 import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
@@ -63,6 +64,10 @@ const ANSWERS = {
   takeCount: overAnswers(sql`sum(cardinality(take_paths))`),
 };
 
+const VOTES = sql<PipelineRow['votes']>`(
+  select coalesce(json_agg(json_build_object('reviewer', reviewer, 'vote', vote, 'comment', comment)
+    order by reviewer_key), '[]') from votes where candidate_id = candidates.id)`;
+
 const ofProject = eq(projects.id, candidates.projectId);
 const ofCall = eq(calls.id, candidates.callId);
 
@@ -79,6 +84,7 @@ export async function readRows(core: Core, viewer: Viewer, ids: SQL) {
       backup: candidates.backup,
       clashes: CLASHES,
       knowsOfRole,
+      votes: VOTES,
       applicationId: applications.id,
       coverNote: applications.coverNote,
       applicationStatus: sql<ApplicationStatus | null>`${applications.status}`,
@@ -103,7 +109,6 @@ export async function readRows(core: Core, viewer: Viewer, ids: SQL) {
     ...row,
     coverNote: shownCoverNote(row),
     misses: missesOf(row),
-    votes: [],
   }));
 }
 

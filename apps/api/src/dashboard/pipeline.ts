@@ -23,6 +23,7 @@ const ORDERS: Record<PipelineSort, SQL> = {
   waiting: sql`${hasEnded}, candidates.since, candidates.id`,
   distance: sql`sort_keys.distance_km, sort_keys.candidate_id`,
   name: sql`sort_keys.name, sort_keys.candidate_id`,
+  votes: sql`coalesce(voted.score, 0) desc, voted.score is null, candidates.id`,
 };
 const usesSortKeys = (sort: PipelineSort) => sort === 'name' || sort === 'distance';
 
@@ -62,14 +63,23 @@ export async function countStages(db: Db, recruiterId: string, filters: Pipeline
 const chosenStages = (query: PipelineQuery) =>
   STAGES.filter((stage) => query.stage?.split(',').includes(stage) ?? true);
 
-/** The ids on one page, as an SQL array. */
-function pageIds(recruiterId: string, query: PipelineQuery) {
-  const keys = query.callId
-    ? eq(sortKeys.callId, query.callId)
-    : eq(sortKeys.recruiterId, recruiterId);
-  const source = usesSortKeys(query.sort)
+/** The candidates, with whatever the order needs to know of them. */
+function sourceOf(recruiterId: string, { sort, callId }: PipelineQuery) {
+  if (sort === 'votes') {
+    return sql`candidates left join (
+      select candidate_id, sum(case vote when 'yes' then 2 when 'maybe' then 1 else -2 end) as score
+      from votes where recruiter_id = ${recruiterId} group by candidate_id
+    ) as voted on voted.candidate_id = candidates.id`;
+  }
+  const keys = callId ? eq(sortKeys.callId, callId) : eq(sortKeys.recruiterId, recruiterId);
+  return usesSortKeys(sort)
     ? sql`candidates join sort_keys on sort_keys.candidate_id = candidates.id and ${keys}`
     : sql`candidates`;
+}
+
+/** The ids on one page, as an SQL array. */
+function pageIds(recruiterId: string, query: PipelineQuery) {
+  const source = sourceOf(recruiterId, query);
   const chosen = chosenStages(query);
   const stages = and(
     query.stage ? among(candidates.stage, chosen) : undefined,

@@ -15,7 +15,9 @@ import { clientAddress } from './throttle';
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Without this, a route needs a signed-in recruiter. `sign-in` is public but rate limited. */
-    access?: 'public' | 'sign-in' | 'artist-app';
+    access?: 'public' | 'sign-in' | 'artist-app' | 'reviewer';
+    /** One page shows many files, so they are counted apart, against a higher limit. */
+    isFile?: boolean;
     /** For a route that only reads: it runs while a known session is checked, and replies after. */
     startsEarly?: boolean;
     /** Limited by its number of artists, as every route that ends in /bulk is. */
@@ -24,6 +26,8 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Empty on routes that need no recruiter. */
     recruiterId: string;
+    /** On a reviewer's route: the live link that its `:token` names. */
+    reviewLinkId: string;
     /** On a route that started early: why its reply must not be sent, if anything. */
     refusal?: Promise<FastifyError | undefined>;
   }
@@ -32,7 +36,8 @@ declare module 'fastify' {
 export const ARTIST_APP = 'artist-app';
 
 /** Who owns an upload or an idempotency key. */
-export const callerOf = (request: FastifyRequest) => request.recruiterId || ARTIST_APP;
+export const callerOf = (request: FastifyRequest) =>
+  request.recruiterId || request.reviewLinkId || ARTIST_APP;
 
 export function bearerToken(request: FastifyRequest): string {
   const token = /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -50,13 +55,24 @@ interface SessionReader {
   lastHolderOf(token: string): string | undefined;
 }
 
-export async function guardRoutes(app: FastifyInstance, core: Core, sessions: SessionReader) {
+interface Callers {
+  sessions: SessionReader;
+  /** The id of the live review link with this token, or a 404. */
+  findReviewLink(token: string): Promise<string>;
+}
+
+const FILES_PER_REQUEST = 10;
+
+export async function guardRoutes(app: FastifyInstance, core: Core, callers: Callers) {
+  const { sessions, findReviewLink } = callers;
   await app.register(rateLimit, { global: false });
-  const countRequest = app.createRateLimit({
-    max: core.settings.rateLimitPerMinute,
-    timeWindow: 60_000,
-    keyGenerator: (request) => request.recruiterId || clientAddress(request),
-  });
+  const [countRequest, countFile] = [1, FILES_PER_REQUEST].map((share) =>
+    app.createRateLimit({
+      max: core.settings.rateLimitPerMinute * share,
+      timeWindow: 60_000,
+      keyGenerator: (request) => request.recruiterId || clientAddress(request),
+    }),
+  );
   const checkArtistKey = artistKeyChecker(core);
   limitBulkRoutes(app, core);
 
@@ -73,21 +89,26 @@ export async function guardRoutes(app: FastifyInstance, core: Core, sessions: Se
   }
 
   app.decorateRequest('recruiterId', '');
+  app.decorateRequest('reviewLinkId', '');
   app.decorateRequest('refusal');
   app.addHook('onRoute', (route) => {
     if (route.config?.startsEarly) route.onSend = [awaitSessionCheck, route.onSend ?? []].flat();
   });
   app.addHook('onRequest', async (request, reply) => {
-    const { access } = request.routeOptions.config;
+    const { access, isFile } = request.routeOptions.config;
     if (access === 'public') return;
     if (access === 'artist-app') {
       return checkArtistKey(clientAddress(request), () => bearerToken(request));
     }
     if (!access) request.recruiterId = await identify(request);
-    const rate = await countRequest(request);
+    const rate = await (isFile ? countFile : countRequest)(request);
     if (!rate.isAllowed && rate.isExceeded) {
       reply.header('retry-after', rate.ttlInSeconds);
       throw tooFast('Too many requests. Wait a minute, then try again.');
+    }
+    if (access === 'reviewer') {
+      reply.header('x-robots-tag', 'noindex, nofollow, noarchive');
+      request.reviewLinkId = await findReviewLink((request.params as { token: string }).token);
     }
   });
 }

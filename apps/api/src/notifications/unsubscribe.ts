@@ -1,3 +1,4 @@
+import { colors } from '@callboard/contract/look';
 import { eq } from 'drizzle-orm';
 import * as z from 'zod';
 import { recruiters } from '../db/schema';
@@ -13,11 +14,11 @@ const page = (body: string) => `<!doctype html>
 <meta name="robots" content="noindex">
 <title>Callboard e-mails</title>
 <style>
-  body { margin: 0; background: #000; color: #fff; font: 16px/1.5 Inter, system-ui, sans-serif }
+  body { margin: 0; background: ${colors.page}; color: ${colors.ink}; font: 16px/1.5 Inter, system-ui, sans-serif }
   main { max-width: 400px; margin: 20vh auto; padding: 0 20px }
   h1 { line-height: 1.2 }
-  p { color: #a1a1aa }
-  button { width: 100%; height: 52px; border: 0; border-radius: 12px; background: #ff6b35; color: #09090b; font: inherit; font-weight: 600 }
+  p { color: ${colors.muted} }
+  button { width: 100%; height: 52px; border: 0; border-radius: 12px; background: ${colors.accent}; color: ${colors['on-accent']}; font: inherit; font-weight: 600 }
 </style>
 <main>${body}</main>`;
 

@@ -53,6 +53,7 @@ export const REFRESH_SUBJECTS = [
   'slots',
   'threads',
   'notifications',
+  'review-links',
   'artists',
 ] as const;
 export type RefreshSubject = (typeof REFRESH_SUBJECTS)[number];

@@ -16,7 +16,7 @@ import {
 export const stageCounts = z.record(stage, z.int());
 export type StageCounts = z.infer<typeof stageCounts>;
 
-export const PIPELINE_SORTS = ['activity', 'waiting', 'distance', 'name'] as const;
+export const PIPELINE_SORTS = ['activity', 'waiting', 'distance', 'name', 'votes'] as const;
 export type PipelineSort = (typeof PIPELINE_SORTS)[number];
 
 /** One of the values, or several joined by commas. */

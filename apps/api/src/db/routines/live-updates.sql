@@ -22,7 +22,9 @@ BEGIN
     ('projects', 'projects', 'id'), ('calls', 'calls', 'id'), ('candidates', 'candidates', 'id'),
     ('applications', 'applications', 'id'), ('invites', 'invites', 'id'), ('slots', 'slots', 'id'),
     ('shortlist_entries', 'shortlist', 'id'), ('shortlist_calls', 'shortlist', 'entry_id'),
-    ('requests', 'requests', 'id'), ('threads', 'threads', 'id'), ('notifications', 'notifications', 'id')
+    ('requests', 'requests', 'id'),
+    ('review_links', 'review-links', 'id'), ('votes', 'candidates', 'candidate_id'),
+    ('threads', 'threads', 'id'), ('notifications', 'notifications', 'id')
   ) AS sources (name, subject, id) LOOP
     FOREACH event IN ARRAY ARRAY['insert', 'update', 'delete'] LOOP
       EXECUTE format(

@@ -103,6 +103,7 @@ BEGIN
     WHERE candidates.stage IS NULL;
   END IF;
   IF placed <> '{}' THEN
+    PERFORM hand_over_reviews(placed);
     DELETE FROM candidates WHERE id = ANY (placed) AND rating IS NULL AND note = '' AND NOT backup;
     UPDATE candidates SET stage = NULL WHERE id = ANY (placed);
   END IF;

@@ -7,5 +7,6 @@ export * from './conversations';
 export * from './dashboard';
 export * from './media';
 export * from './requests';
+export * from './review-links';
 export * from './saved-searches';
 export * from './upkeep';

@@ -27,6 +27,7 @@ const SORT_NAMES: Record<PipelineSort, string> = {
   waiting: 'Longest waiting',
   distance: 'Distance',
   name: 'Name',
+  votes: 'Votes',
 };
 
 interface MenuProps<Value> {

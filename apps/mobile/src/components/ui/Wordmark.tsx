@@ -1,6 +1,6 @@
+import { MARK } from '@callboard/contract/look';
 import { View } from 'react-native';
 import { colors } from '@/theme';
-import { MARK } from './mark';
 import { Path, Svg } from './svg';
 import { Text } from './Text';
 
