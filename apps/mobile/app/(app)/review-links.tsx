@@ -1,0 +1,3 @@
+import { deferred } from '@/components/deferred/deferred';
+
+export default deferred((all) => all.ReviewLinksScreen);

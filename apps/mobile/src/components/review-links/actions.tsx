@@ -1,0 +1,33 @@
+import type { CastRole, PipelineRow } from '@callboard/contract';
+import { router } from 'expo-router';
+import Link from 'lucide-react-native/icons/link';
+import Vote from 'lucide-react-native/icons/vote';
+import type { MenuAction } from '@/components/ui/ActionMenu';
+import { ShareSheet } from './ShareSheet';
+
+const SHARE = { icon: Vote, label: 'Share for votes', detail: 'A link for the director' };
+
+const everyoneOn = (roles: CastRole[]) => [
+  ...new Map(
+    roles
+      .flatMap(({ booked, offered, hold, backups }) => [...booked, ...offered, ...hold, ...backups])
+      .map((row) => [row.id, row]),
+  ).values(),
+];
+
+export const SHARE_SELECTION: MenuAction<{ rows: PipelineRow[]; onDone: () => void }> = {
+  ...SHARE,
+  Sheet: ({ rows, onClose, onDone }) => <ShareSheet {...{ rows, onClose, onDone }} />,
+};
+
+export const SHARE_CAST: MenuAction<{ roles: CastRole[] }> = {
+  ...SHARE,
+  when: ({ roles }) => everyoneOn(roles).some(({ artist }) => artist),
+  Sheet: ({ roles, onClose }) => <ShareSheet rows={everyoneOn(roles)} onClose={onClose} />,
+};
+
+export const LIST_LINKS = {
+  icon: Link,
+  label: 'Review links',
+  run: () => router.push('/review-links'),
+};
