@@ -43,6 +43,11 @@ export const SCREENS: Record<string, (records: Records) => Visit> = {
     shows: LONG_NAME,
     opens: [['Decide', /^Hold, /, 'Hold and send']],
   }),
+  'review-links': () => ({
+    url: '/review-links',
+    shows: /^Leela Menon voted on/,
+    opens: [[/^Revoke the link/, 'Revoke this link?']],
+  }),
   reviewing: ({ call }) => ({
     url: `/reviewing?callId=${call.id}&stage=applied`,
     shows: LONG_NAME,

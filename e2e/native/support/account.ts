@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { afterAll, beforeAll } from 'vitest';
 import { anArtist } from '../../../apps/api/src/testing/fixtures';
+import { reviewerAt, shareCandidates } from '../../../apps/api/src/testing/review-links';
 import { startTestApi, type TestApi } from '../../../apps/api/src/testing/test-api';
 import {
   artistActions,
@@ -94,6 +95,10 @@ export async function addRecords(account: Account) {
   const { threadId } = await messageArtist(recruiter, 'asha');
   await artists.reply(threadId, 'Which day?');
   await recruiter.post('/saved-searches', { name: 'Kathak dancers', params: { skills: 'kathak' } });
+  const link = await shareCandidates(recruiter, [`${call.id}:long`]);
+  const reviewer = reviewerAt(account.api.anonymous, link.token);
+  const [shared] = await reviewer.candidates();
+  await reviewer.vote(shared.id, 'yes', { comment: 'She has the stillness.' });
   return { ...account, application, invite, request, slot, threadId };
 }
 

@@ -49,6 +49,9 @@ test('the demo week has work of every kind, in the order that it happened', asyn
     'sent',
   ]);
   expect(await statuses('/slots')).toEqual(['confirmed', 'declined', 'done', 'proposed']);
+  const [link] = (await get('/review-links')).items;
+  expect(link.reviewers).toHaveLength(2);
+  expect((await get('/pipeline?sort=votes')).items[0].votes).toHaveLength(2);
   expect(Object.values((await get('/applications')).counts)).not.toContain(0);
   expect((await get('/threads')).unread).toBe(3);
   const { stages, needs, casts } = await get('/dashboard');

@@ -196,6 +196,7 @@ describe('conventions', () => {
         "GET /media/:name",
         "GET /openapi.json",
         "GET /requests/:id/files/:name",
+        "GET /review/:token/files/:name",
       ]
     `);
   });
@@ -221,7 +222,7 @@ describe('conventions', () => {
     const headers = { 'idempotency-key': randomUUID() };
     const { id, body = operation.path.endsWith('/media') ? await imageForm() : undefined } =
       requestFor(operation, studio, 'required');
-    const post = () => client.post(operation.path.replace(':id', id), body, headers);
+    const post = () => client.post(operation.path.replace(/:id|:token/, id), body, headers);
 
     if (operation.path.endsWith('/regrets')) await castRole(studio);
     const first = await post();
@@ -265,6 +266,7 @@ describe('privacy', () => {
 
     const secrets = [token, reset.body.token, ARTIST_API_KEY, PASSWORD, `"${code}"`, studio.marker];
     secrets.push(
+      studio.ids.reviewToken,
       ...[PROFILE.geo, ARTIST_POINT].flatMap((point) => Object.values(point).map(String)),
     );
     expect(api.logLines.length).toBeGreaterThan(reads.length);

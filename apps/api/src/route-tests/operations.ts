@@ -11,7 +11,7 @@ export interface Operation {
   name: string;
   method: string;
   path: string;
-  access: 'recruiter' | 'public' | 'sign-in' | 'artist-app';
+  access: 'recruiter' | 'public' | 'sign-in' | 'artist-app' | 'reviewer';
   query?: JsonSchema;
   body?: JsonSchema;
   replies: Record<string, unknown>;

@@ -15,11 +15,13 @@ const RECORD_BEHIND: Record<string, string> = {
   shortlist: 'shortlistId',
   pipeline: 'candidateId',
   'saved-searches': 'savedSearchId',
+  'review-links': 'reviewLinkId',
+  review: 'reviewToken',
 };
 
 /** The name of the id that a path's `:id` stands for: `callId` for `/calls/:id`. */
 export function idNameOf({ path }: Operation) {
-  const collection = /([^/]+)\/:id/.exec(path)?.[1];
+  const collection = /([^/]+)\/:(?:id|token)/.exec(path)?.[1];
   return collection && (RECORD_BEHIND[collection] ?? collection.replace(/s$/, 'Id'));
 }
 
@@ -33,6 +35,7 @@ const fieldValues = (studio: Studio): Record<string, unknown> => ({
   callIds: [studio.ids.callId],
   ids: [studio.ids.candidateId],
   requestIds: [studio.ids.requestId],
+  pipelineIds: [studio.ids.candidateId],
   applicationIds: [studio.ids.applicationId],
   artistId: studio.newArtistId,
   artistIds: [studio.newArtistId],
@@ -108,7 +111,8 @@ export function requestFor(
   fill: Fill,
   swaps: Record<string, unknown> = {},
 ): Request {
-  const values = { ...fieldValues(studio), ...swaps };
+  const own = operation.access === 'reviewer' && { candidateId: studio.ids.sharedId };
+  const values: Record<string, unknown> = { ...fieldValues(studio), ...own, ...swaps };
   const idName = idNameOf(operation);
   return {
     id:

@@ -4,6 +4,7 @@ import type { ApiClient } from '../testing/client';
 import { PROFILE } from '../testing/fixtures';
 import { mailedCodes } from '../testing/mail';
 import { A_PDF, upload } from '../testing/media-files';
+import { reviewerAt, shareCandidates } from '../testing/review-links';
 import type { TestApi } from '../testing/test-api';
 import { artistActions, askArtist } from '../testing/workflow';
 
@@ -97,6 +98,11 @@ export async function openStudio(api: TestApi) {
     answers: [`${stageName}, on ${contact}`],
     note: `${stageName}, on ${contact}`,
   });
+  const link = await shareCandidates(recruiter, [ids.candidateId], { title: marker });
+  const reviewer = reviewerAt(api.anonymous, link.token);
+  const [shared] = await reviewer.candidates();
+  await done(reviewer.vote(shared.id, 'yes', { reviewer: marker, comment: marker }));
+  Object.assign(ids, { reviewLinkId: link.id, reviewToken: link.token, sharedId: shared.id });
   ids.notificationId = (await done(get('/notifications'))).items[0].id;
   return { recruiter, marker, ids, artistId, newArtistId, stageName, slotStart: slot.start };
 }

@@ -16,7 +16,7 @@ type Changes = Record<string, unknown>;
 const HOUR = 3_600_000;
 
 /** The reply's body, or an error that says why the step was refused. */
-async function bodyOf<Body>(request: ReturnType<ApiClient['get']>): Promise<Body> {
+export async function bodyOf<Body>(request: ReturnType<ApiClient['get']>): Promise<Body> {
   const { status, body } = await request;
   if (status >= 300) throw new Error(`Refused with ${status}: ${JSON.stringify(body)}`);
   return body;

@@ -3,6 +3,7 @@ import { ClashWarning } from '@/components/pipeline/decide/Warnings';
 import { SELECTION_ACTIONS, selectedOf } from '@/components/pipeline/selection-actions';
 import { isInPlay } from '@/components/stage/decisions';
 import { CandidateRequests } from '@/components/requests/CandidateRequests';
+import { VoteList } from '@/components/stage/Votes';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { nameOf } from '@/components/ui/ArtistRow';
 import { Misses } from '@/components/stage/Misses';
@@ -52,7 +53,8 @@ export function CandidateScreen({ id }: { id: string }) {
               <CandidateRequests candidate={candidate} />
             </View>
             <View className="gap-4 md:flex-1">
-              <Verdict candidate={candidate} />
+              <VoteList votes={candidate.votes} />
+<Verdict candidate={candidate} />
               {candidate.callId && (
                 <Slots callId={candidate.callId} artistId={candidate.artistId} />
               )}

@@ -1,6 +1,7 @@
 import type { CastRole } from '@callboard/contract';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
+import { LIST_LINKS, SHARE_CAST } from '@/components/review-links/actions';
 import { pipelineLink } from '@/components/stage/stages';
 import type { MenuAction } from '@/components/ui/ActionMenu';
 
@@ -12,6 +13,8 @@ export interface Cast {
 
 /** The menu in the cast board's header. */
 export const CAST_ACTIONS: MenuAction<Cast>[] = [
+  SHARE_CAST,
+  LIST_LINKS,
   {
     icon: Users,
     label: 'Everyone in the pipeline',

@@ -28,6 +28,7 @@ export { EditProject, ProjectEditor } from '@/components/projects/ProjectEditor'
 export { ProjectsScreen } from '@/components/projects/ProjectsScreen';
 export { AnswersScreen } from '@/components/requests/AnswersScreen';
 export { RequestScreen } from '@/components/requests/RequestScreen';
+export { ReviewLinksScreen } from '@/components/review-links/ReviewLinksScreen';
 export { ReviewScreen } from '@/components/review/ReviewScreen';
 export { SavedSearchesScreen } from '@/components/saved-searches/SavedSearchesScreen';
 export { ScheduleScreen } from '@/components/schedule/ScheduleScreen';

@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Video from 'lucide-react-native/icons/video';
 import { answersLink, castLink } from '@/components/stage/stages';
+import { LIST_LINKS } from '@/components/review-links/actions';
 import type { MenuAction } from '@/components/ui/ActionMenu';
 import type { PipelineFilters } from '@/hooks/usePipeline';
 import { talentLink, talentLinkForCall } from '@/lib/talent/links';
@@ -38,5 +39,6 @@ export const PIPELINE_ACTIONS: MenuAction<Listed>[] = [
     when: ({ filters }) => filters.callId,
     run: ({ filters }) => router.push(`/calls/${filters.callId}`),
   },
+  LIST_LINKS,
   { icon: Search, label: 'Find talent', run: ({ filters }) => findTalentFor(filters) },
 ];

@@ -1,5 +1,6 @@
 import type { PipelineRow } from '@callboard/contract';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import { SHARE_SELECTION } from '@/components/review-links/actions';
 import type { MenuAction } from '@/components/ui/ActionMenu';
 import { CONTACT_ACTIONS, useContactSheet, type Recipient } from '@/stores/contact';
 import { AuditionDaySheet } from '@/components/audition/AuditionDaySheet';
@@ -41,6 +42,7 @@ export const SELECTION_ACTIONS: MenuAction<Selected>[] = [
     ),
   },
 
+  SHARE_SELECTION,
   {
     ...CONTACT_ACTIONS.shortlist,
     run: ({ artists, callId, onDone }) =>

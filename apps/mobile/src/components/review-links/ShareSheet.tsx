@@ -71,7 +71,7 @@ export function ShareSheet({ rows, onClose, onDone }: Props) {
   const create = useFormWrite(createReviewLink, {
     form,
     toInput: (values) => ({ ...values, pipelineIds: shown.map(({ id }) => id) }),
-    onSuccess: setMade,
+    onSuccess: (link) => setMade(link),
   });
   const finish = () => {
     onClose();

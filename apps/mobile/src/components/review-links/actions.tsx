@@ -1,8 +1,7 @@
-import type { CastRole, PipelineRow } from '@callboard/contract';
+import type { CastRole } from '@callboard/contract';
 import { router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import Vote from 'lucide-react-native/icons/vote';
-import type { MenuAction } from '@/components/ui/ActionMenu';
 import { ShareSheet } from './ShareSheet';
 
 const SHARE = { icon: Vote, label: 'Share for votes', detail: 'A link for the director' };
@@ -15,15 +14,14 @@ const everyoneOn = (roles: CastRole[]) => [
   ).values(),
 ];
 
-export const SHARE_SELECTION: MenuAction<{ rows: PipelineRow[]; onDone: () => void }> = {
-  ...SHARE,
-  Sheet: ({ rows, onClose, onDone }) => <ShareSheet {...{ rows, onClose, onDone }} />,
-};
+export const SHARE_SELECTION = { ...SHARE, Sheet: ShareSheet };
 
-export const SHARE_CAST: MenuAction<{ roles: CastRole[] }> = {
+export const SHARE_CAST = {
   ...SHARE,
-  when: ({ roles }) => everyoneOn(roles).some(({ artist }) => artist),
-  Sheet: ({ roles, onClose }) => <ShareSheet rows={everyoneOn(roles)} onClose={onClose} />,
+  when: ({ roles }: { roles: CastRole[] }) => everyoneOn(roles).some(({ artist }) => artist),
+  Sheet: ({ roles, onClose }: { roles: CastRole[]; onClose: () => void }) => (
+    <ShareSheet rows={everyoneOn(roles)} onClose={onClose} />
+  ),
 };
 
 export const LIST_LINKS = {

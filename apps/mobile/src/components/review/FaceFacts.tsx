@@ -7,6 +7,7 @@ import { Misses } from '@/components/stage/Misses';
 import { CandidateAnswers } from '@/components/requests/CandidateRequests';
 import { RATING_LOOKS } from '@/components/stage/ratings';
 import { candidateLink } from '@/components/stage/stages';
+import { VoteList } from '@/components/stage/Votes';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -47,6 +48,7 @@ export function FaceFacts({ face }: { face: Face }) {
           )}
         </View>
       )}
+      <VoteList votes={face.votes} />
       <Misses misses={face.misses} />
       <CandidateAnswers candidate={face} />
       {coverNote ? <Text>“{coverNote}”</Text> : null}

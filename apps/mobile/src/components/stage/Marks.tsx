@@ -7,17 +7,19 @@ import { cn } from '@/lib/cn';
 import { tones } from '@/theme';
 import { isDoubleBooked, isInPlay } from './decisions';
 import { RATING_LOOKS } from './ratings';
+import { voteMarks } from './Votes';
 
 export const BACKUP = { label: 'Backup', icon: LifeBuoy, tone: tones.info };
 const CLASH = { label: 'Dates clash', icon: CalendarX, tone: tones.danger };
 
 export const marksOf = (row: PipelineRow) => [
   ...(row.rating ? [RATING_LOOKS[row.rating]] : []),
+  ...voteMarks(row.votes),
   ...(row.backup && isInPlay(row) && row.stage !== 'booked' ? [BACKUP] : []),
   ...(isDoubleBooked(row) ? [CLASH] : []),
 ];
 
-/** A row's rating, backup mark and clash. */
+/** A row's rating, votes, backup mark and clash. */
 export function Marks({ row }: { row: PipelineRow }) {
   const marks = marksOf(row);
   if (marks.length === 0) return null;
