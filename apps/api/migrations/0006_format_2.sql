@@ -1,4 +1,4 @@
--- Made by `npm run generate`, from routines 7406b3683df92c7f18e2d71722d06bf7ae1fae3b.
+-- Made by `npm run generate`, from routines fa74f063d13c62a72be28eaa6bf7b9fd50c693a9.
 SET LOCAL check_function_bodies = off;
 --> statement-breakpoint
 DROP FUNCTION IF EXISTS note_first_visible CASCADE;
@@ -187,6 +187,28 @@ CREATE TABLE "requests" (
 );
 
 --> statement-breakpoint
+CREATE TABLE "review_entries" (
+	"id" text COLLATE "C" PRIMARY KEY DEFAULT gen_random_uuid()::text NOT NULL,
+	"link_id" text COLLATE "C" NOT NULL,
+	"candidate_id" text COLLATE "C" NOT NULL,
+	"artist_id" text COLLATE "C" NOT NULL,
+	"position" integer NOT NULL
+);
+
+--> statement-breakpoint
+CREATE TABLE "review_links" (
+	"id" text COLLATE "C" PRIMARY KEY DEFAULT gen_random_uuid()::text NOT NULL,
+	"recruiter_id" text COLLATE "C" NOT NULL,
+	"title" text NOT NULL,
+	"token" text COLLATE "C" NOT NULL,
+	"created_at" timestamp with time zone DEFAULT app_now() NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"opened_at" timestamp with time zone,
+	"revoked_at" timestamp with time zone,
+	CONSTRAINT "review_links_token_unique" UNIQUE("token")
+);
+
+--> statement-breakpoint
 CREATE TABLE "shared_settings" (
 	"name" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"value" integer NOT NULL
@@ -201,6 +223,19 @@ CREATE TABLE "sort_keys" (
 	"name" text COLLATE "C",
 	"distance_km" double precision,
 	"point_decimals" integer NOT NULL
+);
+
+--> statement-breakpoint
+CREATE TABLE "votes" (
+	"recruiter_id" text COLLATE "C" NOT NULL,
+	"candidate_id" text COLLATE "C" NOT NULL,
+	"entry_id" text COLLATE "C" NOT NULL,
+	"reviewer_key" text COLLATE "C" NOT NULL,
+	"reviewer" text NOT NULL,
+	"vote" text NOT NULL,
+	"comment" text DEFAULT '' NOT NULL,
+	CONSTRAINT "votes_candidate_id_reviewer_key_pk" PRIMARY KEY("candidate_id","reviewer_key"),
+	CONSTRAINT "votes_vote" CHECK (vote in ('yes', 'maybe', 'no'))
 );
 
 --> statement-breakpoint
@@ -302,7 +337,21 @@ ALTER TABLE "requests" ADD CONSTRAINT "requests_recruiter_id_recruiters_id_fk" F
 --> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
+ALTER TABLE "review_entries" ADD CONSTRAINT "review_entries_link_id_review_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."review_links"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "review_entries" ADD CONSTRAINT "review_entries_candidate_id_candidates_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."candidates"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "review_entries" ADD CONSTRAINT "review_entries_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "review_links" ADD CONSTRAINT "review_links_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
 ALTER TABLE "sort_keys" ADD CONSTRAINT "sort_keys_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "votes" ADD CONSTRAINT "votes_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "votes" ADD CONSTRAINT "votes_candidate_id_candidates_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."candidates"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "votes" ADD CONSTRAINT "votes_entry_id_review_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."review_entries"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "wordings" ADD CONSTRAINT "wordings_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
@@ -346,6 +395,14 @@ CREATE INDEX "requests_artist" ON "requests" USING btree ("artist_id");
 --> statement-breakpoint
 CREATE INDEX "requests_unseen" ON "requests" USING btree ("recruiter_id") WHERE status = 'answered' and not seen;
 --> statement-breakpoint
+CREATE UNIQUE INDEX "review_entries_link" ON "review_entries" USING btree ("link_id","candidate_id");
+--> statement-breakpoint
+CREATE INDEX "review_entries_candidate" ON "review_entries" USING btree ("candidate_id");
+--> statement-breakpoint
+CREATE INDEX "review_entries_artist" ON "review_entries" USING btree ("artist_id");
+--> statement-breakpoint
+CREATE INDEX "review_links_recruiter" ON "review_links" USING btree ("recruiter_id","created_at");
+--> statement-breakpoint
 CREATE INDEX "sort_keys_artist" ON "sort_keys" USING btree ("artist_id","recruiter_id");
 --> statement-breakpoint
 CREATE INDEX "sort_keys_name" ON "sort_keys" USING btree ("recruiter_id","name","candidate_id");
@@ -355,6 +412,10 @@ CREATE INDEX "sort_keys_distance" ON "sort_keys" USING btree ("recruiter_id","di
 CREATE INDEX "sort_keys_call_name" ON "sort_keys" USING btree ("call_id","name","candidate_id");
 --> statement-breakpoint
 CREATE INDEX "sort_keys_call_distance" ON "sort_keys" USING btree ("call_id","distance_km","candidate_id");
+--> statement-breakpoint
+CREATE INDEX "votes_recruiter" ON "votes" USING btree ("recruiter_id");
+--> statement-breakpoint
+CREATE INDEX "votes_entry" ON "votes" USING btree ("entry_id");
 --> statement-breakpoint
 CREATE FUNCTION admit_application() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
@@ -1107,6 +1168,33 @@ END $$;
 CREATE FUNCTION was_requested(artist text) RETURNS boolean LANGUAGE sql VOLATILE
 AS $$ SELECT EXISTS (SELECT FROM requests WHERE artist_id = artist COLLATE "C") $$;
 --> statement-breakpoint
+-- A link goes with the last of its candidates.
+CREATE FUNCTION drop_empty_links() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM review_links WHERE id = ANY (ARRAY(SELECT link_id FROM removed))
+    AND NOT EXISTS (SELECT FROM review_entries WHERE link_id = review_links.id);
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+-- Someone shared before they had a role keeps their place on the link, and their votes, once they have one.
+CREATE FUNCTION hand_over_reviews(roleless text[]) RETURNS void LANGUAGE plpgsql AS $$
+DECLARE
+  move record;
+BEGIN
+  FOR move IN
+    SELECT DISTINCT ON (former.id) former.id AS former, heir.id AS heir FROM candidates AS former
+    JOIN candidates AS heir USING (artist_id, recruiter_id, project_id)
+    WHERE former.id = ANY (ARRAY(SELECT candidate_id FROM review_entries WHERE candidate_id = ANY (roleless)))
+      AND heir.call_id IS NOT NULL AND heir.stage IS NOT NULL
+    ORDER BY former.id, heir.since DESC, heir.id
+  LOOP
+    UPDATE review_entries SET candidate_id = move.heir WHERE candidate_id = move.former
+      AND link_id NOT IN (SELECT link_id FROM review_entries WHERE candidate_id = move.heir);
+    UPDATE votes SET candidate_id = move.heir WHERE candidate_id = move.former
+      AND reviewer_key NOT IN (SELECT reviewer_key FROM votes WHERE candidate_id = move.heir);
+  END LOOP;
+END $$;
+--> statement-breakpoint
 -- Puts these candidates on their role's shortlist.
 CREATE FUNCTION link_shortlist(ids text[]) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
@@ -1197,6 +1285,7 @@ BEGIN
     WHERE candidates.stage IS NULL;
   END IF;
   IF placed <> '{}' THEN
+    PERFORM hand_over_reviews(placed);
     DELETE FROM candidates WHERE id = ANY (placed) AND rating IS NULL AND note = '' AND NOT backup;
     UPDATE candidates SET stage = NULL WHERE id = ANY (placed);
   END IF;
@@ -1823,7 +1912,9 @@ BEGIN
     ('projects', 'projects', 'id'), ('calls', 'calls', 'id'), ('candidates', 'candidates', 'id'),
     ('applications', 'applications', 'id'), ('invites', 'invites', 'id'), ('slots', 'slots', 'id'),
     ('shortlist_entries', 'shortlist', 'id'), ('shortlist_calls', 'shortlist', 'entry_id'),
-    ('requests', 'requests', 'id'), ('threads', 'threads', 'id'), ('notifications', 'notifications', 'id')
+    ('requests', 'requests', 'id'),
+    ('review_links', 'review-links', 'id'), ('votes', 'candidates', 'candidate_id'),
+    ('threads', 'threads', 'id'), ('notifications', 'notifications', 'id')
   ) AS sources (name, subject, id) LOOP
     FOREACH event IN ARRAY ARRAY['insert', 'update', 'delete'] LOOP
       EXECUTE format(
@@ -1905,6 +1996,9 @@ WHEN (was_requested(OLD.id)) EXECUTE FUNCTION empty_requests();
 --> statement-breakpoint
 CREATE TRIGGER artists_empty_all_requests AFTER TRUNCATE ON artists
 FOR EACH STATEMENT EXECUTE FUNCTION empty_requests();
+--> statement-breakpoint
+CREATE TRIGGER review_entries_removed AFTER DELETE ON review_entries REFERENCING OLD TABLE AS removed
+FOR EACH STATEMENT EXECUTE FUNCTION drop_empty_links();
 --> statement-breakpoint
 CREATE TRIGGER shortlist_calls_admit BEFORE INSERT ON shortlist_calls FOR EACH ROW EXECUTE FUNCTION admit_link();
 --> statement-breakpoint

@@ -28,7 +28,9 @@ export async function findLiveLink(db: Db, token: string) {
     .select({ id: reviewLinks.id })
     .from(reviewLinks)
     .innerJoin(recruiters, eq(recruiters.id, reviewLinks.recruiterId))
-    .where(and(eq(reviewLinks.token, token), eq(STATUS, 'active'), eq(recruiters.status, 'active')));
+    .where(
+      and(eq(reviewLinks.token, token), eq(STATUS, 'active'), eq(recruiters.status, 'active')),
+    );
   if (!link) throw linkEnded();
   return link.id;
 }

@@ -15,6 +15,12 @@ export const useReviewLinks = () =>
     follows: ['candidates', 'artists'],
   });
 
-export const createReviewLink = defineWrite({ send: reviewLinks.create, touches: ['review-links'] });
+export const createReviewLink = defineWrite({
+  send: reviewLinks.create,
+  touches: ['review-links'],
+});
 
-export const revokeReviewLink = defineWrite({ send: reviewLinks.revoke, touches: ['review-links'] });
+export const revokeReviewLink = defineWrite({
+  send: reviewLinks.revoke,
+  touches: ['review-links'],
+});

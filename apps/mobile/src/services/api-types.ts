@@ -2259,7 +2259,7 @@ export interface paths {
           stage?: string;
           answered?: "true";
           rating?: string;
-          sort?: "activity" | "waiting" | "distance" | "name";
+          sort?: "activity" | "waiting" | "distance" | "name" | "votes";
         };
       };
       responses: {
@@ -2329,7 +2329,7 @@ export interface paths {
           artistId?: string;
           answered?: "true";
           rating?: string;
-          sort?: "activity" | "waiting" | "distance" | "name";
+          sort?: "activity" | "waiting" | "distance" | "name" | "votes";
         };
       };
       responses: {
@@ -2355,6 +2355,153 @@ export interface paths {
           content: {
             "application/json": components["schemas"]["castBoard"];
           };
+        };
+      };
+    };
+  };
+  "/review-links/{id}": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        path: {
+          id: string;
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["reviewLink"];
+          };
+        };
+      };
+    };
+    delete: {
+      parameters: {
+        path: {
+          id: string;
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["acknowledged"];
+          };
+        };
+      };
+    };
+  };
+  "/review-links": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        query?: {
+          page?: number;
+          pageSize?: number;
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": {
+              items: components["schemas"]["reviewLink"][];
+              total: number;
+              page: number;
+              pageSize: number;
+            };
+          };
+        };
+      };
+    };
+    post: {
+      parameters: {
+      };
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["reviewLinkInput"];
+        };
+      };
+      responses: {
+        201: {
+          content: {
+            "application/json": components["schemas"]["reviewLink"];
+          };
+        };
+      };
+    };
+  };
+  "/review/{token}": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        path: {
+          token: string;
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["sharedReview"];
+          };
+        };
+      };
+    };
+  };
+  "/review/{token}/visits": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+        path: {
+          token: string;
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["reviewVisit"];
+          };
+        };
+      };
+    };
+  };
+  "/review/{token}/votes": {
+    parameters: {
+    };
+    post: {
+      parameters: {
+        path: {
+          token: string;
+        };
+      };
+      requestBody: {
+        content: {
+          "application/json": components["schemas"]["voteInput"];
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["acknowledged"];
+          };
+        };
+      };
+    };
+  };
+  "/review/{token}/files/{name}": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        path: {
+          token: string;
+          name: string;
+        };
+      };
+      responses: {
+        200: {
         };
       };
     };
@@ -3579,6 +3726,73 @@ export interface components {
         hold: components["schemas"]["pipelineRow"][];
         backups: components["schemas"]["pipelineRow"][];
       }[];
+    };
+    reviewLink: {
+      id: string;
+      title: string;
+      token: string;
+      url: string;
+      previewUrl: string;
+      status: "active" | "expired" | "revoked";
+      createdAt: string;
+      expiresAt: string;
+      openedAt: string | null;
+      callId: string | null;
+      candidateCount: number;
+      reviewers: {
+        name: string;
+        votes: number;
+      }[];
+    };
+    reviewLinkInput: {
+      title: string;
+      pipelineIds: string[];
+      expiresInDays?: number;
+    };
+    sharedCandidate: {
+      id: string;
+      stageName: string;
+      age: number;
+      heightCm: number | null;
+      city: string;
+      languages: string[];
+      skills: string[];
+      credits: components["schemas"]["credit"][];
+      photoUrl: string | null;
+      photoFullUrl: string | null;
+      portfolio: {
+        url: string;
+        thumbUrl: string;
+        caption: string;
+      }[];
+      reels: {
+        url: string;
+        thumbUrl: string | null;
+        durationSec: number;
+      }[];
+      takes: {
+        url: string;
+        thumbUrl: string | null;
+        durationSec: number;
+      }[];
+    };
+    sharedReview: {
+      title: string;
+      companyName: string;
+      expiresAt: string;
+      roles: {
+        title: string;
+        candidates: components["schemas"]["sharedCandidate"][];
+      }[];
+    };
+    reviewVisit: {
+      candidateIds: string[];
+    };
+    voteInput: {
+      candidateId: string;
+      reviewer: string;
+      vote: "yes" | "maybe" | "no";
+      comment?: string;
     };
   };
   responses: never;

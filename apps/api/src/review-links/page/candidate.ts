@@ -54,7 +54,9 @@ function details({ languages, skills, credits }: SharedCandidate) {
     .toSorted((a, b) => b.year - a.year)
     .map(
       ({ title, role, year }) =>
-        html`<p><bdi>${title}</bdi> <small>${role && html`<bdi>${role}</bdi>, `}${year}</small></p>`,
+        html`<p>
+          <bdi>${title}</bdi> <small>${role && html`<bdi>${role}</bdi>, `}${year}</small>
+        </p>`,
     );
   const more = lines.splice(CREDITS_IN_SIGHT);
   const folded =
@@ -65,9 +67,11 @@ function details({ languages, skills, credits }: SharedCandidate) {
     </details>`;
   return html`<dl>
     ${listed('Languages', languages.map(languageName))} ${listed('Skills', skills)}
-    ${lines.length > 0 &&
-    html`<dt>Credits</dt>
-      <dd>${lines}${folded}</dd>`}
+    ${
+      lines.length > 0 &&
+      html`<dt>Credits</dt>
+        <dd>${lines}${folded}</dd>`
+    }
   </dl>`;
 }
 

@@ -54,7 +54,7 @@ export function CandidateScreen({ id }: { id: string }) {
             </View>
             <View className="gap-4 md:flex-1">
               <VoteList votes={candidate.votes} />
-<Verdict candidate={candidate} />
+              <Verdict candidate={candidate} />
               {candidate.callId && (
                 <Slots callId={candidate.callId} artistId={candidate.artistId} />
               )}

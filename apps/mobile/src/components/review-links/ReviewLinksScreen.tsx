@@ -78,7 +78,9 @@ function LinkCard({ link }: { link: ReviewLink }) {
               variant="secondary"
               size="sm"
               className="grow"
-              onPress={() => router.push(pipelineLink({ sort: 'votes', ...(callId && { callId }) }))}
+              onPress={() =>
+                router.push(pipelineLink({ sort: 'votes', ...(callId && { callId }) }))
+              }
             />
           )}
           {isActive && <RevokeButton link={link} />}

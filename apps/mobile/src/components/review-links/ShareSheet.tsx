@@ -44,7 +44,11 @@ function suggestTitle(rows: PipelineRow[]) {
 
 function Made({ link, onClose }: { link: ReviewLink; onClose: () => void }) {
   return (
-    <Sheet title="Your link is ready" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+    <Sheet
+      title="Your link is ready"
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
       <Card className="p-3">
         <Text selectable variant="label">
           {link.url}
@@ -98,8 +102,8 @@ export function ShareSheet({ rows, onClose, onDone }: Props) {
     >
       <ProfileGate to="share candidates" onLeave={onClose} />
       <Text variant="caption">
-        The link opens in any browser, with no account. It shows profiles, reels and takes, and never
-        your notes, ratings or stages.
+        The link opens in any browser, with no account. It shows profiles, reels and takes, and
+        never your notes, ratings or stages.
       </Text>
       <FormText control={control} name="title" label="Title" />
       <FormChoice control={control} name="expiresInDays" label="Open for" options={LIFETIMES} />
