@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { FinderKind } from '@callboard/contract';
 import { and, eq, ne, sql, type Column } from 'drizzle-orm';
 import { maskContacts } from '../artists/mask-contacts';
@@ -96,11 +97,15 @@ export const SOURCES: Record<TextKind, (db: Db, ids: string[]) => Promise<Source
   candidate: textOf(candidates, candidates.activityAt, candidates.note),
   slot: textOf(slots, slots.start, slots.notes, slots.instructions, slots.place),
   invite: textOf(invites, invites.sentAt, invites.message),
-  application: async (db, ids) =>
-    (await coverNotes(db, ids)).map((note) => ({
-      ...note,
-      passages: note.passages.map((text) => maskContacts(text)),
-    })),
+  async application(db, ids) {
+    const notes = await coverNotes(db, ids);
+    for (const note of notes) {
+      note.passages = note.passages.map((text) => maskContacts(text));
+      // Masking a whole batch at once would hold up other requests.
+      await setImmediate();
+    }
+    return notes;
+  },
   thread: async (db, ids) =>
     (
       await db

@@ -19,7 +19,7 @@ import { bookAuditionDay, useAuditionDayPlan } from '@/hooks/useSlots';
 import { formatDateTime, formatTime, plural } from '@/lib/format';
 import type { Recipient } from '@/stores/contact';
 import { DayShapeFields, useDayShape } from './DayShape';
-import { RunningOrder } from './RunningOrder';
+import { RunningOrder, RunningOrderInBrief } from './RunningOrder';
 
 interface Props {
   artists: Recipient[];
@@ -90,6 +90,7 @@ export function AuditionDaySheet({ artists: selected, callId, onClose, onBooked 
               }
             />
           )}
+          {plan && <RunningOrderInBrief {...{ plan, artists }} />}
           {last && (
             <Text variant="caption" className="text-center">
               {formatDateTime(starts?.[0])} – {formatTime(endOf({ start: last, durationMin }))}

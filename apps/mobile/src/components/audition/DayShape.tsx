@@ -7,7 +7,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 const choices = (values: number[]) =>
   values.map((value) => ({ value, label: value ? `${value}` : 'None' }));
 const GAPS = choices([0, 5, 10, 15, 30]);
-const GROUPS = choices([1, 2, 3, 4, 6, 8, 12, 20]);
+const GROUPS = choices([1, 2, 3, 4, 6, 10, 20]);
 const BREAKS = choices([0, 15, 30, 45, 60, 90]);
 
 const atHour = (hour: number) => dayjs().hour(hour).startOf('hour').toISOString();

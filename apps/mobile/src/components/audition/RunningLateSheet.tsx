@@ -16,7 +16,7 @@ import { useWrite } from '@/hooks/useWrite';
 import { formatTime, plural } from '@/lib/format';
 import { colors } from '@/theme';
 
-const DELAYS = [5, 10, 15, 20, 30, 45, 60].map((value) => ({ value, label: `${value}` }));
+const DELAYS = [5, 10, 15, 20, 30, 60].map((value) => ({ value, label: `${value}` }));
 
 export const canBeDelayed = (slot: Slot) =>
   isHeld(slot) && !slot.attendance && slot.artist !== null && slot.callId !== null;

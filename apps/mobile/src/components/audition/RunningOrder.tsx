@@ -76,3 +76,33 @@ export function RunningOrder({ plan: { results, busy }, artists, pause }: Props)
     </View>
   );
 }
+
+const IN_BRIEF = 4;
+
+/** The first few and the last, for beside the button, where they cannot be scrolled out of sight. */
+export function RunningOrderInBrief({ plan, artists }: Omit<Props, 'pause'>) {
+  const placed = plan.results.filter(({ ok }) => ok);
+  const skipped = Math.max(0, placed.length - IN_BRIEF);
+  const faces = placed.map(({ artistId, start }) => {
+    const artist = artists.find(({ id }) => id === artistId);
+    return (
+      <View key={artistId} className="shrink items-center gap-0.5">
+        <Avatar name={artist?.stageName ?? ''} url={artist?.photoUrl} size={32} />
+        <Text variant="caption" maxFontSizeMultiplier={1} className="text-[12px]">
+          {formatTime(start)}
+        </Text>
+      </View>
+    );
+  });
+  if (skipped > 0) {
+    const rest = (
+      <Text key="rest" variant="caption" maxFontSizeMultiplier={1}>{`+${skipped}`}</Text>
+    );
+    faces.splice(IN_BRIEF - 1, skipped, rest);
+  }
+  return (
+    <View aria-hidden className="flex-row items-center justify-center gap-3">
+      {faces}
+    </View>
+  );
+}

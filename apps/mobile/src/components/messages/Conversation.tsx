@@ -42,11 +42,11 @@ function NextUnread({ after }: { after: string }) {
 function ConversationView({ thread }: { thread: Thread }) {
   const { id, artist, artistId, lastMessage } = thread;
   const { gutter } = useBreakpoint();
-  const { list, unsent, send, retry, discard } = useConversation(thread);
   // A found message is the last one shown, until the newer ones are asked for.
   const { at: foundId } = useLocalSearchParams<{ at?: string }>();
-  const [showsLatest, setShowsLatest] = useState(false);
-  const hasNewer = foundId !== undefined && foundId !== lastMessage?.id && !showsLatest;
+  const [showsLatest, setShowsLatest] = useState(!foundId || foundId === lastMessage?.id);
+  const hasNewer = !showsLatest;
+  const { list, unsent, send, retry, discard } = useConversation(thread, showsLatest);
   const upToFound = useMessages({ threadId: id, fromMessageId: foundId }, hasNewer);
   const { query, items: messages } = hasNewer ? upToFound : list;
   const items = useThreadEntries(artistId, messages, {

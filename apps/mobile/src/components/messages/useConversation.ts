@@ -7,9 +7,9 @@ import { randomId } from '@/lib/random-id';
 import { dropOutgoing, markOutgoing, queueOutgoing, useChat, type Outgoing } from '@/stores/chat';
 import { undelivered } from './undelivered';
 
-/** While the thread is in sight its messages count as read, and raise no alert. */
-function useReading({ id, unreadForRecruiter, lastMessageAt }: Thread) {
-  const inSight = useInSight();
+/** While the thread's end is in sight its messages count as read, and raise no alert. */
+function useReading({ id, unreadForRecruiter, lastMessageAt }: Thread, showsLatest: boolean) {
+  const inSight = useInSight() && showsLatest;
   const markRead = useQuietWrite(markThreadRead);
   useEffect(() => {
     if (inSight && unreadForRecruiter > 0) markRead(id);
@@ -21,12 +21,12 @@ function useReading({ id, unreadForRecruiter, lastMessageAt }: Thread) {
   }, [id, inSight]);
 }
 
-export function useConversation(thread: Thread) {
+export function useConversation(thread: Thread, showsLatest: boolean) {
   const { id: threadId, artistId } = thread;
   const list = useThreadMessages(thread);
   const outbox = useChat((chat) => chat.outbox).filter((each) => each.threadId === threadId);
   const unsent = undelivered(outbox, list.items);
-  useReading(thread);
+  useReading(thread, showsLatest);
 
   const arrivedId = outbox.find((message) => message.failed && !unsent.includes(message))?.id;
   useEffect(() => {
