@@ -258,6 +258,7 @@ export class Pair {
     if (rank(this.stage) < 0 || (stage === 'booked' && booked >= this.call.openings)) return false;
     if (rank(stage) < 0) this.end(stage);
     else this.stage = stage;
+    if (this.application === 'new') this.application = 'viewed';
     if (rank(stage) >= rank('hold')) for (const pair of this.call.pairs) pair.hasDroppedOut = false;
     return true;
   }

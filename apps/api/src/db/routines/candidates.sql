@@ -68,6 +68,10 @@ BEGIN
     WHERE own.id = ANY (chosen) AND (applications.call_id, applications.artist_id) = (own.call_id, own.artist_id)
       AND status NOT IN ('shortlisted', 'withdrawn');
     PERFORM link_shortlist(chosen);
+  ELSIF stage_rank(wanted) > 0 THEN
+    UPDATE applications SET status = 'viewed' FROM candidates AS own
+    WHERE own.id = ANY (chosen) AND (applications.call_id, applications.artist_id) = (own.call_id, own.artist_id)
+      AND status = 'new';
   END IF;
   INSERT INTO events (kind, recruiter_id, call_id, artist_id)
   SELECT CASE wanted WHEN 'shortlisted' THEN 'taken_back' ELSE wanted END, recruiter_id, call_id, artist_id

@@ -1,3 +1,4 @@
+import type { PipelineRow } from '@callboard/contract';
 import { View } from 'react-native';
 import { ClashWarning } from '@/components/pipeline/decide/Warnings';
 import { SELECTION_ACTIONS, selectedOf } from '@/components/pipeline/selection-actions';
@@ -22,6 +23,10 @@ function OpensApplication({ id }: { id: string }) {
   useOpenedApplication(id);
   return null;
 }
+
+/** A shortlisting or rejection shows here before the API has it, and "viewed" would undo it. */
+const awaitsViewing = (candidate: PipelineRow) =>
+  candidate.applicationStatus === 'new' && isInPlay(candidate) && candidate.stage !== 'shortlisted';
 
 /** One artist for one role. */
 export function CandidateScreen({ id }: { id: string }) {
@@ -63,7 +68,7 @@ export function CandidateScreen({ id }: { id: string }) {
               <Timeline history={candidate.history} />
             </View>
           </View>
-          {candidate.stage === 'applied' && candidate.applicationId && (
+          {awaitsViewing(candidate) && candidate.applicationId && (
             <OpensApplication id={candidate.applicationId} />
           )}
         </Screen>

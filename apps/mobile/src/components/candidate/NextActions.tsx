@@ -5,8 +5,8 @@ import { DECISION_LOOKS } from '@/components/stage/decisions';
 import { castLink } from '@/components/stage/stages';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { useCall } from '@/hooks/useCalls';
 import type { Candidate } from '@/hooks/useCandidates';
+import { useCastRole } from '@/hooks/useCast';
 import { useDecide } from '@/hooks/useDecide';
 import { CONTACT_ACTIONS, useContact, type ContactAction } from '@/stores/contact';
 import { nextStep, type NextStep } from './next-step';
@@ -17,7 +17,7 @@ export function NextActions({ candidate }: { candidate: Candidate }) {
   const sheets = useDecisionSheets();
   const { decide } = useDecide();
   const openContact = useContact();
-  const step = nextStep(candidate, useCall(callId).data?.status);
+  const step = nextStep(candidate, useCastRole(candidate));
 
   const contact = (action: ContactAction) => ({
     ...CONTACT_ACTIONS[action],
@@ -64,7 +64,7 @@ export function NextActions({ candidate }: { candidate: Candidate }) {
         />
       )}
       {callId && (
-        <Button label="Decide" variant="secondary" onPress={() => sheets.choose([candidate])} />
+        <Button once label="Decide" variant="secondary" onPress={() => sheets.choose([candidate])} />
       )}
       <Button once {...buttonFor(step)} className="flex-1 md:max-w-[260px]" />
       {sheets.sheet}

@@ -69,7 +69,7 @@ export function ChoiceSheet({ rows, onChoose, onDecided, onClose }: Props) {
   const { decide } = useDecide();
   const roleless = rows.filter(({ callId }) => !callId).length;
   const share = (suited: PipelineRow[]) =>
-    suited.length < rows.length ? `${suited.length} of the ${rows.length}` : undefined;
+    suited.length < rows.length ? `For ${suited.length} of the ${rows.length} selected` : undefined;
 
   async function apply(suited: PipelineRow[], change: CandidateChange, done: string) {
     onClose();
@@ -95,6 +95,7 @@ export function ChoiceSheet({ rows, onChoose, onDecided, onClose }: Props) {
             suited.length > 0 && (
               <ListRow
                 key={stage}
+ once
                 {...{ label, icon }}
                 detail={share(suited) ?? detail}
                 onPress={() => onChoose(stage, suited)}
@@ -108,6 +109,7 @@ export function ChoiceSheet({ rows, onChoose, onDecided, onClose }: Props) {
             suited.length > 0 && (
               <ListRow
                 key={label}
+ once
                 {...{ label, icon, blocked }}
                 detail={share(suited) ?? 'Sends no message'}
                 onPress={() => apply(suited, change, done)}

@@ -16,8 +16,8 @@ import { Letter, useLetter } from './Letter';
 import { CancellationWarning } from './Warnings';
 
 function describeOutcome({ ended, told }: RegretsOutcome) {
-  if (told > 0) return `Call closed. Regrets sent to ${plural(told, 'artist')}.`;
-  return ended > 0 ? `Call closed. ${formatCount(ended)} turned down.` : 'Call closed.';
+  if (told > 0) return `Regrets sent to ${plural(told, 'artist')}.`;
+  return ended > 0 ? `${formatCount(ended)} turned down.` : 'Nobody was left to tell.';
 }
 
 /** Finishes a role whose openings are all booked. */
@@ -26,6 +26,7 @@ export function RegretsSheet({ role, onClose }: { role: CastRole; onClose: () =>
   const [keepBackups, setKeepBackups] = useState(true);
   const letter = useLetter('regrets', { isUsual: true });
   const committed = useCommitted(callId);
+  const isOpen = status === 'published';
   const rest = waiting - (keepBackups ? backups.length : 0);
   const message = rest > 0 ? letter.message : '';
   const verb = message ? 'send regrets' : 'turn down the rest';
@@ -37,7 +38,7 @@ export function RegretsSheet({ role, onClose }: { role: CastRole; onClose: () =>
     onSuccess(outcome, sent) {
       letter.remember(sent.message);
       onClose();
-      toast(describeOutcome(outcome), { tone: 'success' });
+      toast(`${isOpen ? 'Call closed. ' : ''}${describeOutcome(outcome)}`, { tone: 'success' });
     },
   });
 
@@ -51,11 +52,11 @@ export function RegretsSheet({ role, onClose }: { role: CastRole; onClose: () =>
           <FormError control={letter.form.control} />
           <WriteButton
             once
-            label={status === 'published' ? closing : verb[0].toUpperCase() + verb.slice(1)}
+            label={isOpen ? closing : verb[0].toUpperCase() + verb.slice(1)}
             loading={write.pending || letter.isLoading || committed.isLoading}
             onPress={write.submit}
           />
-          <Button label="Not now" variant="ghost" size="sm" onPress={onClose} />
+          <Button once label="Not now" variant="ghost" size="sm" onPress={onClose} />
         </>
       }
     >
