@@ -1,4 +1,4 @@
--- Made by `npm run generate`, from routines fa74f063d13c62a72be28eaa6bf7b9fd50c693a9.
+-- Made by `npm run generate`, from routines b567d18b0e3186a264a2d254a7080dc8b71ddc13.
 SET LOCAL check_function_bodies = off;
 --> statement-breakpoint
 DROP FUNCTION IF EXISTS note_first_visible CASCADE;
@@ -758,6 +758,10 @@ BEGIN
     WHERE own.id = ANY (chosen) AND (applications.call_id, applications.artist_id) = (own.call_id, own.artist_id)
       AND status NOT IN ('shortlisted', 'withdrawn');
     PERFORM link_shortlist(chosen);
+  ELSIF stage_rank(wanted) > 0 THEN
+    UPDATE applications SET status = 'viewed' FROM candidates AS own
+    WHERE own.id = ANY (chosen) AND (applications.call_id, applications.artist_id) = (own.call_id, own.artist_id)
+      AND status = 'new';
   END IF;
   INSERT INTO events (kind, recruiter_id, call_id, artist_id)
   SELECT CASE wanted WHEN 'shortlisted' THEN 'taken_back' ELSE wanted END, recruiter_id, call_id, artist_id

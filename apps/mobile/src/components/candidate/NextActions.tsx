@@ -64,7 +64,12 @@ export function NextActions({ candidate }: { candidate: Candidate }) {
         />
       )}
       {callId && (
-        <Button once label="Decide" variant="secondary" onPress={() => sheets.choose([candidate])} />
+        <Button
+          once
+          label="Decide"
+          variant="secondary"
+          onPress={() => sheets.choose([candidate])}
+        />
       )}
       <Button once {...buttonFor(step)} className="flex-1 md:max-w-[260px]" />
       {sheets.sheet}

@@ -206,7 +206,11 @@ export function NeedRow({ need }: { need: Need }) {
           <Text variant="strong" numberOfLines={1}>
             {title}
           </Text>
-          <Text variant="caption" numberOfLines={kind === 'dropout' ? 2 : 1} className={tones[tone].text}>
+          <Text
+            variant="caption"
+            numberOfLines={kind === 'dropout' ? 2 : 1}
+            className={tones[tone].text}
+          >
             {says(need)}
           </Text>
           <Text variant="caption" numberOfLines={kind === 'dropout' ? 2 : 1}>

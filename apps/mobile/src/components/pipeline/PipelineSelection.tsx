@@ -17,7 +17,9 @@ export function PipelineSelection({ selection }: { selection: Selection<Pipeline
         artists={selected.artists}
         callId={selected.callId}
         onClear={clear}
-        main={<SelectionAction once primary icon={Gavel} label="Decide" onPress={() => choose(rows)} />}
+        main={
+          <SelectionAction once primary icon={Gavel} label="Decide" onPress={() => choose(rows)} />
+        }
       >
         <ActionMenu
           title="More for the selected"

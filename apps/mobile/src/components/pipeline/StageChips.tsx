@@ -29,7 +29,10 @@ function GroupTab({ name, stage, count, isOpen }: TabProps) {
       <Text variant="strong" className={cn(isOpen ? 'text-accent' : !count && 'text-muted')}>
         {figure ?? '–'}
       </Text>
-      <Text variant="caption" className={cn('text-[11px] leading-4 md:text-[13px]', isOpen && 'text-accent')}>
+      <Text
+        variant="caption"
+        className={cn('text-[11px] leading-4 md:text-[13px]', isOpen && 'text-accent')}
+      >
         {name}
       </Text>
       <View className={cn('mt-1.5 h-[3px] w-8 rounded-full', isOpen && 'bg-accent')} />

@@ -95,7 +95,7 @@ export function ChoiceSheet({ rows, onChoose, onDecided, onClose }: Props) {
             suited.length > 0 && (
               <ListRow
                 key={stage}
- once
+                once
                 {...{ label, icon }}
                 detail={share(suited) ?? detail}
                 onPress={() => onChoose(stage, suited)}
@@ -109,7 +109,7 @@ export function ChoiceSheet({ rows, onChoose, onDecided, onClose }: Props) {
             suited.length > 0 && (
               <ListRow
                 key={label}
- once
+                once
                 {...{ label, icon, blocked }}
                 detail={share(suited) ?? 'Sends no message'}
                 onPress={() => apply(suited, change, done)}

@@ -62,7 +62,7 @@ export function DecisionSheet({ stage, rows, onDecided, onClose }: Props) {
           {message !== '' && <ProfileGate to="send messages" onLeave={onClose} />}
           <FormError control={form.control} />
           <WriteButton
- once
+            once
             label={message ? `${label} and send` : `${label} without a message`}
             variant={isEnding ? 'danger' : 'primary'}
             needsProfile={message !== ''}
