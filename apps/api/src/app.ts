@@ -18,6 +18,7 @@ import { castingRoutes } from './casting/routes';
 import type { Context } from './context';
 import { conversationRoutes } from './conversations/routes';
 import { dashboardRoutes } from './dashboard/routes';
+import { exportRoutes } from './exports/routes';
 import { guardRoutes } from './http/access';
 import { setBrowserPolicy } from './http/browser-policy';
 import { handleError } from './http/error-handler';
@@ -50,6 +51,7 @@ const SUBJECTS: Routes<Context>[] = [
   streamRoutes,
   conversationRoutes,
   castingRoutes,
+  exportRoutes,
   dashboardRoutes,
   reviewLinkRoutes,
 ];

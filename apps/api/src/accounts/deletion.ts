@@ -18,6 +18,7 @@ export function deleteAccount(db: Db, recruiterId: string, windDown: WindDown) {
         email: null,
         passwordHash: null,
         pushTokens: [],
+        calendarToken: null,
       })
       .where(eq(recruiters.id, recruiterId));
     await tx.delete(passwordResets).where(eq(passwordResets.recruiterId, recruiterId));

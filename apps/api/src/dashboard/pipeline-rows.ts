@@ -103,6 +103,7 @@ export async function readRows(core: Core, viewer: Viewer, ids: SQL) {
     .leftJoin(calls, ofCall)
     .leftJoin(applications, ofCandidate('applications'))
     .leftJoin(businessProfiles, eq(businessProfiles.recruiterId, candidates.recruiterId))
+    .where(isNotNull(candidates.stage))
     .orderBy(sql`chosen.turn`);
   const shown = await withArtists(core, viewer, rows, ({ place, business }) => place ?? business);
   return shown.map((row) => ({

@@ -4,7 +4,7 @@ import { ofCandidate } from '../casting/candidates/summary';
 import { archivedProjects } from '../casting/status';
 import { catchUpWithTime } from '../casting/upkeep';
 import type { Core } from '../core';
-import type { Db } from '../db/database';
+import { queryRows, type Db } from '../db/database';
 import { calls, candidates, hasEnded, sortKeys } from '../db/schema';
 import { offsetOf } from '../http/routes';
 import { among, matching, type Viewer } from '../records';
@@ -60,11 +60,13 @@ export async function countStages(db: Db, recruiterId: string, filters: Pipeline
   return tally(STAGES, rows);
 }
 
-const chosenStages = (query: PipelineQuery) =>
+type WholeList = Omit<PipelineQuery, 'page' | 'pageSize'>;
+
+const chosenStages = (query: WholeList) =>
   STAGES.filter((stage) => query.stage?.split(',').includes(stage) ?? true);
 
 /** The candidates, with whatever the order needs to know of them. */
-function sourceOf(recruiterId: string, { sort, callId }: PipelineQuery) {
+function sourceOf(recruiterId: string, { sort, callId }: WholeList) {
   if (sort === 'votes') {
     return sql`candidates left join (
       select candidate_id, sum(case vote when 'yes' then 2 when 'maybe' then 1 else -2 end) as score
@@ -77,8 +79,7 @@ function sourceOf(recruiterId: string, { sort, callId }: PipelineQuery) {
     : sql`candidates`;
 }
 
-/** The ids on one page, as an SQL array. */
-function pageIds(recruiterId: string, query: PipelineQuery) {
+function selectIds(recruiterId: string, query: WholeList) {
   const source = sourceOf(recruiterId, query);
   const chosen = chosenStages(query);
   const stages = and(
@@ -86,9 +87,13 @@ function pageIds(recruiterId: string, query: PipelineQuery) {
     // Lets the index for the longest waiting skip the live ones, who come first.
     chosen.some(isLive) ? undefined : hasEnded,
   );
-  return sql`array(select candidates.id from ${source} where ${and(within(recruiterId, query), stages)}
-    order by ${ORDERS[query.sort]} limit ${query.pageSize} offset ${offsetOf(query)})`;
+  return sql`select candidates.id from ${source} where ${and(within(recruiterId, query), stages)}
+    order by ${ORDERS[query.sort]}`;
 }
+
+/** The ids on one page, as an SQL array. */
+const pageIds = (recruiterId: string, query: PipelineQuery) =>
+  sql`array(${selectIds(recruiterId, query)} limit ${query.pageSize} offset ${offsetOf(query)})`;
 
 async function catchUp(core: Core, recruiterId: string, sort: PipelineSort) {
   await catchUpWithTime(core.db, recruiterId);
@@ -103,6 +108,12 @@ export async function listPipeline(core: Core, viewer: Viewer, query: PipelineQu
   ]);
   const total = chosenStages(query).reduce((sum, stage) => sum + counts[stage], 0);
   return { items, total, page: query.page, pageSize: query.pageSize, counts };
+}
+
+export async function listPipelineIds(core: Core, recruiterId: string, query: WholeList) {
+  await catchUp(core, recruiterId, query.sort);
+  const rows = await queryRows<{ id: string }>(core.db, selectIds(recruiterId, query));
+  return rows.map(({ id }) => id);
 }
 
 export async function readBoard(core: Core, viewer: Viewer, query: Omit<PipelineQuery, 'page'>) {

@@ -47,7 +47,8 @@ async function readEverything(studio) {
       replies.push({ route: operation.name, fill, status, text });
     }
   }
-  return replies;
+  const feed = await fetch(studio.feedUrl);
+  return [...replies, { route: 'GET /calendar/:token.ics', status: feed.status, text: await feed.text() }];
 }
 
 const routesShowing = (replies, secrets) =>
@@ -58,6 +59,7 @@ describe('access', () => {
     const open = operations.filter(({ access }) => access === 'public' || access === 'sign-in');
     expect(open.map(({ name }) => name).sort()).toMatchInlineSnapshot(`
       [
+        "GET /calendar/:token.ics",
         "GET /health",
         "GET /media/:name",
         "GET /openapi.json",
@@ -203,6 +205,7 @@ describe('conventions', () => {
 
   test('a list says its total, page and page size', async () => {
     const lists = (await readEverything(await openStudio(api)))
+      .filter(({ route }) => !/\.(csv|ics)$/.test(route))
       .map(({ route, text }) => ({ route, reply: JSON.parse(text || '{}') }))
       .filter(({ route, reply }) => reply.items && !UNPAGED.includes(route));
     expect(lists.length).toBeGreaterThan(20);
@@ -238,7 +241,7 @@ describe('privacy', () => {
     const studio = await openStudio(api);
     const name = studio.stageName.split(' ')[1];
     const shown = await readEverything(studio);
-    expect(routesShowing(shown, [name])).toContain('GET /notifications');
+    expect(routesShowing(shown, [name])).toEqual(expect.arrayContaining(['GET /notifications', 'GET /pipeline/export.csv', 'GET /calendar/:token.ics']));
     const point = Object.values(ARTIST_POINT).flatMap((degrees) => [
       `${degrees}`,
       `:${degrees.toFixed(2)}`,
@@ -267,6 +270,7 @@ describe('privacy', () => {
     const secrets = [token, reset.body.token, ARTIST_API_KEY, PASSWORD, `"${code}"`, studio.marker];
     secrets.push(
       studio.ids.reviewToken,
+      path.basename(studio.feedUrl, '.ics'),
       ...[PROFILE.geo, ARTIST_POINT].flatMap((point) => Object.values(point).map(String)),
     );
     expect(api.logLines.length).toBeGreaterThan(reads.length);

@@ -103,8 +103,9 @@ export async function openStudio(api: TestApi) {
   const [shared] = await reviewer.candidates();
   await done(reviewer.vote(shared.id, 'yes', { reviewer: marker, comment: marker }));
   Object.assign(ids, { reviewLinkId: link.id, reviewToken: link.token, sharedId: shared.id });
+  const feedUrl: string = (await done(post('/me/calendar-link'))).url;
   ids.notificationId = (await done(get('/notifications'))).items[0].id;
-  return { recruiter, marker, ids, artistId, newArtistId, stageName, slotStart: slot.start };
+  return { recruiter, marker, ids, artistId, newArtistId, stageName, feedUrl, slotStart: slot.start };
 }
 
 export type Studio = Awaited<ReturnType<typeof openStudio>>;

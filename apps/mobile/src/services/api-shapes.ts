@@ -9,14 +9,14 @@ export type Route<M extends Method> = {
 
 type At<Whole, Key> = Key extends keyof Whole ? NonNullable<Whole[Key]> : never;
 type Operation<M extends Method, R extends Route<M>> = At<At<paths, R>, M>;
-type Json<Message> = At<At<Message, 'content'>, 'application/json'>;
+type Content<Message> = At<At<Message, 'content'>, 'application/json' | 'text/csv'>;
 
 export type Query<M extends Method, R extends Route<M>> = At<
   At<Operation<M, R>, 'parameters'>,
   'query'
 >;
-export type Body<M extends Method, R extends Route<M>> = Json<At<Operation<M, R>, 'requestBody'>>;
-export type Reply<M extends Method, R extends Route<M>> = Json<
+export type Body<M extends Method, R extends Route<M>> = Content<At<Operation<M, R>, 'requestBody'>>;
+export type Reply<M extends Method, R extends Route<M>> = Content<
   At<At<Operation<M, R>, 'responses'>, 200 | 201 | 202>
 >;
 

@@ -50,6 +50,8 @@ interface Sending {
   as?: string;
   /** Files, for a multipart route. */
   form?: FormData;
+  /** For a reply that takes longer than most, in milliseconds. */
+  timeout?: number;
 }
 
 type AnyParts = Sending & { path?: Record<string, string>; query?: unknown; body?: unknown };
@@ -58,7 +60,7 @@ type AnyParts = Sending & { path?: Record<string, string>; query?: unknown; body
 const UPLOAD_TIMEOUT_MS = 60_000;
 
 async function request(method: Method, route: string, parts: AnyParts = {}) {
-  const { path = {}, query, body, key, signal, as, form } = parts;
+  const { path = {}, query, body, key, signal, as, form, timeout } = parts;
   const { token } = useSession.getState();
   const bearer = as ?? token;
   try {
@@ -68,7 +70,7 @@ async function request(method: Method, route: string, parts: AnyParts = {}) {
       params: query,
       data: form ?? body,
       signal,
-      timeout: form && UPLOAD_TIMEOUT_MS,
+      timeout: form ? UPLOAD_TIMEOUT_MS : timeout,
       headers: {
         Authorization: bearer ? `Bearer ${bearer}` : undefined,
         'Idempotency-Key': key,

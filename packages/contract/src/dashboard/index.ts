@@ -3,3 +3,4 @@ export * from './finder';
 export * from './needs';
 export * from './overview';
 export * from './pipeline';
+export * from './exports';

@@ -33,6 +33,8 @@ export const recruiters = pgTable('recruiters', {
     .notNull()
     .unique('recruiters_unsubscribe_key')
     .default(sql`gen_random_uuid()::text`),
+  /** In the calendar feed's link. It can only read the held slots. */
+  calendarToken: key().unique('recruiters_calendar_token'),
   status: text({ enum: ['active', 'deleted'] })
     .notNull()
     .default('active'),

@@ -12,6 +12,7 @@ import { useMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
 import { colors } from '@/theme';
 import { AccountSettings } from './AccountSettings';
+import { CalendarSettings } from './CalendarSettings';
 import { EmailSettings } from './EmailSettings';
 import { SettingsGroup } from './SettingsGroup';
 
@@ -55,6 +56,7 @@ function Preferences({ me }: { me: Me }) {
         ))}
       </SettingsGroup>
       <EmailSettings me={me} />
+      <CalendarSettings />
     </>
   );
 }

@@ -8,6 +8,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { toDay } from '@/components/contact/slot-text';
+import { PrintDayButton } from '@/components/paper/PrintDayButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
@@ -88,6 +89,7 @@ export function RunningOrderScreen() {
       back="/schedule"
       actions={
         <View className="-mr-2 flex-row">
+          <PrintDayButton date={date} day={query.data} />
           <IconButton icon={ChevronLeft} label="Previous day" onPress={() => go(-1)} />
           <IconButton icon={ChevronRight} label="Next day" onPress={() => go(1)} />
         </View>

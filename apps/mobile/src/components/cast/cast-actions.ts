@@ -1,7 +1,9 @@
 import type { CastRole } from '@callboard/contract';
 import { router } from 'expo-router';
+import Printer from 'lucide-react-native/icons/printer';
 import Users from 'lucide-react-native/icons/users';
 import { LIST_LINKS, SHARE_CAST } from '@/components/review-links/actions';
+import { CastFacesSheet, PRINT_FACES } from '@/components/paper/FacesSheets';
 import { pipelineLink } from '@/components/stage/stages';
 import type { MenuAction } from '@/components/ui/ActionMenu';
 
@@ -20,4 +22,5 @@ export const CAST_ACTIONS: MenuAction<Cast>[] = [
     label: 'Everyone in the pipeline',
     run: ({ projectId }) => router.push(pipelineLink({ projectId })),
   },
+  { icon: Printer, label: PRINT_FACES, Sheet: CastFacesSheet },
 ];

@@ -1,8 +1,12 @@
 import { router } from 'expo-router';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import Printer from 'lucide-react-native/icons/printer';
 import Search from 'lucide-react-native/icons/search';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Video from 'lucide-react-native/icons/video';
+import { EXPORT_LIST, ExportSheet } from '@/components/paper/ExportSheet';
+import { ListFacesSheet, PRINT_FACES } from '@/components/paper/FacesSheets';
 import { answersLink, castLink } from '@/components/stage/stages';
 import { LIST_LINKS } from '@/components/review-links/actions';
 import type { MenuAction } from '@/components/ui/ActionMenu';
@@ -41,4 +45,6 @@ export const PIPELINE_ACTIONS: MenuAction<Listed>[] = [
   },
   LIST_LINKS,
   { icon: Search, label: 'Find talent', run: ({ filters }) => findTalentFor(filters) },
+  { icon: Printer, label: PRINT_FACES, Sheet: ListFacesSheet },
+  { icon: FileSpreadsheet, label: EXPORT_LIST, Sheet: ExportSheet },
 ];

@@ -1,6 +1,8 @@
 import type { PipelineRow } from '@callboard/contract';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { SHARE_SELECTION } from '@/components/review-links/actions';
+import Printer from 'lucide-react-native/icons/printer';
+import { FacesSheet, PRINT_FACES } from '@/components/paper/FacesSheets';
 import type { MenuAction } from '@/components/ui/ActionMenu';
 import { CONTACT_ACTIONS, useContactSheet, type Recipient } from '@/stores/contact';
 import { AuditionDaySheet } from '@/components/audition/AuditionDaySheet';
@@ -48,4 +50,5 @@ export const SELECTION_ACTIONS: MenuAction<Selected>[] = [
     run: ({ artists, callId, onDone }) =>
       useContactSheet.getState().open({ action: 'shortlist', artists, callId, onDone }),
   },
+  { icon: Printer, label: PRINT_FACES, Sheet: FacesSheet },
 ];

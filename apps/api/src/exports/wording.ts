@@ -1,0 +1,1 @@
+export const NO_PROFILE = 'Profile no longer available';
