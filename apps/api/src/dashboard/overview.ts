@@ -1,6 +1,6 @@
 import { STAGES, type Dashboard, type DashboardCounts, type PageQuery } from '@callboard/contract';
 import { and, count, eq, sql, type Column, type SQL, type Table } from 'drizzle-orm';
-import { DateTime, IANAZone } from 'luxon';
+import { DateTime } from 'luxon';
 import { withArtists } from '../artists/cards';
 import type { Core } from '../core';
 import { queryRows, type Db } from '../db/database';
@@ -13,7 +13,7 @@ import {
   projects,
   slots,
 } from '../db/schema';
-import { invalid } from '../http/errors';
+import { checkTimeZone } from '../http/time-zone';
 import { readNotifications } from '../notifications/queries';
 import { among, onePage, pageWith, type Viewer } from '../records';
 import { selectSlots } from '../casting/slots/queries';
@@ -141,9 +141,7 @@ async function readAgenda(core: Core, viewer: Viewer) {
 }
 
 export async function readDashboard(core: Core, viewer: Viewer, zone: string): Promise<Dashboard> {
-  if (!IANAZone.create(zone).isValid) {
-    throw invalid({ timeZone: 'Use a time zone name, such as Asia/Kolkata.' });
-  }
+  checkTimeZone(zone);
   const { db } = core;
   const { recruiterId } = viewer;
   await catchUpWithTime(db, recruiterId);

@@ -6,6 +6,7 @@ import { DateTime } from 'luxon';
 import type { Core } from '../core';
 import { listPipelineIds } from '../dashboard/pipeline';
 import { readRows } from '../dashboard/pipeline-rows';
+import { checkTimeZone } from '../http/time-zone';
 import type { Viewer } from '../records';
 import { listCategories } from '../reference/categories';
 import { languageName } from '../reference/languages';
@@ -60,6 +61,7 @@ const toCsv = (lines: Cell[][], zone: string, bom = false) =>
 /** The list is fixed first, so that a change during the download repeats or skips nobody. */
 export async function pipelineCsv(core: Core, viewer: Viewer, query: ExportQuery) {
   const { timeZone } = query;
+  checkTimeZone(timeZone);
   const ids = await listPipelineIds(core, viewer.recruiterId, query);
   const categories = await listCategories(core.db);
   const columns = columnsFor(timeZone, new Map(categories.map(({ id, name }) => [id, name])));

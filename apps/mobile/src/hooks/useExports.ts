@@ -5,6 +5,7 @@ import { candidateKeys, ROW_FOLLOWS, type PipelineFilters } from './usePipeline'
 import { useRead } from './useRead';
 import { defineWrite } from './write';
 
+export { copyLink } from '@/services/pass-link';
 export type { Page };
 
 export const MAX_FACES = 500;
@@ -23,8 +24,7 @@ export const printSheet = defineWrite({ send: printPage, touches: [] });
 export const shareSheet = defineWrite({ send: async (page: Page) => sharePdf?.(page), touches: [] });
 export const exportList = defineWrite({
   async send({ title, filters }: { title: string; filters: PipelineFilters }) {
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-    await saveCsv(title, await fetchPipelineCsv({ ...filters, timeZone }));
+    await saveCsv(title, await fetchPipelineCsv(filters));
   },
   touches: [],
 });
@@ -46,4 +46,5 @@ export const endCalendarLink = defineWrite({
   touches: [],
 });
 
-onSessionEnd(clearSharedFiles);
+// A file that can't be deleted must not stop the sign-out.
+onSessionEnd(() => void Promise.allSettled([Promise.resolve().then(clearSharedFiles)]));

@@ -5,7 +5,8 @@ import { pipeline } from './pipeline';
 const EXPORT_TIMEOUT_MS = 300_000;
 
 /** Reading the reply as text may drop its byte order mark, which Excel needs. */
-export async function fetchPipelineCsv(query: Partial<ExportQuery>) {
+export async function fetchPipelineCsv(filters: Partial<ExportQuery>) {
+  const query = { ...filters, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone };
   const text = await api.get('/pipeline/export.csv', { query, timeout: EXPORT_TIMEOUT_MS });
   return new TextEncoder().encode(text.replace(/^\uFEFF?/, '\uFEFF'));
 }

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Copy from 'lucide-react-native/icons/copy';
@@ -12,19 +11,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { WriteButton } from '@/components/ui/WriteButton';
 import { useConfirmedWrite } from '@/hooks/useConfirmedWrite';
-import { endCalendarLink, renewCalendarLink, useCalendarLink } from '@/hooks/useExports';
+import { copyLink, endCalendarLink, renewCalendarLink, useCalendarLink } from '@/hooks/useExports';
 import { useWrite } from '@/hooks/useWrite';
-import { toast } from '@/stores/toast';
 import { colors } from '@/theme';
 import { SettingsGroup } from './SettingsGroup';
 
 const TITLE = 'Slots in your calendar';
 const STOPS = 'Calendars that use the present link will stop updating.';
-
-async function copy(url: string) {
-  if (await setStringAsync(url)) toast('Link copied.', { tone: 'success' });
-  else toast('Select the link to copy it.', { tone: 'danger' });
-}
 
 function PresentLink({ url }: { url: string }) {
   const label = 'Replace the link';
@@ -46,7 +39,7 @@ function PresentLink({ url }: { url: string }) {
         In your calendar app, add a calendar from a URL, and paste this. Some take hours to show a
         change.
       </Text>
-      <Button label="Copy the link" icon={Copy} onPress={() => copy(url)} />
+      <Button label="Copy the link" icon={Copy} onPress={() => copyLink(url)} />
       <WriteButton label={label} variant="secondary" loading={replace.pending} onPress={replace.ask} />
       <DangerButton
         label="Turn off"
