@@ -22,7 +22,11 @@ export const SCREENS: Record<string, (records: Records) => Visit> = {
     shows: 'Company name',
     opens: [[/^City:/, 'Use my location']],
   }),
-  settings: () => ({ url: '/settings', shows: 'Push notifications', opens: [[/^Slots in your calendar/, 'Make a link']] }),
+  settings: () => ({
+    url: '/settings',
+    shows: 'Push notifications',
+    opens: [[/^Slots in your calendar/, 'Make a link']],
+  }),
   notifications: () => ({ url: '/notifications', shows: LONG_NAME }),
 
   dashboard: () => ({
@@ -128,7 +132,10 @@ export const SCREENS: Record<string, (records: Records) => Visit> = {
   'running-order': ({ slot }) => ({
     url: `/running-order?date=${new Date(slot.start).toLocaleDateString('sv')}`,
     shows: 'Asha Rao',
-    opens: [['Print the running order', 'Share as PDF'], [/show marks$/, /^Private note/, 'Save note']],
+    opens: [
+      ['Print the running order', 'Share as PDF'],
+      [/show marks$/, /^Private note/, 'Save note'],
+    ],
   }),
   slots: ({ call }) => ({ url: `/slots?callId=${call.id}`, shows: 'Asha Rao' }),
   'slots/[id]': ({ slot }) => ({

@@ -253,6 +253,8 @@ ALTER TABLE "recruiters" ADD COLUMN "mail_digest" boolean DEFAULT true NOT NULL;
 --> statement-breakpoint
 ALTER TABLE "recruiters" ADD COLUMN "unsubscribe_key" text COLLATE "C" DEFAULT gen_random_uuid()::text NOT NULL;
 --> statement-breakpoint
+ALTER TABLE "recruiters" ADD COLUMN "calendar_token" text COLLATE "C";
+--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "notice" jsonb;
 --> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "event_kind" text;
@@ -1744,6 +1746,8 @@ CREATE INDEX "slots_awaiting" ON "slots" USING btree ("recruiter_id") WHERE awai
 ALTER TABLE "notifications" DROP COLUMN "deed";
 --> statement-breakpoint
 ALTER TABLE "recruiters" ADD CONSTRAINT "recruiters_unsubscribe_key" UNIQUE("unsubscribe_key");
+--> statement-breakpoint
+ALTER TABLE "recruiters" ADD CONSTRAINT "recruiters_calendar_token" UNIQUE("calendar_token");
 --> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_content" CHECK ((body is null) <> (notice is null));
 --> statement-breakpoint

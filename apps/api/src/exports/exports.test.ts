@@ -87,7 +87,10 @@ describe('the calendar feed', () => {
     for (const line of text.split('\r\n')) expect(Buffer.byteLength(line)).toBeLessThanOrEqual(75);
     return new ICAL.Component(ICAL.parse(text)).getAllSubcomponents('vevent').map((part) => {
       const { uid, summary, location, sequence, startDate, duration } = new ICAL.Event(part);
-      const [start, status] = [startDate.toJSDate().getTime(), part.getFirstPropertyValue('status')];
+      const [start, status] = [
+        startDate.toJSDate().getTime(),
+        part.getFirstPropertyValue('status'),
+      ];
       return { uid, summary, location, sequence, start, status, seconds: duration.toSeconds() };
     });
   }

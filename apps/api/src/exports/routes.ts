@@ -67,7 +67,10 @@ export const exportRoutes: Routes = async (app, { context }) => {
     },
     async (request, reply) => {
       const feed = await calendarFeed(context, request, request.params.token);
-      return reply.type('text/calendar; charset=utf-8').header('x-robots-tag', 'noindex').send(feed);
+      return reply
+        .type('text/calendar; charset=utf-8')
+        .header('x-robots-tag', 'noindex')
+        .send(feed);
     },
   );
 };

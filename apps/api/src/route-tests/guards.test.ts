@@ -48,7 +48,10 @@ async function readEverything(studio) {
     }
   }
   const feed = await fetch(studio.feedUrl);
-  return [...replies, { route: 'GET /calendar/:token.ics', status: feed.status, text: await feed.text() }];
+  return [
+    ...replies,
+    { route: 'GET /calendar/:token.ics', status: feed.status, text: await feed.text() },
+  ];
 }
 
 const routesShowing = (replies, secrets) =>
@@ -241,7 +244,13 @@ describe('privacy', () => {
     const studio = await openStudio(api);
     const name = studio.stageName.split(' ')[1];
     const shown = await readEverything(studio);
-    expect(routesShowing(shown, [name])).toEqual(expect.arrayContaining(['GET /notifications', 'GET /pipeline/export.csv', 'GET /calendar/:token.ics']));
+    expect(routesShowing(shown, [name])).toEqual(
+      expect.arrayContaining([
+        'GET /notifications',
+        'GET /pipeline/export.csv',
+        'GET /calendar/:token.ics',
+      ]),
+    );
     const point = Object.values(ARTIST_POINT).flatMap((degrees) => [
       `${degrees}`,
       `:${degrees.toFixed(2)}`,

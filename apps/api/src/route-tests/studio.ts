@@ -105,7 +105,16 @@ export async function openStudio(api: TestApi) {
   Object.assign(ids, { reviewLinkId: link.id, reviewToken: link.token, sharedId: shared.id });
   const feedUrl: string = (await done(post('/me/calendar-link'))).url;
   ids.notificationId = (await done(get('/notifications'))).items[0].id;
-  return { recruiter, marker, ids, artistId, newArtistId, stageName, feedUrl, slotStart: slot.start };
+  return {
+    recruiter,
+    marker,
+    ids,
+    artistId,
+    newArtistId,
+    stageName,
+    feedUrl,
+    slotStart: slot.start,
+  };
 }
 
 export type Studio = Awaited<ReturnType<typeof openStudio>>;

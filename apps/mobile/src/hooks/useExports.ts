@@ -21,7 +21,10 @@ export const useWholeList = (filters: PipelineFilters) =>
 
 // These change nothing, but like writes they need a connection and happen once for a double tap.
 export const printSheet = defineWrite({ send: printPage, touches: [] });
-export const shareSheet = defineWrite({ send: async (page: Page) => sharePdf?.(page), touches: [] });
+export const shareSheet = defineWrite({
+  send: async (page: Page) => sharePdf?.(page),
+  touches: [],
+});
 export const exportList = defineWrite({
   async send({ title, filters }: { title: string; filters: PipelineFilters }) {
     await saveCsv(title, await fetchPipelineCsv(filters));

@@ -15,7 +15,9 @@ export type Query<M extends Method, R extends Route<M>> = At<
   At<Operation<M, R>, 'parameters'>,
   'query'
 >;
-export type Body<M extends Method, R extends Route<M>> = Content<At<Operation<M, R>, 'requestBody'>>;
+export type Body<M extends Method, R extends Route<M>> = Content<
+  At<Operation<M, R>, 'requestBody'>
+>;
 export type Reply<M extends Method, R extends Route<M>> = Content<
   At<At<Operation<M, R>, 'responses'>, 200 | 201 | 202>
 >;

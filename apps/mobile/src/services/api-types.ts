@@ -2056,6 +2056,85 @@ export interface paths {
       };
     };
   };
+  "/pipeline/export.csv": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        query?: {
+          projectId?: string;
+          callId?: string;
+          artistId?: string;
+          stage?: string;
+          answered?: "true";
+          rating?: string;
+          sort?: "activity" | "waiting" | "distance" | "name" | "votes";
+          timeZone?: string;
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "text/csv": string;
+          };
+        };
+      };
+    };
+  };
+  "/me/calendar-link": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+      };
+      responses: {
+        200: {
+          content: {
+            "application/json": components["schemas"]["currentCalendarLink"];
+          };
+        };
+      };
+    };
+    post: {
+      parameters: {
+      };
+      responses: {
+        201: {
+          content: {
+            "application/json": {
+              url: string;
+            };
+          };
+        };
+      };
+    };
+    delete: {
+      parameters: {
+      };
+      responses: {
+        204: {
+        };
+      };
+    };
+  };
+  "/calendar/{token}.ics": {
+    parameters: {
+    };
+    get: {
+      parameters: {
+        path: {
+          token: string;
+        };
+      };
+      responses: {
+        200: {
+          content: {
+            "text/calendar": string;
+          };
+        };
+      };
+    };
+  };
   "/dashboard": {
     parameters: {
     };
@@ -3427,6 +3506,9 @@ export interface components {
     regretsOutcome: {
       ended: number;
       told: number;
+    };
+    currentCalendarLink: {
+      url: string | null;
     };
     dashboardCounts: {
       openCalls: number;

@@ -30,7 +30,8 @@ export async function printPage({ html }: Page) {
     await printAsync({ html, ...A4 });
   } catch (error) {
     // iOS reports a cancelled print dialog as an error.
-    const isCancelled = error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+    const isCancelled =
+      error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
     if (!isCancelled) throw error;
   }
 }

@@ -40,7 +40,12 @@ function PresentLink({ url }: { url: string }) {
         change.
       </Text>
       <Button label="Copy the link" icon={Copy} onPress={() => copyLink(url)} />
-      <WriteButton label={label} variant="secondary" loading={replace.pending} onPress={replace.ask} />
+      <WriteButton
+        label={label}
+        variant="secondary"
+        loading={replace.pending}
+        onPress={replace.ask}
+      />
       <DangerButton
         label="Turn off"
         className=""
@@ -67,7 +72,11 @@ function CalendarSheet({ onClose }: { onClose: () => void }) {
           url ? (
             <PresentLink url={url} />
           ) : (
-            <WriteButton label="Make a link" loading={create.pending} onPress={() => create.run()} />
+            <WriteButton
+              label="Make a link"
+              loading={create.pending}
+              onPress={() => create.run()}
+            />
           )
         }
       </QueryState>

@@ -10,7 +10,13 @@ import { useWrite } from '@/hooks/useWrite';
 
 export const EXPORT_LIST = 'Export to a spreadsheet';
 
-export function ExportSheet({ filters, onClose }: { filters: PipelineFilters; onClose: () => void }) {
+export function ExportSheet({
+  filters,
+  onClose,
+}: {
+  filters: PipelineFilters;
+  onClose: () => void;
+}) {
   const title = `${useScopeTitle(filters) ?? 'Pipeline'} ${dayjs().format('YYYY-MM-DD')}`;
   const { run, pending } = useWrite(exportList, { onSuccess: onClose });
   return (

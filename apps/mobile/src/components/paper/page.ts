@@ -30,7 +30,7 @@ h3 { font-size: 10.5pt }
 .photo { display: block; border: .5pt solid ${colors.plate}; border-radius: 2mm; object-fit: cover; object-position: 50% 20% }
 .faces { break-inside: avoid; margin-right: -4mm }
 .face { display: inline-block; width: 25%; padding: 0 4mm 5mm 0; vertical-align: top }
-.face .photo { width: 100%; height: 50mm; margin-bottom: 1.5mm }
+.face .photo { width: 100%; height: 46mm; margin-bottom: 1.5mm }
 table { width: 100%; border-collapse: collapse; table-layout: fixed }
 tr { break-inside: avoid }
 th, td { border-bottom: .5pt solid ${colors.plate}; padding: 2mm 3mm 2mm 0; text-align: left; vertical-align: top }

@@ -34,7 +34,10 @@ export function runningOrderPaper(date: string, { slots, items }: RunningOrder):
   return {
     kind: 'Running order',
     title: dayjs(date).format('dddd D MMMM YYYY'),
-    summary: dotted(plural(slots.length, 'slot'), `Times are UTC${dayjs(date).hour(12).format('Z')}`),
+    summary: dotted(
+      plural(slots.length, 'slot'),
+      `Times are UTC${dayjs(date).hour(12).format('Z')}`,
+    ),
     body: (withNotes) =>
       html`<table>
         <thead>
