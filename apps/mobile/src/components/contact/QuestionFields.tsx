@@ -41,7 +41,7 @@ export function QuestionFields({ control, call }: { control: AskControl; call?: 
             hideLabel
             multiline
             style={{ minHeight: 48 }}
-            placeholder="Can you ride a bicycle?"
+            placeholder="Your question"
             trailing={
               <IconButton
                 icon={X}

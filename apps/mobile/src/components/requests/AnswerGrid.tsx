@@ -1,5 +1,6 @@
 import type { ArtistRequest, Question } from '@callboard/contract';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { nameOf } from '@/components/ui/ArtistRow';
 import { Card } from '@/components/ui/Card';
@@ -12,7 +13,7 @@ import { plural } from '@/lib/format';
 import { tones } from '@/theme';
 import { answerAt, lookOf } from './request-text';
 
-const WIDTHS = { tape: 80, yes_no: 132, text: 220 };
+const WIDTHS = { tape: 72, yes_no: 120, text: 220 };
 
 interface Column {
   title: string;
@@ -31,10 +32,10 @@ const TAPE: Column = {
 
 const keyOf = ({ kind, text }: Question) => `${kind} ${text}`;
 
-/** The same question asked at different times is one column. They stand in the order of asking. */
+/** The same question asked at different times is one column. The latest asked come first. */
 function columnsOf(requests: ArtistRequest[]): Column[] {
-  const oldestFirst = [...requests].sort((a, b) => a.sentAt.localeCompare(b.sentAt));
-  const questions = oldestFirst.flatMap((request) => request.questions);
+  const latestFirst = [...requests].sort((a, b) => b.sentAt.localeCompare(a.sentAt));
+  const questions = latestFirst.flatMap((request) => request.questions);
   const distinct = new Map(questions.map((question) => [keyOf(question), question]));
   const hasTapes = requests.some(({ wantsTape, takes }) => wantsTape || takes.length > 0);
   return [
@@ -85,7 +86,12 @@ function Person({ request, height }: { request: ArtistRequest; height: string })
 /** People by questions. The people stay in place while the questions scroll sideways. */
 export function AnswerGrid({ requests }: { requests: ArtistRequest[] }) {
   const [height, scale] = useLargeText() ? ['h-28', 1.6] : ['h-[72px]', 1];
+  const columns = columnsOf(requests);
+  const [room, setRoom] = useState(Infinity);
+  const overflows = columns.reduce((sum, { kind }) => sum + WIDTHS[kind] * scale, 0) > room;
   return (
+    <>
+    {overflows && <Text variant="caption">Scroll sideways for more answers.</Text>}
     <Card role="group" aria-label="Answers" className="flex-row overflow-hidden p-0">
       <View className="w-[45%] border-r border-line md:w-60">
         <View className={cn('justify-end bg-white/5 p-2 md:px-3', height)}>
@@ -97,8 +103,8 @@ export function AnswerGrid({ requests }: { requests: ArtistRequest[] }) {
           <Person key={request.id} request={request} height={height} />
         ))}
       </View>
-      <ScrollView horizontal style={{ flex: 1 }} contentContainerStyle={{ flexGrow: 1 }}>
-        {columnsOf(requests).map(({ title, kind, cellOf }) => (
+      <ScrollView horizontal onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)} style={{ flex: 1 }} contentContainerStyle={{ flexGrow: 1 }}>
+        {columns.map(({ title, kind, cellOf }) => (
           <View key={kind + title} style={{ width: WIDTHS[kind] * scale, flexGrow: WIDTHS[kind] }}>
             <View className={cn('justify-end bg-white/5 p-2 md:px-3', height)}>
               <Text variant="label" numberOfLines={3} className="text-muted">
@@ -123,6 +129,6 @@ export function AnswerGrid({ requests }: { requests: ArtistRequest[] }) {
           </View>
         ))}
       </ScrollView>
-    </Card>
+    </Card></>
   );
 }

@@ -32,7 +32,8 @@ function useClips(face: Face) {
   ];
 }
 
-function Clips({ face }: { face: Face }) {
+/** Lies over the photo. */
+export function Clips({ face }: { face: Face }) {
   const clips = useClips(face);
   const online = useOnline();
   const focused = useIsFocused();
@@ -49,7 +50,7 @@ function Clips({ face }: { face: Face }) {
       toast('This video didn’t load. Tap it to try again.', { tone: 'danger' });
     };
     return (
-      <View className="absolute inset-0">
+      <View className="absolute inset-0 overflow-hidden rounded-2xl">
         <ReelPlayer url={url} name={`${stageName}, ${chosen}`} onError={onError} />
         <IconButton
           icon={X}
@@ -62,7 +63,7 @@ function Clips({ face }: { face: Face }) {
     );
   }
   return (
-    <View className="absolute inset-x-2 bottom-2 flex-row flex-wrap gap-2">
+    <View pointerEvents="box-none" className="absolute inset-x-2 bottom-2 flex-row flex-wrap gap-2">
       {clips.map(({ label }) => (
         <Button
           key={label}
@@ -92,7 +93,6 @@ export function FacePhoto({ faces, height }: { faces: Face[]; height: number }) 
           className={cn('absolute inset-0', at > 0 ? 'opacity-0' : 'opacity-100')}
         />
       ))}
-      <Clips key={faces[0].id} face={faces[0]} />
     </View>
   );
 }

@@ -15,7 +15,7 @@ import { useScopeTitle } from '@/hooks/useScopeTitle';
 import { useWriteBlock } from '@/hooks/useWriteBlock';
 import { formatCount } from '@/lib/format';
 import { FaceFacts } from './FaceFacts';
-import { FacePhoto } from './FacePhoto';
+import { Clips, FacePhoto } from './FacePhoto';
 import { ReviewEnd } from './ReviewEnd';
 import { VerdictBar } from './VerdictBar';
 
@@ -43,11 +43,15 @@ function CurrentFace({ review: { faces, step } }: { review: Review }) {
         <ScrollView ref={scroller}>
           <View className="gap-3 px-5 pb-4 md:flex-row md:gap-8 md:px-10">
             <View className="md:flex-1">
-              <Suspense fallback={photo}>
+              <View>
+<Suspense fallback={photo}>
                 <Swipeable left={side('no')} right={side('yes')}>
                   {photo}
                 </Swipeable>
               </Suspense>
+{/* Outside, or a clip would stop when the swipe's script arrives. */}
+<Clips key={face.id} face={face} />
+</View>
             </View>
             <View className="justify-between gap-4 md:flex-1">
               <FaceFacts face={face} />

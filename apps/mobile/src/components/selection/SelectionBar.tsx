@@ -22,7 +22,7 @@ export function SelectionAction({ icon: Icon, label, primary, ...props }: Action
     <Touchable
       label={`${label} selected`}
       className={cn(
-        'min-h-[52px] grow items-center justify-center gap-1 rounded-xl px-2 md:min-h-11 md:grow-0 md:flex-row md:gap-2 md:px-3.5',
+        'min-h-[52px] min-w-11 grow items-center justify-center gap-1 rounded-xl px-1 md:min-h-11 md:grow-0 md:flex-row md:gap-2 md:px-3.5',
         primary ? 'bg-accent' : 'bg-raised',
       )}
       {...props}

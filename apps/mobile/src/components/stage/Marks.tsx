@@ -1,15 +1,18 @@
 import type { PipelineRow } from '@callboard/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Video from 'lucide-react-native/icons/video';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
+import { plural } from '@/lib/format';
 import { tones } from '@/theme';
 import { isDoubleBooked, isInPlay } from './decisions';
 import { RATING_LOOKS } from './ratings';
 import { voteMarks } from './Votes';
 
 export const BACKUP = { label: 'Backup', icon: LifeBuoy, tone: tones.info };
+const TAKES = { icon: Video, tone: tones.accent };
 const CLASH = { label: 'Dates clash', icon: CalendarX, tone: tones.danger };
 
 export const marksOf = (row: PipelineRow) => [
@@ -17,9 +20,10 @@ export const marksOf = (row: PipelineRow) => [
   ...voteMarks(row.votes),
   ...(row.backup && isInPlay(row) && row.stage !== 'booked' ? [BACKUP] : []),
   ...(isDoubleBooked(row) ? [CLASH] : []),
+  ...(row.takeCount > 0 ? [{ ...TAKES, label: plural(row.takeCount, 'take') }] : []),
 ];
 
-/** A row's rating, votes, backup mark and clash. */
+/** A row's rating, votes, backup mark, clash and takes. */
 export function Marks({ row }: { row: PipelineRow }) {
   const marks = marksOf(row);
   if (marks.length === 0) return null;
