@@ -30,6 +30,10 @@ const TAPE: Column = {
       : undefined,
 };
 
+/** Wide enough for the question in three lines, but no wider than a phone. */
+const widthOf = ({ kind, title }: Column) =>
+  Math.min(Math.max(WIDTHS[kind], title.length * 3 + 32), 360);
+
 const keyOf = ({ kind, text }: Question) => `${kind} ${text}`;
 
 /** The same question asked at different times is one column. The latest asked come first. */
@@ -86,49 +90,55 @@ function Person({ request, height }: { request: ArtistRequest; height: string })
 /** People by questions. The people stay in place while the questions scroll sideways. */
 export function AnswerGrid({ requests }: { requests: ArtistRequest[] }) {
   const [height, scale] = useLargeText() ? ['h-28', 1.6] : ['h-[72px]', 1];
-  const columns = columnsOf(requests);
+  const columns = columnsOf(requests).map((each) => ({ ...each, width: widthOf(each) * scale }));
   const [room, setRoom] = useState(Infinity);
-  const overflows = columns.reduce((sum, { kind }) => sum + WIDTHS[kind] * scale, 0) > room;
+  const overflows = columns.reduce((sum, { width }) => sum + width, 0) > room;
   return (
     <>
-    {overflows && <Text variant="caption">Scroll sideways for more answers.</Text>}
-    <Card role="group" aria-label="Answers" className="flex-row overflow-hidden p-0">
-      <View className="w-[45%] border-r border-line md:w-60">
-        <View className={cn('justify-end bg-white/5 p-2 md:px-3', height)}>
-          <Text variant="label" className="text-muted">
-            Artist
-          </Text>
-        </View>
-        {requests.map((request) => (
-          <Person key={request.id} request={request} height={height} />
-        ))}
-      </View>
-      <ScrollView horizontal onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)} style={{ flex: 1 }} contentContainerStyle={{ flexGrow: 1 }}>
-        {columns.map(({ title, kind, cellOf }) => (
-          <View key={kind + title} style={{ width: WIDTHS[kind] * scale, flexGrow: WIDTHS[kind] }}>
-            <View className={cn('justify-end bg-white/5 p-2 md:px-3', height)}>
-              <Text variant="label" numberOfLines={3} className="text-muted">
-                {title}
-              </Text>
-            </View>
-            {requests.map((request) => {
-              const cell = cellOf(request);
-              return (
-                <Touchable
-                  key={request.id}
-                  label={`${nameOf(request.artist)}: ${title} ${cell?.text ?? 'No answer'}`}
-                  className={cn('justify-center border-t border-line px-2 md:px-3', height)}
-                  onPress={() => open(request)}
-                >
-                  <Text variant="caption" numberOfLines={3} className={cell?.className}>
-                    {cell?.text ?? '–'}
-                  </Text>
-                </Touchable>
-              );
-            })}
+      {overflows && <Text variant="caption">Scroll sideways for more answers.</Text>}
+      <Card role="group" aria-label="Answers" className="flex-row overflow-hidden p-0">
+        <View className="w-[45%] border-r border-line md:w-60">
+          <View className={cn('justify-end bg-white/5 p-2 md:px-3', height)}>
+            <Text variant="label" className="text-muted">
+              Artist
+            </Text>
           </View>
-        ))}
-      </ScrollView>
-    </Card></>
+          {requests.map((request) => (
+            <Person key={request.id} request={request} height={height} />
+          ))}
+        </View>
+        <ScrollView
+          horizontal
+          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+          style={{ flex: 1 }}
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
+          {columns.map(({ title, kind, width, cellOf }) => (
+            <View key={kind + title} style={{ width, flexGrow: width }}>
+              <View className={cn('justify-end bg-white/5 p-2 md:px-3', height)}>
+                <Text variant="label" numberOfLines={3} className="text-muted">
+                  {title}
+                </Text>
+              </View>
+              {requests.map((request) => {
+                const cell = cellOf(request);
+                return (
+                  <Touchable
+                    key={request.id}
+                    label={`${nameOf(request.artist)}: ${title} ${cell?.text ?? 'No answer'}`}
+                    className={cn('justify-center border-t border-line px-2 md:px-3', height)}
+                    onPress={() => open(request)}
+                  >
+                    <Text variant="caption" numberOfLines={3} className={cell?.className}>
+                      {cell?.text ?? '–'}
+                    </Text>
+                  </Touchable>
+                );
+              })}
+            </View>
+          ))}
+        </ScrollView>
+      </Card>
+    </>
   );
 }

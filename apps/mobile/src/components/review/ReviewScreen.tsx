@@ -44,14 +44,14 @@ function CurrentFace({ review: { faces, step } }: { review: Review }) {
           <View className="gap-3 px-5 pb-4 md:flex-row md:gap-8 md:px-10">
             <View className="md:flex-1">
               <View>
-<Suspense fallback={photo}>
-                <Swipeable left={side('no')} right={side('yes')}>
-                  {photo}
-                </Swipeable>
-              </Suspense>
-{/* Outside, or a clip would stop when the swipe's script arrives. */}
-<Clips key={face.id} face={face} />
-</View>
+                <Suspense fallback={photo}>
+                  <Swipeable left={side('no')} right={side('yes')}>
+                    {photo}
+                  </Swipeable>
+                </Suspense>
+                {/* Outside, or a clip would stop when the swipe's script arrives. */}
+                <Clips key={face.id} face={face} />
+              </View>
             </View>
             <View className="justify-between gap-4 md:flex-1">
               <FaceFacts face={face} />
