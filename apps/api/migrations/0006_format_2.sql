@@ -1,4 +1,4 @@
--- Made by `npm run generate`, from routines b567d18b0e3186a264a2d254a7080dc8b71ddc13.
+-- Made by `npm run generate`, from routines 02dfa92b5a235cde64a3b8c67303629df273a8c2.
 SET LOCAL check_function_bodies = off;
 --> statement-breakpoint
 DROP FUNCTION IF EXISTS note_first_visible CASCADE;
@@ -311,11 +311,7 @@ ALTER TABLE "artist_feed" ADD CONSTRAINT "artist_feed_event_id_events_id_fk" FOR
 --> statement-breakpoint
 ALTER TABLE "artist_notes" ADD CONSTRAINT "artist_notes_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
-ALTER TABLE "artist_notes" ADD CONSTRAINT "artist_notes_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;
---> statement-breakpoint
 ALTER TABLE "artist_tags" ADD CONSTRAINT "artist_tags_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
---> statement-breakpoint
-ALTER TABLE "artist_tags" ADD CONSTRAINT "artist_tags_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "candidates" ADD CONSTRAINT "candidates_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
@@ -342,8 +338,6 @@ ALTER TABLE "requests" ADD CONSTRAINT "requests_call_id_calls_id_fk" FOREIGN KEY
 ALTER TABLE "review_entries" ADD CONSTRAINT "review_entries_link_id_review_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."review_links"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "review_entries" ADD CONSTRAINT "review_entries_candidate_id_candidates_id_fk" FOREIGN KEY ("candidate_id") REFERENCES "public"."candidates"("id") ON DELETE cascade ON UPDATE no action;
---> statement-breakpoint
-ALTER TABLE "review_entries" ADD CONSTRAINT "review_entries_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "review_links" ADD CONSTRAINT "review_links_recruiter_id_recruiters_id_fk" FOREIGN KEY ("recruiter_id") REFERENCES "public"."recruiters"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
@@ -507,6 +501,17 @@ BEGIN
   IF current_setting('callboard.importing', true) IS DISTINCT FROM 'on' THEN
     PERFORM log_change('artist', ARRAY(SELECT id FROM changed));
   END IF;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+-- Foreign keys would do this too, but would refuse TRUNCATE artists.
+CREATE FUNCTION forget_artists() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  holder text;
+BEGIN
+  FOREACH holder IN ARRAY ARRAY['artist_notes', 'artist_tags', 'review_entries'] LOOP
+    EXECUTE format('DELETE FROM %I %s', holder, CASE TG_OP WHEN 'DELETE' THEN 'WHERE artist_id IN (SELECT id FROM changed)' END);
+  END LOOP;
   RETURN NULL;
 END $$;
 --> statement-breakpoint
@@ -1785,6 +1790,12 @@ FOR EACH STATEMENT EXECUTE FUNCTION log_artist_changes();
 --> statement-breakpoint
 CREATE TRIGGER artists_deleted AFTER DELETE ON artists REFERENCING OLD TABLE AS changed
 FOR EACH STATEMENT EXECUTE FUNCTION log_artist_changes();
+--> statement-breakpoint
+CREATE TRIGGER artists_forgotten AFTER DELETE ON artists REFERENCING OLD TABLE AS changed
+FOR EACH STATEMENT EXECUTE FUNCTION forget_artists();
+--> statement-breakpoint
+CREATE TRIGGER artists_all_forgotten AFTER TRUNCATE ON artists
+FOR EACH STATEMENT EXECUTE FUNCTION forget_artists();
 --> statement-breakpoint
 CREATE TRIGGER slots_guard_attendance BEFORE UPDATE OF attendance ON slots FOR EACH ROW
 WHEN (NEW.attendance IS NOT NULL AND NEW.attendance IS DISTINCT FROM OLD.attendance) EXECUTE FUNCTION guard_attendance();

@@ -1,5 +1,6 @@
-import type { CallChange, CallInput, CallQuery, DraftsInput } from '@callboard/contract';
+import type { CallChange, CallInput, CallQuery } from '@callboard/contract';
 import { api } from './api';
+import type { Body } from './api-shapes';
 
 export const calls = {
   list: (query: Partial<CallQuery>, signal?: AbortSignal) => api.get('/calls', { query, signal }),
@@ -7,7 +8,8 @@ export const calls = {
   create: (body: CallInput & { publish?: boolean }, key: string) =>
     api.post('/calls', { body, key }),
   copy: (id: string, key: string) => api.post('/calls/{id}/copy', { path: { id }, key }),
-  createDrafts: (body: DraftsInput, key: string) => api.post('/calls/drafts', { body, key }),
+  createDrafts: (body: Body<'post', '/calls/drafts'>, key: string) =>
+    api.post('/calls/drafts', { body, key }),
   readBreakdown: (text: string) => api.post('/breakdowns/read', { body: { text } }),
   suggestSkills: async (text: string, signal: AbortSignal) =>
     (await api.get('/artists/suggest', { query: { text }, signal })).skills,

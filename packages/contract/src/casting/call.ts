@@ -55,13 +55,13 @@ export type RoleInput = z.infer<typeof roleInput>;
 /** Draft calls for the project with that id, or else for a new one with that title. */
 export const draftsInput = z.object({
   projectId: id.optional(),
-  projectTitle: projectInput.shape.title.optional(),
+  projectTitle: projectInput.shape.title.default('New project'),
   calls: z
     .array(roleInput)
     .min(1, 'Add a role.')
     .max(MAX_DRAFTS, `Add at most ${MAX_DRAFTS} roles.`),
 });
-export type DraftsInput = z.infer<typeof draftsInput>;
+export type DraftsInput = z.output<typeof draftsInput>;
 export const callChange = roleInput.extend({ status }).partial();
 export type CallChange = z.infer<typeof callChange>;
 export const callQuery = pageQuery.extend({ projectId: id.optional(), status: status.optional() });

@@ -90,8 +90,7 @@ export async function createCall(
 /** All of the drafts or none. Returns their project's id. */
 export async function createDrafts(tx: Db, recruiterId: string, input: DraftsInput) {
   const { projectTitle: title } = input;
-  const projectId = input.projectId ?? (title && (await createProject(tx, recruiterId, { title })));
-  if (!projectId) throw invalid({ projectTitle: 'Name the project.' });
+  const projectId = input.projectId ?? (await createProject(tx, recruiterId, { title }));
   const now = await lockRecruiter(tx, recruiterId);
   await requireProject(tx, recruiterId, projectId);
   const drafts = [];

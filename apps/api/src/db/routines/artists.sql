@@ -24,3 +24,20 @@ FOR EACH STATEMENT EXECUTE FUNCTION log_artist_changes();
 
 CREATE TRIGGER artists_deleted AFTER DELETE ON artists REFERENCING OLD TABLE AS changed
 FOR EACH STATEMENT EXECUTE FUNCTION log_artist_changes();
+
+-- Foreign keys would do this too, but would refuse TRUNCATE artists.
+CREATE FUNCTION forget_artists() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  holder text;
+BEGIN
+  FOREACH holder IN ARRAY ARRAY['artist_notes', 'artist_tags', 'review_entries'] LOOP
+    EXECUTE format('DELETE FROM %I %s', holder, CASE TG_OP WHEN 'DELETE' THEN 'WHERE artist_id IN (SELECT id FROM changed)' END);
+  END LOOP;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER artists_forgotten AFTER DELETE ON artists REFERENCING OLD TABLE AS changed
+FOR EACH STATEMENT EXECUTE FUNCTION forget_artists();
+
+CREATE TRIGGER artists_all_forgotten AFTER TRUNCATE ON artists
+FOR EACH STATEMENT EXECUTE FUNCTION forget_artists();

@@ -1,14 +1,11 @@
 import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { recruiterRef } from './accounts';
-import { artists } from './artists';
 import { key } from './columns';
 
 /** What a recruiter wrote about an artist goes when either of them does. */
 const about = () => ({
   recruiterId: recruiterRef(),
-  artistId: key()
-    .notNull()
-    .references(() => artists.id, { onDelete: 'cascade' }),
+  artistId: key().notNull(),
 });
 
 export const artistNotes = pgTable(

@@ -1,7 +1,6 @@
 import { RATINGS } from '@callboard/contract';
 import { check, index, integer, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { recruiterRef } from './accounts';
-import { artists } from './artists';
 import { candidates } from './candidates';
 import { generatedId, instant, instantNow, key, oneOf } from './columns';
 
@@ -35,9 +34,7 @@ export const reviewEntries = pgTable(
       .notNull()
       .references(() => reviewLinks.id, { onDelete: 'cascade' }),
     candidateId: candidateRef(),
-    artistId: key()
-      .notNull()
-      .references(() => artists.id, { onDelete: 'cascade' }),
+    artistId: key().notNull(),
     position: integer().notNull(),
   },
   (table) => [
