@@ -5,6 +5,8 @@ import { controlsOf, openLive, startCasting } from './support/casting';
 import { upload } from './support/talent';
 import { expect, expectAccessible, PHONE, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 const expectPlaying = (page) =>
   expect.poll(() => page.locator('video').evaluate((v) => v.currentTime)).toBeGreaterThan(0);
 
@@ -75,7 +77,7 @@ test('tapes are asked for, the director votes, and the choice is booked', async 
     return copied;
   });
 
-  const director = await browser.newPage({ viewport: PHONE });
+  const director = await (await browser.newContext({ viewport: PHONE })).newPage();
   const hers = cardOf(director, 'Asha Rao');
   await test.step('the director votes, signed out', async () => {
     await director.goto(url);
@@ -128,7 +130,7 @@ test('tapes are asked for, the director votes, and the choice is booked', async 
     expect(await Promise.all(files.map(statusOf))).toEqual([404, 404]);
     await director.reload();
     await expect(director.getByText(/This link has ended/)).toBeVisible();
-    await director.close();
+    await director.context().close();
   });
 });
 

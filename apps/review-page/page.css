@@ -273,7 +273,7 @@ fieldset {
 }
 .state {
   min-height: 19px;
-  margin-top: -4px;
+  margin: -4px 0 6px;
   color: var(--muted);
   font-size: 13px;
   &.failed {
