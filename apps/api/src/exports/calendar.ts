@@ -34,16 +34,18 @@ export async function readCalendarToken(db: Db, recruiterId: string) {
   return token;
 }
 
-function toEvent(slot: Slot & { updatedAt: string }): ICalEventData {
+function toEvent(slot: Slot & { updatedAt: string }, now: Date): ICalEventData {
   const isConfirmed = slot.status === 'confirmed';
   const kind = `${TYPE_NAMES[slot.type]}${isConfirmed ? '' : ' (proposed)'}`;
   const start = new Date(slot.start);
-  const changed = new Date(slot.updatedAt);
   return {
     id: `${slot.id}@callboard`,
-    // A calendar takes a new version of an event only when this has grown.
-    sequence: Math.max(0, Math.ceil((changed.getTime() - Date.parse(slot.createdAt)) / 1000)),
-    stamp: changed,
+    // This grows with a move or an answer. For other changes, the later stamp wins.
+    sequence: Math.max(
+      0,
+      Math.ceil((Date.parse(slot.updatedAt) - Date.parse(slot.createdAt)) / 1000),
+    ),
+    stamp: now,
     start,
     end: new Date(start.getTime() + slot.durationMin * 60_000),
     status: isConfirmed ? ICalEventStatus.CONFIRMED : ICalEventStatus.TENTATIVE,
@@ -70,7 +72,9 @@ export async function calendarFeed(core: Core, site: Site, token: string) {
     yield calendar.toString().replace(END, '');
     for (let from = 0; from < held.length; from += BATCH) {
       const batch = await withArtists(core, site, held.slice(from, from + BATCH));
-      yield foldLines(batch.map((slot) => calendar.createEvent(toEvent(slot)).toString()).join(''));
+      yield foldLines(
+        batch.map((slot) => calendar.createEvent(toEvent(slot, core.now())).toString()).join(''),
+      );
     }
     yield `${END}\r\n`;
   }

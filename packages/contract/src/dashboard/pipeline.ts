@@ -119,6 +119,15 @@ export const castBoard = z.object({
 export type CastBoard = z.infer<typeof castBoard>;
 export type CastRole = CastBoard['roles'][number];
 
+/** Each row once, though a backup may also be on hold or have an offer. */
+export const everyoneOn = (roles: CastRole[]) => [
+  ...new Map(
+    roles
+      .flatMap(({ booked, offered, hold, backups }) => [...booked, ...offered, ...hold, ...backups])
+      .map((row) => [row.id, row]),
+  ).values(),
+];
+
 export const isCast = ({ booked, openings }: CastRole) => booked.length >= openings;
 
 /** `counts` ignores the stage filter. */

@@ -1,4 +1,4 @@
-import type { CastRole, PipelineRow } from '@callboard/contract';
+import { everyoneOn, type CastRole, type PipelineRow } from '@callboard/contract';
 import type { ReactNode } from 'react';
 import { QueryState } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
@@ -35,10 +35,7 @@ export function FacesSheet({ rows, isCast, children = NOBODY, onClose }: Props) 
 }
 
 export function CastFacesSheet({ roles, onClose }: Closing & { roles: CastRole[] }) {
-  // A backup may also be on hold or have an offer.
-  const rows = roles.flatMap((role) => [role.booked, role.offered, role.hold, role.backups].flat());
-  const once = [...new Map(rows.map((row) => [row.id, row])).values()];
-  return <FacesSheet rows={once} isCast onClose={onClose} />;
+  return <FacesSheet rows={everyoneOn(roles)} isCast onClose={onClose} />;
 }
 
 export function ListFacesSheet({ filters, onClose }: Closing & { filters: PipelineFilters }) {

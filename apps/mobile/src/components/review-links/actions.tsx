@@ -1,18 +1,10 @@
-import type { CastRole } from '@callboard/contract';
+import { everyoneOn, type CastRole } from '@callboard/contract';
 import { router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import Vote from 'lucide-react-native/icons/vote';
 import { ShareSheet } from './ShareSheet';
 
 const SHARE = { icon: Vote, label: 'Share for votes', detail: 'A link for the director' };
-
-const everyoneOn = (roles: CastRole[]) => [
-  ...new Map(
-    roles
-      .flatMap(({ booked, offered, hold, backups }) => [...booked, ...offered, ...hold, ...backups])
-      .map((row) => [row.id, row]),
-  ).values(),
-];
 
 export const SHARE_SELECTION = { ...SHARE, Sheet: ShareSheet };
 
