@@ -9,6 +9,7 @@ import {
 } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import manifest from '../../../package.json' with { type: 'json' };
+import { chargeNamedArtists } from './accounts/named-artists';
 import { accountRoutes } from './accounts/routes';
 import { sessionReader } from './accounts/sessions';
 import { annotationRoutes } from './annotations/routes';
@@ -37,6 +38,9 @@ import { reviewLinkRoutes } from './review-links/routes';
 import { savedSearchRoutes } from './saved-searches/routes';
 import { searchRoutes } from './search/routes';
 
+/** A search's nine texts of 500 characters, each of which may take 12 bytes in a URL. */
+const MAX_HEADER_BYTES = 64 * 1024;
+
 const SUBJECTS: Routes<Context>[] = [
   accountRoutes,
   unsubscribeRoutes,
@@ -61,6 +65,7 @@ async function guard(app: FastifyInstance, context: Context) {
     sessions: sessionReader(context.db),
     findReviewLink: (token) => findLiveLink(context.db, token),
   });
+  chargeNamedArtists(app, context.db, context.cardQuota);
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
@@ -93,6 +98,7 @@ export async function buildApp(context: Context) {
     // The default line holds the URL, and so a search's words and coordinates.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: context.settings.trustProxy,
+    http: { maxHeaderSize: MAX_HEADER_BYTES },
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 300_000,
     routerOptions: { maxParamLength: 2048 },

@@ -45,6 +45,30 @@ describe('cards', () => {
     expect(await read('/artists')).toBe(200);
   });
 
+  test('naming an artist by id counts as reading their card, until there is a record', async () => {
+    const recruiter = await api.signUp();
+    const { id: callId, projectId } = await publishCall(recruiter, { deadline: '2031-06-01' });
+    const [applicant, written, stranger, ...guessed] = artistIds;
+    await artistActions(api.artistApp).apply(callId, applicant);
+    const shortlist = (artistIds) => recruiter.post('/shortlist/bulk', { projectId, artistIds });
+    expect((await shortlist(guessed.slice(0, 46))).body.quota).toBe('cards');
+    expect((await recruiter.get('/shortlist')).body.total).toBe(0);
+    expect((await shortlist([...guessed.slice(0, 44), 'nobody'])).status).toBe(200);
+    expect((await recruiter.post('/threads', { artistId: written })).body.artist.id).toBe(written);
+
+    for (const [path, body] of [
+      ['/threads', { artistId: stranger }],
+      ['/shortlist', { projectId, artistId: stranger }],
+      ['/invites', { callId, artistId: stranger }],
+      ['/tags/bulk', { artistIds: [stranger], addTags: ['Guess'] }],
+    ]) {
+      expect((await recruiter.post(path, body)).body.quota, path).toBe('cards');
+    }
+    const known = { artistIds: [applicant, written, guessed[0]], body: 'Hi' };
+    expect((await recruiter.post('/messages/bulk', known)).status).toBe(200);
+    expect((await recruiter.post('/dashboard/history', { artistIds: [stranger] })).status).toBe(200);
+  });
+
   const process = (cardsPerDay) =>
     startCardQuota({ ...api.context, settings: { ...api.context.settings, cardsPerDay } });
 

@@ -39,7 +39,7 @@ export const slotRoutes: Routes = async (app, { context }) => {
 
   app.post(
     '/audition-days/preview',
-    { schema: { body: auditionDayInput, response: { 200: auditionDayPlan } } },
+    { config: { showsNoCards: true }, schema: { body: auditionDayInput, response: { 200: auditionDayPlan } } },
     ({ recruiterId, body }) => planAuditionDay(context.db, recruiterId, body, context.now()),
   );
 
