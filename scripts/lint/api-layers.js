@@ -13,7 +13,7 @@ const LAYERS = [
   ...['artists', 'accounts'],
   ...['media', 'reference'],
   ...['http', 'core', 'db'],
-  ...['text', 'log', 'settings', 'workers', 'paths', 'flush', 'operator-error'],
+  ...['text', 'log', 'settings', 'workers', 'paths', 'flush', 'pacing', 'operator-error'],
 ];
 
 export function apiLayers(tests) {

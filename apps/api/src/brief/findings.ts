@@ -11,7 +11,7 @@ import { findPlaces } from './facets/place';
 import { findSkills } from './facets/skills';
 import { MAX_TRADE_WORDS } from './facets/trades';
 import type { Knowledge } from './knowledge';
-import { pacer } from './pacing';
+import { pacer } from '../pacing';
 import { formOf, shapeOf, type Shape } from './roles/heads';
 import { linesOf, type Line } from './structure/layout';
 import { hideQuantities } from './structure/quantities';

@@ -4,7 +4,7 @@ import { projectTitle } from './call/titles';
 import { readLines } from './findings';
 import type { Knowledge } from './knowledge';
 import { needsOf } from './needs';
-import { pacer } from './pacing';
+import { pacer } from '../pacing';
 import { proseAsList } from './roles/prose';
 import { rolesOf } from './roles/split';
 import { searchOf } from './search-of';

@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { artistNotes, artists, artistTags } from '../db/schema';
 import { apiForFile } from '../testing/api-for-file';
-import { MUMBAI, PROFILE } from '../testing/fixtures';
+import { anArtist, MUMBAI, PROFILE } from '../testing/fixtures';
 
 const PUNE = { lat: 18.52, lng: 73.86 };
 const NASHIK = { lat: 19.99, lng: 73.79 };
@@ -174,6 +174,12 @@ test.each([
   },
 );
 
+test.each(['क', '𠮷'])('a search with every text full of %s is answered', async (letter) => {
+  const full = letter.repeat(500 / letter.length);
+  const reply = await get({ q: full, skills: full, prefer: full, credit: full });
+  expect([reply.status, reply.body.total]).toEqual([200, 0]);
+});
+
 describe('tags and the lasting note', () => {
   const annotate = (id, change) => recruiter.patch(`/artists/${id}/annotation`, change);
   const tags = async (who = recruiter) => (await who.get('/tags')).body.items;
@@ -232,4 +238,15 @@ describe('tags and the lasting note', () => {
     await api.db.execute(sql`delete from recruiters where id = ${leaver.id}`);
     expect([await api.db.$count(artistNotes), await api.db.$count(artistTags)]).toEqual([0, 0]);
   });
+});
+
+test('the words of replaced credits do not pile up in the index', async () => {
+  for (let round = 0; round < 8; round++) {
+    const title = (place) => [...'abcdefghijklmnopqrst'].map((end) => `r${round}x${place}${end}`);
+    const credits = Array.from({ length: 500 }, (_, place) => credit(title(place).join(' ')));
+    await api.artistApp.put('/artist-app/artists', { artists: [anArtist({ id: 'busy', credits })] });
+  }
+  expect([await ids({ credit: 'r7x499t' }), await ids({ credit: 'r6x499t' })]).toEqual([['busy'], []]);
+  const { texts } = api.context.search.index().table.dictionaries.credit;
+  expect(texts.length).toBeLessThan(6 * 10_000);
 });

@@ -1,6 +1,6 @@
 import type { Term } from '@callboard/contract';
 import type { ArtistIndex } from '../../search/index/artist-index';
-import { pacer } from '../pacing';
+import { pacer } from '../../pacing';
 import { isOrdinary } from '../text/english';
 
 /** A skill that artists have, with the search terms that find its spellings and no other skill. */

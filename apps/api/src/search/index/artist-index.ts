@@ -1,4 +1,4 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { inSlices, pacer } from '../../pacing';
 import { Bounds } from './bounds';
 import { Field } from './field';
 import type { CodeLists } from './lists';
@@ -28,21 +28,25 @@ export class ArtistIndex {
     this.blocks = new Bounds(table, BLOCK_SLOTS);
     this.regions = new Bounds(table, REGION_SLOTS);
     this.current = emptySet(table.size);
-    for (let slot = 0; slot < table.size; slot++) this.addColumns(slot);
   }
 
   /** Lets other work run between its steps. The given table stays usable, but must not change. */
   static async of(unsorted: ArtistTable): Promise<ArtistIndex> {
     const table = await unsorted.sortedByPlace();
     const fields: Field[] = [];
+    const pause = pacer();
     for (const name of FIELDS) {
-      fields.push(new Field(table.lists[name], table.dictionaries[name]));
-      await breathe();
+      fields.push(await Field.of(table.lists[name], table.dictionaries[name]));
+      await pause();
     }
-    return new ArtistIndex(
+    const index = new ArtistIndex(
       table,
       perField((name) => fields[FIELDS.indexOf(name)]),
     );
+    await inSlices(table.size, (from, to) => {
+      for (let slot = from; slot < to; slot++) index.addColumns(slot);
+    });
+    return index;
   }
 
   get everyone(): Selection {
@@ -57,9 +61,8 @@ export class ArtistIndex {
   get isMostlyUnused() {
     let [unused, all] = [0, 0];
     for (const field of Object.values(this.fields)) {
-      const { length } = field.dictionary.texts;
-      for (let code = 0; code < length; code++) if (field.totalOf(code) === 0) unused++;
-      all += length;
+      unused += field.unusedValues;
+      all += field.dictionary.texts.length;
     }
     return unused > Math.max(MIN_UNUSED_TO_RELOAD, all / 2);
   }
@@ -83,14 +86,16 @@ export class ArtistIndex {
   }
 
   /** Takes the credits of the slots that were loaded without them. */
-  adoptCredits(lists: CodeLists) {
+  async adoptCredits(lists: CodeLists) {
     const { table } = this;
-    const field = new Field(lists, table.dictionaries.credit);
+    const field = await Field.of(lists, table.dictionaries.credit);
+    const pause = pacer();
     const own = table.lists.credit;
     for (let slot = lists.size; slot < table.size; slot++) {
       for (let at = own.startOf(slot); at < own.endOf(slot); at++) lists.push(own.codes[at]);
       lists.endList();
       field.add(slot);
+      await pause();
     }
     for (let slot = 0; slot < table.size; slot++) if (!this.current.has(slot)) field.remove(slot);
     table.lists.credit = lists;

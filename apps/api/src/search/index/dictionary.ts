@@ -1,5 +1,7 @@
+import type { Credit } from '@callboard/contract';
 import SearchableMap from 'minisearch/SearchableMap';
 import { maskContacts } from '../../artists/mask-contacts';
+import type { Pause } from '../../pacing';
 import { phraseOf, wordsOf } from '../../text/words';
 
 /** Numbers each distinct text. */
@@ -103,6 +105,17 @@ export class CreditLexicon extends Lexicon {
   /** Follows each title and role. */
   readonly end = this.add('');
   private readonly recent = new Map<string, number[]>();
+
+  /** Masking one artist's credits can take longer than a turn. */
+  async codesOfAll(credits: readonly Credit[], pause: Pause) {
+    const codes: number[] = [];
+    for (const { title, role } of credits) {
+      const isKnown = this.recent.has(title) && this.recent.has(role);
+      codes.push(...this.codesOf(title), ...this.codesOf(role));
+      if (!isKnown) await pause();
+    }
+    return codes;
+  }
 
   codesOf(written: string): number[] {
     let codes = this.recent.get(written);

@@ -1,4 +1,5 @@
 import type { TypedFastBitSet } from 'typedfastbitset';
+import { inSlices } from '../../pacing';
 import { withRoom } from './columns';
 import type { Dictionary } from './dictionary';
 import type { Lists } from './lists';
@@ -22,41 +23,57 @@ export class Field {
   /** By code: how many current artists hold it. */
   private totals: Uint32Array;
   private artistCount: number;
+  private heldValues = 0;
   private readonly sets = new Map<number, TypedFastBitSet>();
   private readonly listStarts: Uint32Array;
-  private readonly listedSlots: Uint32Array;
+  private listedSlots = new Uint32Array();
   private readonly laterSlots = new Map<number, number[]>();
 
-  constructor(
+  private constructor(
     readonly lists: Lists,
     readonly dictionary: Dictionary,
   ) {
-    const { codes, size } = lists;
-    this.artistCount = size;
-    const totals = (this.totals = new Uint32Array(dictionary.texts.length));
-    for (let slot = 0; slot < size; slot++) {
-      for (let at = lists.startOf(slot), end = lists.endOf(slot); at < end; at++)
-        totals[codes[at]]++;
-    }
+    this.artistCount = lists.size;
+    this.totals = new Uint32Array(dictionary.texts.length);
+    this.listStarts = new Uint32Array(dictionary.texts.length + 1);
+  }
 
-    const listStarts = (this.listStarts = new Uint32Array(totals.length + 1));
-    const setWords = Array.from(totals, (total, code) => {
-      const isCommon = totals.length <= FEW_VALUES || total * COMMON_ONE_IN > size;
-      const set = isCommon ? emptySet(size) : undefined;
-      listStarts[code + 1] = listStarts[code] + (set ? 0 : total);
-      if (set) this.sets.set(code, set);
-      return set?.words;
+  /** Lets other work run meanwhile. The lists must not change until it is done. */
+  static async of(lists: Lists, dictionary: Dictionary) {
+    const field = new Field(lists, dictionary);
+    const { totals, listStarts } = field;
+    const { codes, size } = lists;
+    await inSlices(size, (from, to) => {
+      for (let slot = from; slot < to; slot++) {
+        for (let at = lists.startOf(slot), end = lists.endOf(slot); at < end; at++)
+          totals[codes[at]]++;
+      }
     });
 
-    const listedSlots = (this.listedSlots = new Uint32Array(listStarts[totals.length]));
-    const next = listStarts.slice();
-    for (let slot = 0; slot < size; slot++) {
-      for (let at = lists.startOf(slot), end = lists.endOf(slot); at < end; at++) {
-        const words = setWords[codes[at]];
-        if (words) words[blockOf(slot)] |= 1 << slot;
-        else listedSlots[next[codes[at]]++] = slot;
+    const setWords: (Uint32Array | undefined)[] = [];
+    await inSlices(totals.length, (from, to) => {
+      for (let code = from; code < to; code++) {
+        const isCommon = totals.length <= FEW_VALUES || totals[code] * COMMON_ONE_IN > size;
+        const set = isCommon ? emptySet(size) : undefined;
+        listStarts[code + 1] = listStarts[code] + (set ? 0 : totals[code]);
+        if (set) field.sets.set(code, set);
+        if (totals[code] > 0) field.heldValues++;
+        setWords.push(set?.words);
       }
-    }
+    });
+
+    const listedSlots = (field.listedSlots = new Uint32Array(listStarts[totals.length]));
+    const next = listStarts.slice();
+    await inSlices(size, (from, to) => {
+      for (let slot = from; slot < to; slot++) {
+        for (let at = lists.startOf(slot), end = lists.endOf(slot); at < end; at++) {
+          const words = setWords[codes[at]];
+          if (words) words[blockOf(slot)] |= 1 << slot;
+          else listedSlots[next[codes[at]]++] = slot;
+        }
+      }
+    });
+    return field;
   }
 
   private codesAt(slot: number) {
@@ -67,7 +84,7 @@ export class Field {
     this.artistCount++;
     this.totals = withRoom(this.totals, this.dictionary.texts.length);
     for (const code of this.codesAt(slot)) {
-      this.totals[code]++;
+      if (this.totals[code]++ === 0) this.heldValues++;
       const set = this.sets.get(code);
       if (set) set.add(slot);
       else if (this.laterSlots.has(code)) this.laterSlots.get(code)?.push(slot);
@@ -77,7 +94,12 @@ export class Field {
 
   remove(slot: number) {
     this.artistCount--;
-    for (const code of this.codesAt(slot)) this.totals[code]--;
+    for (const code of this.codesAt(slot)) if (--this.totals[code] === 0) this.heldValues--;
+  }
+
+  /** How many of the dictionary's values no current artist holds. */
+  get unusedValues() {
+    return this.dictionary.texts.length - this.heldValues;
   }
 
   totalOf(code: number): number {

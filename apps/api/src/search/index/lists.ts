@@ -1,3 +1,4 @@
+import { inSlices } from '../../pacing';
 import { pick, roomFor, withRoom } from './columns';
 import type { Dictionary } from './dictionary';
 import { firstSlot, lowestBit, type Selection } from './selection';
@@ -32,6 +33,11 @@ export class CodeLists {
     this.starts[this.size] = this.open;
   }
 
+  append(codes: readonly number[]) {
+    for (const code of codes) this.push(code);
+    this.endList();
+  }
+
   startOf(slot: number) {
     return this.starts[slot];
   }
@@ -60,16 +66,17 @@ export class CodeLists {
     }
   }
 
-  pick(slots: Uint32Array): CodeLists {
+  async pick(slots: Uint32Array): Promise<CodeLists> {
     const { starts, codes } = this;
     const picked = new CodeLists();
     picked.starts = new Uint32Array(roomFor(slots.length));
     picked.codes = new Uint32Array(roomFor(this.open));
-    for (let place = 0; place < slots.length; place++) {
+    await inSlices(slots.length, (from, to) => {
+ for (let place = from; place < to; place++) {
       const end = starts[slots[place] + 1];
       for (let at = starts[slots[place]]; at < end; at++) picked.codes[picked.open++] = codes[at];
       picked.starts[++picked.size] = picked.open;
-    }
+    }});
     return picked;
   }
 }

@@ -1,7 +1,7 @@
-import { setImmediate as breathe } from 'node:timers/promises';
 import type { Core } from '../../core';
 import { followChanges } from '../../db/change-log';
 import { patient } from '../../db/database';
+import { pacer } from '../../pacing';
 import { ActivityHistory } from './activity';
 import { ArtistIndex } from './artist-index';
 import { readAllCredits, readAllVisible, readVisible } from './load';
@@ -10,8 +10,6 @@ import { ArtistTable, type ArtistRow } from './table';
 const RENEWAL_CHECK_MS = 100;
 const RENEWAL_RETRY_MS = 1000;
 const IDS_PER_READ = 100;
-/** An artist with a hundred new skills takes milliseconds, so searches get a turn this often. */
-const TURN_MS = 10;
 
 async function updateInTurns(
   index: ArtistIndex,
@@ -20,13 +18,11 @@ async function updateInTurns(
   visible: ArtistRow[],
 ) {
   const rows = new Map(visible.map((row) => [row.id, [row]]));
-  let turnEnds = performance.now() + TURN_MS;
+  const pause = pacer();
   for (const id of ids) {
     activity.note(index.table, [id]);
     index.update([id], rows.get(id) ?? []);
-    if (performance.now() < turnEnds) continue;
-    await breathe();
-    turnEnds = performance.now() + TURN_MS;
+    await pause();
   }
 }
 
@@ -40,7 +36,8 @@ async function loadAndFollow(core: Core, activity: ActivityHistory, { needsCredi
   async function loadCredits() {
     if (state.uncredited === 0) return;
     const { index, uncredited } = state;
-    index.adoptCredits(await readAllCredits(source, index.table, uncredited, stopping.signal));
+    const lists = await readAllCredits(source, index.table, uncredited, stopping.signal);
+    await index.adoptCredits(lists);
     state.uncredited = 0;
   }
   /** After a failure, the next caller tries again. */
@@ -61,13 +58,12 @@ async function loadAndFollow(core: Core, activity: ActivityHistory, { needsCredi
     async apply(changed) {
       for (let from = 0; from < changed.length; from += IDS_PER_READ) {
         const ids = changed.slice(from, from + IDS_PER_READ);
-        const visible = await readVisible(core, ids);
+        const visible = await readVisible(core, ids, state.index.table.dictionaries.credit);
         await updateInTurns(state.index, activity, ids, visible);
       }
-      if (!state.index.needsSorting) return;
       // Sorting would move the slots that credits are being read for.
       if (state.uncredited > 0) return creditInBackground();
-      state.index = await ArtistIndex.of(state.index.table);
+      if (state.index.needsSorting) state.index = await ArtistIndex.of(state.index.table);
       if (state.index.isMostlyUnused) state.loads++;
     },
   });

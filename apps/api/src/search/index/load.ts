@@ -1,8 +1,10 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { coarsePoint, type Credit } from '@callboard/contract';
+import { coarsePoint } from '@callboard/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Core } from '../../core';
 import { queryRows } from '../../db/database';
+import { pacer } from '../../pacing';
+import type { CreditLexicon } from './dictionary';
 import { CodeLists } from './lists';
 import { ArtistTable, type ArtistRow } from './table';
 
@@ -12,8 +14,9 @@ export type Source = Pick<Core, 'db' | 'settings'>;
 const PAGES_PER_READ = 256;
 const READS_AHEAD = 3;
 
-type Columns = { [Name in keyof Omit<ArtistRow, 'point' | 'creditTexts'>]: ArtistRow[Name][] } & {
-  credits: Credit[][] | null;
+type Columns = { [Name in keyof Omit<ArtistRow, 'point' | 'creditCodes'>]: ArtistRow[Name][] } & {
+  /** Each artist's as JSON text, to be parsed in its own turn. */
+  credits: string[] | null;
   lat: number[];
   lng: number[];
 };
@@ -22,7 +25,7 @@ const milliseconds = (column: string) =>
   sql.raw(`array_agg(floor(date_part('epoch', ${column}) * 1000 + 0.0005)::int8)`);
 
 /** One JSON text of columns costs the database and the driver a fraction of what rows do. */
-async function readColumns({ db }: Source, which: SQL, credits = sql`null`): Promise<string> {
+async function readColumns({ db }: Source, which: SQL, credits = sql`null`) {
   const [{ json }] = await queryRows<{ json: string }>(
     db,
     sql`select to_json(found)::text as json from (
@@ -37,14 +40,12 @@ async function readColumns({ db }: Source, which: SQL, credits = sql`null`): Pro
             ${milliseconds('first_visible_at')} as "firstVisibleAt"
           from artists where visible and ${which}) found`,
   );
-  return json;
+  const found: Columns | { id: null } = JSON.parse(json);
+  return found.id === null ? undefined : found;
 }
 
-const textsOf = (credits: Credit[]) => credits.flatMap(({ title, role }) => [title, role]);
-
-function toRows({ settings }: Source, json: string): ArtistRow[] {
-  const found: Columns | { id: null } = JSON.parse(json);
-  if (!found.id) return [];
+function toRows({ settings }: Source, found: Columns | undefined): ArtistRow[] {
+  if (!found) return [];
   return found.id.map((id, at) => ({
     id,
     stageName: found.stageName[at],
@@ -54,7 +55,7 @@ function toRows({ settings }: Source, json: string): ArtistRow[] {
     heightCm: found.heightCm[at],
     languages: found.languages[at],
     skills: found.skills[at],
-    creditTexts: textsOf(found.credits?.[at] ?? []),
+    creditCodes: [],
     experience: found.experience[at],
     point: coarsePoint({ lat: found.lat[at], lng: found.lng[at] }, settings.artistPointDecimals),
     hasReel: found.hasReel[at],
@@ -64,11 +65,16 @@ function toRows({ settings }: Source, json: string): ArtistRow[] {
   }));
 }
 
-export async function readVisible(source: Source, ids: string[]): Promise<ArtistRow[]> {
-  return toRows(
-    source,
-    await readColumns(source, sql`id = any(${sql.param(ids)})`, sql`json_agg(credits)`),
-  );
+export async function readVisible(source: Source, ids: string[], lexicon: CreditLexicon) {
+  const which = sql`id = any(${sql.param(ids)})`;
+  const found = await readColumns(source, which, sql`array_agg(credits::text)`);
+  const rows = toRows(source, found);
+  const pause = pacer();
+  for (const [at, credits] of (found?.credits ?? []).entries()) {
+    await pause();
+    rows[at].creditCodes = await lexicon.codesOfAll(JSON.parse(credits), pause);
+  }
+  return rows;
 }
 
 async function describeFile({ db }: Source) {
@@ -124,16 +130,17 @@ export async function readAllCredits(
   lists.endList();
   async function read(which: SQL) {
     signal.throwIfAborted();
-    const [{ found }] = await queryRows<{ found: [string, Credit[]][] | null }>(
+    const found = await queryRows<{ id: string; credits: string }>(
       source.db,
-      sql`select json_agg(json_build_array(id, credits)) as found
-          from artists where visible and credits <> '[]' and ${which}`,
+      sql`select id, credits::text from artists where visible and credits <> '[]' and ${which}`,
     );
-    for (const [id, credits] of found ?? []) {
+    const pause = pacer();
+    for (const { id, credits } of found) {
       const slot = table.slotOf(id) ?? slotCount;
       if (slot >= slotCount) continue;
       listOf[slot] = lists.size;
-      table.appendCredits(textsOf(credits), lists);
+      lists.append(await table.dictionaries.credit.codesOfAll(JSON.parse(credits), pause));
+      await pause();
     }
   }
   // One read at a time leaves room for searches.

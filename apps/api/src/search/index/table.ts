@@ -19,8 +19,8 @@ export interface ArtistRow {
   heightCm: number | null;
   languages: string[];
   skills: string[];
-  /** The titles and roles of their credits. */
-  creditTexts: string[];
+  /** The words of their credits, as the table's `CreditLexicon` numbers them. */
+  creditCodes: number[];
   experience: string;
   point: Geo;
   hasReel: boolean;
@@ -197,14 +197,7 @@ export class ArtistTable {
       lists.name.push(dictionaries.name.add(word));
     }
     lists.name.endList();
-    this.appendCredits(row.creditTexts, lists.credit);
-  }
-
-  appendCredits(texts: readonly string[], lists: CodeLists) {
-    for (const text of texts) {
-      for (const code of this.dictionaries.credit.codesOf(text)) lists.push(code);
-    }
-    lists.endList();
+    lists.credit.append(row.creditCodes);
   }
 
   /** By place to about 5 km, then by main category and gender, so that matches share blocks. */
@@ -240,7 +233,7 @@ export class ArtistTable {
     const sortedLists: Record<FieldName, Lists> = sorted.lists;
     for (const field of FIELDS) {
       await breathe();
-      sortedLists[field] = this.lists[field].pick(order);
+      sortedLists[field] = await this.lists[field].pick(order);
     }
     sorted.size = order.length;
     sorted.slots = new Uint32Array(this.slots.length);
