@@ -4,27 +4,37 @@ import { maskContacts } from '../../artists/mask-contacts';
 import type { Pause } from '../../pacing';
 import { phraseOf, wordsOf } from '../../text/words';
 
+/** A Map that grows copies itself in one step, which past 250,000 texts is over a turn's time. */
+const SHARDS = 64;
+
 /** Numbers each distinct text. */
 export class Dictionary {
   readonly texts: string[] = [];
-  private readonly codes = new Map<string, number>();
+  private readonly shards = Array.from({ length: SHARDS }, () => new Map<string, number>());
 
   constructor(private readonly onAdd?: (text: string, code: number) => void) {}
 
+  private shardOf(text: string) {
+    const { length } = text;
+    const mixed = text.charCodeAt(length - 1) * 7 + text.charCodeAt(length >> 1) * 3 + length;
+    return this.shards[mixed & (SHARDS - 1)];
+  }
+
   find(text: string) {
-    return this.codes.get(text);
+    return this.shardOf(text).get(text);
   }
 
   /** The codes of those texts that are known. */
   findAll(texts: readonly string[]) {
-    return texts.flatMap((text) => this.codes.get(text) ?? []);
+    return texts.flatMap((text) => this.find(text) ?? []);
   }
 
   add(text: string): number {
-    const known = this.codes.get(text);
+    const shard = this.shardOf(text);
+    const known = shard.get(text);
     if (known !== undefined) return known;
     const code = this.texts.push(text) - 1;
-    this.codes.set(text, code);
+    shard.set(text, code);
     this.onAdd?.(text, code);
     return code;
   }

@@ -1,11 +1,13 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import type { Geo } from '@callboard/contract';
 import { maskContacts } from '../../artists/mask-contacts';
+import { inSlices } from '../../pacing';
 import { wordsOf } from '../../text/words';
 import { pick, withRoom, type Column } from './columns';
 import { CreditLexicon, Dictionary, keysOfName, Lexicon, SkillLexicon } from './dictionary';
 import { Ids } from './ids';
 import { CodeLists, SharedLists, type Lists } from './lists';
+import { sortByKey } from './radix-sort';
 import { firstSlot } from './selection';
 import { chordOf, curvePosition, toVector, type Vector } from './sphere';
 
@@ -208,22 +210,22 @@ export class ArtistTable {
     return (this.columns.curve[slot] & ~KIND_BITS) | (kind & KIND_BITS);
   }
 
-  private currentSlotsByPlace() {
-    // Each 64-bit number holds an order above its slot, so the native sort orders both.
-    const halves = new Uint32Array(2 * this.size);
+  private async currentSlotsByPlace() {
+    const [current, orders] = [new Uint32Array(this.size), new Uint32Array(this.size)];
     let count = 0;
-    for (const stored of this.slots) {
-      if (stored === 0) continue;
-      halves[2 * count] = stored - 1;
-      halves[2 * count++ + 1] = this.orderOf(stored - 1);
-    }
-    new BigUint64Array(halves.buffer, 0, count).sort();
-    return new Uint32Array(count).map((_, place) => halves[2 * place]);
+    await inSlices(this.size, (from, to) => {
+      for (let slot = from; slot < to; slot++) {
+        if (this.slots[this.columns.id[slot]] !== slot + 1) continue;
+        current[count++] = slot;
+        orders[slot] = this.orderOf(slot);
+      }
+    });
+    return sortByKey(current.subarray(0, count), orders);
   }
 
   /** A copy without outdated slots and with neighbours together. Don't append meanwhile. */
   async sortedByPlace(): Promise<ArtistTable> {
-    const order = this.currentSlotsByPlace();
+    const order = await this.currentSlotsByPlace();
     const sorted = new ArtistTable(this.dictionaries);
     const [from, to]: Record<string, Column>[] = [this.columns, sorted.columns];
     for (const name in from) {
