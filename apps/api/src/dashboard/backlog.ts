@@ -11,7 +11,7 @@ import { SOURCES, type TextKind } from './finder-sources';
 type Kind = typeof dashboardBacklog.$inferSelect.kind;
 
 /** Few enough that other requests get their turn on the embedded database. */
-const BATCH = 250;
+const BATCH = 100;
 const LOCK = 0xda5b;
 const PEOPLE: Kind[] = ['person', 'cast'];
 const TEXTS: TextKind[] = FINDER_KINDS.filter((kind) => kind !== 'person');

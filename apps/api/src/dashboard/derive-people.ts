@@ -7,7 +7,7 @@ import { queryRows } from '../db/database';
 import { artists, calls, candidates, sortKeys } from '../db/schema';
 import { among } from '../records';
 import { phraseOf } from '../text/words';
-import { insertMany, replaceEntries } from './derived-rows';
+import { insertMany, replaceEntries, unindexed } from './derived-rows';
 import { CALL_PLACE } from './pipeline-rows';
 
 const SORT_NAME_CHARACTERS = 100;
@@ -15,7 +15,7 @@ const SORT_NAME_CHARACTERS = 100;
 /** Makes these artists' sort keys and finder entries anew. */
 export async function derivePeople({ db, settings }: Core, recruiterId: string, ids: string[]) {
   const theirs = (table: typeof candidates | typeof sortKeys) =>
-    and(eq(table.recruiterId, recruiterId), among(table.artistId, ids));
+    and(unindexed(eq(table.recruiterId, recruiterId)), among(table.artistId, ids));
   const visible = await db
     .select({ id: artists.id, name: artists.stageName, lat: artists.lat, lng: artists.lng })
     .from(artists)
@@ -51,7 +51,7 @@ export async function derivePeople({ db, settings }: Core, recruiterId: string, 
   const met = await queryRows<{ id: string; at: string }>(
     db,
     sql`select artist_id as id, max(at) as at from encounters
-      where recruiter_id = ${recruiterId} and ${among(sql`artist_id`, ids)} group by artist_id`,
+      where ${unindexed(sql`recruiter_id = ${recruiterId}`)} and ${among(sql`artist_id`, ids)} group by artist_id`,
   );
   const entries = met.map((person) => ({ ...person, text: people.get(person.id)?.name ?? '' }));
   await replaceEntries(db, recruiterId, 'person', ids, entries);

@@ -1,11 +1,17 @@
 import type { FinderKind } from '@callboard/contract';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
 import { finderEntries } from '../db/schema';
 import { wordsOf } from '../text/words';
 import { among } from '../records';
+
+/**
+ * Keeps a condition out of the choice of index. Until a bulk load has been analysed, the planner
+ * takes a recruiter to have a few rows, and would read all of theirs for each batch of ids.
+ */
+export const unindexed = (condition: SQL | undefined) => sql`(${condition}) is true`;
 
 /** Sends the rows as one JSON value, which is several times faster than a parameter a cell. */
 export async function insertMany(db: Db, table: PgTable, rows: Record<string, unknown>[]) {
@@ -32,8 +38,7 @@ export async function replaceEntries(
     .where(
       and(
         among(finderEntries.refId, ids),
-        eq(finderEntries.kind, kind),
-        eq(finderEntries.recruiterId, recruiterId),
+        unindexed(and(eq(finderEntries.kind, kind), eq(finderEntries.recruiterId, recruiterId))),
       ),
     );
   const entries = sources.map(({ id, at, text, artistId }) => {

@@ -2,7 +2,7 @@ import { NEED_KINDS, type Need, type NeedsQuery } from '@callboard/contract';
 import { sql } from 'drizzle-orm';
 import { readCards, withArtists } from '../artists/cards';
 import type { Core } from '../core';
-import { queryRows } from '../db/database';
+import { preparedRow } from '../db/database';
 import { offsetOf } from '../http/routes';
 import { inUtc, matching, type Viewer } from '../records';
 import { outsideArchive } from '../casting/status';
@@ -37,8 +37,9 @@ interface Found {
 
 /** The caller has caught up with time. */
 export async function listNeeds(core: Core, viewer: Viewer, query: NeedsQuery) {
-  const [found] = await queryRows<Found>(
+  const found = await preparedRow<Found>(
     core.db,
+    query.kind ? 'needs_of_kind' : 'needs',
     sql`with queue as materialized (${queueOf(viewer.recruiterId)}),
       page as (
         select *, ${urgency} as urgency from queue where ${matching(sql`kind`, query.kind) ?? sql`true`}

@@ -3,7 +3,7 @@ import { and, count, eq, sql, type Column, type SQL, type Table } from 'drizzle-
 import { DateTime } from 'luxon';
 import { withArtists } from '../artists/cards';
 import type { Core } from '../core';
-import { queryRows, type Db } from '../db/database';
+import { preparedRow, queryRows, type Db } from '../db/database';
 import {
   applications,
   calls,
@@ -102,8 +102,9 @@ async function readFigures({ db, now }: Core, recruiterId: string, zone: string)
     today.plus({ days: day + 1 - CHART_DAYS }).startOf('day'),
   );
   const bounds = midnights.map((midnight) => midnight.toJSDate().toISOString());
-  const [{ days, replies, ...figures }] = await queryRows<Figures>(
+  const { days, replies, ...figures } = await preparedRow<Figures>(
     db,
+    'dashboard_figures',
     sql`select exists (select from projects where recruiter_id = ${recruiterId}) as "hasProjects",
         ${countsOf(recruiterId)} as counts,
         (select json_agg((select count(*) from applications where recruiter_id = ${recruiterId}

@@ -1,4 +1,4 @@
-import { DrizzleQueryError, type SQL } from 'drizzle-orm';
+import { DrizzleQueryError, sql, type SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 interface RowsResult extends PgQueryResultHKT {
@@ -28,6 +28,12 @@ export const patient = (db: Db) => db.withoutLimits ?? db;
 /** Runs raw SQL. Timestamps come back as PostgreSQL's text; pass them through `toInstant`. */
 export async function queryRows<Row>(db: Db, query: SQL): Promise<Row[]> {
   return (await db.execute(query)).rows as Row[];
+}
+
+/** The one row of a query that is dear to plan. Each `name` must always come with the same text. */
+export async function preparedRow<Row>(db: Db, name: string, query: SQL): Promise<Row> {
+  const statement = db.select({ row: sql<Row>`to_json(found)` }).from(sql`(${query}) as found`);
+  return (await statement.prepare(name).execute())[0].row;
 }
 
 export interface DatabaseFault {
