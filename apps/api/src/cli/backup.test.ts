@@ -11,7 +11,7 @@ import { aBulkyArtist, PROFILE } from '../testing/fixtures';
 import { storedFiles, upload } from '../testing/media-files';
 import { runCli, startCli } from '../testing/processes';
 import { signUpAt } from '../testing/recruiter';
-import { scratchFolder, scratchServer } from '../testing/scratch';
+import { scratchDataDir, scratchFolder, scratchServer } from '../testing/scratch';
 
 async function killOnceThere(file, args, env) {
   const command = startCli(args, env);
@@ -23,7 +23,7 @@ test.skipIf(TEST_SERVER)(
   'backs up a running server, and survives kills',
   { timeout: 240_000 },
   async () => {
-    const [original, restored] = [{ DATA_DIR: scratchFolder() }, { DATA_DIR: scratchFolder() }];
+    const [original, restored] = [{ DATA_DIR: scratchDataDir() }, { DATA_DIR: scratchFolder() }];
     const shelf = scratchFolder();
     const backup = path.join(shelf, 'backup.tgz');
     const server = await scratchServer(original);

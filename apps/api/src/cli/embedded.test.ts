@@ -10,7 +10,7 @@ import { openEventStream } from '../testing/event-stream';
 import { anArtist, PASSWORD } from '../testing/fixtures';
 import { runCli, startCli } from '../testing/processes';
 import { signUpAt } from '../testing/recruiter';
-import { scratchFolder, scratchServer } from '../testing/scratch';
+import { scratchDataDir, scratchFolder, scratchServer } from '../testing/scratch';
 
 describe.skipIf(TEST_SERVER)('the command line on the embedded database', () => {
   test('explains itself, and a bad setting in one line', async () => {
@@ -59,7 +59,7 @@ describe.skipIf(TEST_SERVER)('the command line on the embedded database', () => 
   }, 240_000);
 
   test('refuses a second process, and drains on SIGTERM', async () => {
-    const original = scratchFolder();
+    const original = scratchDataDir();
     const server = await scratchServer({ DATA_DIR: original });
     expect((await server.anonymous.get('/health')).body.demo).toBeNull();
     const recruiter = await signUpAt(server.url);
@@ -88,7 +88,7 @@ describe.skipIf(TEST_SERVER)('the command line on the embedded database', () => 
 
     const { port } = new URL(next.origin);
     expect(
-      await runCli(['serve'], { DATA_DIR: scratchFolder(), PORT: port, LOG_LEVEL: 'silent' }),
+      await runCli(['serve'], { DATA_DIR: scratchDataDir(), PORT: port, LOG_LEVEL: 'silent' }),
     ).toEqual({
       code: 1,
       output: `callboard: Port ${port} is already in use. Set PORT to another.\n`,

@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { packageFile } from '../paths';
 import { apiForFile } from '../testing/api-for-file';
+import { TEST_SERVER } from '../testing/databases';
 import { anArtist } from '../testing/fixtures';
 import {
   asForm,
@@ -95,7 +96,6 @@ test.each([
   expect(await storedFiles(settings)).toEqual(before);
 });
 
-describe.runIf(HAS_FFMPEG)('with ffmpeg', () => {
   const ffmpeg = (cwd: string, options: string) =>
     execFileSync('ffmpeg', ['-v', 'error', ...options.split(' ')], { cwd, stdio: 'pipe' });
 
@@ -122,7 +122,7 @@ describe.runIf(HAS_FFMPEG)('with ffmpeg', () => {
     { codec_name: 'aac', profile: 'LC' },
   ];
 
-  test("a reel's own poster is upright, and lives and dies with the reel", async () => {
+  test.runIf(HAS_FFMPEG)("a reel's own poster is upright, and lives and dies with the reel", async () => {
     const { stored, thumbUrl, artist } = await asReel(IPHONE);
     expect(await streamsOf(stored)).toMatchObject(PLAYABLE);
     expect(await colourError(await download(thumbUrl), TURNED_QUARTERS)).toBeLessThan(8);
@@ -133,6 +133,8 @@ describe.runIf(HAS_FFMPEG)('with ffmpeg', () => {
     expect((await storedFiles(settings)).join()).not.toContain(artist.reels[0].path);
   });
 
+// Conversion does not touch the database, so the run on a server does not repeat it.
+describe.runIf(HAS_FFMPEG && !TEST_SERVER)('with ffmpeg', () => {
   test.each([
     ['WebM', '-c:v libvpx-vp9 -pix_fmt yuv420p -c:a libopus -f webm'],
     ['10-bit 4:2:2 H.264', '-c:v libx264 -pix_fmt yuv422p10le -f mp4'],

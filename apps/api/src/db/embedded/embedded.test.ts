@@ -8,7 +8,7 @@ import { createLog } from '../../log';
 import { openTestDatabase, TEST_SERVER } from '../../testing/databases';
 import { aBulkyArtist } from '../../testing/fixtures';
 import { signUpAt } from '../../testing/recruiter';
-import { scratchFolder, scratchServer } from '../../testing/scratch';
+import { scratchDataDir, scratchFolder, scratchServer } from '../../testing/scratch';
 import { canMountDisk, smallDisk } from '../../testing/small-disk';
 import { queryRows } from '../database';
 import { openEmbedded } from '.';
@@ -48,7 +48,7 @@ describe.skipIf(TEST_SERVER)('the embedded database', () => {
   });
 
   test('keeps its log small and reuses the room of old rows, however much is written', async () => {
-    const folder = scratchFolder();
+    const folder = scratchDataDir();
     const { db, close } = await openEmbedded(folder, log);
     onTestFinished(close);
     const pages = () => queryRows(db, sql`select pg_relation_size('filler') / 8192 as pages`);
@@ -70,7 +70,7 @@ describe.skipIf(TEST_SERVER)('the embedded database', () => {
   });
 
   test('flushes each commit to disk', async () => {
-    const folder = scratchFolder();
+    const folder = scratchDataDir();
     const [spy, FLUSHES] = ['spy.cjs', 'flushes'].map((name) => path.join(folder, name));
     await writeFile(spy, NOTE_FLUSHES);
     const env = { DATA_DIR: folder, NODE_OPTIONS: `--require ${spy}`, FLUSHES };
@@ -85,7 +85,7 @@ describe.skipIf(TEST_SERVER)('the embedded database', () => {
   test.runIf(canMountDisk())('says that the disk is full, and recovers with room', async () => {
     const disk = await smallDisk(200, scratchFolder());
     onTestFinished(disk.remove);
-    const server = await scratchServer({ DATA_DIR: disk.path });
+    const server = await scratchServer({ DATA_DIR: scratchDataDir(disk.path) });
     const recruiter = await signUpAt(server.url);
     const acknowledged = [];
     async function write() {
