@@ -22,7 +22,7 @@ interface Naming {
 export function chargeNamedArtists(app: FastifyInstance, db: Db, quota: CardQuota) {
   async function charge({ recruiterId, body }: FastifyRequest) {
     const named: Naming = Object(body);
- const artistIds = [named.artistId ?? [], named.artistIds ?? []].flat();
+    const artistIds = [named.artistId ?? [], named.artistIds ?? []].flat();
     if (artistIds.length === 0) return;
     const isOwn = sql`artist_id = artists.id and recruiter_id = ${recruiterId}`;
     const [{ strangers }] = await queryRows<{ strangers: number }>(

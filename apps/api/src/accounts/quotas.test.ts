@@ -66,7 +66,9 @@ describe('cards', () => {
     }
     const known = { artistIds: [applicant, written, guessed[0]], body: 'Hi' };
     expect((await recruiter.post('/messages/bulk', known)).status).toBe(200);
-    expect((await recruiter.post('/dashboard/history', { artistIds: [stranger] })).status).toBe(200);
+    expect((await recruiter.post('/dashboard/history', { artistIds: [stranger] })).status).toBe(
+      200,
+    );
   });
 
   const process = (cardsPerDay) =>

@@ -66,7 +66,10 @@ export const dashboardRoutes: Routes = async (app, { context }) => {
 
   app.post(
     '/dashboard/history',
-    { config: { showsNoCards: true }, schema: { body: historyInput, response: { 200: artistHistories } } },
+    {
+      config: { showsNoCards: true },
+      schema: { body: historyInput, response: { 200: artistHistories } },
+    },
     ({ recruiterId, body }) => readStandings(db, recruiterId, body.artistIds),
   );
 

@@ -96,33 +96,35 @@ test.each([
   expect(await storedFiles(settings)).toEqual(before);
 });
 
-  const ffmpeg = (cwd: string, options: string) =>
-    execFileSync('ffmpeg', ['-v', 'error', ...options.split(' ')], { cwd, stdio: 'pipe' });
+const ffmpeg = (cwd: string, options: string) =>
+  execFileSync('ffmpeg', ['-v', 'error', ...options.split(' ')], { cwd, stdio: 'pipe' });
 
-  /** Two seconds of a still and a tone, with a location. */
-  async function record(options: string, still?: Buffer, seconds = 2) {
-    const folder = scratchFolder();
-    await writeFile(path.join(folder, 'still.png'), still ?? (await quarters().png().toBuffer()));
-    const inputs = `-loop 1 -framerate 25 -i still.png -f lavfi -i sine -t ${seconds}`;
-    ffmpeg(folder, `${inputs} -metadata location=+19.0800+072.8800/ ${options} made`);
-    return readFile(path.join(folder, 'made'));
-  }
+/** Two seconds of a still and a tone, with a location. */
+async function record(options: string, still?: Buffer, seconds = 2) {
+  const folder = scratchFolder();
+  await writeFile(path.join(folder, 'still.png'), still ?? (await quarters().png().toBuffer()));
+  const inputs = `-loop 1 -framerate 25 -i still.png -f lavfi -i sine -t ${seconds}`;
+  ffmpeg(folder, `${inputs} -metadata location=+19.0800+072.8800/ ${options} made`);
+  return readFile(path.join(folder, 'made'));
+}
 
-  /** The streams as ffprobe sees them, once every frame has decoded without an error. */
-  async function streamsOf(video: Buffer) {
-    const folder = scratchFolder();
-    await writeFile(path.join(folder, 'video'), video);
-    ffmpeg(folder, '-xerror -i video -f null -');
-    const options = '-v error -of json -show_streams video'.split(' ');
-    return JSON.parse(execFileSync('ffprobe', options, { cwd: folder }).toString()).streams;
-  }
+/** The streams as ffprobe sees them, once every frame has decoded without an error. */
+async function streamsOf(video: Buffer) {
+  const folder = scratchFolder();
+  await writeFile(path.join(folder, 'video'), video);
+  ffmpeg(folder, '-xerror -i video -f null -');
+  const options = '-v error -of json -show_streams video'.split(' ');
+  return JSON.parse(execFileSync('ffprobe', options, { cwd: folder }).toString()).streams;
+}
 
-  const PLAYABLE = [
-    { codec_name: 'h264', pix_fmt: 'yuv420p', profile: 'High' },
-    { codec_name: 'aac', profile: 'LC' },
-  ];
+const PLAYABLE = [
+  { codec_name: 'h264', pix_fmt: 'yuv420p', profile: 'High' },
+  { codec_name: 'aac', profile: 'LC' },
+];
 
-  test.runIf(HAS_FFMPEG)("a reel's own poster is upright, and lives and dies with the reel", async () => {
+test.runIf(HAS_FFMPEG)(
+  "a reel's own poster is upright, and lives and dies with the reel",
+  async () => {
     const { stored, thumbUrl, artist } = await asReel(IPHONE);
     expect(await streamsOf(stored)).toMatchObject(PLAYABLE);
     expect(await colourError(await download(thumbUrl), TURNED_QUARTERS)).toBeLessThan(8);
@@ -131,7 +133,8 @@ test.each([
     expect(await statusOf(thumbUrl)).toBe(404);
     await api.artistApp.delete(`/artist-app/artists/${artist.id}`);
     expect((await storedFiles(settings)).join()).not.toContain(artist.reels[0].path);
-  });
+  },
+);
 
 // Conversion does not touch the database, so the run on a server does not repeat it.
 describe.runIf(HAS_FFMPEG && !TEST_SERVER)('with ffmpeg', () => {

@@ -244,9 +244,14 @@ test('the words of replaced credits do not pile up in the index', async () => {
   for (let round = 0; round < 8; round++) {
     const title = (place) => [...'abcdefghijklmnopqrst'].map((end) => `r${round}x${place}${end}`);
     const credits = Array.from({ length: 500 }, (_, place) => credit(title(place).join(' ')));
-    await api.artistApp.put('/artist-app/artists', { artists: [anArtist({ id: 'busy', credits })] });
+    await api.artistApp.put('/artist-app/artists', {
+      artists: [anArtist({ id: 'busy', credits })],
+    });
   }
-  expect([await ids({ credit: 'r7x499t' }), await ids({ credit: 'r6x499t' })]).toEqual([['busy'], []]);
+  expect([await ids({ credit: 'r7x499t' }), await ids({ credit: 'r6x499t' })]).toEqual([
+    ['busy'],
+    [],
+  ]);
   const { texts } = api.context.search.index().table.dictionaries.credit;
   expect(texts.length).toBeLessThan(6 * 10_000);
 });

@@ -39,7 +39,10 @@ export const slotRoutes: Routes = async (app, { context }) => {
 
   app.post(
     '/audition-days/preview',
-    { config: { showsNoCards: true }, schema: { body: auditionDayInput, response: { 200: auditionDayPlan } } },
+    {
+      config: { showsNoCards: true },
+      schema: { body: auditionDayInput, response: { 200: auditionDayPlan } },
+    },
     ({ recruiterId, body }) => planAuditionDay(context.db, recruiterId, body, context.now()),
   );
 

@@ -72,11 +72,12 @@ export class CodeLists {
     picked.starts = new Uint32Array(roomFor(slots.length));
     picked.codes = new Uint32Array(roomFor(this.open));
     await inSlices(slots.length, (from, to) => {
- for (let place = from; place < to; place++) {
-      const end = starts[slots[place] + 1];
-      for (let at = starts[slots[place]]; at < end; at++) picked.codes[picked.open++] = codes[at];
-      picked.starts[++picked.size] = picked.open;
-    }});
+      for (let place = from; place < to; place++) {
+        const end = starts[slots[place] + 1];
+        for (let at = starts[slots[place]]; at < end; at++) picked.codes[picked.open++] = codes[at];
+        picked.starts[++picked.size] = picked.open;
+      }
+    });
     return picked;
   }
 }
