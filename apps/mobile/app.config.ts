@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 
 const APP_ID = process.env.APP_ID ?? 'app.callboard.recruiter';
 const BLACK = '#000000';
@@ -10,7 +11,7 @@ const config: ExpoConfig = {
   name: 'Callboard',
   slug: 'callboard',
   scheme: 'callboard',
-  version: '0.1.0',
+  version,
   icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'dark',

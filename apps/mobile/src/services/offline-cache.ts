@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
-import Constants from 'expo-constants';
 import { isNotFound } from '@/lib/api-error';
 import { onSessionEnd, useSession } from '@/stores/session';
+import { version } from '../../package.json';
 import { eraseStored, ownerOf } from './account-storage';
 import { clearPhotoCache } from './photo-cache';
 import type { OfflineShelf } from './query-client';
@@ -18,7 +18,7 @@ const SAVE_DELAY_MS = 250;
 type Entry = [queryKey: QueryKey, updatedAt: number, data: unknown];
 
 /** Another version of the app may not understand these replies. */
-const prefixOf = (token: string) => `${PREFIX}${Constants.expoConfig?.version}.${ownerOf(token)}.`;
+const prefixOf = (token: string) => `${PREFIX}${version}.${ownerOf(token)}.`;
 const keyOf = (token: string, shelf: OfflineShelf) => prefixOf(token) + shelf;
 
 onSessionEnd(() => {
