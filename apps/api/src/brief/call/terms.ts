@@ -61,6 +61,16 @@ function kindOf(before: string, { label }: Statement): Kind | undefined {
   return nearest.end >= 0 ? nearest.kind : label === 'dates' ? 'work' : undefined;
 }
 
+/**
+ * V8 compiles chrono's patterns on their first two uses, for Latin-1 text and again for wider text.
+ * That would hold up every request for as long as the first breakdown takes.
+ */
+export function compileDatePatterns() {
+  for (const reader of [en.GB, en.casual]) {
+    for (const text of ['3 May', '3 May', '3 May ₹', '3 May ₹']) reader.parse(`Shoot on ${text}`);
+  }
+}
+
 const datedIn = new WeakMap<Statement, Dated[]>();
 
 function datesIn(statement: Statement, now: Date): Dated[] {
