@@ -41,7 +41,7 @@ test.describe('an audition day', () => {
     );
     await expectAccessible(page);
     await button('Propose 6 slots').click();
-    await expect(alert('6 booked, 1 with no time left')).toBeVisible();
+    await expect(alert('6 scheduled, 1 with no time left')).toBeVisible();
     for (const { id } of await listed('/slots')) await artists.answerSlot(id, 'confirmed');
 
     await api.setTime(`${tomorrow}T12:05:00Z`);

@@ -61,7 +61,7 @@ export function AuditionDaySheet({ artists: selected, callId, onClose, onBooked 
     },
     onError: () => void preview.refetch(),
     onSuccess: (outcome) => {
-      reportOutcome(outcome, artists, 'booked');
+      reportOutcome(outcome, artists, 'scheduled');
       onClose();
       onBooked();
     },

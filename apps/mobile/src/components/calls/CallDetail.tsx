@@ -5,6 +5,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import Star from 'lucide-react-native/icons/star';
+import Users from 'lucide-react-native/icons/users';
 import Video from 'lucide-react-native/icons/video';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -32,6 +33,7 @@ const STATUS_NOTES = {
 function People({ call: { id, projectId, status, applicationCount } }: { call: CastingCall }) {
   return (
     <Card className="py-1">
+      <LinkRow icon={Users} label="Pipeline" href={`/pipeline?callId=${id}`} />
       {status !== 'draft' && (
         <LinkRow
           icon={Inbox}

@@ -24,6 +24,6 @@ test('a funnel’s figure opens its people, who can be booked for an audition da
   await tap('Book an audition day');
   await screen.findByText('10:25 AM');
   await tap('Propose 2 slots');
-  await screen.findByText('2 booked');
+  await screen.findByText('2 scheduled');
   expect(await screen.findByRole('radio', { name: 'Auditions, 2' })).toBeOnTheScreen();
 });
