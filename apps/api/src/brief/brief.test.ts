@@ -18,6 +18,12 @@ describe.each(Object.entries(BRIEFS))('%s', (_kind, briefs) => {
   });
 });
 
+test('a head count brings in nobody whose age the next could be', async () => {
+  const text = '1. TARA - female, 20-25\n2. DANCERS (4 needed) - any gender, 20-30';
+  const { roles } = (await recruiter.post('/breakdowns/read', { text })).body;
+  expect(roles[1].params).toMatchObject({ ageMin: 20, ageMax: 30 });
+});
+
 test('a full reading carries the city behind its point', async () => {
   expect(await read('female kathak dancer 20-30 near Pune, speaks Marathi')).toMatchObject({
     params: {

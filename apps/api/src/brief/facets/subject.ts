@@ -5,7 +5,7 @@ import type { Finding } from './finding';
 
 const PLAYS_PARTS = ['actor', 'model', 'voice-artist'];
 const BRINGS_IN_ANOTHER = holds(
-  `(?:the|our|my|her|his|their|an?|\\d+) (?!(?:ideal |right |successful |chosen )?(?:${PEOPLE})|(?:fe)?male|wom[ae]n|m[ae]n|guy|girl|lady|boy|young|age|min|years?|yrs?|ft|cm|to|and|or)[a-z]+`,
+  `(?:the|our|my|her|his|their|an?|\\d+) (?!(?:ideal |right |successful |chosen )?(?:${PEOPLE})|(?:fe)?male|wom[ae]n|m[ae]n|guy|girl|lady|boy|young|age|min|years?|yrs?|ft|cm|to|and|or|needed|required|wanted|openings?|positions?|spots?)[a-z]+`,
 );
 const OTHER_PEOPLE = holds(
   `${CHILD}|\\d{3,} [a-z]{3,}|staff|employees|delegates|people|cast|audiences?|class|group|band|couples?|famil(?:y|ies)|crowd|students?|team|guests?|bride|clients?|members|models?|dancers?|singers?|actors?|artists?`,

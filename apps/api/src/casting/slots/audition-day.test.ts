@@ -40,6 +40,16 @@ describe('booking a day', () => {
     ]);
   });
 
+  test('a callback is booked once, also while the first audition is still to come', async () => {
+    const { me, call, ids } = await casting([{}]);
+    await proposeSlot(me, call.id, ids[0], { start: at('10:00') });
+    await me.patch(`/pipeline/${call.id}:${ids[0]}`, { stage: 'callback' });
+    const day = { ...aSlot({ start: at('15:00') }), callId: call.id, artistIds: ids, gapMin: 0 };
+    const book = async () => (await me.post('/audition-days', day)).body.results[0];
+    expect(await book()).toMatchObject({ ok: true, start: at('15:00') });
+    expect(await book()).toMatchObject({ ok: false, code: 'already_booked' });
+  });
+
   test('steps around held slots, skips who cannot come, and books what was previewed once', async () => {
     const { me, call, ids, read } = await casting([{}, {}, {}, {}, {}]);
     await proposeSlot(me, call.id, ids[1], { start: at('10:30'), durationMin: 240 });

@@ -5,7 +5,7 @@ import {
   type AuditionDayInput,
   type AuditionDayPlan,
 } from '@callboard/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { slots } from '../../db/schema';
 import { conflict, invalid } from '../../http/errors';
@@ -17,6 +17,10 @@ import { checkStart, proposeSlots } from './rules';
 import { slotIsToCome } from '../status';
 
 const MINUTE_MS = 60_000;
+
+/** A first audition that is still to come does not stand in the way of the callback. */
+const PRECEDES_CALLBACK = sql`exists (select from candidates
+  where id = candidate_id(slots.call_id, slots.artist_id) and stage = 'callback' and since > slots.created_at)`;
 
 export const planChanged = () =>
   conflict('plan_changed', 'Your schedule has changed. Check the new times, then send again.');
@@ -56,6 +60,7 @@ export async function planAuditionDay(
       among(slots.artistId, artistIds),
       eq(slots.type, type),
       slotIsToCome,
+      not(PRECEDES_CALLBACK),
     ),
   );
   const free = [...visible.keys()].filter((id) => !holding.some(({ artistId }) => artistId === id));

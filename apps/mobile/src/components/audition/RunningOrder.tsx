@@ -9,7 +9,7 @@ import { formatDay, formatTime, plural } from '@/lib/format';
 import type { Recipient } from '@/stores/contact';
 
 const LEFT_OUT: Record<string, string> = {
-  already_booked: 'Already booked',
+  already_booked: 'Has a slot already',
   no_time_left: 'No time left',
   not_found: 'Unavailable',
 };

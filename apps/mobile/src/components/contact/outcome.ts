@@ -10,7 +10,7 @@ const REASONS: Partial<Record<string, string>> = {
   call_closed: 'not up for this closed call',
   call_not_published: 'not up for this draft call',
   already_shortlisted: 'already shortlisted',
-  already_booked: 'already booked',
+  already_booked: 'with a slot already',
   no_time_left: 'with no time left',
   wrong_state: 'not in play for a role',
   openings_full: 'with no opening left',
