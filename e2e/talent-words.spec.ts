@@ -141,6 +141,8 @@ test('filters hide nothing: all or any, half-read numbers, a sort’s radius', a
   await button(page, /^Filters/).click();
   await expect(page.getByRole('radio', { name: 'All of these' })).toBeChecked();
   await button(page, 'Take out Marathi').click();
+  // The chip slides under the finger, where a tap so soon would be the second of a double tap.
+  await page.waitForTimeout(450);
   await button(page, 'or Marathi, 3').click();
   await expect(page.getByRole('radio', { name: 'Any of these' })).toBeChecked();
   await button(page, 'Show 5 artists').click();

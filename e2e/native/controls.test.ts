@@ -15,9 +15,9 @@ describe.for(PLATFORMS)('%s', (platform) => {
     await phone.tap('Schedule');
     await phone.see('Schedule a slot');
     expect(phone.texts()).not.toContain('Monsoon Steps');
-    await phone.tap('Notes');
+    await phone.tap(/^Private note/);
     await phone.showKeyboard();
-    expect(phone.isInSight(await phone.field('Notes'))).toBe(true);
+    expect(phone.isInSight(await phone.field(/^Private note/))).toBe(true);
     expect(phone.isInSight(await phone.control(/^Propose/))).toBe(true);
     await phone.tap('Close');
     await phone.see('Monsoon Steps');

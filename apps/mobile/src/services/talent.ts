@@ -2,7 +2,7 @@ import { printTerm, type Geo, type SearchParams } from '@callboard/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { isNotFound } from '@/lib/api-error';
 import { NoLocation } from '@/lib/talent/no-location';
-import { atCity, fromApiParams, NEAR_ME, tidy, type Search } from '@/lib/talent/search';
+import { fromApiParams, NEAR_ME, tidy, type Search } from '@/lib/talent/search';
 import { searchOfReading } from '@/lib/talent/places';
 import { api } from './api';
 import { calls } from './calls';

@@ -15,7 +15,10 @@ export const LANGUAGE_MODES = ['any', 'all'] as const;
 export const MAX_ROLE_SKILLS = 12;
 export const MAX_DRAFTS = 50;
 
-const skills = z.array(text(1, 80)).max(MAX_ROLE_SKILLS, `Name at most ${MAX_ROLE_SKILLS} skills.`);
+const skills = z
+  .array(z.string().trim())
+  .max(MAX_ROLE_SKILLS, `Name at most ${MAX_ROLE_SKILLS} skills.`)
+  .refine((all) => all.every(({ length }) => length <= 80), 'Keep each skill to 80 characters.');
 const height = wholeNumber(30, 300).nullish();
 const workDate = calendarDate.check(plausibleYear).nullish();
 const draftAge = z.int('Enter an age in years.').min(-999).max(999);

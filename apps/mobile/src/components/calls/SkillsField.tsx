@@ -1,8 +1,9 @@
 import type { RoleInput } from '@callboard/contract';
 import { useState } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { useBound } from '@/components/ui/form';
 import { TextField } from '@/components/ui/TextField';
 import { useSkillNames } from '@/hooks/useBreakdown';
 
@@ -20,28 +21,27 @@ const skillsIn = (text: string) =>
 
 /** Skills between commas. The one being typed is completed from those that artists list. */
 export function SkillsField({ control, name, label }: Props) {
-  const { field, fieldState } = useController({ control, name });
-  const skills = field.value ?? [];
+  const [{ value, onChange, error }, focus] = useBound({ control, name });
+  const skills = Array.isArray(value) ? value : [];
   const [typed, setTyped] = useState('');
   const isTyping = skillsIn(typed).join() === skills.join();
   const unfinished = isTyping ? (typed.split(/[,;、]/).at(-1) ?? '') : '';
   const offered = useSkillNames(unfinished).filter(({ value }) => !skills.includes(value));
-  const problem = fieldState.error;
 
   function type(text: string) {
     setTyped(text);
-    field.onChange(skillsIn(text));
+    onChange(skillsIn(text));
   }
 
   return (
     <View>
       <TextField
-        ref={field.ref}
+        {...focus}
         label={label}
         placeholder="With commas between"
         autoCorrect={false}
         value={isTyping ? typed : skills.join(', ')}
-        error={problem && (problem.message ?? 'Keep each skill under 80 characters.')}
+        error={error}
         onChangeText={type}
       />
       {offered.length > 0 && (
