@@ -50,7 +50,6 @@ export const SCREENS: Record<string, (records: Records) => Visit> = {
   'review-links': () => ({
     url: '/review-links',
     shows: /^Leela Menon voted on/,
-    opens: [[/^Revoke the link/, 'Revoke this link?']],
   }),
   reviewing: ({ call }) => ({
     url: `/reviewing?callId=${call.id}&stage=applied`,

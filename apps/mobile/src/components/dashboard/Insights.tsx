@@ -14,13 +14,15 @@ function Headline({ figure, words, href }: { figure: string; words: string; href
   return (
     <Touchable
       label={`${figure} ${words}`}
-      className="min-h-11 flex-row flex-wrap items-baseline gap-x-2"
+      className="min-h-11 flex-row items-baseline gap-x-2"
       onPress={() => router.push(href)}
     >
       <Text variant="display" role="none" className="text-[28px]">
         {figure}
       </Text>
-      <Text variant="caption">{words}</Text>
+      <Text variant="caption" className="flex-1">
+        {words}
+      </Text>
     </Touchable>
   );
 }
