@@ -84,6 +84,8 @@ test('the feed tells what recruiters did, in order, for 30 days; history stays',
     ['invited', asha, invite.id],
     ['slot_proposed', asha, slot.id],
     ['message_sent', ben, message.id],
+    // The hold marks it viewed, and says no more.
+    ['application_changed', asha, application.id],
     ['slot_cancelled', asha, slot.id],
     ['invite_cancelled', asha, invite.id],
     ['application_changed', asha, application.id],
