@@ -27,7 +27,7 @@ export async function readCast(core: Core, viewer: Viewer, projectId: string): P
     })
     .from(calls)
     .where(eq(calls.projectId, projectId))
-    .orderBy(calls.createdAt, calls.id);
+    .orderBy(desc(calls.createdAt), calls.id);
   const decided = inArray(candidates.stage, ['booked', 'offered', 'hold']);
   const callIds = roles.map(({ callId }) => callId);
   const rows = await readRows(

@@ -68,6 +68,9 @@ const VOTES = sql<PipelineRow['votes']>`(
   select coalesce(json_agg(json_build_object('reviewer', reviewer, 'vote', vote, 'comment', comment)
     order by reviewer_key), '[]') from votes where candidate_id = candidates.id)`;
 
+const DECLINED_SLOT = sql<boolean>`(stage_rank(candidates.stage) between stage_rank('applied') and stage_rank('accepted')
+  and exists (select from slots where ${ofCandidate('slots')} and slots.status = 'declined'))`;
+
 const ofProject = eq(projects.id, candidates.projectId);
 const ofCall = eq(calls.id, candidates.callId);
 
@@ -84,6 +87,7 @@ export async function readRows(core: Core, viewer: Viewer, ids: SQL) {
       backup: candidates.backup,
       clashes: CLASHES,
       knowsOfRole,
+      declinedSlot: DECLINED_SLOT,
       votes: VOTES,
       applicationId: applications.id,
       coverNote: applications.coverNote,

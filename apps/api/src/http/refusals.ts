@@ -11,6 +11,7 @@ const SENTENCES: Record<string, string | undefined> = {
   invite_only: 'This call takes applications only from artists who were invited.',
   call_deleted: 'The call for this slot was deleted.',
   openings_full: 'Every opening is booked. Release someone, or add an opening.',
+  stage_changed: 'Their stage has changed since you looked, so nothing was changed or sent.',
   openings_below_booked: 'More people are booked than that. Release someone first.',
   application_withdrawn: 'This application was withdrawn, so it cannot be changed.',
   application_not_new: 'An application cannot become new again.',

@@ -45,8 +45,9 @@ export const changeCandidates = defineWrite({
   send: ({ rows, change }: CandidatesChange, key) =>
     inDecisionOrder(async (): Promise<CandidateOutcomes> => {
       const ids = rows.map(({ id }) => id);
-      if (ids.length > 1) return pipeline.changeMany({ ...change, ids }, key);
-      await pipeline.change(ids[0], change);
+      const seenStages = change.stage && Object.fromEntries(rows.map((row) => [row.id, row.stage]));
+      if (ids.length > 1) return pipeline.changeMany({ ...change, seenStages, ids }, key);
+      await pipeline.change(ids[0], { ...change, seenStages });
       return { results: [{ id: ids[0], ok: true }] };
     }),
   touches: ({ rows, change }) =>

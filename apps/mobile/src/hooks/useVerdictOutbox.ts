@@ -10,18 +10,20 @@ import { inDecisionOrder } from './useCandidates';
 import { useWrite } from './useWrite';
 import { defineWrite, STANDING } from './write';
 
-const FRESH_MS = 10_000;
-
-async function sendVerdict({ candidateId, applicationId, rating, move, givenAt }: Verdict) {
-  // One that has waited must not overturn what was decided meanwhile.
-  const hasWaited = move && Date.now() - givenAt > FRESH_MS;
-  const isOvertaken = hasWaited && (await pipeline.get(candidateId)).stage !== move.from;
-  const stage = isOvertaken ? undefined : move?.to;
-  if (stage === 'applied' && applicationId) {
+async function sendVerdict({ candidateId, applicationId, rating, move }: Verdict) {
+  if (!move) return pipeline.change(candidateId, { rating });
+  const seenStages = { [candidateId]: move.from };
+  try {
+    if (move.to !== 'applied' || !applicationId)
+      return await pipeline.change(candidateId, { rating, stage: move.to, seenStages });
+    const rated = await pipeline.change(candidateId, { rating, seenStages });
     await applications.change(applicationId, { status: 'viewed' });
+    return rated;
+  } catch (error) {
+    if (!isRefusal(error) || error.code !== 'stage_changed') throw error;
+    // What was decided meanwhile stands, and the verdict is only a rating.
     return pipeline.change(candidateId, { rating });
   }
-  return pipeline.change(candidateId, { rating, stage });
 }
 
 const saveVerdict = defineWrite({

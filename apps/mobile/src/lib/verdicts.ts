@@ -9,7 +9,6 @@ export interface Verdict {
   applicationId: string | null;
   rating: Rating | null;
   move?: { from: Stage; to: Stage };
-  givenAt: number;
 }
 
 const MOVES: Record<Rating, Partial<Record<Stage, Stage>>> = {
@@ -27,7 +26,7 @@ export function stageAfter(row: PipelineRow, rating: Rating) {
 function verdict(row: PipelineRow, rating: Rating | null, from?: Stage, to?: Stage): Verdict {
   const { id: candidateId, applicationId } = row;
   const move = from && to && { from, to };
-  return { id: randomId(), candidateId, applicationId, rating, move, givenAt: Date.now() };
+  return { id: randomId(), candidateId, applicationId, rating, move };
 }
 
 export const verdictOn = (row: PipelineRow, rating: Rating) =>

@@ -73,6 +73,8 @@ export const candidateChange = z
     backup: z.boolean(),
     /** Goes to the artist with the change, with `{name}` and `{role}` filled in. */
     message: text(0, MAX_MESSAGE_LENGTH),
+    /** By candidate id, the stage that the caller saw. One who has moved since is left alone. */
+    seenStages: z.record(candidateId, stage),
   })
   .partial();
 export type CandidateChange = z.infer<typeof candidateChange>;

@@ -78,6 +78,8 @@ export const pipelineRow = standing.extend({
   clashes: z.array(clash),
   /** Whether they applied, or anything has been asked of them. A shortlisting is private. */
   knowsOfRole: z.boolean(),
+  /** They turned a slot down, and are in play with no other. */
+  declinedSlot: z.boolean(),
   activityAt: instant,
   /** How many calls the artist is still up for. */
   roleCount: z.int(),

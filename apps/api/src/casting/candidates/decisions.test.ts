@@ -26,6 +26,37 @@ async function casting(changes = {}, me?) {
   };
 }
 
+test('a decision made on a stage that has since changed is refused, and sends nothing', async () => {
+  const { me, call, row, change, said } = await casting();
+  await artist.apply(call.id, ben);
+  const ids = [asha, ben].map((id) => `${call.id}:${id}`);
+  const seenStages = Object.fromEntries(ids.map((id) => [id, 'applied']));
+  const booking = { stage: 'booked', seenStages };
+  expect((await change(asha, booking)).status).toBe(200);
+  expect((await change(asha, booking)).status).toBe(200);
+
+  const rejection = { stage: 'rejected', rating: 'no', message: 'Sorry.', seenStages };
+  const refused = await change(asha, rejection);
+  expect(refused.status).toBe(409);
+  expect(JSON.stringify(refused.body)).toContain('stage_changed');
+  expect((await me.post('/pipeline/bulk', { ...rejection, ids })).body.results).toEqual([
+    { id: ids[0], ok: false, code: 'stage_changed' },
+    { id: ids[1], ok: true },
+  ]);
+  expect(await row(asha)).toMatchObject({ stage: 'booked', rating: null });
+  expect([await said(asha), await said(ben)]).toEqual([[], ['Sorry.']]);
+  expect((await change(asha, { stage: 'released' })).body.stage).toBe('released');
+});
+
+test("the cast board lists roles in the project's order", async () => {
+  const { me, call, get } = await casting();
+  await publishCall(me, { projectId: call.projectId, title: 'Tea seller' });
+  const { items } = await get(`/calls?projectId=${call.projectId}`);
+  const { roles } = await get(`/projects/${call.projectId}/cast`);
+  expect(roles).toHaveLength(2);
+  expect(roles.map(({ callId }) => callId)).toEqual(items.map(({ id }) => id));
+});
+
 describe('regrets', () => {
   test('reach everyone who knows of the role once, however many and however often asked', async () => {
     const { me, call, get, row, change, regrets, said } = await casting();

@@ -17,7 +17,7 @@ import { among, found, lockRecruiter } from '../../records';
 import { REFUSALS, visibleNames } from '../../records/outcomes';
 import { catchUpWithTime } from '../upkeep';
 
-type Outcome = 'changed' | 'unchanged' | 'not_found' | 'too_long' | 'wrong_state' | 'openings_full';
+type Outcome = 'changed' | 'unchanged' | 'not_found' | 'too_long' | 'wrong_state' | 'openings_full' | 'stage_changed';
 
 const isDone = (outcome: Outcome) => outcome === 'changed' || outcome === 'unchanged';
 
@@ -71,7 +71,7 @@ async function change(
   tx: Db,
   recruiterId: string,
   asked: string[],
-  { stage, message, ...marks }: CandidateChange,
+  { stage, message, seenStages, ...marks }: CandidateChange,
 ) {
   await lockRecruiter(tx, recruiterId);
   if (message) await requireProfile(tx, recruiterId);
@@ -81,7 +81,10 @@ async function change(
   const letters = message ? await address(tx, own, message) : undefined;
   for (const { id, stage: current } of own) {
     const letter = letters?.get(id);
-    if (!letters || stage === current) outcomes.set(id, 'changed');
+    const seen = seenStages?.[id] ?? current;
+    // A repeat of a decision that was saved overturns nothing.
+    if (current !== seen && current !== stage) outcomes.set(id, 'stage_changed');
+    else if (!letters || stage === current) outcomes.set(id, 'changed');
     else if (letter)
       outcomes.set(id, messageBody.safeParse(letter.body).success ? 'changed' : 'too_long');
   }
@@ -116,7 +119,7 @@ export async function changeCandidate(
   found('candidate', own);
   const outcome = outcomes.get(id);
   if (outcome === 'not_found' || outcome === 'too_long') throw REFUSALS[outcome]();
-  if (outcome === 'wrong_state' || outcome === 'openings_full')
+  if (outcome === 'wrong_state' || outcome === 'openings_full' || outcome === 'stage_changed')
     throw conflict(outcome, sentenceFor(outcome));
 }
 

@@ -108,7 +108,7 @@ export function AuditionDaySheet({ artists: selected, callId, onClose, onBooked 
       }
     >
       <CallField choice={choice} />
-      <SlotFields slot={slot} startLabel="First slot">
+      <SlotFields slot={slot} callId={choice.callId} startLabel="First slot">
         <DayShapeFields shape={shape} />
         {plan ? (
           <RunningOrder plan={plan} artists={artists} pause={day?.break} />

@@ -14,7 +14,7 @@ import { nextStep, type NextStep } from './next-step';
 /** The likeliest next action, with every other decision and a message beside it. */
 export function NextActions({ candidate }: { candidate: Candidate }) {
   const { artist, callId, projectId, futureSlots } = candidate;
-  const sheets = useDecisionSheets();
+  const sheets = useDecisionSheets([candidate]);
   const { decide } = useDecide();
   const openContact = useContact();
   const step = nextStep(candidate, useCastRole(candidate));

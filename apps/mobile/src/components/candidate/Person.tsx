@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { Tags } from '@/components/artist/Tags';
+import { DECLINED_SLOT } from '@/components/stage/Marks';
 import { Headshot } from '@/components/ui/Headshot';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
@@ -27,6 +28,11 @@ export function Person({ candidate }: { candidate: PipelineRow }) {
         />
         <View className="flex-1 gap-1">
           <StatusBadge status={stage} />
+          {candidate.declinedSlot && (
+            <Text variant="label" className={DECLINED_SLOT.tone.text}>
+              {DECLINED_SLOT.label}
+            </Text>
+          )}
           <Text variant="caption">{dotted(formatAgo(since), projectTitle)}</Text>
           {artist && (
             <>

@@ -100,7 +100,7 @@ export function InviteSheet({ request }: { request: ContactRequest }) {
           onPress={() => setWithSlot(!withSlot)}
         />
       )}
-      {withSlot && <SlotFields slot={slot} />}
+      {withSlot && <SlotFields slot={slot} callId={choice.callId} />}
     </ContactSheet>
   );
 }

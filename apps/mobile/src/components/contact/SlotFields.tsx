@@ -3,28 +3,34 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { FormChoice, FormDate, FormNumber, FormText } from '@/components/ui/form';
 import { Notice } from '@/components/ui/Notice';
-import { describeOverlaps, SLOT_TYPE_NAMES } from './slot-text';
+import { useCall } from '@/hooks/useCalls';
+import { describeOverlaps, describeZones, SLOT_TYPE_NAMES } from './slot-text';
 import type { SlotForm } from './useSlotForm';
 
 const TYPES = SLOT_TYPES.map((value) => ({ value, label: SLOT_TYPE_NAMES[value] }));
 
 export function SlotFields({
   slot,
+  callId,
   startLabel = 'Start',
   children,
 }: {
   slot: SlotForm;
+  callId: string | null | undefined;
   startLabel?: string;
   /** Goes between the timing and the place. */
   children?: ReactNode;
 }) {
   const { control } = slot.form;
+  const call = useCall(callId).data;
+  const start = useWatch({ control, name: 'start' });
   return (
     <>
       <FormChoice control={control} name="type" label="Type" hideLabel options={TYPES} />
-      <FormDate control={control} name="start" label={startLabel} mode="datetime" />
+      <FormDate control={control} name="start" label={startLabel} mode="datetime" hint={call && describeZones(start, call)} />
       <FormNumber control={control} name="durationMin" label="Length in minutes" icon={Clock} />
       {children}
       <FormText

@@ -60,7 +60,7 @@ export function ScheduleSheet({ request }: { request: ContactRequest }) {
       submit={{ label: 'Propose slot', loading: write.pending, onPress: write.submit }}
     >
       <CallField choice={choice} />
-      <SlotFields slot={slot} />
+      <SlotFields slot={slot} callId={choice.callId} />
     </ContactSheet>
   );
 }
@@ -87,7 +87,7 @@ export function RescheduleSheet({ request }: { request: { action: 'reschedule'; 
         For {callTitle}.{status === 'confirmed' && ' A new time has to be confirmed again.'}
         {status === 'declined' && ' Saving proposes it again, also at the same time.'}
       </Text>
-      <SlotFields slot={slot} />
+      <SlotFields slot={slot} callId={request.slot.callId} />
     </ContactSheet>
   );
 }

@@ -14,9 +14,10 @@ const REASONS: Partial<Record<string, string>> = {
   no_time_left: 'with no time left',
   wrong_state: 'not in play for a role',
   openings_full: 'with no opening left',
+  stage_changed: 'moved to another stage meanwhile',
   too_long: 'too long with their name',
 } satisfies Record<
-  SkipCode | 'no_time_left' | 'already_booked' | 'wrong_state' | 'openings_full',
+  SkipCode | 'no_time_left' | 'already_booked' | 'wrong_state' | 'openings_full' | 'stage_changed',
   string
 >;
 

@@ -30,3 +30,21 @@ export function describeOverlaps(overlaps: Slot[]) {
   const more = overlaps.length > MAX_NAMED ? ` and ${overlaps.length - MAX_NAMED} more` : '';
   return `Overlaps with ${named.join(', ')}${more}.`;
 }
+
+/** Compares clocks, since one zone can have two names. */
+function showsSameTime(instant: string, timeZone: string) {
+  const date = new Date(instant);
+  try {
+    return date.toLocaleString('en', { timeZone }) === date.toLocaleString('en');
+  } catch {
+    // The device does not know that zone, so it is not in it.
+    return false;
+  }
+}
+
+/** Says so when the artist will be told another clock time than the form shows. */
+export function describeZones(start: string, call: { city: string; timeZone: string }) {
+  if (showsSameTime(start, call.timeZone)) return undefined;
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  return `Times here are in this device's zone (${timeZone}). The artist is told the time in ${call.city}.`;
+}

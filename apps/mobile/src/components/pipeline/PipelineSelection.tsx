@@ -10,7 +10,7 @@ import { SELECTION_ACTIONS, selectedOf } from './selection-actions';
 export function PipelineSelection({ selection }: { selection: Selection<PipelineRow> }) {
   const { items: rows, clear } = selection;
   const selected = selectedOf(rows, clear);
-  const { choose, sheet } = useDecisionSheets(clear);
+  const { choose, sheet } = useDecisionSheets(rows, clear);
   return (
     <>
       <SelectionBar

@@ -13,9 +13,11 @@ import { voteMarks } from './Votes';
 
 export const BACKUP = { label: 'Backup', icon: LifeBuoy, tone: tones.info };
 const TAKES = { icon: Video, tone: tones.accent };
+export const DECLINED_SLOT = { label: 'Declined the time', icon: CalendarX, tone: tones.waiting };
 const CLASH = { label: 'Dates clash', icon: CalendarX, tone: tones.danger };
 
 export const marksOf = (row: PipelineRow) => [
+  ...(row.declinedSlot ? [DECLINED_SLOT] : []),
   ...(row.rating ? [RATING_LOOKS[row.rating]] : []),
   ...voteMarks(row.votes),
   ...(row.backup && isInPlay(row) && row.stage !== 'booked' ? [BACKUP] : []),
@@ -23,7 +25,7 @@ export const marksOf = (row: PipelineRow) => [
   ...(row.takeCount > 0 ? [{ ...TAKES, label: plural(row.takeCount, 'take') }] : []),
 ];
 
-/** A row's rating, votes, backup mark, clash and takes. */
+/** A row's declined slot, rating, votes, backup mark, clash and takes. */
 export function Marks({ row }: { row: PipelineRow }) {
   const marks = marksOf(row);
   if (marks.length === 0) return null;

@@ -13,7 +13,7 @@ import { changeCandidates } from '@/hooks/useCandidates';
 import { useFormWrite } from '@/hooks/useFormWrite';
 import { selectedOf } from '../selection-actions';
 import { Letter, useLetter } from './Letter';
-import { CancellationWarning, ClashWarning, OpeningsWarning } from './Warnings';
+import { CancellationWarning, ClashWarning, MovedWarning, OpeningsWarning } from './Warnings';
 import { whoOf } from './who';
 
 interface Props {
@@ -33,6 +33,10 @@ export function DecisionSheet({ stage, rows, onDecided, onClose }: Props) {
   const unaware = isEnding ? rows.filter(({ knowsOfRole }) => !knowsOfRole).length : 0;
   const canBookSlots = stage === 'callback' && Boolean(callId) && artists.length > 0;
   const [wantsSlots, setWantsSlots] = useState(true);
+  const [seen, setSeen] = useState(rows);
+  const moved = rows.filter(
+    (row) => row.stage !== stage && seen.some((old) => old.id === row.id && old.stage !== row.stage),
+  );
   const letter = useLetter(stage, {
     isUsual: artists.length > 0 && unaware < rows.length,
     reader: rows.length === 1 && artists[0] ? { name: artists[0].stageName, role } : undefined,
@@ -41,7 +45,7 @@ export function DecisionSheet({ stage, rows, onDecided, onClose }: Props) {
 
   const write = useFormWrite(changeCandidates, {
     form,
-    toInput: () => ({ rows, change: { stage, message } }),
+    toInput: () => (moved.length > 0 ? undefined : { rows, change: { stage, message } }),
     onSuccess(outcome, { change }) {
       const decided = rows.filter((row) =>
         outcome.results.some(({ id, ok }) => ok && id === row.id),
@@ -60,12 +64,14 @@ export function DecisionSheet({ stage, rows, onDecided, onClose }: Props) {
       footer={
         <>
           {message !== '' && <ProfileGate to="send messages" onLeave={onClose} />}
+          <MovedWarning rows={moved} onAccept={() => setSeen(rows)} />
           <FormError control={form.control} />
           <WriteButton
             once
             label={message ? `${label} and send` : `${label} without a message`}
             variant={isEnding ? 'danger' : 'primary'}
             needsProfile={message !== ''}
+            disabled={moved.length > 0}
             loading={write.pending || letter.isLoading}
             onPress={write.submit}
           />

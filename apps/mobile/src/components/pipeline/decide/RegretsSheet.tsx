@@ -1,13 +1,15 @@
-import type { CastRole, RegretsOutcome } from '@callboard/contract';
+import { isCast, type CastRole, type PipelineRow, type RegretsOutcome } from '@callboard/contract';
 import { useState } from 'react';
 import { Recipients } from '@/components/contact/ContactSheet';
+import { nameOf } from '@/components/ui/ArtistRow';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/form';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { WriteButton } from '@/components/ui/WriteButton';
-import { sendRegrets, useCommitted } from '@/hooks/useCast';
+import { useCandidate } from '@/hooks/useCandidates';
+import { sendRegrets, useCastRole, useCommitted } from '@/hooks/useCast';
 import { useFormWrite } from '@/hooks/useFormWrite';
 import { formatCount, plural } from '@/lib/format';
 import { toast } from '@/stores/toast';
@@ -20,8 +22,39 @@ function describeOutcome({ ended, told }: RegretsOutcome) {
   return ended > 0 ? `${formatCount(ended)} turned down.` : 'Nobody was left to tell.';
 }
 
-/** Finishes a role whose openings are all booked. */
-export function RegretsSheet({ role, onClose }: { role: CastRole; onClose: () => void }) {
+interface Props {
+  role: CastRole;
+  onClose: () => void;
+}
+
+/** Finishes a role whose openings are all booked, for as long as they are. */
+export function RegretsSheet({ role: opened, onClose }: Props) {
+  const role = useCastRole(opened.booked[0]) ?? opened;
+  if (isCast(role)) return <Regrets {...{ role, onClose }} />;
+  const lost = opened.booked.find(({ id }) => !role.booked.some((row) => row.id === id));
+  return <Reopened {...{ role, lost, onClose }} />;
+}
+
+function Reopened({ role, lost, onClose }: Props & { lost: PipelineRow | undefined }) {
+  const hasDroppedOut = useCandidate(lost?.id).data?.stage === 'declined';
+  const cause = lost
+    ? `${nameOf(lost.artist)} ${hasDroppedOut ? 'has dropped out' : 'is no longer booked'}`
+    : 'The role has more openings now';
+  return (
+    <Sheet
+      title={`${role.title} is no longer cast`}
+      onClose={onClose}
+      footer={<Button once label="Back to casting" onPress={onClose} />}
+    >
+      <Text>
+        {cause}, which leaves {plural(role.openings - role.booked.length, 'opening')} to fill. No
+        regrets were sent from here.
+      </Text>
+    </Sheet>
+  );
+}
+
+function Regrets({ role, onClose }: Props) {
   const { callId, title, status, booked, backups, waiting } = role;
   const [keepBackups, setKeepBackups] = useState(true);
   const letter = useLetter('regrets', { isUsual: true });

@@ -2,8 +2,9 @@ import type { PipelineRow } from '@callboard/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { firmClashes, takesDates } from '@/components/stage/decisions';
 import { nameOf } from '@/components/ui/ArtistRow';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { statusLabel } from '@/components/ui/StatusBadge';
+import { statusLabel, statusName } from '@/components/ui/StatusBadge';
 import { useCastRole } from '@/hooks/useCast';
 import { describeCancellations } from '@/lib/cancellations';
 import { formatDates, plural } from '@/lib/format';
@@ -22,6 +23,19 @@ export function ClashWarning({ rows }: { rows: PipelineRow[] }) {
   const more = lines.length > MAX_CLASHES ? [`And ${lines.length - MAX_CLASHES} more.`] : [];
   const message = ['The working dates clash.', ...lines.slice(0, MAX_CLASHES), ...more].join('\n');
   return <Notice icon={CalendarX} message={message} />;
+}
+
+/** Those whose stage has changed under an open sheet. */
+export function MovedWarning({ rows, onAccept }: { rows: PipelineRow[]; onAccept: () => void }) {
+  if (rows.length === 0) return null;
+  const [{ artist, stage }, ...others] = rows;
+  const more = others.length > 0 ? ` ${plural(others.length, 'other has', 'others have')} moved too.` : '';
+  return (
+    <Notice
+      message={`${nameOf(artist)} has moved to ${statusName(stage)} since you opened this.${more}`}
+      action={<Button label="Go on anyway" variant="ghost" size="sm" onPress={onAccept} />}
+    />
+  );
 }
 
 export function CancellationWarning({ rows }: { rows: PipelineRow[] }) {

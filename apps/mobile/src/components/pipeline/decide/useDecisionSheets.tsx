@@ -6,6 +6,7 @@ import { selectedOf } from '../selection-actions';
 import { ChoiceSheet } from './ChoiceSheet';
 import { DecisionSheet } from './DecisionSheet';
 import { RegretsSheet } from './RegretsSheet';
+import { useLiveRows } from './useLiveRows';
 
 type Step =
   | { kind: 'choose' | 'slots'; rows: PipelineRow[] }
@@ -14,12 +15,15 @@ type Step =
 
 /**
  * The sheets of a decision and of what follows it: a callback's slots, or a filled role's regrets.
- * They hold their own rows, so that they outlast a selection. The screen draws `sheet`.
+ * They hold their own rows, so that they outlast a selection, and follow the screen's `shown` ones.
+ * The screen draws `sheet`.
  */
-export function useDecisionSheets(onDecided?: () => void) {
+export function useDecisionSheets(shown: PipelineRow[] = [], onDecided?: () => void) {
   const [steps, setSteps] = useState<Step[]>([]);
   const readFilledRoles = useFilledRoles();
   const step = steps.at(0);
+  const isDeciding = step?.kind === 'choose' || step?.kind === 'decide';
+  const liveRows = useLiveRows(isDeciding ? step.rows : [], shown);
   const add = (...more: Step[]) => setSteps((waiting) => [...waiting, ...more]);
   const onClose = () => setSteps((waiting) => waiting.filter((each) => each !== step));
   const decide = (stage: Announced, rows: PipelineRow[]) =>
@@ -36,12 +40,13 @@ export function useDecisionSheets(onDecided?: () => void) {
   function sheetFor(current: Step) {
     switch (current.kind) {
       case 'choose':
-        return <ChoiceSheet rows={current.rows} onChoose={decide} {...{ onClose, onDecided }} />;
+        return <ChoiceSheet rows={liveRows} onChoose={decide} {...{ onClose, onDecided }} />;
       case 'decide': {
-        const { stage, rows } = current;
+        const { stage } = current;
         return (
           <DecisionSheet
-            {...{ stage, rows, onClose }}
+            {...{ stage, onClose }}
+            rows={liveRows}
             onDecided={(...done) => follow(stage, ...done)}
           />
         );
