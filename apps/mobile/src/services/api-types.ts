@@ -3667,6 +3667,7 @@ export interface components {
         workEnd: string;
       }[];
       knowsOfRole: boolean;
+      declinedSlot: boolean;
       activityAt: string;
       roleCount: number;
       applicationId: string | null;
@@ -3751,6 +3752,7 @@ export interface components {
         workEnd: string;
       }[];
       knowsOfRole: boolean;
+      declinedSlot: boolean;
       activityAt: string;
       roleCount: number;
       applicationId: string | null;
@@ -3767,6 +3769,9 @@ export interface components {
       note?: string;
       backup?: boolean;
       message?: string;
+      seenStages?: {
+        [key: string]: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+      };
     };
     candidateBulkChange: {
       stage?: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
@@ -3774,6 +3779,9 @@ export interface components {
       note?: string;
       backup?: boolean;
       message?: string;
+      seenStages?: {
+        [key: string]: "applied" | "shortlisted" | "invited" | "accepted" | "scheduled" | "auditioned" | "callback" | "hold" | "offered" | "booked" | "declined" | "rejected" | "released";
+      };
       ids: string[];
     };
     pipelineBoard: {
