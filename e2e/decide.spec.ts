@@ -1,4 +1,4 @@
-import { publishCall } from '../apps/api/src/testing/workflow';
+import { proposeSlot, publishCall } from '../apps/api/src/testing/workflow';
 import { controlsOf, openLive, startCasting } from './support/casting';
 import { expect, expectAccessible, test, WIDE } from './support/test';
 
@@ -134,4 +134,45 @@ test('a role goes from 30 applicants to booked', async ({ page, api }) => {
   expect(await said(chitra)).toHaveLength(2);
   expect(await listed('/pipeline?stage=booked')).toMatchObject([{ note: 'Ready to step in.' }]);
   expect((await recruiter.get(`/calls/${call.id}`)).body.status).toBe('closed');
+});
+
+test('an open sheet follows what happens elsewhere', async ({ page, api }) => {
+  const { recruiter, call, artists, asha } = await startCasting(page, api, { openings: 1 });
+  const { button, text, alert } = controlsOf(page);
+  const application = await artists.apply(call.id, asha);
+  const id = `${call.id}:${asha}`;
+
+  await openLive(page, `/candidates/${encodeURIComponent(id)}`);
+  const slot = await proposeSlot(recruiter, call.id, asha);
+  await artists.answerSlot(slot.id, 'declined');
+  await expect(text('Declined the time')).toBeVisible();
+  await button('Decide').click();
+  await button(/^Reject, /).click();
+  await expect(button('Reject and send')).toBeEnabled();
+  await recruiter.patch(`/pipeline/${id}`, { stage: 'booked' });
+  await expect(alert(/Asha Rao has moved to Booked/)).toBeVisible();
+  await expect(button('Reject and send')).toBeDisabled();
+  await button('Go on anyway').click();
+  await expect(button('Reject and send')).toBeEnabled();
+
+  await openLive(page, `/projects/${call.projectId}/cast`);
+  await button('Tell the rest: Lead actor').click();
+  await expect(button('Close the call')).toBeVisible();
+  await artists.withdraw(application.id);
+  await expect(text(/Asha Rao has dropped out, which leaves 1 opening/)).toBeVisible();
+  await expect(button('Close the call')).toBeHidden();
+});
+
+test.describe('away from the city of the call', () => {
+  test.use({ timezoneId: 'Europe/London' });
+
+  test('a slot form names both clocks', async ({ page, api }) => {
+    const { call, artists, asha } = await startCasting(page, api);
+    const { button, text } = controlsOf(page);
+    await artists.apply(call.id, asha);
+    await openLive(page, `/candidates/${encodeURIComponent(`${call.id}:${asha}`)}`);
+    await button('Candidate options').click();
+    await button(/^Book an audition day/).click();
+    await expect(text(/zone \(Europe\/London\).*told the time in Mumbai/)).toBeVisible();
+  });
 });

@@ -17,7 +17,14 @@ import { among, found, lockRecruiter } from '../../records';
 import { REFUSALS, visibleNames } from '../../records/outcomes';
 import { catchUpWithTime } from '../upkeep';
 
-type Outcome = 'changed' | 'unchanged' | 'not_found' | 'too_long' | 'wrong_state' | 'openings_full' | 'stage_changed';
+type Outcome =
+  | 'changed'
+  | 'unchanged'
+  | 'not_found'
+  | 'too_long'
+  | 'wrong_state'
+  | 'openings_full'
+  | 'stage_changed';
 
 const isDone = (outcome: Outcome) => outcome === 'changed' || outcome === 'unchanged';
 

@@ -30,7 +30,13 @@ export function SlotFields({
   return (
     <>
       <FormChoice control={control} name="type" label="Type" hideLabel options={TYPES} />
-      <FormDate control={control} name="start" label={startLabel} mode="datetime" hint={call && describeZones(start, call)} />
+      <FormDate
+        control={control}
+        name="start"
+        label={startLabel}
+        mode="datetime"
+        hint={call && describeZones(start, call)}
+      />
       <FormNumber control={control} name="durationMin" label="Length in minutes" icon={Clock} />
       {children}
       <FormText

@@ -35,7 +35,8 @@ export function DecisionSheet({ stage, rows, onDecided, onClose }: Props) {
   const [wantsSlots, setWantsSlots] = useState(true);
   const [seen, setSeen] = useState(rows);
   const moved = rows.filter(
-    (row) => row.stage !== stage && seen.some((old) => old.id === row.id && old.stage !== row.stage),
+    (row) =>
+      row.stage !== stage && seen.some((old) => old.id === row.id && old.stage !== row.stage),
   );
   const letter = useLetter(stage, {
     isUsual: artists.length > 0 && unaware < rows.length,

@@ -29,7 +29,8 @@ export function ClashWarning({ rows }: { rows: PipelineRow[] }) {
 export function MovedWarning({ rows, onAccept }: { rows: PipelineRow[]; onAccept: () => void }) {
   if (rows.length === 0) return null;
   const [{ artist, stage }, ...others] = rows;
-  const more = others.length > 0 ? ` ${plural(others.length, 'other has', 'others have')} moved too.` : '';
+  const more =
+    others.length > 0 ? ` ${plural(others.length, 'other has', 'others have')} moved too.` : '';
   return (
     <Notice
       message={`${nameOf(artist)} has moved to ${statusName(stage)} since you opened this.${more}`}
