@@ -32,9 +32,9 @@ export function Marks({ row }: { row: PipelineRow }) {
   return (
     <View className="flex-row flex-wrap gap-x-2.5">
       {marks.map(({ label, icon: Icon, tone }) => (
-        <View key={label} className="flex-row items-center gap-1">
+        <View key={label} className="max-w-full flex-row items-center gap-1">
           <Icon size={13} strokeWidth={2.5} color={tone.color} />
-          <Text variant="label" className={cn('text-[12px]', tone.text)}>
+          <Text variant="label" className={cn('shrink text-[12px]', tone.text)}>
             {label}
           </Text>
         </View>

@@ -53,7 +53,7 @@ export function ResultsHeader({
       <ReadingNotes corrections={corrections} ignored={brief?.ignored} className="py-1" />
       <CategoryRail {...settled} onChange={onChange} gutter={gutter} />
       <View className={`-mr-2.5 flex-row items-center ${wraps ? 'flex-wrap' : ''}`}>
-        <Text variant="label" role="status" testID="total" className="text-[14px]">
+        <Text variant="label" role="status" testID="total" className="shrink-0 text-[14px]">
           {stale ? 'Searching' : first ? plural(first.total, 'artist') : 'Artists'}
         </Text>
         <Toolbar search={settled.search} onChange={onChange} updating={settled.stale} />
