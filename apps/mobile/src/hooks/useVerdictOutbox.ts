@@ -31,6 +31,9 @@ const saveVerdict = defineWrite({
   touches: STANDING,
 });
 
+/** Sending waits this long, so that it does not hold up the next face. */
+const DRAWING_MS = 120;
+
 const useSending = create<Record<string, boolean>>(() => ({}));
 
 /** Saves a list's verdicts in order, behind the reviewer. After a failure the rest wait for a retry. */
@@ -60,6 +63,7 @@ export function useVerdictOutbox(list: string) {
   async function retry() {
     if (useSending.getState()[list]) return;
     useSending.setState({ [list]: true });
+    await new Promise((resolve) => setTimeout(resolve, DRAWING_MS));
     let tried: Verdict | undefined;
     for (let next; (next = passOf(list).unsaved[0]) && next !== tried; tried = next)
       await run(next);

@@ -3,6 +3,7 @@ import { Suspense, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { RATING_LOOKS } from '@/components/stage/ratings';
 import { pipelineLink } from '@/components/stage/stages';
+import { Later } from '@/components/ui/Later';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Swipeable } from '@/components/ui/Swipeable';
@@ -50,7 +51,9 @@ function CurrentFace({ review: { faces, step } }: { review: Review }) {
                   </Swipeable>
                 </Suspense>
                 {/* Outside, or a clip would stop when the swipe's script arrives. */}
-                <Clips key={face.id} face={face} />
+                <Later key={face.id}>
+                  <Clips face={face} />
+                </Later>
               </View>
             </View>
             <View className="justify-between gap-4 md:flex-1">
