@@ -14,7 +14,7 @@ function Headline({ figure, words, href }: { figure: string; words: string; href
   return (
     <Touchable
       label={`${figure} ${words}`}
-      className="min-h-11 flex-row items-baseline gap-x-2"
+      className="min-h-11 flex-row items-center gap-x-2"
       onPress={() => router.push(href)}
     >
       <Text variant="display" role="none" className="text-[28px]">
